@@ -1,0 +1,1 @@
+"""Optional models behind an OpenAI-compatible API."""

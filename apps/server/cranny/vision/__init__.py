@@ -1,0 +1,1 @@
+"""Photo classification on the CPU."""
