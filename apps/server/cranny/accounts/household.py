@@ -1,0 +1,12 @@
+from cranny.schemas import ApiModel
+
+
+class Household(ApiModel):
+    """Who lives in the home. It decides a plan's warnings and which products are left out."""
+
+    has_cats: bool = False
+    has_dogs: bool = False
+    has_aquarium: bool = False
+    has_small_children: bool = False
+    has_sting_allergy: bool = False
+    is_renting: bool = False

@@ -1,0 +1,37 @@
+"""Issues and checks bearer tokens."""
+
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select
+
+from cranny.accounts.models import AuthSession, User
+from cranny.database import db
+from cranny.services import get_settings
+
+ALGORITHM = "HS256"
+AUDIENCE = "cranny-app"
+
+
+def issue_token(user: User) -> str:
+    auth_session = AuthSession(user_id=user.id)
+    db.session.add(auth_session)
+    db.session.flush()
+    claims = {"jti": str(auth_session.id), "aud": AUDIENCE}
+    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
+def decode_session_id(token: str) -> UUID | None:
+    secret_key = get_settings().secret_key.get_secret_value()
+    try:
+        return UUID(jwt.decode(token, secret_key, [ALGORITHM], audience=AUDIENCE)["jti"])
+    except jwt.InvalidTokenError:
+        return None
+
+
+def find_token_user(token: str, *, lock: bool = False) -> User | None:
+    """Returns the token's user. With `lock`, the user cannot be deleted until the commit."""
+    statement = select(User).join(AuthSession).where(AuthSession.id == decode_session_id(token))
+    if lock:
+        statement = statement.with_for_update(read=True, key_share=True, of=User)
+    return db.session.scalar(statement)

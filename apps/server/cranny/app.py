@@ -1,0 +1,80 @@
+"""The application factory."""
+
+from apiflask import APIFlask
+from flask import Response, request
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+from werkzeug.routing import BaseConverter
+
+from cranny import commands
+from cranny.accounts import routes as account_routes
+from cranny.assets import routes as asset_routes
+from cranny.conversations import routes as conversation_routes
+from cranny.database import db, parse_database_url
+from cranny.media import routes as media_routes
+from cranny.pests import routes as pest_routes
+from cranny.plans import routes as plan_routes
+from cranny.rate_limits import limiter
+from cranny.services import Services
+from cranny.settings import SERVER_DIRECTORY, Settings
+from cranny.system import routes as system_routes
+from cranny.system.error_handlers import register_error_handlers
+from cranny.system.openapi import complete_document
+
+MAX_UPLOAD_BYTES = 12 * 1024 * 1024
+MAX_BODY_BYTES = 512 * 1024
+
+BLUEPRINTS = [
+    system_routes.blueprint,
+    account_routes.blueprint,
+    asset_routes.blueprint,
+    pest_routes.blueprint,
+    media_routes.blueprint,
+    conversation_routes.blueprint,
+    plan_routes.blueprint,
+    commands.blueprint,
+]
+
+
+class SlugConverter(BaseConverter):
+    regex = r"[a-z0-9-]+"
+
+
+def create_app(settings: Settings, services: Services) -> APIFlask:
+    app = APIFlask("cranny", title="Cranny API", version="1.0.0", docs_path=None)
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
+        # Parameters contain users' text, which must stay out of logged exceptions.
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        OPENAPI_VERSION="3.1.0",
+        AUTO_SERVERS=False,
+    )
+    app.extensions["settings"] = settings
+    app.extensions["services"] = services
+    app.url_map.converters["slug"] = SlugConverter
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    app.before_request(limit_request_size)
+    app.after_request(add_default_headers)
+    db.init_app(app)
+    limiter.init_app(app)
+    Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
+    register_error_handlers(app)
+    app.spec_processor(complete_document)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
+
+
+def limit_request_size() -> None:
+    is_upload = request.mimetype == "multipart/form-data"
+    request.max_content_length = MAX_UPLOAD_BYTES if is_upload else MAX_BODY_BYTES
+
+
+def add_default_headers(response: Response) -> Response:
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

@@ -1,0 +1,59 @@
+"""Stores public files by content hash, and renders pictures at the widths that the app shows."""
+
+import hashlib
+import io
+from functools import lru_cache
+from typing import Literal
+
+import resvg_py
+from PIL import Image
+from sqlalchemy.dialects.postgresql import insert
+
+from cranny.assets.models import Asset
+from cranny.database import db
+from cranny.errors import NotFoundError
+
+ContentType = Literal["image/svg+xml", "image/jpeg", "image/png", "application/pdf"]
+
+PICTURE_WIDTHS = (192, 512, 1280)
+
+
+def store_asset(content: bytes, content_type: ContentType) -> str:
+    """Adds the file to the current transaction and returns its id."""
+    asset_id = hashlib.sha256(content).hexdigest()[:32]
+    statement = insert(Asset).values(id=asset_id, content_type=content_type, content=content)
+    db.session.execute(statement.on_conflict_do_nothing())
+    return asset_id
+
+
+def get_asset_url(asset_id: str) -> str:
+    return f"/assets/{asset_id}"
+
+
+def get_asset(asset_id: str) -> Asset:
+    asset = db.session.get(Asset, asset_id)
+    if asset is None:
+        raise NotFoundError("asset", asset_id)
+    return asset
+
+
+def render_asset(asset_id: str, min_width: int) -> tuple[bytes, str]:
+    """Returns content and content type. A picture becomes WebP at the next standard width."""
+    asset = get_asset(asset_id)
+    if not asset.content_type.startswith("image/"):
+        return asset.content, asset.content_type
+    width = next((width for width in PICTURE_WIDTHS if width >= min_width), PICTURE_WIDTHS[-1])
+    return render_picture(asset_id, width), "image/webp"
+
+
+@lru_cache(maxsize=600)
+def render_picture(asset_id: str, width: int) -> bytes:
+    asset = get_asset(asset_id)
+    content = asset.content
+    if asset.content_type == "image/svg+xml":
+        content = resvg_py.svg_to_bytes(content.decode(), width=width, skip_system_fonts=True)
+    picture = Image.open(io.BytesIO(content))
+    picture.thumbnail((width, picture.height))
+    output = io.BytesIO()
+    picture.save(output, "WEBP", quality=88, method=2)
+    return output.getvalue()

@@ -1,0 +1,90 @@
+"""Creates, lists and deletes conversations."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import defer
+
+from cranny.accounts.models import User
+from cranny.conversations.models import Conversation, Message
+from cranny.conversations.presenter import present_conversation, present_messages
+from cranny.conversations.schemas import ConversationListOut, ConversationOut, MessageListOut
+from cranny.database import db
+from cranny.errors import NotFoundError
+from cranny.media.service import purge_photos, release_photos
+from cranny.pagination import PageQuery, fetch_page
+from cranny.pests.catalogue import get_catalogue
+from cranny.plans.models import Identification
+
+
+def get_conversation(user: User, conversation_id: UUID, *, lock: bool = False) -> Conversation:
+    statement = select(Conversation).filter_by(id=conversation_id, user_id=user.id)
+    if lock:
+        statement = statement.with_for_update().execution_options(populate_existing=True)
+    conversation = db.session.scalar(statement)
+    if conversation is None:
+        raise NotFoundError("conversation", conversation_id)
+    return conversation
+
+
+def create_conversation(user: User, conversation_id: UUID) -> ConversationOut:
+    statement = insert(Conversation).values(id=conversation_id, user_id=user.id)
+    db.session.execute(statement.on_conflict_do_nothing())
+    conversation = describe_conversation(user, conversation_id)
+    db.session.commit()
+    return conversation
+
+
+def describe_conversation(user: User, conversation_id: UUID) -> ConversationOut:
+    return describe_conversations(user, [get_conversation(user, conversation_id)])[0]
+
+
+def describe_conversations(
+    user: User, conversations: Sequence[Conversation]
+) -> list[ConversationOut]:
+    statement = select(Identification).where(
+        Identification.conversation_id.in_([conversation.id for conversation in conversations]),
+        Identification.status == "current",
+    )
+    current = {row.conversation_id: row for row in db.session.scalars(statement)}
+    catalogue = get_catalogue()
+    return [
+        present_conversation(conversation, current.get(conversation.id), user, catalogue)
+        for conversation in conversations
+    ]
+
+
+def list_conversations(user: User, query: PageQuery) -> ConversationListOut:
+    statement = (
+        select(Conversation).filter_by(user_id=user.id).options(defer(Conversation.advisor_state))
+    )
+    conversations, cursor = fetch_page(statement, Conversation.updated_at, Conversation.id, query)
+    return ConversationListOut(
+        items=describe_conversations(user, conversations), next_cursor=cursor
+    )
+
+
+def list_messages(user: User, conversation_id: UUID, query: PageQuery) -> MessageListOut:
+    conversation = get_conversation(user, conversation_id)
+    statement = select(Message).filter_by(conversation_id=conversation.id)
+    messages, cursor = fetch_page(statement, Message.created_at, Message.id, query)
+    return MessageListOut(
+        items=present_messages(messages, user, get_catalogue()), next_cursor=cursor
+    )
+
+
+def delete_conversation(user: User, conversation_id: UUID) -> None:
+    """Deletes the conversation with its messages, results, plans and photos."""
+    media_ids = get_conversation(user, conversation_id, lock=True).media_ids
+    db.session.execute(delete(Conversation).filter_by(id=conversation_id))
+    if media_ids:
+        still_used = db.session.scalars(
+            select(Conversation.media_ids).where(
+                Conversation.user_id == user.id, Conversation.media_ids.overlap(media_ids)
+            )
+        )
+        release_photos(set(media_ids).difference(*still_used))
+    db.session.commit()
+    purge_photos()

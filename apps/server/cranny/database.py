@@ -1,0 +1,62 @@
+"""The SQLAlchemy session, the model base class and shared column types."""
+
+from datetime import UTC, datetime
+from decimal import Decimal
+from typing import Any, Literal
+
+from flask_sqlalchemy import SQLAlchemy
+from pydantic import TypeAdapter
+from sqlalchemy import URL, DateTime, Dialect, MetaData, Text, TypeDecorator, func, make_url, select
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {str: Text, Literal: Text, datetime: DateTime(timezone=True)}  # noqa: RUF012
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+class PydanticJson(TypeDecorator[Any]):
+    """A JSONB column that holds a value of `value_type`. Assign a new value to change it."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self._adapter = TypeAdapter[Any](value_type)
+
+    def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self._adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self._adapter.validate_python(value)
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Selects psycopg2, since SQLAlchemy reads a plain `postgresql://` URL as psycopg 3."""
+    return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Decimal | None:
+    """Returns a value that changes whenever a row of the table is added, updated or deleted.
+
+    It is a sum, not a maximum, because transactions can commit out of timestamp order.
+    """
+    return db.session.scalar(select(func.sum(func.extract("epoch", updated_at))))

@@ -1,0 +1,39 @@
+"""The API's error codes and its one error shape."""
+
+from enum import StrEnum
+from typing import Any
+
+
+class ErrorCode(StrEnum):
+    BAD_REQUEST = "bad_request"
+    VALIDATION_FAILED = "validation_failed"
+    UNAUTHORIZED = "unauthorized"
+    NOT_FOUND = "not_found"
+    METHOD_NOT_ALLOWED = "method_not_allowed"
+    CONFLICT = "conflict"
+    PAYLOAD_TOO_LARGE = "payload_too_large"
+    RATE_LIMITED = "rate_limited"
+    INTERNAL_ERROR = "internal_error"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    INVALID_IMAGE = "invalid_image"
+    UNKNOWN_MEDIA = "unknown_media"
+
+
+class ApiError(Exception):
+    """A failure that the client can act on. `message` is for developers; apps read `code`."""
+
+    def __init__(
+        self, status: int, code: ErrorCode, message: str, details: dict[str, Any] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.status = status
+        self.code = code
+        self.message = message
+        self.details = details or {}
+
+
+class NotFoundError(ApiError):
+    """The record does not exist or belongs to another user."""
+
+    def __init__(self, record_type: str, record_id: object) -> None:
+        super().__init__(404, ErrorCode.NOT_FOUND, f"No {record_type} with id {record_id}.")

@@ -1,0 +1,16 @@
+from apiflask import APIBlueprint
+from flask import Response
+
+from cranny.accounts.authentication import auth, get_current_user
+from cranny.http_caching import create_conditional_response
+from cranny.pests import service
+from cranny.pests.schemas import PestListOut
+
+blueprint = APIBlueprint("pests", __name__)
+
+
+@blueprint.get("/pests")
+@blueprint.auth_required(auth)
+@blueprint.output(PestListOut)
+def list_pests() -> Response:
+    return create_conditional_response(service.list_pests(get_current_user()))

@@ -1,0 +1,105 @@
+"""Presents pest sheets in a user's language."""
+
+from decimal import Decimal
+from functools import lru_cache
+
+from cranny.accounts.models import User
+from cranny.assets.service import get_asset_url
+from cranny.database import get_table_version
+from cranny.http_caching import TaggedJson, serialize_with_etag
+from cranny.localization import Locale
+from cranny.pests.catalogue import Catalogue, get_catalogue
+from cranny.pests.legal_notices import build_legal_notice
+from cranny.pests.schemas import (
+    LookAlikeOut,
+    PestListOut,
+    PestOut,
+    PestSummaryOut,
+    ReferencePhotoOut,
+)
+from cranny.pests.sheet import PestSheet
+from cranny.plans.product_rules import is_lawful_product, is_product_for_pest
+from cranny.shop.models import Product
+from cranny.shop.recommendations import list_products_for_pests
+
+
+def list_pests(user: User) -> TaggedJson:
+    product_version = get_table_version(Product.updated_at)
+    return serialize_pests(get_catalogue(), product_version, user.locale, user.is_in_germany)
+
+
+@lru_cache(maxsize=4)
+def serialize_pests(
+    catalogue: Catalogue, product_version: Decimal | None, locale: Locale, is_in_germany: bool
+) -> TaggedJson:
+    products = list_products_for_pests(catalogue.sheets.keys(), in_stock_only=False)
+    pests = [
+        present_pest(catalogue, sheet, products, locale, is_in_germany=is_in_germany)
+        for sheet in catalogue.sheets.values()
+    ]
+    pests.sort(key=lambda pest: pest.name.casefold())
+    return serialize_with_etag(PestListOut(items=pests, next_cursor=None))
+
+
+def present_pest_summary(catalogue: Catalogue, pest_id: str, locale: Locale) -> PestSummaryOut:
+    sheet = catalogue.sheets[pest_id]
+    return PestSummaryOut(
+        id=sheet.id,
+        name=sheet.name.get(locale),
+        scientific_name=sheet.scientific_name,
+        category=sheet.category,
+        verdict=sheet.verdict,
+        summary=sheet.summary.get(locale),
+        plate_url=catalogue.plate_urls[sheet.id],
+        min_size_mm=sheet.min_size_mm,
+        max_size_mm=sheet.max_size_mm,
+    )
+
+
+def present_pest(
+    catalogue: Catalogue,
+    sheet: PestSheet,
+    products: list[Product],
+    locale: Locale,
+    *,
+    is_in_germany: bool,
+) -> PestOut:
+    notice = build_legal_notice(sheet, locale, is_in_germany=is_in_germany)
+    photos = [
+        ReferencePhotoOut(
+            url=get_asset_url(photo.asset_id), **photo.model_dump(exclude={"asset_id"})
+        )
+        for photo in catalogue.photos[sheet.id]
+    ]
+    return PestOut(
+        **dict(present_pest_summary(catalogue, sheet.id, locale)),
+        taxa=sheet.taxa,
+        aliases=sheet.aliases.get(locale),
+        search_terms=sheet.search_terms.get(locale),
+        tagline=sheet.tagline.get(locale),
+        images=[catalogue.plate_urls[sheet.id], *(photo.url for photo in photos)],
+        photos=photos,
+        appearance=sheet.appearance.get(locale),
+        life_cycle=sheet.life_cycle.get(locale),
+        signs=sheet.signs.get(locale),
+        control=sheet.control.get(locale),
+        risk_to_people=sheet.risk_to_people.get(locale),
+        risk_to_pets=sheet.risk_to_pets.get(locale),
+        cause=sheet.cause.get(locale),
+        duration=sheet.duration.get(locale),
+        professional_help=sheet.professional_help.get(locale),
+        look_alikes=[
+            LookAlikeOut(pest_id=other.pest_id, difference=other.difference.get(locale))
+            for other in sheet.look_alikes
+        ],
+        adult_id=sheet.adult_id,
+        protected=sheet.is_protected,
+        legal_status=sheet.legal_status,
+        legal_title=notice.title if notice else None,
+        legal_text=notice.text if notice else None,
+        product_ids=[
+            product.id
+            for product in products
+            if is_product_for_pest(product, sheet) and is_lawful_product(product, sheet)
+        ],
+    )

@@ -1,0 +1,115 @@
+"""Decides which products a plan recommends and which warnings it carries."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import get_args
+
+from cranny.accounts.household import Household
+from cranny.localization import LocalizedText
+from cranny.pests.sheet import PestSheet
+from cranny.plans.rules import PLAN_RULES, ProductNoteId, WarningRule
+from cranny.shop.models import Product, ProductMethod
+
+MAX_PRODUCT_COUNT = 5
+METHOD_ORDER = get_args(ProductMethod)
+NON_LETHAL_METHODS = {"exclusion", "deterrent", "repellent"}
+CHEMICAL_METHODS = {"repellent", "insecticide"}
+
+
+@dataclass(frozen=True)
+class Diagnosis:
+    sheet: PestSheet
+    plausible_alternatives: tuple[PestSheet, ...]
+    is_uncertain: bool
+
+    @property
+    def candidates(self) -> tuple[PestSheet, ...]:
+        return (self.sheet, *self.plausible_alternatives)
+
+
+@dataclass(frozen=True)
+class Selection:
+    products: list[Product]
+    exclusions: list[tuple[Product, LocalizedText]]
+    """Products that the household rules out, each with the reason."""
+    note_id: ProductNoteId | None
+
+
+def is_product_for_pest(product: Product, sheet: PestSheet) -> bool:
+    is_linked = sheet.id in product.pest_ids or sheet.adult_id in product.pest_ids
+    return is_linked and sheet.verdict != "harmless"
+
+
+def is_lawful_product(product: Product, sheet: PestSheet) -> bool:
+    return not sheet.is_protected or product.method in NON_LETHAL_METHODS
+
+
+def is_suitable_product(product: Product, diagnosis: Diagnosis) -> bool:
+    may_scatter = any(sheet.id in PLAN_RULES.scattering_pest_ids for sheet in diagnosis.candidates)
+    return (
+        is_product_for_pest(product, diagnosis.sheet)
+        and all(is_lawful_product(product, sheet) for sheet in diagnosis.candidates)
+        and not (diagnosis.is_uncertain and product.is_biocide)
+        and not (may_scatter and product.method in CHEMICAL_METHODS)
+    )
+
+
+def find_exclusion_reason(product: Product, household: Household) -> LocalizedText | None:
+    substances = ", ".join(product.active_substances).lower()
+    for rule in PLAN_RULES.exclusions:
+        if getattr(household, rule.household) and rule.substance_pattern.search(substances):
+            return rule.reason
+    return None
+
+
+def select_products(
+    diagnosis: Diagnosis, available_products: Sequence[Product], household: Household
+) -> Selection:
+    """Returns the suitable products, non-chemical methods first."""
+    suitable = [
+        product for product in available_products if is_suitable_product(product, diagnosis)
+    ]
+    if any(product.method == "beneficial" for product in suitable):
+        # Insecticides and repellent oils harm beneficial insects.
+        suitable = [product for product in suitable if product.method not in CHEMICAL_METHODS]
+    products = []
+    exclusions = []
+    for product in sorted(suitable, key=lambda product: METHOD_ORDER.index(product.method)):
+        if reason := find_exclusion_reason(product, household):
+            exclusions.append((product, reason))
+        else:
+            products.append(product)
+    return Selection(limit_products(products), exclusions, choose_note(diagnosis, products))
+
+
+def limit_products(products: list[Product]) -> list[Product]:
+    """Shortens the list, keeping one product of each method before a second of any."""
+    methods = [product.method for product in products]
+    indexes = sorted(range(len(products)), key=lambda index: index - methods.index(methods[index]))
+    return [products[index] for index in sorted(indexes[:MAX_PRODUCT_COUNT])]
+
+
+def choose_note(diagnosis: Diagnosis, products: Sequence[Product]) -> ProductNoteId | None:
+    if diagnosis.sheet.verdict == "harmless":
+        return "harmless"
+    if not products:
+        return "none"
+    if any(sheet.is_protected for sheet in diagnosis.candidates):
+        return "protected"
+    return "uncertain" if diagnosis.is_uncertain else None
+
+
+def select_warnings(
+    sheet: PestSheet, products: Sequence[Product], household: Household
+) -> list[WarningRule]:
+    methods = {product.method for product in products}
+    return [
+        rule
+        for rule in PLAN_RULES.warnings
+        if (rule.household is None or getattr(household, rule.household))
+        and (
+            sheet.verdict in rule.verdicts
+            or not rule.hazards.isdisjoint(sheet.hazards)
+            or not rule.methods.isdisjoint(methods)
+        )
+    ]

@@ -1,0 +1,98 @@
+"""Records identifications with their plans, and reads them back."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select, tuple_, update
+from sqlalchemy.orm import aliased, contains_eager
+
+from cranny.accounts.models import User
+from cranny.advisor.types import IdentificationReply
+from cranny.database import db
+from cranny.errors import NotFoundError
+from cranny.pagination import fetch_page
+from cranny.pests.catalogue import get_catalogue
+from cranny.pests.sheet import PestSheet
+from cranny.plans.models import Identification, Plan, PlanStep
+from cranny.plans.presenter import present_results
+from cranny.plans.schemas import ResultListOut, ResultOut, ResultQuery
+
+
+def record_identification(
+    user: User,
+    conversation_id: UUID,
+    reply: IdentificationReply,
+    sheet: PestSheet,
+    media_ids: list[UUID],
+    *,
+    is_first: bool,
+) -> Identification:
+    """Adds the conversation's new current result. The caller holds the conversation's lock."""
+    plan = None
+    if not is_first:
+        db.session.execute(
+            update(Identification)
+            .filter_by(conversation_id=conversation_id, status="current")
+            .values(status="revised")
+        )
+        plan = db.session.scalar(
+            select(Plan).filter_by(conversation_id=conversation_id, pest_id=sheet.id)
+        )
+    identification = Identification(
+        user_id=user.id,
+        conversation_id=conversation_id,
+        plan=plan or create_plan(conversation_id, sheet),
+        pest_id=sheet.id,
+        confidence=reply.confidence,
+        confidence_band=reply.band,
+        is_most_likely=reply.is_most_likely,
+        matched_traits=reply.matched_traits,
+        alternatives=reply.alternatives,
+        media_ids=media_ids,
+    )
+    db.session.add(identification)
+    return identification
+
+
+def create_plan(conversation_id: UUID, sheet: PestSheet) -> Plan:
+    steps = [PlanStep(section="now", **dict(step)) for step in sheet.immediate_steps]
+    steps += [PlanStep(section="prevent", **dict(step)) for step in sheet.prevention_steps]
+    return Plan(
+        conversation_id=conversation_id,
+        pest_id=sheet.id,
+        steps=steps,
+        counts=[],
+        is_open=sheet.verdict != "harmless",
+    )
+
+
+def get_identification(user: User, identification_id: UUID) -> Identification:
+    identification = db.session.get(Identification, identification_id)
+    if identification is None or identification.user_id != user.id:
+        raise NotFoundError("identification", identification_id)
+    return identification
+
+
+def get_result(user: User, identification_id: UUID) -> ResultOut:
+    return present_results([get_identification(user, identification_id)], user, get_catalogue())[0]
+
+
+def list_results(user: User, query: ResultQuery) -> ResultListOut:
+    """Lists the latest identification of each plan."""
+    later = aliased(Identification)
+    has_later = exists().where(
+        later.plan_id == Identification.plan_id,
+        tuple_(later.created_at, later.id) > tuple_(Identification.created_at, Identification.id),
+    )
+    statement = (
+        select(Identification)
+        .join(Identification.plan)
+        .options(contains_eager(Identification.plan))
+        .where(Identification.user_id == user.id, ~has_later)
+    )
+    if query.open_only:
+        statement = statement.where(Identification.status == "current", Plan.is_open)
+    identifications, next_cursor = fetch_page(
+        statement, Identification.created_at, Identification.id, query
+    )
+    results = present_results(identifications, user, get_catalogue())
+    return ResultListOut(items=results, next_cursor=next_cursor)

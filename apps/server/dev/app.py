@@ -1,0 +1,27 @@
+"""The development app: the real application with stand-ins for outside services."""
+
+from apiflask import APIFlask
+from flask_cors import CORS
+
+from cranny.app import create_app
+from cranny.media.storage import DirectoryStorage
+from cranny.services import Services
+from cranny.settings import INSTANCE_DIRECTORY
+from cranny.speech.moonshine import MoonshineTranscriber
+from cranny.vision.classifier import load_photo_classifier
+from dev import plan_routes
+from dev.settings import DevSettings
+
+
+def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
+    settings = settings or DevSettings()
+    services = Services(
+        media_storage=DirectoryStorage(INSTANCE_DIRECTORY / "media"),
+        photo_classifier=load_photo_classifier(settings.model_directory),
+        transcriber=MoonshineTranscriber(),
+    )
+    app = create_app(settings, services)
+    app.register_blueprint(plan_routes.blueprint)
+    # The browser preview runs on another port. Phones do not need CORS.
+    CORS(app, expose_headers=["ETag"], max_age=3600)
+    return app

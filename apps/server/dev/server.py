@@ -1,0 +1,47 @@
+"""`python -m dev.server`: prepares the database and serves the development app."""
+
+import click
+from flask_migrate import upgrade
+from sqlalchemy.exc import OperationalError
+
+from cranny.commands import load_content
+from cranny.content_files import ContentError
+from cranny.database import parse_database_url
+from cranny.pests.catalogue import get_catalogue
+from dev.app import create_dev_app
+from dev.databases import create_database_if_missing, drop_database
+from dev.settings import DevSettings
+
+
+def prepare_database(database_url: str, *, reset: bool) -> None:
+    try:
+        if reset:
+            drop_database(database_url)
+        create_database_if_missing(database_url)
+    except OperationalError as error:
+        raise click.ClickException(
+            f"Cannot connect to PostgreSQL at {parse_database_url(database_url)}. Start it, or set "
+            "DATABASE_URL to postgresql://USER:PASSWORD@HOST:5432/cranny."
+        ) from error
+
+
+@click.command()
+@click.option("--reset", is_flag=True, help="Drop the database first.")
+def run_server(reset: bool) -> None:
+    settings = DevSettings()
+    prepare_database(settings.database_url, reset=reset)
+    app = create_dev_app(settings)
+    with app.app_context():
+        upgrade()
+        try:
+            load_content()
+        except ContentError as error:
+            raise click.ClickException(str(error)) from error
+        get_catalogue()
+    click.echo(f"API: http://localhost:{settings.port}")
+    # Listens on every interface, so that a phone on the same network can connect.
+    app.run(host="0.0.0.0", port=settings.port)
+
+
+if __name__ == "__main__":
+    run_server()
