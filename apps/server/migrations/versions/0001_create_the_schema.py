@@ -1,0 +1,336 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "assets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("pest_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("method", sa.Text(), nullable=False),
+        sa.Column("is_biocide", sa.Boolean(), nullable=False),
+        sa.Column("requires_sales_consultation", sa.Boolean(), nullable=False),
+        sa.Column("active_substances", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_pest_ids"), "products", ["pest_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("has_hosted_consent", sa.Boolean(), nullable=False),
+        sa.Column("household", postgresql.JSONB(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("advisor_state", postgresql.JSONB(), nullable=False),
+        sa.Column("has_identification", sa.Boolean(), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_user_id_updated_at_id"),
+        "conversations",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("has_training_consent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_media_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
+    op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
+    op.create_table(
+        "pests",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("sheet", postgresql.JSONB(), nullable=False),
+        sa.Column("profile", postgresql.JSONB(), nullable=False),
+        sa.Column("plate_asset_id", sa.Text(), nullable=False),
+        sa.Column("photos", postgresql.JSONB(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plate_asset_id"], ["assets.id"], name=op.f("fk_pests_plate_asset_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pests")),
+    )
+    op.create_table(
+        "sign_plates",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("asset_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_sign_plates_asset_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_plates")),
+    )
+    op.create_table(
+        "variants",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_variants_stock_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_variants_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
+    )
+    op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
+    op.create_table(
+        "corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("rejected_pest_id", sa.Text(), nullable=False),
+        sa.Column("rejected_confidence", sa.Double(), nullable=False),
+        sa.Column("chosen_pest_id", sa.Text(), nullable=True),
+        sa.Column("training_media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["chosen_pest_id"], ["pests.id"], name=op.f("fk_corrections_chosen_pest_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_corrections_conversation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["rejected_pest_id"], ["pests.id"], name=op.f("fk_corrections_rejected_pest_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_corrections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_corrections")),
+    )
+    op.create_index(
+        op.f("ix_corrections_conversation_id"), "corrections", ["conversation_id"], unique=False
+    )
+    op.create_index(op.f("ix_corrections_created_at"), "corrections", ["created_at"], unique=False)
+    op.create_index(op.f("ix_corrections_user_id"), "corrections", ["user_id"], unique=False)
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("pest_id", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_plans_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["pest_id"], ["pests.id"], name=op.f("fk_plans_pest_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint(
+            "conversation_id", "pest_id", name=op.f("uq_plans_conversation_id_pest_id")
+        ),
+    )
+    op.create_table(
+        "counts",
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_counts_plan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("plan_id", "id", name=op.f("pk_counts")),
+    )
+    op.create_table(
+        "identifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("pest_id", sa.Text(), nullable=False),
+        sa.Column("confidence", sa.Double(), nullable=False),
+        sa.Column("confidence_band", sa.Text(), nullable=False),
+        sa.Column("is_most_likely", sa.Boolean(), nullable=False),
+        sa.Column("matched_traits", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("alternatives", postgresql.JSONB(), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_identifications_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["pest_id"], ["pests.id"], name=op.f("fk_identifications_pest_id")),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_identifications_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identifications")),
+    )
+    op.create_index(
+        op.f("ix_identifications_conversation_id"),
+        "identifications",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_identifications_plan_id"), "identifications", ["plan_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_identifications_user_id_created_at_id"),
+        "identifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("turn_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("audio_transcript", sa.Boolean(), nullable=False),
+        sa.Column("details", postgresql.JSONB(), nullable=False),
+        sa.Column("is_unanswered", sa.Boolean(), nullable=False),
+        sa.Column("identification_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["identification_id"],
+            ["identifications.id"],
+            name=op.f("fk_messages_identification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at_id"),
+        "messages",
+        ["conversation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_turn_id"),
+        "messages",
+        ["conversation_id", "turn_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_created_at"),
+        "messages",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_unanswered"),
+    )
+    op.create_index(
+        op.f("ix_messages_identification_id"),
+        "messages",
+        ["identification_id"],
+        unique=False,
+        postgresql_where=sa.text("identification_id IS NOT NULL"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_messages_identification_id"),
+        table_name="messages",
+        postgresql_where=sa.text("identification_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_created_at"),
+        table_name="messages",
+        postgresql_where=sa.text("is_unanswered"),
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_turn_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_conversation_id_created_at_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_identifications_user_id_created_at_id"), table_name="identifications")
+    op.drop_index(op.f("ix_identifications_plan_id"), table_name="identifications")
+    op.drop_index(op.f("ix_identifications_conversation_id"), table_name="identifications")
+    op.drop_table("identifications")
+    op.drop_table("counts")
+    op.drop_table("plans")
+    op.drop_index(op.f("ix_corrections_user_id"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_created_at"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_conversation_id"), table_name="corrections")
+    op.drop_table("corrections")
+    op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
+    op.drop_table("variants")
+    op.drop_table("sign_plates")
+    op.drop_table("pests")
+    op.drop_index(op.f("ix_media_user_id"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
+    )
+    op.drop_table("media")
+    op.drop_index(op.f("ix_conversations_user_id_updated_at_id"), table_name="conversations")
+    op.drop_table("conversations")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_products_pest_ids"), table_name="products", postgresql_using="gin")
+    op.drop_table("products")
+    op.drop_table("assets")
