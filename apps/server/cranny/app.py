@@ -15,6 +15,7 @@ from cranny.media import routes as media_routes
 from cranny.pests import routes as pest_routes
 from cranny.plans import routes as plan_routes
 from cranny.rate_limits import limiter
+from cranny.reports import routes as report_routes
 from cranny.services import Services
 from cranny.settings import SERVER_DIRECTORY, Settings
 from cranny.system import routes as system_routes
@@ -32,6 +33,7 @@ BLUEPRINTS = [
     media_routes.blueprint,
     conversation_routes.blueprint,
     plan_routes.blueprint,
+    report_routes.blueprint,
     commands.blueprint,
 ]
 

@@ -1,7 +1,7 @@
 """The SQLAlchemy session, the model base class and shared column types."""
 
+from collections.abc import Hashable
 from datetime import UTC, datetime
-from decimal import Decimal
 from typing import Any, Literal
 
 from flask_sqlalchemy import SQLAlchemy
@@ -21,7 +21,7 @@ class Base(DeclarativeBase):
             "pk": "pk_%(table_name)s",
         }
     )
-    type_annotation_map = {str: Text, Literal: Text, datetime: DateTime(timezone=True)}  # noqa: RUF012
+    type_annotation_map = {str: Text, Literal: Text, datetime: DateTime(timezone=True)}
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
@@ -54,7 +54,7 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg2")
 
 
-def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Decimal | None:
+def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:
     """Returns a value that changes whenever a row of the table is added, updated or deleted.
 
     It is a sum, not a maximum, because transactions can commit out of timestamp order.

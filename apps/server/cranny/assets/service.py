@@ -2,14 +2,13 @@
 
 import hashlib
 import io
-from functools import lru_cache
 from typing import Literal
 
 import resvg_py
 from PIL import Image
 from sqlalchemy.dialects.postgresql import insert
 
-from cranny.assets.models import Asset
+from cranny.assets.models import Asset, Rendition
 from cranny.database import db
 from cranny.errors import NotFoundError
 
@@ -46,9 +45,18 @@ def render_asset(asset_id: str, min_width: int) -> tuple[bytes, str]:
     return render_picture(asset_id, width), "image/webp"
 
 
-@lru_cache(maxsize=600)
 def render_picture(asset_id: str, width: int) -> bytes:
-    asset = get_asset(asset_id)
+    """Returns the stored rendition, or creates and commits it."""
+    if rendition := db.session.get(Rendition, (asset_id, width)):
+        return rendition.content
+    content = convert_to_webp(get_asset(asset_id), width)
+    statement = insert(Rendition).values(asset_id=asset_id, width=width, content=content)
+    db.session.execute(statement.on_conflict_do_nothing())
+    db.session.commit()
+    return content
+
+
+def convert_to_webp(asset: Asset, width: int) -> bytes:
     content = asset.content
     if asset.content_type == "image/svg+xml":
         content = resvg_py.svg_to_bytes(content.decode(), width=width, skip_system_fonts=True)

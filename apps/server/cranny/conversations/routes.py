@@ -45,8 +45,9 @@ def get_conversation(conversation_id: UUID) -> ConversationOut:
 @blueprint.delete("/conversations/<uuid:conversation_id>")
 @blueprint.auth_required(auth)
 @blueprint.output({}, status_code=204)
-def delete_conversation(conversation_id: UUID) -> None:
+def delete_conversation(conversation_id: UUID) -> str:
     service.delete_conversation(get_current_user(), conversation_id)
+    return ""
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>/messages")

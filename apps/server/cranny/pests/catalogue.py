@@ -1,7 +1,7 @@
 """An in-memory copy of the pests, replaced when the table changes."""
 
+from collections.abc import Hashable
 from dataclasses import dataclass
-from decimal import Decimal
 from functools import lru_cache
 from threading import Lock
 
@@ -33,7 +33,7 @@ def get_catalogue() -> Catalogue:
 
 
 @lru_cache(maxsize=1)
-def build_catalogue(version: Decimal | None) -> Catalogue:
+def build_catalogue(version: Hashable) -> Catalogue:
     pests = db.session.scalars(select(Pest).order_by(Pest.id)).all()
     plate_asset_ids = {plate.id: plate.asset_id for plate in db.session.scalars(select(SignPlate))}
     plate_asset_ids |= {pest.id: pest.plate_asset_id for pest in pests}

@@ -1,6 +1,6 @@
 """Presents pest sheets in a user's language."""
 
-from decimal import Decimal
+from collections.abc import Hashable
 from functools import lru_cache
 
 from cranny.accounts.models import User
@@ -30,7 +30,7 @@ def list_pests(user: User) -> TaggedJson:
 
 @lru_cache(maxsize=4)
 def serialize_pests(
-    catalogue: Catalogue, product_version: Decimal | None, locale: Locale, is_in_germany: bool
+    catalogue: Catalogue, product_version: Hashable, locale: Locale, is_in_germany: bool
 ) -> TaggedJson:
     products = list_products_for_pests(catalogue.sheets.keys(), in_stock_only=False)
     pests = [

@@ -29,8 +29,8 @@ ERROR_RESPONSE = {
 }
 
 
-def complete_document(document: dict[str, Any]) -> dict[str, Any]:
-    document = flatten_schema_names(document)
+def complete_document(generated_document: Any) -> dict[str, Any]:
+    document = flatten_schema_names(generated_document)
     schemas = document["components"]["schemas"]
     schemas.pop("HTTPError", None)
     schemas.pop("ValidationError", None)

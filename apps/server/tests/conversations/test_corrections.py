@@ -1,0 +1,63 @@
+from sqlalchemy import select
+
+from cranny.database import db
+from cranny.plans.models import Correction
+from tests.api_client import create_id
+
+
+def send_correction(user, result, **fields):
+    body = {"id": create_id(), **fields}
+    return user.post(f"/identifications/{result['id']}/corrections", json=body)
+
+
+def list_corrections(app):
+    with app.app_context():
+        return db.session.scalars(select(Correction)).all()
+
+
+def test_choosing_an_alternative_gives_its_plan(guest):
+    response = send_correction(guest, guest.identify(), chosenPestId="firebrat")
+
+    identification, plan = response.json["messages"][:2]
+    assert identification["identification"]["pestId"] == "firebrat"
+    assert plan["plan"]["identificationId"] == identification["identification"]["id"]
+
+
+def test_rejected_result_leaves_the_open_plans(guest):
+    result = guest.identify()
+
+    send_correction(guest, result)
+
+    open_results = guest.get("/identifications?openOnly=true").json["items"]
+    assert "silverfish" not in [item["pestId"] for item in open_results]
+
+
+def test_repeated_correction_is_stored_once(app, guest):
+    result, correction_id = guest.identify(), create_id()
+
+    for _ in range(2):
+        send_correction(guest, result, id=correction_id, chosenPestId="firebrat")
+
+    assert [(row.rejected_pest_id, row.chosen_pest_id) for row in list_corrections(app)] == [
+        ("silverfish", "firebrat")
+    ]
+
+
+def test_unknown_pest_is_not_found(guest):
+    assert send_correction(guest, guest.identify(), chosenPestId="dragon").status_code == 404
+
+
+def test_photo_is_not_kept_for_training_without_consent(app, guest):
+    send_correction(guest, guest.identify(imageUrls=[guest.upload_photo()]))
+
+    assert list_corrections(app)[0].training_media_ids == []
+
+
+def test_photo_given_for_training_outlives_its_conversation(guest):
+    url = guest.upload_photo()
+    result = guest.identify(imageUrls=[url])
+    send_correction(guest, result, allowsPhotoTraining=True)
+
+    guest.delete(f"/conversations/{result['conversationId']}")
+
+    assert guest.get(url).status_code == 200

@@ -1,0 +1,104 @@
+from typing import get_args
+
+import pytest
+
+from cranny.accounts.household import Household
+from cranny.content_files import CONTENT_DIRECTORY, read_content_file
+from cranny.pests.sheet import PestSheet
+from cranny.plans.product_rules import Diagnosis, select_products, select_warnings
+from cranny.shop.models import Product, ProductMethod
+
+
+def read_sheet(pest_id):
+    return read_content_file(CONTENT_DIRECTORY / f"pests/{pest_id}.yaml", PestSheet)
+
+
+def create_product(pest_id, method, substance=None):
+    substances = [substance] if substance else []
+    return Product(
+        pest_ids=[pest_id], method=method, is_biocide=bool(substance), active_substances=substances
+    )
+
+
+def select(pest_id, products, alternative_id=None, is_uncertain=False, **household):
+    alternatives = (read_sheet(alternative_id),) if alternative_id else ()
+    diagnosis = Diagnosis(read_sheet(pest_id), alternatives, is_uncertain)
+    return select_products(diagnosis, products, Household(**household))
+
+
+def select_methods(pest_id, methods, **options):
+    selection = select(pest_id, [create_product(pest_id, method) for method in methods], **options)
+    return [product.method for product in selection.products]
+
+
+def test_protected_species_gets_only_deterrents_and_exclusion():
+    methods = select_methods("stone-marten", get_args(ProductMethod))
+
+    assert methods == ["exclusion", "deterrent", "repellent"]
+
+
+def test_protected_alternative_removes_lethal_products():
+    methods = select_methods("house-mouse", ["snap_trap", "exclusion"], alternative_id="wood-mouse")
+
+    assert methods == ["exclusion"]
+
+
+def test_harmless_animal_gets_no_products():
+    assert select_methods("woodlouse", get_args(ProductMethod)) == []
+
+
+def test_non_chemical_methods_come_first():
+    assert select_methods("silverfish", ["insecticide", "monitoring"]) == [
+        "monitoring",
+        "insecticide",
+    ]
+
+
+def test_beneficial_insects_are_never_combined_with_repellents():
+    assert select_methods("webbing-clothes-moth", ["repellent", "beneficial"]) == ["beneficial"]
+
+
+def test_possible_pharaoh_ant_rules_out_sprays():
+    assert select_methods("black-garden-ant", ["insecticide"], alternative_id="pharaoh-ant") == []
+
+
+def test_long_list_keeps_every_method():
+    assert select_methods("silverfish", ["monitoring"] * 6 + ["trap"])[-2:] == [
+        "monitoring",
+        "trap",
+    ]
+
+
+def test_larva_gets_the_adults_products():
+    product = create_product("indian-meal-moth", "monitoring")
+
+    assert select("food-moth-larva", [product]).products == [product]
+
+
+def test_uncertain_result_gets_no_biocide():
+    product = create_product("silverfish", "repellent", "lavender oil")
+
+    assert select("silverfish", [product], is_uncertain=True).products == []
+
+
+@pytest.mark.parametrize(
+    ("flag", "substance"),
+    [
+        ("has_cats", "Permethrin"),
+        ("has_cats", "tea tree oil"),
+        ("has_aquarium", "pyrethrum extract"),
+        ("has_aquarium", "etofenprox"),
+    ],
+)
+def test_household_excludes_a_dangerous_substance(flag, substance):
+    product = create_product("silverfish", "insecticide", substance)
+
+    selection = select("silverfish", [product], **{flag: True})
+
+    assert (selection.products, selection.exclusions[0][0]) == ([], product)
+
+
+def test_stinging_insect_always_carries_the_emergency_advice():
+    warnings = select_warnings(read_sheet("common-wasp"), [], Household())
+
+    assert [warning.id for warning in warnings] == ["sting-emergency"]

@@ -1,0 +1,40 @@
+import pytest
+
+from tests.api_client import get_error_code
+
+
+def test_health_needs_no_token(client):
+    assert client.get("/health").status_code == 200
+
+
+def test_openapi_document_needs_no_token(client):
+    assert "/conversations" in client.get("/openapi.json").json["paths"]
+
+
+@pytest.mark.parametrize(
+    ("body", "status", "code"),
+    [
+        (b'{"id": ', 400, "bad_request"),
+        (b"\xff\xfe\xfd", 400, "bad_request"),
+        (b"[" * 100_000, 400, "bad_request"),
+        (b"[]", 422, "validation_failed"),
+        (b" " * 600_000, 413, "payload_too_large"),
+    ],
+    ids=["truncated", "binary", "deeply_nested", "array", "oversized"],
+)
+def test_bad_body_gets_an_error_code(guest, body, status, code):
+    response = guest.post("/conversations", data=body, content_type="application/json")
+
+    assert (response.status_code, get_error_code(response)) == (status, code)
+
+
+def test_unknown_path_uses_the_error_shape(client):
+    assert client.get("/unknown").json["error"].keys() == {"code", "message", "details"}
+
+
+def test_requests_over_the_limit_are_refused(app, guest, monkeypatch):
+    monkeypatch.setattr(app.extensions["settings"], "rate_limit_multiplier", 1)
+
+    responses = [guest.upload(b"not a photo") for _ in range(31)]
+
+    assert [response.status_code for response in responses[-2:]] == [422, 429]
