@@ -111,6 +111,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pests")),
     )
     op.create_table(
+        "renditions",
+        sa.Column("asset_id", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_renditions_asset_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("asset_id", "width", name=op.f("pk_renditions")),
+    )
+    op.create_table(
         "sign_plates",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("asset_id", sa.Text(), nullable=False),
@@ -320,6 +330,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
     op.drop_table("variants")
     op.drop_table("sign_plates")
+    op.drop_table("renditions")
     op.drop_table("pests")
     op.drop_index(op.f("ix_media_user_id"), table_name="media")
     op.drop_index(
