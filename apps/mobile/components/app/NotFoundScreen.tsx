@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, StackHeader } from '@/components/ui';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader />
+      <EmptyState
+        illustration="search"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

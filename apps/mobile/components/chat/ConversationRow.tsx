@@ -1,0 +1,56 @@
+import type { Conversation } from '@cranny/api-client';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConfidenceBadge, Icon, ListRow, Thumbnail } from '@/components/ui';
+import { formatRelativeDay } from '@/lib/format';
+import { createThemedStyles, radius } from '@/lib/theme';
+
+type ConversationRowProps = {
+  conversation: Pick<Conversation, 'id' | 'title' | 'identification' | 'progress' | 'updatedAt'>;
+  /** Replaces the progress in the subtitle. */
+  status?: string;
+};
+
+/** A conversation in a list. It opens the chat. */
+export function ConversationRow({ conversation, status }: ConversationRowProps) {
+  const { t } = useTranslation('home');
+  const styles = useStyles();
+  const { id, title, identification, progress, updatedAt } = conversation;
+  const progressText = progress?.stepCount ? t('conversation.progress', progress) : undefined;
+  const detail = status ?? (identification ? progressText : t('conversation.open'));
+  return (
+    <ListRow
+      title={identification?.pest.name ?? (title || t('conversation.untitled'))}
+      subtitle={[formatRelativeDay(updatedAt), detail].filter(Boolean).join(' · ')}
+      numberOfLines={2}
+      leading={
+        identification ? (
+          <Thumbnail
+            url={identification.pest.plateUrl}
+            tint={identification.pest.category}
+            tilt={20}
+          />
+        ) : (
+          <View style={styles.iconFrame}>
+            <Icon name="chatbubble-ellipses-outline" color="link" />
+          </View>
+        )
+      }
+      trailing={identification && <ConfidenceBadge band={identification.confidenceBand} />}
+      onPress={() => router.push(`/chat/${id}`)}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  iconFrame: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

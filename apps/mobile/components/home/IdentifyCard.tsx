@@ -1,0 +1,94 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button, IconButton, Text } from '@/components/ui';
+import { openNewChat } from '@/lib/navigation';
+import { createThemedStyles, radius, spacing } from '@/lib/theme';
+
+const BUTTON_SIZE = 52;
+const LENS_WIDTH_FRACTION = 0.48;
+// Below this window width, divided by the font scale, the three buttons do not fit on one line.
+const MIN_ROW_WIDTH = 360;
+
+export function IdentifyCard() {
+  const { t } = useTranslation('home');
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const lensSize = Math.min(width * LENS_WIDTH_FRACTION, 196);
+  const isCompact = width / fontScale < MIN_ROW_WIDTH;
+  return (
+    <View style={styles.card}>
+      <View style={[styles.lens, { width: lensSize, height: lensSize }]}>
+        <Image source={require('../../assets/hero-beetle.webp')} alt="" style={styles.beetle} />
+      </View>
+      <View style={[styles.texts, { marginRight: lensSize * 0.7 }]}>
+        <Text
+          variant={isCompact ? 'title' : 'display'}
+          color="onHero"
+          role="heading"
+          maxFontSizeMultiplier={1.15}
+        >
+          {t('identify.title')}
+        </Text>
+        <Text color="onHeroMuted">{t('identify.subtitle')}</Text>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="accent"
+          icon="camera"
+          label={t('identify.camera')}
+          onPress={() => openNewChat({ input: 'camera' })}
+          style={isCompact ? styles.fullLine : styles.grow}
+        />
+        <IconButton
+          variant="hero"
+          icon="chatbubble-outline"
+          size={BUTTON_SIZE}
+          label={t('identify.text')}
+          onPress={() => openNewChat({ input: 'text' })}
+          style={isCompact && styles.grow}
+        />
+        <IconButton
+          variant="hero"
+          icon="mic-outline"
+          size={BUTTON_SIZE}
+          label={t('identify.voice')}
+          onPress={() => openNewChat({ input: 'voice' })}
+          style={isCompact && styles.grow}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tints }) => ({
+  card: {
+    gap: spacing.screen,
+    padding: spacing.screen,
+    overflow: 'hidden',
+    borderRadius: radius.hero,
+    backgroundColor: colors.hero,
+  },
+  lens: {
+    position: 'absolute',
+    top: -36,
+    right: -38,
+    borderRadius: radius.full,
+    borderWidth: 10,
+    borderColor: colors.heroRaised,
+    backgroundColor: tints.protected,
+  },
+  beetle: {
+    position: 'absolute',
+    left: '4%',
+    bottom: '4%',
+    width: '80%',
+    height: '80%',
+    transform: [{ rotate: '-28deg' }],
+  },
+  texts: { gap: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grow: { flex: 1 },
+  fullLine: { width: '100%' },
+}));

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/lib/api/errorMessage';
+import { spacing } from '@/lib/theme';
+
+import { Button } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+type EmptyStateProps = {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+};
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <View style={styles.texts}>
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button label={action.label} onPress={() => action.onPress()} />}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="error"
+      title={t('loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export function OfflineState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState illustration="offline" title={t('offline.title')} message={t('offline.message')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.screen,
+    padding: spacing.xl,
+  },
+  texts: { gap: spacing.sm, maxWidth: 320 },
+});

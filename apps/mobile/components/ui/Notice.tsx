@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, useTheme, type ColorName } from '@/lib/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  info: { fill: 'neutralFill', accent: 'neutral', icon: 'information-circle' },
+  success: { fill: 'successFill', accent: 'success', icon: 'checkmark-circle' },
+  warning: { fill: 'warningFill', accent: 'warning', icon: 'warning' },
+  legal: { fill: 'warningFill', accent: 'warning', icon: 'shield-checkmark' },
+  danger: { fill: 'dangerFill', accent: 'danger', icon: 'alert-circle' },
+} satisfies Record<string, { fill: ColorName; accent: ColorName; icon: IconName }>;
+
+type NoticeProps = {
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  /** Actions, shown below the text. */
+  children?: ReactNode;
+  testID?: string;
+};
+
+export function Notice({ tone = 'info', icon, title, message, children, testID }: NoticeProps) {
+  const { colors } = useTheme();
+  const { fill, accent, icon: defaultIcon } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      testID={testID}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
+      <Icon name={icon ?? defaultIcon} color={accent} />
+      <View style={styles.content}>
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        {message ? <Text>{message}</Text> : null}
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
+  content: { flex: 1, gap: spacing.xxs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+});

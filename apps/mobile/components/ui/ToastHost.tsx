@@ -1,0 +1,71 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, radius, spacing } from '@/lib/theme';
+import { hideToast, useToastStore } from '@/lib/toast';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 5000;
+const HEADER_HEIGHT = 68;
+
+/** Shows the message of `showToast` below the header, clear of the keyboard and the main action. */
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+      <Animated.View role="status" entering={FadeInUp.duration(180)} style={styles.toast}>
+        <Text variant="bodyStrong" color="onHero" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="bodyStrong" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.hero,
+    boxShadow: `0 6px 20px -6px ${colors.scrim}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  action: { justifyContent: 'center' },
+}));

@@ -1,0 +1,24 @@
+import type { Services } from '@/lib/services/types';
+
+import { API_URL_KEY } from '../storageKeys';
+import { microphone } from './microphone';
+import { network } from './network';
+import { pendingFiles } from './pendingFiles';
+import { photos } from './photos';
+import { secureStorage } from './secureStorage';
+import { systemApps } from './systemApps';
+import { uploader } from './uploader';
+
+const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:5050`;
+
+export const browserServices: Services = {
+  apiUrl: localStorage.getItem(API_URL_KEY) ?? DEFAULT_API_URL,
+  haptics: { playTap() {}, playSuccess() {} },
+  microphone,
+  network,
+  pendingFiles,
+  photos,
+  secureStorage,
+  systemApps,
+  uploader,
+};

@@ -1,0 +1,9 @@
+/** The localStorage keys through which a developer or a test configures the browser preview. */
+export const API_URL_KEY = 'cranny.dev.apiUrl';
+
+/** Its value is `granted` or `denied`. An unset permission is granted when first requested. */
+export function getPermissionKey(name: PermissionName): string {
+  return `cranny.dev.permission.${name}`;
+}
+
+export type PermissionName = 'camera' | 'microphone' | 'notifications';

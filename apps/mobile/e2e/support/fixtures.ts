@@ -1,0 +1,86 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { API_URL_KEY, getPermissionKey, type PermissionName } from '../../dev/storageKeys';
+import { apiUrl, runDirectory } from './environment';
+
+export { expect };
+
+type Options = {
+  /** Set it with `test.use`, like Playwright's own `locale`, `colorScheme` and `viewport`. */
+  deniedPermissions: PermissionName[];
+};
+
+export const test = baseTest.extend<Options>({
+  deniedPermissions: [[], { option: true }],
+
+  context: async ({ context, deniedPermissions }, use) => {
+    const storedValues = {
+      [API_URL_KEY]: apiUrl,
+      ...Object.fromEntries(deniedPermissions.map((name) => [getPermissionKey(name), 'denied'])),
+    };
+    await context.addInitScript((values) => {
+      if (location.protocol === 'http:') Object.assign(localStorage, values);
+    }, storedValues);
+    await use(context);
+  },
+
+  page: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+function applyOnlineState(isOnline: boolean) {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+  window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+}
+
+/** Flight mode. The app's own files still load, as on a phone, so `page.reload()` is a restart. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
+  await page.addInitScript(applyOnlineState, false);
+  await page.evaluate(applyOnlineState, false);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.unroute(`${apiUrl}/**`);
+  await page.addInitScript(applyOnlineState, true);
+  await page.evaluate(applyOnlineState, true);
+}
+
+/** Calls the API as the user that the page is signed in as, and returns the JSON body. */
+export async function callApiAsUser<Body>(
+  page: Page,
+  method: string,
+  apiPath: string,
+  data?: unknown,
+): Promise<Body> {
+  const token = await page.waitForFunction(() => localStorage.getItem('cranny.token'));
+  const headers = { Authorization: `Bearer ${await token.jsonValue()}` };
+  const response = await page.request.fetch(`${apiUrl}${apiPath}`, { method, headers, data });
+  await expect(response).toBeOK();
+  return response.status() === 204 ? (undefined as Body) : response.json();
+}
+
+export async function expectNoSeriousAccessibilityViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    // This rule concerns keyboard scrolling in a browser, which a phone's screen reader does itself.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));
+  expect(seriousViolations).toEqual([]);
+}
+
+/** Writes `<name>.png` to SCREENSHOT_DIRECTORY, or to `screenshots` in the run's directory. */
+export async function takeScreenshot(page: Page, name: string): Promise<void> {
+  const directory = process.env.SCREENSHOT_DIRECTORY ?? path.join(runDirectory, 'screenshots');
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.screenshot({ path: path.join(directory, `${name}.png`), animations: 'disabled' });
+}

@@ -1,0 +1,48 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  tabs: { home: 'Start', pests: 'Lexikon', guides: 'Ratgeber', shop: 'Shop', history: 'Verlauf' },
+  account: 'Konto',
+  cart: 'Warenkorb',
+  cartWithCount_one: 'Warenkorb, {{count}} Artikel',
+  cartWithCount_other: 'Warenkorb, {{count}} Artikel',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  seeAll: 'Alle',
+  clearSearch: 'Suche löschen',
+  openSettings: 'Einstellungen öffnen',
+  loading: 'Wird geladen',
+  enlarge: 'Vergrößern: {{name}}',
+  zoomHint: 'Zum Zoomen aufziehen oder doppelt tippen',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  confidence: { high: 'Hoch', medium: 'Mittel', low: 'Niedrig' },
+  confidenceLabel: 'Sicherheit: {{value}}',
+  mostLikely: 'Am wahrscheinlichsten',
+  categories: {
+    textile: 'Textil',
+    food: 'Vorrat',
+    wood: 'Holz',
+    hygiene: 'Hygiene',
+    garden: 'Garten',
+    protected: 'Geschützt',
+  },
+  offline: {
+    title: 'Sie sind offline',
+    message: 'Das ist noch nicht auf Ihrem Handy. Es lädt, sobald Sie wieder verbunden sind.',
+  },
+  loadFailed: 'Laden fehlgeschlagen',
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Ihre Gespräche und Ihr Warenkorb sind sicher. Bitte versuchen Sie es erneut.',
+  },
+  notFound: {
+    title: 'In dieser Ecke ist nichts',
+    message: 'Der Link ist vielleicht veraltet.',
+    action: 'Zur Startseite',
+  },
+};

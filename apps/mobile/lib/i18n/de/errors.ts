@@ -1,0 +1,18 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  codes: {
+    unknown: 'Etwas ist schiefgelaufen. Bitte versuchen Sie es erneut.',
+    offline: 'Sie sind offline. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
+    unreachable: 'Cranny ist gerade nicht erreichbar. Bitte versuchen Sie es erneut.',
+    timeout: 'Das hat zu lange gedauert. Bitte versuchen Sie es erneut.',
+    validation_failed: 'Bitte prüfen Sie Ihre Eingabe.',
+    unauthorized: 'Sie wurden abgemeldet.',
+    not_found: 'Das ist nicht mehr verfügbar.',
+    payload_too_large: 'Die Datei ist zu groß.',
+    rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
+    service_unavailable: 'Das ist gerade nicht verfügbar. Bitte versuchen Sie es später.',
+    invalid_image: 'Das Foto lässt sich nicht lesen. Bitte wählen Sie ein anderes.',
+    unknown_media: 'Das Foto ist nicht mehr verfügbar. Bitte fügen Sie es erneut hinzu.',
+  },
+};

@@ -1,0 +1,19 @@
+import type { ApiError } from '@/lib/api/errors';
+
+export const errors = {
+  // A code without an entry gets the text of `unknown`.
+  codes: {
+    unknown: 'Something went wrong. Please try again.',
+    offline: 'You’re offline. Check your connection and try again.',
+    unreachable: 'Cranny can’t be reached right now. Please try again.',
+    timeout: 'That took too long. Please try again.',
+    validation_failed: 'Please check what you entered.',
+    unauthorized: 'You have been signed out.',
+    not_found: 'This is no longer available.',
+    payload_too_large: 'That file is too large.',
+    rate_limited: 'Too many attempts. Please wait a moment.',
+    service_unavailable: 'This isn’t available right now. Please try again later.',
+    invalid_image: 'That photo can’t be read. Please try another one.',
+    unknown_media: 'That photo is no longer available. Please add it again.',
+  } satisfies Partial<Record<ApiError['code'], string>>,
+};

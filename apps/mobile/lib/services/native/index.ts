@@ -1,0 +1,22 @@
+import type { Services } from '../types';
+import { getApiUrl } from './apiUrl';
+import { haptics } from './haptics';
+import { microphone } from './microphone';
+import { network } from './network';
+import { pendingFiles } from './pendingFiles';
+import { photos } from './photos';
+import { secureStorage } from './secureStorage';
+import { systemApps } from './systemApps';
+import { uploader } from './uploader';
+
+export const nativeServices: Services = {
+  apiUrl: getApiUrl(),
+  haptics,
+  microphone,
+  network,
+  pendingFiles,
+  photos,
+  secureStorage,
+  systemApps,
+  uploader,
+};

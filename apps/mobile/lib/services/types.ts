@@ -1,0 +1,96 @@
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface Permission {
+  get(): Promise<PermissionState>;
+  /** Shows the system prompt if the system still allows it. */
+  request(): Promise<PermissionState>;
+}
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Network {
+  getIsOnline(): Promise<boolean>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface Haptics {
+  playTap(): void;
+  playSuccess(): void;
+}
+
+/** Other apps that this one hands over to. */
+export interface SystemApps {
+  openSettings(): Promise<void>;
+  dialNumber(phoneNumber: string): Promise<void>;
+  /** Resolves when the page has opened (Android) or closed (iOS). */
+  openWebPage(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface Photos {
+  cameraPermission: Permission;
+  /** The picker methods resolve to temporary file URIs, and to none when the user cancels. */
+  takePhoto(): Promise<string[]>;
+  pickPhotos(maxCount: number): Promise<string[]>;
+  /** The result of a picker during which Android restarted the app. */
+  getPendingPhotos(): Promise<string[]>;
+  /** Writes an upright JPEG without metadata, within the upload limits, and returns its URI. */
+  encodeForUpload(uri: string): Promise<string>;
+}
+
+export interface Recorder {
+  start(): Promise<void>;
+  /** Resolves to the recording's file URI, or to null when no audio was captured. */
+  stop(): Promise<string | null>;
+  /** The current input level in dBFS. */
+  getLevel(): number;
+}
+
+export interface Microphone {
+  permission: Permission;
+  /** A React hook: the recorder is released when the calling component unmounts. */
+  useRecorder(): Recorder;
+  deleteRecording(uri: string): void;
+}
+
+/** Photos that wait for upload. They are addressed by name, since app updates change the path. */
+export interface PendingFiles {
+  /** Moves a temporary file into durable storage. */
+  save(name: string, temporaryUri: string): Promise<void>;
+  /** Resolves to null when the file is missing. */
+  getUri(name: string): Promise<string | null>;
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type UploadRequest = {
+  url: string;
+  fileUri: string;
+  mimeType: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress?: (fraction: number) => void;
+};
+
+export interface Uploader {
+  /** Posts the multipart field `file`. Rejects only when no response arrives. */
+  upload(request: UploadRequest): Promise<{ status: number; body: string }>;
+}
+
+/** Everything that the app needs from the device. Each entry point supplies one implementation. */
+export interface Services {
+  apiUrl: string;
+  haptics: Haptics;
+  microphone: Microphone;
+  network: Network;
+  pendingFiles: PendingFiles;
+  photos: Photos;
+  secureStorage: SecureStorage;
+  systemApps: SystemApps;
+  uploader: Uploader;
+}

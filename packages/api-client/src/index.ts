@@ -1,0 +1,25 @@
+import type { components } from './schema';
+
+export type { paths } from './schema';
+
+/** Every request and response schema, by its name in the OpenAPI document. */
+export type Schemas = components['schemas'];
+
+export type Alternative = Schemas['AlternativeOut'];
+export type AnswerOption = Schemas['AnswerOptionOut'];
+export type Capabilities = Schemas['CapabilitiesOut'];
+export type Category = PestSummary['category'];
+export type ConfidenceBand = Identification['confidenceBand'];
+export type Conversation = Schemas['ConversationOut'];
+export type ErrorCode = ErrorResponse['error']['code'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Identification = Schemas['IdentificationOut'];
+export type Message = Schemas['MessageOut'];
+export type Pest = Schemas['PestOut'];
+export type PestSummary = Schemas['PestSummaryOut'];
+export type PhoneNumber = Schemas['PhoneNumberOut'];
+export type Plan = Schemas['PlanOut'];
+export type Question = Schemas['QuestionOut'];
+export type Result = Schemas['ResultOut'];
+export type Turn = Schemas['TurnOut'];
+export type User = Schemas['UserOut'];
