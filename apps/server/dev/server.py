@@ -8,6 +8,7 @@ from cranny.commands import load_content
 from cranny.content_files import ContentError
 from cranny.database import parse_database_url
 from cranny.pests.catalogue import get_catalogue
+from cranny.vision.download import BackboneDownloadError, download_backbone
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database
 from dev.settings import DevSettings
@@ -27,9 +28,15 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
 
 @click.command()
 @click.option("--reset", is_flag=True, help="Drop the database first.")
-def run_server(reset: bool) -> None:
+@click.option("--download-model", is_flag=True, help="Fetch the photo model if it is missing.")
+def run_server(reset: bool, download_model: bool) -> None:
     settings = DevSettings()
     prepare_database(settings.database_url, reset=reset)
+    if download_model:
+        try:
+            download_backbone(settings.model_directory)
+        except BackboneDownloadError as error:
+            click.echo(f"Starting without photo identification: {error}", err=True)
     app = create_dev_app(settings)
     with app.app_context():
         upgrade()
