@@ -15,7 +15,7 @@ search_terms:
   de: [Badewanne, lange Beine, schnell, Herbst, Trichternetz]
 tagline: { en: Fast but harmless, de: "Flink, aber harmlos" }
 summary:
-  en: Startling, but harmless. It eats other insects in the house.
+  en: Startling, but harmless. It eats insects in the house.
   de: Erschreckt, ist aber harmlos. Sie frisst Insekten im Haus.
 appearance:
   en: A brown body of 10–18 mm with pale chevrons on the abdomen. The hairy legs span up to 10 cm.
