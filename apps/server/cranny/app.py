@@ -18,9 +18,11 @@ from cranny.rate_limits import limiter
 from cranny.reports import routes as report_routes
 from cranny.services import Services
 from cranny.settings import SERVER_DIRECTORY, Settings
+from cranny.speech import routes as speech_routes
 from cranny.system import routes as system_routes
 from cranny.system.error_handlers import register_error_handlers
 from cranny.system.openapi import complete_document
+from cranny.vision import commands as model_commands
 
 MAX_UPLOAD_BYTES = 12 * 1024 * 1024
 MAX_BODY_BYTES = 512 * 1024
@@ -31,10 +33,12 @@ BLUEPRINTS = [
     asset_routes.blueprint,
     pest_routes.blueprint,
     media_routes.blueprint,
+    speech_routes.blueprint,
     conversation_routes.blueprint,
     plan_routes.blueprint,
     report_routes.blueprint,
     commands.blueprint,
+    model_commands.blueprint,
 ]
 
 

@@ -16,6 +16,10 @@ class ErrorCode(StrEnum):
     INTERNAL_ERROR = "internal_error"
     SERVICE_UNAVAILABLE = "service_unavailable"
     INVALID_IMAGE = "invalid_image"
+    INVALID_AUDIO = "invalid_audio"
+    AUDIO_TOO_LONG = "audio_too_long"
+    NO_SPEECH = "no_speech"
+    UNSUPPORTED_LANGUAGE = "unsupported_language"
     UNKNOWN_MEDIA = "unknown_media"
 
 

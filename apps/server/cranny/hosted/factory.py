@@ -1,0 +1,24 @@
+"""Builds the hosted models that the settings switch on.
+
+The imports are local because the SDK adds about 30 MB to each process that loads it.
+"""
+
+from cranny.hosted.interface import HostedAdvisor
+from cranny.hosted.settings import HostedSettings
+from cranny.speech.interface import Transcriber
+
+
+def create_hosted_advisor(settings: HostedSettings) -> HostedAdvisor | None:
+    if not settings.advisor_model:
+        return None
+    from cranny.hosted.advisor import OpenAICompatibleAdvisor
+
+    return OpenAICompatibleAdvisor(settings)
+
+
+def create_hosted_transcriber(settings: HostedSettings) -> Transcriber | None:
+    if not settings.transcription_model:
+        return None
+    from cranny.hosted.transcriber import OpenAICompatibleTranscriber
+
+    return OpenAICompatibleTranscriber(settings)
