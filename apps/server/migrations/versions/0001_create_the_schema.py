@@ -20,17 +20,33 @@ def upgrade() -> None:
         "products",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", postgresql.JSONB(), nullable=False),
+        sa.Column("description", postgresql.JSONB(), nullable=False),
+        sa.Column("safety_notes", postgresql.JSONB(), nullable=True),
+        sa.Column("image_asset_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("pest_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("method", sa.Text(), nullable=False),
         sa.Column("is_biocide", sa.Boolean(), nullable=False),
         sa.Column("requires_sales_consultation", sa.Boolean(), nullable=False),
         sa.Column("active_substances", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("registration_number", sa.Text(), nullable=True),
+        sa.Column("manufacturer_contact", sa.Text(), nullable=True),
+        sa.Column("permitted_countries", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column(
+            "is_orderable",
+            sa.Boolean(),
+            sa.Computed("is_published AND NOT requires_sales_consultation", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
     )
     op.create_index(
         op.f("ix_products_pest_ids"), "products", ["pest_ids"], unique=False, postgresql_using="gin"
     )
+    op.create_index(op.f("ix_products_position_id"), "products", ["position", "id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -131,7 +147,21 @@ def upgrade() -> None:
         "variants",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("size_label", postgresql.JSONB(), nullable=False),
+        sa.Column("content_amount", sa.Numeric(precision=9, scale=2), nullable=False),
+        sa.Column("content_unit", sa.Text(), nullable=False),
+        sa.Column("base_price_unit", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("sale_price_cents", sa.Integer(), nullable=True),
+        sa.Column("reference_price_cents", sa.Integer(), nullable=True),
+        sa.Column(
+            "is_on_sale",
+            sa.Boolean(),
+            sa.Computed("(sale_price_cents < reference_price_cents) IS TRUE", persisted=True),
+            nullable=False,
+        ),
         sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
         sa.CheckConstraint("stock >= 0", name=op.f("ck_variants_stock_not_negative")),
         sa.ForeignKeyConstraint(
             ["product_id"], ["products.id"], name=op.f("fk_variants_product_id")
@@ -190,6 +220,20 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "conversation_id", "pest_id", name=op.f("uq_plans_conversation_id_pest_id")
         ),
+    )
+    op.create_table(
+        "price_changes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("variant_id", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["variants.id"], name=op.f("fk_price_changes_variant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+    )
+    op.create_index(
+        op.f("ix_price_changes_variant_id"), "price_changes", ["variant_id"], unique=False
     )
     op.create_table(
         "counts",
@@ -322,6 +366,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_identifications_conversation_id"), table_name="identifications")
     op.drop_table("identifications")
     op.drop_table("counts")
+    op.drop_index(op.f("ix_price_changes_variant_id"), table_name="price_changes")
+    op.drop_table("price_changes")
     op.drop_table("plans")
     op.drop_index(op.f("ix_corrections_user_id"), table_name="corrections")
     op.drop_index(op.f("ix_corrections_created_at"), table_name="corrections")
@@ -342,6 +388,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_products_position_id"), table_name="products")
     op.drop_index(op.f("ix_products_pest_ids"), table_name="products", postgresql_using="gin")
     op.drop_table("products")
     op.drop_table("assets")
