@@ -17,6 +17,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
     op.create_table(
+        "outgoing_mails",
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(op.f("ix_outgoing_mails_due_at"), "outgoing_mails", ["due_at"], unique=False)
+    op.create_table(
         "products",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", postgresql.JSONB(), nullable=False),
@@ -47,6 +59,16 @@ def upgrade() -> None:
         op.f("ix_products_pest_ids"), "products", ["pest_ids"], unique=False, postgresql_using="gin"
     )
     op.create_index(op.f("ix_products_position_id"), "products", ["position", "id"], unique=False)
+    op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
+    )
+    op.create_index(
+        op.f("ix_push_tickets_created_at"), "push_tickets", ["created_at"], unique=False
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -202,6 +224,29 @@ def upgrade() -> None:
     op.create_index(op.f("ix_corrections_created_at"), "corrections", ["created_at"], unique=False)
     op.create_index(op.f("ix_corrections_user_id"), "corrections", ["user_id"], unique=False)
     op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("notifies_orders", sa.Boolean(), nullable=False),
+        sa.Column("notifies_appointments", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_devices_auth_session_id")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
+    )
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
@@ -292,6 +337,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "outgoing_pushes",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_outgoing_pushes_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_pushes")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_pushes_device_id"), "outgoing_pushes", ["device_id"], unique=False
+    )
+    op.create_index(op.f("ix_outgoing_pushes_due_at"), "outgoing_pushes", ["due_at"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -361,6 +428,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_conversation_id_turn_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_conversation_id_created_at_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_outgoing_pushes_due_at"), table_name="outgoing_pushes")
+    op.drop_index(op.f("ix_outgoing_pushes_device_id"), table_name="outgoing_pushes")
+    op.drop_table("outgoing_pushes")
     op.drop_index(op.f("ix_identifications_user_id_created_at_id"), table_name="identifications")
     op.drop_index(op.f("ix_identifications_plan_id"), table_name="identifications")
     op.drop_index(op.f("ix_identifications_conversation_id"), table_name="identifications")
@@ -369,6 +439,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_price_changes_variant_id"), table_name="price_changes")
     op.drop_table("price_changes")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_corrections_user_id"), table_name="corrections")
     op.drop_index(op.f("ix_corrections_created_at"), table_name="corrections")
     op.drop_index(op.f("ix_corrections_conversation_id"), table_name="corrections")
@@ -388,7 +460,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_index(op.f("ix_push_tickets_created_at"), table_name="push_tickets")
+    op.drop_table("push_tickets")
     op.drop_index(op.f("ix_products_position_id"), table_name="products")
     op.drop_index(op.f("ix_products_pest_ids"), table_name="products", postgresql_using="gin")
     op.drop_table("products")
+    op.drop_index(op.f("ix_outgoing_mails_due_at"), table_name="outgoing_mails")
+    op.drop_table("outgoing_mails")
     op.drop_table("assets")
