@@ -12,6 +12,7 @@ from cranny.assets import routes as asset_routes
 from cranny.conversations import routes as conversation_routes
 from cranny.database import db, parse_database_url
 from cranny.media import routes as media_routes
+from cranny.notifications import routes as notification_routes
 from cranny.pests import routes as pest_routes
 from cranny.plans import routes as plan_routes
 from cranny.rate_limits import limiter
@@ -37,6 +38,7 @@ BLUEPRINTS = [
     conversation_routes.blueprint,
     plan_routes.blueprint,
     report_routes.blueprint,
+    notification_routes.blueprint,
     commands.blueprint,
     model_commands.blueprint,
 ]

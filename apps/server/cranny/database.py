@@ -60,3 +60,8 @@ def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:
     It is a sum, not a maximum, because transactions can commit out of timestamp order.
     """
     return db.session.scalar(select(func.sum(func.extract("epoch", updated_at))))
+
+
+def lock_key(key: str) -> None:
+    """Makes other transactions that lock `key` wait until this one ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

@@ -6,7 +6,10 @@ from typing import cast
 from flask import current_app
 
 from cranny.hosted.interface import HostedAdvisor
+from cranny.jobs.interface import JobQueue
+from cranny.live.interface import ChangePublisher
 from cranny.media.storage import MediaStorage
+from cranny.notifications.interface import MailSender, PushSender
 from cranny.settings import Settings
 from cranny.speech.interface import Transcriber
 from cranny.vision.interface import PhotoClassifier
@@ -14,6 +17,10 @@ from cranny.vision.interface import PhotoClassifier
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
+    job_queue: JobQueue
+    change_publisher: ChangePublisher
+    mail_sender: MailSender
+    push_sender: PushSender
     media_storage: MediaStorage
     photo_classifier: PhotoClassifier
     transcriber: Transcriber

@@ -11,6 +11,7 @@ from cranny.pests.catalogue import get_catalogue
 from cranny.vision.download import BackboneDownloadError, download_backbone
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database
+from dev.jobs import start_scheduler
 from dev.settings import DevSettings
 
 
@@ -45,6 +46,7 @@ def run_server(reset: bool, download_model: bool) -> None:
         except ContentError as error:
             raise click.ClickException(str(error)) from error
         get_catalogue()
+    start_scheduler(app)
     click.echo(f"API: http://localhost:{settings.port}")
     # Listens on every interface, so that a phone on the same network can connect.
     app.run(host="0.0.0.0", port=settings.port)

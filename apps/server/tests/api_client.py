@@ -40,6 +40,16 @@ class ApiClient:
     def upload(self, content, path="/media"):
         return self.post(path, data={"file": (io.BytesIO(content), "upload")})
 
+    def register_device(self, push_token=None, **toggles):
+        """Registers a push token, with both toggles on by default, and returns it."""
+        body = {
+            "pushToken": push_token or f"ExponentPushToken[{uuid4().hex}]",
+            "notifiesOrders": True,
+            "notifiesAppointments": True,
+            **toggles,
+        }
+        return self.put("/device", json=body).json["pushToken"]
+
     def upload_photo(self):
         return self.upload(encode_image()).json["url"]
 

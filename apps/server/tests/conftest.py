@@ -4,7 +4,6 @@ from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-from cranny.vision.classifier import load_photo_classifier
 from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
 
@@ -15,9 +14,12 @@ from cranny.media.storage import DirectoryStorage
 from cranny.rate_limits import limiter
 from cranny.services import Services
 from cranny.speech.moonshine import MoonshineTranscriber
+from cranny.vision.classifier import load_photo_classifier
 from dev.databases import create_database_if_missing, drop_database, rename_database_url
+from dev.senders import FakeMailSender, FakePushSender
 from dev.settings import DevSettings
 from tests.api_client import ApiClient
+from tests.background import ImmediateJobQueue, RecordingChangePublisher
 
 CONTENT_TABLES = {"assets", "renditions", "pests", "sign_plates"}
 
@@ -41,6 +43,10 @@ def media_directory(tmp_path_factory):
 @pytest.fixture(scope="session")
 def session_services(tmp_path_factory, media_directory):
     return Services(
+        job_queue=ImmediateJobQueue(),
+        change_publisher=RecordingChangePublisher(),
+        mail_sender=FakeMailSender(),
+        push_sender=FakePushSender(),
         media_storage=DirectoryStorage(media_directory),
         photo_classifier=load_photo_classifier(tmp_path_factory.mktemp("no-models")),
         transcriber=MoonshineTranscriber(),
@@ -61,6 +67,9 @@ def app(session_app, session_services):
     """The app without an active context. Use `with app.app_context():` to reach the database."""
     yield session_app
     session_app.extensions["services"] = session_services
+    session_services.mail_sender.sent.clear()
+    session_services.push_sender.sent.clear()
+    session_services.change_publisher.changes.clear()
     with session_app.app_context():
         limiter.reset()
         for table in reversed(db.metadata.sorted_tables):
@@ -72,6 +81,21 @@ def app(session_app, session_services):
 @pytest.fixture
 def services(app):
     return app.extensions["services"]
+
+
+@pytest.fixture
+def sent_mail(services):
+    return services.mail_sender.sent
+
+
+@pytest.fixture
+def sent_pushes(services):
+    return services.push_sender.sent
+
+
+@pytest.fixture
+def published_changes(services):
+    return services.change_publisher.changes
 
 
 @pytest.fixture

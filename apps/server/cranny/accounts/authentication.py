@@ -1,12 +1,13 @@
 """Bearer authentication for routes: `@blueprint.auth_required(auth)`."""
 
 from typing import cast
+from uuid import UUID
 
 from apiflask import HTTPTokenAuth
 from flask import request
 
 from cranny.accounts.models import User
-from cranny.accounts.tokens import find_token_user
+from cranny.accounts.tokens import decode_session_id, find_token_user
 
 
 def verify_token(token: str) -> User | None:
@@ -20,3 +21,7 @@ auth.verify_token(verify_token)
 
 def get_current_user() -> User:
     return cast(User, auth.current_user)
+
+
+def get_current_session_id() -> UUID:
+    return cast(UUID, decode_session_id(auth.get_auth().token))

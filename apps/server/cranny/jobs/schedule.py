@@ -1,0 +1,14 @@
+"""Every background job, with the interval at which the scheduler queues it."""
+
+from datetime import timedelta
+
+from cranny.jobs.interface import Job
+from cranny.media.service import purge_photos
+from cranny.notifications.delivery import check_push_receipts, send_due_mail, send_due_pushes
+
+PERIODIC_JOBS: list[tuple[Job, timedelta]] = [
+    (send_due_mail, timedelta(seconds=10)),
+    (send_due_pushes, timedelta(seconds=10)),
+    (check_push_receipts, timedelta(minutes=15)),
+    (purge_photos, timedelta(minutes=10)),
+]
