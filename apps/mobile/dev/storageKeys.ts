@@ -7,3 +7,6 @@ export function getPermissionKey(name: PermissionName): string {
 }
 
 export type PermissionName = 'camera' | 'microphone' | 'notifications';
+
+/** A JSON array of the local notifications that a phone would have scheduled. */
+export const SCHEDULED_NOTIFICATIONS_KEY = 'cranny.dev.scheduledNotifications';

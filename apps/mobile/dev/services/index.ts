@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/types';
 import { API_URL_KEY } from '../storageKeys';
 import { microphone } from './microphone';
 import { network } from './network';
+import { notifications } from './notifications';
 import { pendingFiles } from './pendingFiles';
 import { photos } from './photos';
 import { secureStorage } from './secureStorage';
@@ -16,6 +17,7 @@ export const browserServices: Services = {
   haptics: { playTap() {}, playSuccess() {} },
   microphone,
   network,
+  notifications,
   pendingFiles,
   photos,
   secureStorage,

@@ -82,12 +82,30 @@ export interface Uploader {
   upload(request: UploadRequest): Promise<{ status: number; body: string }>;
 }
 
+export type LocalNotification = {
+  id: string;
+  title: string;
+  body: string;
+  date: Date;
+  /** The route that a tap opens. */
+  path: string;
+};
+
+export interface Notifications {
+  permission: Permission;
+  listScheduledIds(): Promise<string[]>;
+  /** Replaces a scheduled notification that has the same `id`. */
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+}
+
 /** Everything that the app needs from the device. Each entry point supplies one implementation. */
 export interface Services {
   apiUrl: string;
   haptics: Haptics;
   microphone: Microphone;
   network: Network;
+  notifications: Notifications;
   pendingFiles: PendingFiles;
   photos: Photos;
   secureStorage: SecureStorage;

@@ -1,3 +1,4 @@
 export { common } from './common';
 export { errors } from './errors';
 export { home } from './home';
+export { notifications } from './notifications';

@@ -3,6 +3,7 @@ import { getApiUrl } from './apiUrl';
 import { haptics } from './haptics';
 import { microphone } from './microphone';
 import { network } from './network';
+import { notifications } from './notifications';
 import { pendingFiles } from './pendingFiles';
 import { photos } from './photos';
 import { secureStorage } from './secureStorage';
@@ -14,6 +15,7 @@ export const nativeServices: Services = {
   haptics,
   microphone,
   network,
+  notifications,
   pendingFiles,
   photos,
   secureStorage,

@@ -1,0 +1,7 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {
+  channels: {
+    reminders: 'Erinnerungen',
+  },
+};
