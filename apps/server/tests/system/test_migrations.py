@@ -1,0 +1,11 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from cranny.database import db
+
+
+def test_migrations_produce_the_models_schema(app):
+    with app.app_context():
+        context = MigrationContext.configure(db.session.connection())
+
+        assert compare_metadata(context, db.metadata) == []
