@@ -83,6 +83,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column("summary", postgresql.JSONB(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("pest_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("cover_asset_id", sa.Text(), nullable=False),
+        sa.Column("ebook_file_ids", postgresql.JSONB(), nullable=False),
+        sa.Column("is_featured", sa.Boolean(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_asset_id"], ["assets.id"], name=op.f("fk_articles_cover_asset_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -113,6 +133,16 @@ def upgrade() -> None:
         "conversations",
         ["user_id", "updated_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "ebook_files",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("source", postgresql.JSONB(), nullable=False),
+        sa.Column("asset_id", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_ebook_files_asset_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ebook_files")),
     )
     op.create_table(
         "media",
@@ -229,8 +259,8 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=False),
-        sa.Column("notifies_orders", sa.Boolean(), nullable=False),
-        sa.Column("notifies_appointments", sa.Boolean(), nullable=False),
+        sa.Column("notify_orders", sa.Boolean(), nullable=False),
+        sa.Column("notify_appointments", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["auth_session_id"],
@@ -455,10 +485,12 @@ def downgrade() -> None:
         op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
     )
     op.drop_table("media")
+    op.drop_table("ebook_files")
     op.drop_index(op.f("ix_conversations_user_id_updated_at_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("articles")
     op.drop_table("users")
     op.drop_index(op.f("ix_push_tickets_created_at"), table_name="push_tickets")
     op.drop_table("push_tickets")
