@@ -11,6 +11,7 @@ from cranny.accounts import routes as account_routes
 from cranny.assets import routes as asset_routes
 from cranny.conversations import routes as conversation_routes
 from cranny.database import db, parse_database_url
+from cranny.guides import routes as guide_routes
 from cranny.media import routes as media_routes
 from cranny.notifications import routes as notification_routes
 from cranny.pests import routes as pest_routes
@@ -33,6 +34,7 @@ BLUEPRINTS = [
     account_routes.blueprint,
     asset_routes.blueprint,
     pest_routes.blueprint,
+    guide_routes.blueprint,
     media_routes.blueprint,
     speech_routes.blueprint,
     conversation_routes.blueprint,

@@ -8,7 +8,9 @@ from pydantic import BaseModel, ConfigDict, StringConstraints, ValidationError
 
 CONTENT_DIRECTORY = Path(__file__).parent.parent / "content"
 
-Slug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=80)]
+SLUG_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
+
+Slug = Annotated[str, StringConstraints(pattern=SLUG_PATTERN, max_length=80)]
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 

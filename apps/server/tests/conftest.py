@@ -21,7 +21,7 @@ from dev.settings import DevSettings
 from tests.api_client import ApiClient
 from tests.background import ImmediateJobQueue, RecordingChangePublisher
 
-CONTENT_TABLES = {"assets", "renditions", "pests", "sign_plates"}
+CONTENT_TABLES = {"assets", "renditions", "pests", "sign_plates", "articles", "ebook_files"}
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
