@@ -1,0 +1,256 @@
+not-sure: { en: Not sure, de: Weiß nicht }
+none-of-these: { en: None of these, de: Nichts davon }
+question-first:
+  en: A few animals fit that, so let's narrow it down.
+  de: Dazu passen mehrere Tiere. Grenzen wir es ein.
+question-without-clues: { en: "Let's find out together.", de: Finden wir es gemeinsam heraus. }
+question-after-fear:
+  en: Several animals look like this, many of them harmless, so let's check.
+  de: So sehen mehrere Tiere aus, viele davon harmlos. Prüfen wir es.
+question-after-photo:
+  en: The photo fits more than one animal.
+  de: Das Foto passt zu mehreren Tieren.
+question-after-rejection:
+  en: Thanks for telling me. Let's look again.
+  de: Danke für den Hinweis. Schauen wir noch einmal.
+question-after-doubt:
+  en: That makes me less sure, so let's check again.
+  de: Jetzt bin ich weniger sicher. Prüfen wir es noch einmal.
+question-next: { en: "Thanks, that helps.", de: "Danke, das hilft." }
+question-after-not-sure:
+  en: No problem, let's try something else.
+  de: Kein Problem, versuchen wir es anders.
+question-last: { en: One last question., de: Eine letzte Frage. }
+question-optional:
+  en: If you like, one more answer would help me rule out a look-alike.
+  de: Wenn Sie möchten, hilft mir eine weitere Antwort, eine Verwechslung auszuschließen.
+question-repeated:
+  en: I did not understand that. Pick an answer, or describe it in other words.
+  de: >-
+    Das habe ich nicht verstanden. Wählen Sie eine Antwort oder beschreiben Sie es mit anderen
+    Worten.
+result-high: { en: "{name}: this is a clear match.", de: "{name}: Das passt sehr gut." }
+result-medium:
+  en: "{name}: this is the best match, though I am not certain."
+  de: "{name}: Das passt am besten, ganz sicher bin ich aber nicht."
+result-low:
+  en: >-
+    Most likely: {name}. I cannot be sure from this, so compare the alternatives. A sharp photo
+    would help.
+  de: >-
+    Am wahrscheinlichsten: {name}. Sicher bin ich nicht, vergleichen Sie deshalb die Alternativen.
+    Ein scharfes Foto würde helfen.
+result-chosen:
+  en: >-
+    {name}: here is the plan for your choice. The percentage shows how well it fits what you told
+    me.
+  de: >-
+    {name}: Hier ist der Plan zu Ihrer Auswahl. Die Prozentzahl zeigt, wie gut sie zu Ihren Angaben
+    passt.
+result-unchanged:
+  en: Thanks. My result stays the same ({name}), and so does your plan.
+  de: Danke. Mein Ergebnis bleibt gleich ({name}), Ihr Plan auch.
+result-unchanged-unsure:
+  en: No problem. Follow the plan for now ({name}), and tell me if you notice anything new.
+  de: >-
+    Kein Problem. Folgen Sie vorerst dem Plan ({name}) und schreiben Sie mir, wenn Ihnen etwas Neues
+    auffällt.
+comparison:
+  en: >-
+    {name}: from what you told me, I put that at no more than {percent}%. How to recognise it:
+    {difference}. If that matches, tell me what you see.
+  de: >-
+    {name}: Nach Ihren Angaben schätze ich das auf höchstens {percent} %. So erkennen Sie es:
+    {difference}. Wenn das passt, beschreiben Sie mir, was Sie sehen.
+matched-photo: { en: Your photo, de: Ihr Foto }
+matched-name: { en: The name you gave, de: Von Ihnen benannt }
+matched-size: { en: "About {size_mm} mm", de: "Etwa {size_mm} mm" }
+unlisted-named:
+  en: >-
+    This sounds like an animal that is not in my catalogue: {name}. {advice} If that does not fit,
+    tell me more or send a photo.
+  de: >-
+    Das klingt nach einem Tier, das nicht in meinem Katalog steht: {name}. {advice} Wenn das nicht
+    passt, beschreiben Sie mehr oder schicken Sie ein Foto.
+unlisted-unknown:
+  en: >-
+    This does not match any animal in my catalogue well. Many strays from outdoors are harmless, so
+    use no insecticide. Keep one in a jar and send a sharp photo, or show it to a local pest advice
+    service.
+  de: >-
+    Das passt zu keinem Tier in meinem Katalog gut. Viele Irrgäste von draußen sind harmlos,
+    verwenden Sie deshalb kein Insektizid. Bewahren Sie ein Tier in einem Glas auf und schicken Sie
+    ein scharfes Foto oder zeigen Sie es einer Beratungsstelle.
+bites-unexplained:
+  en: >-
+    That sounds wearing. Bites and itching alone cannot tell anyone which animal it is, or whether
+    it is one, so an insecticide is unlikely to help and may irritate your skin. Put sticky traps by
+    the bed for two weeks, check the mattress seams for black dots, and send me a photo of anything
+    you find. Please see a doctor as well: many causes can be treated. Do you have pets or a bird's
+    nest nearby, have you travelled lately, and is anyone else affected?
+  de: >-
+    Das klingt belastend. An Stichen und Juckreiz allein kann niemand erkennen, ob und welches Tier
+    dahintersteckt. Ein Insektizid hilft deshalb kaum und kann die Haut reizen. Stellen Sie zwei
+    Wochen Klebefallen ans Bett, suchen Sie die Matratzennähte nach schwarzen Punkten ab und
+    schicken Sie mir ein Foto von jedem Fund. Bitte lassen Sie sich auch ärztlich untersuchen: Viele
+    Ursachen sind gut behandelbar. Haben Sie Haustiere oder ein Vogelnest in der Nähe, waren Sie
+    verreist, und ist noch jemand betroffen?
+bites-repeated:
+  en: >-
+    Without a find I cannot name an animal or recommend an insecticide. Keep the sticky traps out
+    for two weeks, look at the mattress seams, comb any pet over white paper, and tell a doctor what
+    you told me. As soon as you find something, describe it or send a photo.
+  de: >-
+    Ohne einen Fund kann ich kein Tier nennen und kein Insektizid empfehlen. Lassen Sie die
+    Klebefallen zwei Wochen stehen, prüfen Sie die Matratzennähte, kämmen Sie Haustiere über weißem
+    Papier aus und schildern Sie alles auch in der Arztpraxis. Sobald Sie etwas finden, beschreiben
+    Sie es oder schicken Sie ein Foto.
+bites-found-animal: { en: I found an insect, de: Ich habe ein Insekt gefunden }
+bites-found-nothing: { en: I have found nothing, de: Ich habe nichts gefunden }
+photo-no-animal:
+  en: >-
+    I cannot make out an animal in the photo. Try a closer, sharper one in good light, or describe
+    what you saw.
+  de: >-
+    Auf dem Foto erkenne ich kein Tier. Versuchen Sie ein näheres, schärferes bei gutem Licht oder
+    beschreiben Sie, was Sie gesehen haben.
+photo-unavailable:
+  en: I cannot read photos at the moment, so I will go by what you tell me.
+  de: Ich kann gerade keine Fotos auswerten und richte mich deshalb nach Ihren Angaben.
+photo-missing:
+  en: No photo came with your message. You can add one with the camera button.
+  de: Ihre Nachricht enthielt kein Foto. Sie können eines über die Kamera-Taste hinzufügen.
+greeting:
+  en: Hello! Tell me what you found and where, or send a photo.
+  de: Hallo! Beschreiben Sie, was Sie wo gefunden haben, oder schicken Sie ein Foto.
+thanks:
+  en: You are welcome. Write again if you notice anything new.
+  de: Gern. Schreiben Sie mir, wenn Ihnen etwas Neues auffällt.
+about-advisor:
+  en: >-
+    I am an automated advisor for pests in and around the home. Describe an animal or its traces, or
+    send a photo, and I will say what it probably is and what to do.
+  de: >-
+    Ich bin ein automatischer Berater für Schädlinge in Haus und Garten. Beschreiben Sie ein Tier
+    oder seine Spuren oder schicken Sie ein Foto. Dann sage ich Ihnen, was es wohl ist und was
+    hilft.
+off-topic:
+  en: >-
+    I can only help with animals and pests in and around the home. What did you find, and where?
+    Size and colour help too.
+  de: >-
+    Ich kann nur bei Tieren und Schädlingen in Haus und Garten helfen. Was haben Sie gefunden, und
+    wo? Auch Größe und Farbe helfen.
+unanswered:
+  en: >-
+    I have no reliable answer to that. You can ask about risks, causes, how long it takes or when to
+    get help, or describe something new.
+  de: >-
+    Darauf habe ich keine verlässliche Antwort. Sie können nach Risiken, Ursachen, Dauer oder
+    fachlicher Hilfe fragen oder etwas Neues beschreiben.
+suggest-pets: { en: "Is it dangerous for pets?", de: "Ist das für Haustiere gefährlich?" }
+suggest-duration: { en: "How long will this take?", de: "Wie lange dauert das?" }
+suggest-cause: { en: "Where do they come from?", de: "Woher kommen sie?" }
+suggest-professional: { en: "Do I need a professional?", de: "Brauche ich einen Fachbetrieb?" }
+products:
+  en: Your plan lists the products that suit this case, if any do.
+  de: Passende Produkte stehen in Ihrem Plan, sofern es welche gibt.
+products-harmless:
+  en: You do not need any product. This animal does no harm that would justify treatment.
+  de: >-
+    Sie brauchen kein Produkt. Dieses Tier richtet keinen Schaden an, der eine Bekämpfung
+    rechtfertigt.
+products-protected:
+  en: It is protected, so use only deterrents and sealing, never poison or traps.
+  de: Die Art ist geschützt. Nutzen Sie nur Vergrämung und Abdichtung, nie Gift oder Fallen.
+product-safety:
+  en: >-
+    No product is free of risk, so follow its label and start with the non-chemical steps. Keep
+    baits and traps away from children and pets. Pyrethrum and ingredients ending in -thrin are
+    poisonous to cats and fish, and a dog's flea product must never go on a cat.
+  de: >-
+    Kein Produkt ist ohne Risiko. Halten Sie sich an das Etikett und beginnen Sie mit den Schritten
+    ohne Chemie. Köder und Fallen gehören außer Reichweite von Kindern und Haustieren. Pyrethrum und
+    Wirkstoffe auf -thrin sind für Katzen und Fische giftig, und ein Flohmittel für Hunde darf nie
+    auf eine Katze.
+tenancy-germany:
+  en: >-
+    Tell your landlord in writing without delay, with photos and a deadline, and keep a specimen.
+    The landlord usually pays for a one-off infestation unless you caused it; a few silverfish or
+    spiders are not a defect. Do not hire a firm or withhold rent before asking a tenants'
+    association (Mieterverein). This is general information, not legal advice.
+  de: >-
+    Melden Sie den Befall unverzüglich schriftlich Ihrem Vermieter, mit Fotos und einer Frist, und
+    bewahren Sie ein Tier auf. Einen einmaligen Befall zahlt meist der Vermieter, sofern Sie ihn
+    nicht verursacht haben; einzelne Silberfischchen oder Spinnen sind kein Mangel. Fragen Sie einen
+    Mieterverein, bevor Sie eine Firma beauftragen oder Miete einbehalten. Das ist eine allgemeine
+    Information, keine Rechtsberatung.
+tenancy:
+  en: >-
+    Tell your landlord in writing without delay, with photos, and keep a specimen. Who pays depends
+    on local law and your lease, so ask a tenants' advice service before you hire a firm or withhold
+    rent.
+  de: >-
+    Melden Sie den Befall unverzüglich schriftlich Ihrem Vermieter, mit Fotos, und bewahren Sie ein
+    Tier auf. Wer zahlt, hängt vom örtlichen Recht und Ihrem Vertrag ab. Fragen Sie eine
+    Mieterberatung, bevor Sie eine Firma beauftragen oder Miete einbehalten.
+legal-general:
+  en: >-
+    In Germany you may control this animal when you have a reasonable cause. Use any product only as
+    its label says.
+  de: >-
+    In Deutschland dürfen Sie dieses Tier aus vernünftigem Grund bekämpfen. Verwenden Sie Produkte
+    nur nach Etikett.
+legal-wasp-nest:
+  en: >-
+    In Germany a wasp nest may be removed only with a reasonable cause. Hornets and wild bees are
+    specially protected, so have the species confirmed first.
+  de: >-
+    In Deutschland darf ein Wespennest nur aus vernünftigem Grund entfernt werden. Hornissen und
+    Wildbienen sind besonders geschützt, lassen Sie deshalb zuerst die Art bestätigen.
+legal-special:
+  en: >-
+    This animal is specially protected in Germany. You may not catch or kill it or damage its nest
+    without a permit from the nature conservation authority.
+  de: >-
+    Dieses Tier ist in Deutschland besonders geschützt. Ohne Genehmigung der Naturschutzbehörde
+    dürfen Sie es nicht fangen oder töten und sein Nest nicht beschädigen.
+legal-strict:
+  en: >-
+    This animal is strictly protected in Germany. Catching, killing or disturbing it, or blocking
+    its roost, can be a crime. Ask the nature conservation authority first.
+  de: >-
+    Dieses Tier ist in Deutschland streng geschützt. Es zu fangen, zu töten, zu stören oder sein
+    Quartier zu verschließen, kann strafbar sein. Fragen Sie zuerst die Naturschutzbehörde.
+legal-game:
+  en: >-
+    In Germany this animal falls under hunting law. You may deter it and close gaps once it has
+    left, but trapping or killing is a matter for the hunting authority.
+  de: >-
+    In Deutschland unterliegt dieses Tier dem Jagdrecht. Sie dürfen es vergrämen und Zugänge
+    schließen, sobald es fort ist. Fang und Tötung sind Sache der Jagdbehörde.
+legal-invasive:
+  en: >-
+    This is a listed invasive species in the EU. You may not keep, transport or release it. Report
+    it, and leave removal to specialists.
+  de: >-
+    Diese Art ist in der EU als invasiv gelistet. Sie dürfen sie nicht halten, transportieren oder
+    freilassen. Melden Sie den Fund und überlassen Sie die Beseitigung Fachleuten.
+legal-vertebrate:
+  en: >-
+    In Germany animal welfare law limits how this animal may be controlled. Glue boards, drowning
+    and home-made poison are not acceptable.
+  de: >-
+    In Deutschland begrenzt das Tierschutzrecht, wie dieses Tier bekämpft werden darf. Klebefallen,
+    Ertränken und selbst gemischtes Gift scheiden aus.
+legal-domestic:
+  en: Honey bees are kept animals. Do not spray them; a local beekeeper will collect a swarm.
+  de: >-
+    Honigbienen sind Nutztiere. Besprühen Sie sie nicht; ein Imker aus der Nähe holt einen Schwarm
+    ab.
+legal-see-notice:
+  en: The legal notice in your plan has the details.
+  de: Einzelheiten stehen im Rechtshinweis Ihres Plans.
+legal-abroad:
+  en: The rules where you live may differ, so check them locally.
+  de: An Ihrem Wohnort können andere Regeln gelten. Bitte prüfen Sie diese.

@@ -1,0 +1,114 @@
+beetle:
+  label: { en: Beetle, de: Käfer }
+  en: beetle, beetles, beetle like
+  de: Käfer, Käferchen, Käferlein, käferartig
+moth:
+  label: { en: Moth, de: Motte }
+  en: moth, moths, little butterfly, tiny butterfly, miller moth
+  de: Motte, Motten, Falter, Nachtfalter, kleine Schmetterlinge, Zünsler
+fly:
+  label: { en: Fly, de: Fliege }
+  en: fly, flies, a fly, flys, fly like
+  de: Fliege, Fliegen, Brummer
+gnat:
+  label: { en: Tiny fly or gnat, de: Kleine Fliege oder Mücke }
+  en: >-
+    gnat, gnats, midge, midges, midgies, tiny flies, little flies, small flies, tiny fly, tiny black
+    flies, little black flies, small black flies
+  de: >-
+    Mücke, Mücken, Mückchen, Minifliegen, kleine Fliegen, winzige Fliegen, kleine schwarze Fliegen,
+    Fliegchen
+mosquito:
+  label: { en: Mosquito, de: Stechmücke }
+  en: mosquito, mosquitoes, mozzie, mossie, skeeter
+  de: Mücke, Mücken, Stechmücke, Moskito, Gelse, Schnake
+wasp:
+  label: { en: Wasp, de: Wespe }
+  en: wasp, wasps
+  de: Wespe, Wespen
+hornet:
+  label: { en: Hornet, de: Hornisse }
+  en: hornet, hornets, giant wasp, huge wasp, massive wasp, enormous wasp
+  de: Hornisse, Hornissen, Riesenwespe, riesige Wespe
+bee:
+  label: { en: Bee, de: Biene }
+  en: bee, bees, wild bee, solitary bee
+  de: Biene, Bienen, Wildbiene, Bienchen
+ant:
+  label: { en: Ant, de: Ameise }
+  en: ant, ants
+  de: Ameise, Ameisen
+termite:
+  label: { en: Termite, de: Termite }
+  en: termite, termites, white ants, swarmers
+  de: Termite, Termiten
+cockroach:
+  label: { en: Cockroach, de: Schabe }
+  en: cockroach, cockroaches, roach, roaches, water bug, waterbug
+  de: Schabe, Schaben, Kakerlake, Kakerlaken, Küchenschabe
+true-bug:
+  label: { en: True bug, de: Wanze }
+  en: stink bug, stinkbug, shield bug, shieldbug
+  de: Wanze, Wanzen, Stinkwanze, Stinkkäfer, Baumwanze
+bristletail:
+  label: { en: Silverfish type, de: Fischchen }
+  en: silverfish, bristletail
+  de: Fischchen, Silberfisch, Silberfischchen
+larva:
+  label: { en: Larva, de: Larve }
+  en: >-
+    larva, larvae, larvas, worm, worms, wormy, wormlike, maggot, maggots, grub, grubs, caterpillar,
+    caterpillars, inchworm
+  de: >-
+    Larve, Larven, Wurm, Würmer, Würmchen, Made, Maden, Raupe, Raupen, Räupchen, Engerling,
+    wurmartig
+spider:
+  label: { en: Spider, de: Spinne }
+  en: spider, spiders, spidery, tarantula
+  de: Spinne, Spinnen, spinnenartig, Vogelspinne
+mite:
+  label: { en: Mite, de: Milbe }
+  en: mite, mites
+  de: Milbe, Milben, Spinnchen
+tick:
+  label: { en: Tick, de: Zecke }
+  en: tick, ticks
+  de: Zecke, Zecken, Zeck
+flea:
+  label: { en: Flea, de: Floh }
+  en: flea, fleas
+  de: Floh, Flöhe
+louse:
+  label: { en: Louse, de: Laus }
+  en: louse, lice
+  de: Laus, Läuse
+centipede:
+  label: { en: Centipede or millipede, de: Hundert- oder Tausendfüßer }
+  en: centipede, millipede, thousand legger, hundred legger
+  de: Hundertfüßer, Hundertfüßler, Tausendfüßer, Tausendfüßler
+slug:
+  label: { en: Slug or snail, de: Schnecke }
+  en: slug, slugs, snail, snails
+  de: Schnecke, Schnecken, Nacktschnecke
+mouse:
+  label: { en: Mouse, de: Maus }
+  en: mouse, mice, mousey, rodent
+  de: Maus, Mäuse, Mäuschen, Nager, Nagetier
+rat:
+  label: { en: Rat, de: Ratte }
+  en: rat, rats, rodent
+  de: Ratte, Ratten, Nager, Nagetier
+mammal:
+  label: { en: Larger animal, de: Größeres Tier }
+  en: >-
+    mammal, weasel, ferret, stoat, furry animal, some animal, an animal, cat sized, size of a cat,
+    paws
+  de: Säugetier, Wiesel, Frettchen, katzengroß, Pfoten
+bird:
+  label: { en: Bird, de: Vogel }
+  en: bird, birds, chicks, cooing
+  de: Vogel, Vögel, Küken, gurren
+cricket:
+  label: { en: Cricket, de: Grille }
+  en: cricket, grasshopper, locust
+  de: Grille, Heuschrecke, Grashüpfer

@@ -1,0 +1,95 @@
+"""The one probability distribution that all evidence of a conversation updates."""
+
+import math
+from collections.abc import Mapping
+
+import numpy as np
+
+from cranny.advisor.catalogue import Catalogue, Vector
+from cranny.advisor.questions import QuestionBank
+from cranny.advisor.scoring import DescriptionScorer
+from cranny.advisor.state import ConversationState
+from cranny.advisor.types import ConfidenceBand, Context, Likelihoods
+
+HIGH_CONFIDENCE = 0.8
+MEDIUM_CONFIDENCE = 0.5
+MAX_CONFIDENCE = 0.99
+
+MAX_PHOTO_LOG_RATIO = math.log(10_000)
+MAX_HOSTED_LOG_RATIO = math.log(50)
+_MAX_PHOTO_LOG_RATIO_OVER_CAUTION = math.log(30)
+"""How far photos may favour a species over a look-alike that is costly to miss."""
+_CHOICE_LOG_RATIO = math.log(5)
+
+
+def get_band(confidence: float) -> ConfidenceBand:
+    if confidence >= HIGH_CONFIDENCE:
+        return "high"
+    return "medium" if confidence >= MEDIUM_CONFIDENCE else "low"
+
+
+def apply_softmax(scores: Vector) -> Vector:
+    weights = np.exp(scores - scores.max(axis=-1, keepdims=True))
+    probabilities: Vector = weights / weights.sum(axis=-1, keepdims=True)
+    return probabilities
+
+
+def accumulate_log_ratios(
+    log_ratios: Mapping[str, float], likelihoods: Likelihoods, limit: float
+) -> dict[str, float]:
+    """Adds `likelihoods` to `log_ratios`. No total exceeds `limit` in either direction."""
+    floor = 1e-12
+    totals = dict(log_ratios)
+    for pest_id, likelihood in likelihoods.by_pest_id.items():
+        log_ratio = math.log(max(floor, likelihood) / max(floor, likelihoods.unlisted))
+        totals[pest_id] = round(min(limit, max(-limit, totals.get(pest_id, 0) + log_ratio)), 3)
+    return totals
+
+
+class Belief:
+    def __init__(self, catalogue: Catalogue, probabilities: Vector) -> None:
+        self.catalogue = catalogue
+        self.probabilities = probabilities
+        self._species_probabilities = catalogue.is_same_species @ probabilities
+        self.ranking = self._rank_pests()
+        """Pest indices by falling confidence. The likeliest life stage represents each species."""
+
+    def get_confidence(self, index: int) -> float:
+        """Returns the probability of all life stages of the species together, in whole percent."""
+        return min(MAX_CONFIDENCE, round(float(self._species_probabilities[index]), 2))
+
+    def find_leading_non_pest(self) -> int:
+        return int(np.argmax(np.where(self.catalogue.is_pest, -1, self.probabilities)))
+
+    def _rank_pests(self) -> list[int]:
+        stage_probabilities = np.where(self.catalogue.is_same_species, self.probabilities, -1)
+        is_representative = stage_probabilities.argmax(axis=1) == np.arange(len(self.catalogue))
+        is_ranked = is_representative & self.catalogue.is_pest & (self.probabilities > 0)
+        order = np.argsort(-self._species_probabilities, kind="stable")
+        return [int(index) for index in order[is_ranked[order]]]
+
+
+def calculate_belief(
+    state: ConversationState, context: Context, scorer: DescriptionScorer, questions: QuestionBank
+) -> Belief:
+    catalogue = scorer.catalogue
+    scores = scorer.score_description(state.description, context)
+    scores += questions.score_answers(state.answers)
+    scores += _score_photos(state.photo_log_ratios, catalogue)
+    scores += _to_vector(state.hosted_log_ratios, catalogue)
+    scores[catalogue.find_indices([state.chosen_pest_id or ""])] += _CHOICE_LOG_RATIO
+    rejected_indices = catalogue.find_indices(state.rejected_pest_ids)
+    scores[catalogue.is_same_species[rejected_indices].any(axis=0)] = -np.inf
+    scores[catalogue.off_topic_index] = -np.inf
+    return Belief(catalogue, apply_softmax(scores))
+
+
+def _to_vector(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:
+    return np.array([log_ratios.get(hypothesis.id, 0.0) for hypothesis in catalogue.hypotheses])
+
+
+def _score_photos(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:
+    scores = _to_vector(log_ratios, catalogue)
+    best_look_alike_scores = np.where(catalogue.is_look_alike, scores, -np.inf).max(axis=1)
+    floors = best_look_alike_scores - _MAX_PHOTO_LOG_RATIO_OVER_CAUTION
+    return np.where(catalogue.needs_caution, np.maximum(scores, floors), scores)

@@ -1,0 +1,96 @@
+"""Combines the descriptions of successive messages, and tells what kind of evidence one holds."""
+
+from collections.abc import Iterable
+
+from cranny.advisor.language import LANGUAGES
+from cranny.advisor.state import Description
+from cranny.advisor.tokens import split_words, stem_word
+from cranny.advisor.traits import TraitGroup, get_trait_group, load_traits
+
+MAX_STEM_COUNT = 300
+GENERIC_ANIMAL_TRAIT = "animal"
+UNSEEN_TRAIT = "unseen"
+_REPLACEABLE_GROUPS: tuple[TraitGroup, ...] = ("kind", "size", "colour", "place")
+
+
+def list_traits_in_groups(description: Description, groups: Iterable[TraitGroup]) -> list[str]:
+    """Returns the asserted traits that belong to one of `groups`."""
+    group_set = set(groups)
+    return [id_ for id_ in description.asserted_traits if get_trait_group(id_) in group_set]
+
+
+def has_animal_evidence(description: Description) -> bool:
+    """False when the text holds at most places, colours and circumstances."""
+    groups = {get_trait_group(trait_id) for trait_id in description.traits}
+    return bool(
+        description.names
+        or GENERIC_ANIMAL_TRAIT in description.traits
+        or groups & {"kind", "body", "behaviour", "sign", "symptom"}
+    )
+
+
+def has_evidence(description: Description) -> bool:
+    return bool(description.traits or description.names or description.sizes_mm)
+
+
+def count_clues(description: Description) -> int:
+    """Counts the statements that narrow down the species, which "a small bug" does not."""
+    vague_ids = {GENERIC_ANIMAL_TRAIT, *list_traits_in_groups(description, ["size", "context"])}
+    trait_count = len(description.traits.keys() - vague_ids)
+    return trait_count + len(description.sizes_mm) + bool(description.names)
+
+
+def is_sign_only(description: Description) -> bool:
+    """True when the user reports traces and has probably not seen the animal."""
+    if UNSEEN_TRAIT in description.asserted_traits:
+        return True
+    has_sighting = (
+        GENERIC_ANIMAL_TRAIT in description.asserted_traits
+        or description.asserted_names
+        or list_traits_in_groups(description, ["kind", "behaviour"])
+    )
+    return not has_sighting and bool(list_traits_in_groups(description, ["sign"]))
+
+
+def merge_descriptions(
+    earlier: Description, later: Description, *, is_correction: bool
+) -> Description:
+    """Adds `later` to `earlier`. A correction replaces the stated kind, size, colour or place."""
+    replaced_groups: set[TraitGroup | None] = set()
+    if is_correction:
+        replaced_groups = set(
+            map(get_trait_group, list_traits_in_groups(later, _REPLACEABLE_GROUPS))
+        )
+        if later.asserted_names:
+            replaced_groups.add("kind")
+        if "body" in later.sizes_mm:
+            replaced_groups.add("size")
+    retracted_ids = {
+        trait_id
+        for trait_id in earlier.traits
+        if later.traits.get(trait_id) == "denied" or get_trait_group(trait_id) in replaced_groups
+    }
+    retracted_stems = _collect_trait_stems(retracted_ids)
+    stems = [stem for stem in earlier.stems if stem not in retracted_stems] + later.stems
+    traits = {id_: value for id_, value in earlier.traits.items() if id_ not in retracted_ids}
+    if GENERIC_ANIMAL_TRAIT in later.asserted_traits or list_traits_in_groups(later, ["kind"]):
+        traits.pop(UNSEEN_TRAIT, None)
+    sizes_mm = dict(earlier.sizes_mm)
+    if "size" in replaced_groups:
+        sizes_mm.pop("body", None)
+    return Description(
+        stems=stems[-MAX_STEM_COUNT:],
+        traits=traits | later.traits,
+        names=later.names if "kind" in replaced_groups else earlier.names | later.names,
+        sizes_mm=sizes_mm | later.sizes_mm,
+    )
+
+
+def _collect_trait_stems(trait_ids: Iterable[str]) -> set[str]:
+    traits = load_traits()
+    return {
+        stem_word(word, language)
+        for trait_id in traits.keys() & set(trait_ids)
+        for language in LANGUAGES
+        for word in split_words(" ".join(traits[trait_id].definition.get(language)))
+    }

@@ -1,0 +1,105 @@
+"""Turns a text in English or German into a `Description`."""
+
+import re
+from collections.abc import Iterable, Mapping, Sequence
+
+from cranny.advisor.language import LANGUAGES, load_language_rules
+from cranny.advisor.lexicon import Lexicon, Match, Meaning
+from cranny.advisor.measurements import SizeExtractor, join_alternatives
+from cranny.advisor.polarity import assign_polarities
+from cranny.advisor.spelling import SpellingCorrector
+from cranny.advisor.state import Description, Polarity
+from cranny.advisor.tokens import normalize_text, split_tokens, split_words, stem_word
+from cranny.localization import Locale
+
+POLARITY_PREFIXES: Mapping[Polarity, str] = {"asserted": "", "suspected": "?", "denied": "!"}
+
+
+class LanguageParser:
+    def __init__(
+        self, language: Locale, names: Iterable[tuple[str, str]], corpus: Iterable[str]
+    ) -> None:
+        """`corpus` is correctly spelled text, whose words are never taken for typos."""
+        self._language = language
+        self._rules = load_language_rules(language)
+        self._lexicon = Lexicon(language, names)
+        self._sizes = SizeExtractor(self._rules.sizes)
+        self._misheard_pattern = re.compile(
+            rf"\b(?:{join_alternatives(self._rules.misheard_phrases)})\b"
+        )
+        known_words = {*split_words(" ".join(corpus)), *self._lexicon.words}
+        self._spelling = SpellingCorrector(
+            language, known_words | self._rules.stop_words, self._lexicon.words
+        )
+
+    def score_words(self, words: Sequence[str]) -> int:
+        """Returns how strongly `words` suggest this language. A stop word counts twice."""
+        return sum(
+            (word in self._spelling.known_words) + (word in self._rules.stop_words)
+            for word in words
+        )
+
+    def parse_text(self, text: str) -> Description:
+        corrected_text = self._misheard_pattern.sub(
+            lambda match: self._rules.misheard_phrases[match[0]], normalize_text(text)
+        )
+        sizes_mm, remainder = self._sizes.extract_sizes(corrected_text)
+        tokens = [self._spelling.correct_word(token) for token in split_tokens(remainder)]
+        stems = [stem_word(token, self._language) for token in tokens]
+        matches = self._lexicon.find_matches(tokens, stems)
+        polarities = assign_polarities(tokens, matches, self._rules)
+        traits, names = _collect_mentions(matches, polarities)
+        for match, polarity in zip(matches, polarities, strict=True):
+            is_neutral = all(meaning.role in ("neutral", "suspicion") for meaning in match.meanings)
+            for index in range(match.start, match.end):
+                stems[index] = "" if is_neutral else POLARITY_PREFIXES[polarity] + stems[index]
+        content_stems = [
+            stem
+            for token, stem in zip(tokens, stems, strict=True)
+            if stem and token.isalpha() and token not in self._rules.stop_words
+        ]
+        return Description(stems=content_stems, traits=traits, names=names, sizes_mm=sizes_mm)
+
+
+def _collect_mentions(
+    matches: Sequence[Match], polarities: Sequence[Polarity]
+) -> tuple[dict[str, Polarity], dict[str, Polarity]]:
+    """Returns traits and names. Of several mentions of one, an assertion prevails."""
+    traits: dict[str, Polarity] = {}
+    names: dict[str, Polarity] = {}
+    for match, polarity in zip(matches, polarities, strict=True):
+        for role, mention_id in match.meanings:
+            mentions = names if role == "name" else traits
+            if mention_id and mentions.get(mention_id) != "asserted":
+                mentions[mention_id] = _resolve_polarity(Meaning(role, mention_id), polarity)
+    return traits, names
+
+
+def _resolve_polarity(meaning: Meaning, phrase_polarity: Polarity) -> Polarity:
+    if meaning.role == "absent_trait":
+        return "denied"
+    if phrase_polarity == "suspected" and not meaning.is_identity:
+        return "asserted"
+    return phrase_polarity
+
+
+class DescriptionParser:
+    def __init__(
+        self,
+        names: Mapping[Locale, Iterable[tuple[str, str]]],
+        corpora: Mapping[Locale, Iterable[str]],
+    ) -> None:
+        self._parsers = {
+            language: LanguageParser(language, names[language], corpora[language])
+            for language in LANGUAGES
+        }
+
+    def parse_text(self, text: str, language: Locale) -> Description:
+        return self._parsers[language].parse_text(text)
+
+    def detect_language(self, text: str, default: Locale) -> Locale:
+        words = split_words(text)
+        return max(
+            LANGUAGES,
+            key=lambda language: (self._parsers[language].score_words(words), language == default),
+        )

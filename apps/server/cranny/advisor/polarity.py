@@ -1,0 +1,105 @@
+"""Decides whether a phrase is asserted, only suspected, or denied."""
+
+from collections.abc import Sequence
+
+from cranny.advisor.language import LanguageRules
+from cranny.advisor.lexicon import Match
+from cranny.advisor.state import Polarity
+from cranny.advisor.tokens import PUNCTUATION
+from cranny.advisor.traits import get_trait_group
+
+# Dictated text has no punctuation, so every scope also ends after a number of tokens.
+_NEGATION_SCOPE_LENGTH = 4
+_POSTFIX_SCOPE_LENGTH = 4
+_SUSPICION_SCOPE_LENGTH = 6
+
+
+def assign_polarities(
+    tokens: Sequence[str], matches: Sequence[Match], rules: LanguageRules
+) -> list[Polarity]:
+    """Returns the polarity of each of `matches`."""
+    denied_indices = _find_denied_indices(tokens, matches, rules)
+    polarities: list[Polarity] = []
+    suspicion_end: int | None = None
+    for index, match in enumerate(matches):
+        if any(meaning.role == "suspicion" for meaning in match.meanings):
+            suspicion_end = match.end
+        is_identity = any(meaning.is_identity for meaning in match.meanings)
+        if index in denied_indices:
+            polarities.append("denied")
+        elif is_identity and _is_suspected(tokens, match, suspicion_end, rules):
+            polarities.append("suspected")
+        else:
+            polarities.append("asserted")
+    return polarities
+
+
+def _is_in_scope(gap: Sequence[str], max_length: int, terminators: frozenset[str]) -> bool:
+    return len(gap) < max_length and PUNCTUATION.isdisjoint(gap) and terminators.isdisjoint(gap)
+
+
+def _is_suspected(
+    tokens: Sequence[str], match: Match, suspicion_end: int | None, rules: LanguageRules
+) -> bool:
+    if suspicion_end is not None and _is_in_scope(
+        tokens[suspicion_end : match.start], _SUSPICION_SCOPE_LENGTH, rules.scope_terminators
+    ):
+        return True
+    if any(get_trait_group(meaning.id) == "symptom" for meaning in match.meanings):
+        return True  # A compound such as "Flohbisse" is a guess at the cause of a symptom.
+    next_token = tokens[match.end] if match.end < len(tokens) else ""
+    if next_token == "?":
+        preceding = tokens[max(0, match.start - 8) : match.start]
+        return rules.open_question_words.isdisjoint(preceding)
+    return next_token in rules.suspicion_suffixes
+
+
+def _find_denied_indices(
+    tokens: Sequence[str], matches: Sequence[Match], rules: LanguageRules
+) -> set[int]:
+    denied_indices: set[int] = set()
+    for position, token in enumerate(tokens):
+        if token not in rules.negations:
+            continue
+        next_index = next(
+            (index for index, match in enumerate(matches) if match.end > position), len(matches)
+        )
+        if next_index < len(matches) and matches[next_index].start <= position:
+            continue  # The negation is part of a phrase such as "no legs" or "no idea".
+        following = _find_following_indices(tokens, matches, position, next_index, rules)
+        denied_indices.update(following)
+        if not following and next_index > 0 and token in rules.postfix_negations:
+            gap = tokens[matches[next_index - 1].end : position]
+            if _is_in_scope(gap, _POSTFIX_SCOPE_LENGTH, frozenset()):
+                denied_indices.add(next_index - 1)
+    return denied_indices
+
+
+def _find_following_indices(
+    tokens: Sequence[str],
+    matches: Sequence[Match],
+    position: int,
+    first_index: int,
+    rules: LanguageRules,
+) -> list[int]:
+    """Returns the phrase after the negation at `position` and those joined to it by "or"."""
+    indices: list[int] = []
+    scope_start = position + 1
+    for index in range(first_index, len(matches)):
+        gap = tokens[scope_start : matches[index].start]
+        if not _is_in_scope(gap, _NEGATION_SCOPE_LENGTH, rules.scope_terminators):
+            break
+        is_modified_noun = not gap and bool(indices) and _is_modifier(matches[index - 1])
+        if indices and not is_modified_noun and rules.negation_continuers.isdisjoint(gap):
+            break
+        indices.append(index)
+        scope_start = matches[index].end
+    return indices
+
+
+def _is_modifier(match: Match) -> bool:
+    """True for a phrase that extends a negation to the next one: "no big holes", "not like"."""
+    return any(
+        meaning.role == "suspicion" or get_trait_group(meaning.id) in ("size", "colour")
+        for meaning in match.meanings
+    )

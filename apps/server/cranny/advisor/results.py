@@ -1,0 +1,122 @@
+"""Explains an identification: the traits that matched, and the alternatives."""
+
+from cranny.advisor.belief import Belief, get_band
+from cranny.advisor.catalogue import POSSIBLE_STRENGTH
+from cranny.advisor.description import GENERIC_ANIMAL_TRAIT
+from cranny.advisor.hypotheses import Hypothesis
+from cranny.advisor.messages import format_message
+from cranny.advisor.questions import QuestionBank, get_caption
+from cranny.advisor.state import ConversationState
+from cranny.advisor.traits import get_trait_group, load_traits
+from cranny.advisor.types import Alternative, IdentificationReply
+from cranny.localization import Locale
+
+_MAX_MATCHED_TRAITS = 5
+_ALTERNATIVE_COUNT = 3
+_MAX_CAUTION_COUNT = 2
+_MIN_ALTERNATIVE_CONFIDENCE = 0.01
+_MIN_CAUTION_CONFIDENCE = 0.05
+_SIZE_MATCH_FACTOR = 1.3
+
+
+def build_identification(
+    index: int, belief: Belief, state: ConversationState, questions: QuestionBank, locale: Locale
+) -> IdentificationReply:
+    pest = belief.catalogue.hypotheses[index]
+    confidence = belief.get_confidence(index)
+    band = get_band(confidence)
+    is_chosen = pest.id == state.chosen_pest_id
+    return IdentificationReply(
+        pest_id=pest.id,
+        confidence=confidence,
+        band=band,
+        is_most_likely=band == "low" and not is_chosen,
+        text=format_message(
+            "result-chosen" if is_chosen else f"result-{band}", locale, name=pest.get_name(locale)
+        ),
+        matched_traits=_list_matched_traits(index, belief, state, questions, locale),
+        alternatives=[
+            Alternative(
+                pest_id=belief.catalogue.hypotheses[other].id,
+                confidence=belief.get_confidence(other),
+                difference=describe_difference(pest, belief.catalogue.hypotheses[other], locale),
+            )
+            for other in select_alternatives(index, belief, state)
+        ],
+    )
+
+
+def select_alternatives(index: int, belief: Belief, state: ConversationState) -> list[int]:
+    """Returns the runners-up, plus plausible species that are protected or costly to miss."""
+    catalogue = belief.catalogue
+    others = [other for other in belief.ranking if not catalogue.is_same_species[index, other]]
+    runners_up = [
+        other
+        for other in others[:_ALTERNATIVE_COUNT]
+        if belief.get_confidence(other) >= _MIN_ALTERNATIVE_CONFIDENCE
+    ]
+    cautions = [
+        other
+        for other in others
+        if catalogue.needs_caution[other]
+        and (
+            belief.get_confidence(other) >= _MIN_CAUTION_CONFIDENCE
+            or (is_photo_only(state) and catalogue.is_look_alike[index, other])
+        )
+    ]
+    selected = {*runners_up, *cautions[:_MAX_CAUTION_COUNT]}
+    return [other for other in others if other in selected]
+
+
+def is_photo_only(state: ConversationState) -> bool:
+    """True while no answer backs up the photos."""
+    has_answer = any(answer.choice in answer.option_ids for answer in state.answers)
+    return bool(state.photo_log_ratios) and not has_answer
+
+
+def describe_difference(pest: Hypothesis, other: Hypothesis, locale: Locale) -> str:
+    for look_alike in pest.sheet.look_alikes if pest.sheet else []:
+        if look_alike.pest_id == other.id:
+            return look_alike.difference.get(locale)
+    if other.sheet and not other.profile.caption:
+        return other.sheet.tagline.get(locale)
+    caption = get_caption(other)
+    return caption.get(locale) if caption else other.get_name(locale)
+
+
+def _list_matched_traits(
+    index: int, belief: Belief, state: ConversationState, questions: QuestionBank, locale: Locale
+) -> list[str]:
+    catalogue = belief.catalogue
+    pest = catalogue.hypotheses[index]
+    description = state.description
+    labels = []
+    if state.photo_log_ratios.get(pest.id, 0) > 0:
+        labels.append(format_message("matched-photo", locale))
+    if catalogue.is_same_species[index, catalogue.find_indices(description.asserted_names)].any():
+        labels.append(format_message("matched-name", locale))
+    for answer in state.answers:
+        question = questions.find_question(answer)
+        is_option = question and answer.choice in answer.option_ids
+        if (
+            question
+            and is_option
+            and question.strengths[question.option_rows[answer.choice], index] >= POSSIBLE_STRENGTH
+        ):
+            labels.append(question.options[answer.choice].text.get(locale))
+    size_mm = description.sizes_mm.get("body")
+    if size_mm and pest.body_size_mm:
+        low, high = pest.body_size_mm
+        if low / _SIZE_MATCH_FACTOR <= size_mm <= high * _SIZE_MATCH_FACTOR:
+            labels.append(format_message("matched-size", locale, size_mm=max(1, round(size_mm))))
+    strengths = catalogue.trait_strengths
+    trait_ids = [
+        trait_id
+        for trait_id in description.asserted_traits
+        if trait_id != GENERIC_ANIMAL_TRAIT
+        and get_trait_group(trait_id)
+        and strengths[trait_id][index] >= POSSIBLE_STRENGTH
+    ]
+    trait_ids.sort(key=lambda trait_id: strengths[trait_id].mean() / strengths[trait_id][index])
+    labels += [load_traits()[trait_id].definition.label.get(locale) for trait_id in trait_ids]
+    return list(dict.fromkeys(labels))[:_MAX_MATCHED_TRAITS]

@@ -1,0 +1,106 @@
+"""Joins the prior, the trait model and the text model in one log-linear score."""
+
+import math
+from collections.abc import Mapping, Sequence
+from functools import cache
+
+import numpy as np
+from pydantic import RootModel
+
+from cranny.advisor.catalogue import Catalogue, Vector
+from cranny.advisor.description import has_animal_evidence
+from cranny.advisor.hypotheses import Hypothesis, Species, build_hypotheses
+from cranny.advisor.language import LANGUAGES
+from cranny.advisor.parser import DescriptionParser
+from cranny.advisor.priors import Priors
+from cranny.advisor.state import Description
+from cranny.advisor.text_model import TextModel
+from cranny.advisor.trait_model import TraitModel
+from cranny.advisor.traits import ADVISOR_DIRECTORY
+from cranny.advisor.types import Context
+from cranny.content_files import read_content_file
+from cranny.localization import Locale
+
+CALIBRATION_PATH = ADVISOR_DIRECTORY / "calibration.yaml"
+
+
+class CalibrationFile(RootModel[dict[str, float]]):
+    pass
+
+
+@cache
+def load_feature_weights() -> Mapping[str, float]:
+    return read_content_file(CALIBRATION_PATH, CalibrationFile).root
+
+
+def _list_training_texts(hypothesis: Hypothesis, language: Locale) -> list[str]:
+    return hypothesis.profile.examples.get(language) + hypothesis.list_sheet_texts(language)
+
+
+def _list_corpus_texts(hypothesis: Hypothesis, language: Locale) -> list[str]:
+    texts = _list_training_texts(hypothesis, language)
+    if sheet := hypothesis.sheet:
+        texts += [text.get(language) for text in (sheet.cause, sheet.control, sheet.risk_to_people)]
+    return texts
+
+
+class DescriptionScorer:
+    def __init__(self, species: Sequence[Species]) -> None:
+        hypotheses = build_hypotheses(species)
+        self.parser = DescriptionParser(
+            names={
+                language: [
+                    (name, item.id) for item in hypotheses for name in item.list_names(language)
+                ]
+                for language in LANGUAGES
+            },
+            corpora={
+                language: [
+                    text for item in hypotheses for text in _list_corpus_texts(item, language)
+                ]
+                for language in LANGUAGES
+            },
+        )
+        self.catalogue = Catalogue(hypotheses, self.parser)
+        self.priors = Priors(hypotheses)
+        self.trait_model = TraitModel(self.catalogue)
+        documents = [
+            (index, self.parser.parse_text(text, language))
+            for index, hypothesis in enumerate(hypotheses)
+            for language in LANGUAGES
+            for text in _list_training_texts(hypothesis, language)
+        ]
+        self._text_model = TextModel(documents, len(hypotheses))
+
+    def describe_text(self, text: str, locale: Locale) -> Description:
+        return self.parser.parse_text(text, self.parser.detect_language(text, locale))
+
+    def calculate_features(self, description: Description, context: Context) -> dict[str, Vector]:
+        """Returns named features, each with one value per hypothesis."""
+        catalogue = self.catalogue
+        is_other, is_off_topic = np.zeros((2, len(catalogue)))
+        is_other[catalogue.other_index] = is_off_topic[catalogue.off_topic_index] = 1
+        is_unlisted = ~catalogue.is_pest - is_other - is_off_topic
+        # The two hypotheses without a profile compete through the amount of evidence: a long
+        # description that fits no species well is about something else.
+        word_count = math.sqrt(len(description.stems))
+        trait_count = math.sqrt(len(description.asserted_traits))
+        return {
+            "log_prior": np.log(self.priors.calculate_prior(description, context)),
+            **self.trait_model.calculate_features(description),
+            **self._text_model.calculate_features(description),
+            "unlisted": is_unlisted,
+            "other": is_other,
+            "other_word_count": is_other * word_count,
+            "other_trait_count": is_other * trait_count,
+            "off_topic": is_off_topic,
+            "off_topic_word_count": is_off_topic * word_count,
+            "off_topic_trait_count": is_off_topic * trait_count,
+            "off_topic_with_animal": is_off_topic * has_animal_evidence(description),
+        }
+
+    def score_description(self, description: Description, context: Context) -> Vector:
+        """Returns unnormalised log probabilities."""
+        weights = load_feature_weights()
+        features = self.calculate_features(description, context)
+        return np.array([weights[name] for name in features]) @ np.array(list(features.values()))

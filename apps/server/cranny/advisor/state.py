@@ -1,0 +1,76 @@
+"""What the advisor remembers between the turns of a conversation.
+
+The state holds evidence under string ids, never scores or matrix indices, so it stays valid when
+pests, traits or questions change. Every collection has a maximum length or is keyed by such ids.
+"""
+
+from typing import Literal, Self
+
+from pydantic import BaseModel, ConfigDict
+
+from cranny.advisor.types import ConfidenceBand
+
+Polarity = Literal["asserted", "suspected", "denied"]
+SizeSubject = Literal["body", "hole", "dropping"]
+
+
+class StateModel(BaseModel):
+    model_config = ConfigDict(frozen=True)
+
+
+class Description(StateModel):
+    """The evidence in a text."""
+
+    stems: list[str] = []
+    """Content words. A denied word has the prefix "!" and a suspected one the prefix "?"."""
+    traits: dict[str, Polarity] = {}
+    names: dict[str, Polarity] = {}
+    """The hypotheses that the text names, by id."""
+    sizes_mm: dict[SizeSubject, float] = {}
+
+    @property
+    def asserted_traits(self) -> list[str]:
+        return [trait_id for trait_id, polarity in self.traits.items() if polarity == "asserted"]
+
+    @property
+    def asserted_names(self) -> list[str]:
+        return [name_id for name_id, polarity in self.names.items() if polarity == "asserted"]
+
+
+class AskedQuestion(StateModel):
+    question_id: str
+    option_ids: list[str]
+
+
+class Answer(AskedQuestion):
+    choice: str
+    """One of `option_ids`, or `NONE_OF_THESE`, `NOT_SURE` or `FREE_TEXT`."""
+
+
+NONE_OF_THESE = "_none"
+NOT_SURE = "_not_sure"
+FREE_TEXT = "_free_text"
+
+
+class Result(StateModel):
+    pest_id: str
+    band: ConfidenceBand
+
+
+class ConversationState(StateModel):
+    description: Description = Description()
+    answers: list[Answer] = []
+    photo_log_ratios: dict[str, float] = {}
+    """By pest id, the log likelihood of all photos relative to an unlisted animal."""
+    hosted_log_ratios: dict[str, float] = {}
+    rejected_pest_ids: list[str] = []
+    chosen_pest_id: str | None = None
+    pending_question: AskedQuestion | None = None
+    question_count: int = 0
+    optional_question_count: int = 0
+    result: Result | None = None
+    has_asked_about_bites: bool = False
+    has_reported_sting: bool = False
+
+    def update(self, **changes: object) -> Self:
+        return self.model_copy(update=changes)

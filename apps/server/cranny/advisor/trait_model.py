@@ -1,0 +1,79 @@
+"""Compares the traits, sizes and names in a description with each species profile."""
+
+import math
+from collections import defaultdict
+
+import numpy as np
+
+from cranny.advisor.catalogue import TYPICAL_STRENGTH, Catalogue, Vector
+from cranny.advisor.state import Description, Polarity
+from cranny.advisor.traits import TRAIT_GROUPS, get_trait_group
+
+_BASE_RATE_FLOOR = 0.02
+_SIZE_TOLERANCE = 0.35
+"""The typical error of an estimated size, as a natural logarithm."""
+_MAX_SIZE_PENALTY = 4.0
+
+
+class TraitModel:
+    def __init__(self, catalogue: Catalogue) -> None:
+        self._catalogue = catalogue
+        # A trait that few species share is stronger evidence.
+        self.trait_scores = {
+            trait_id: np.log1p(strengths / (strengths.mean() + _BASE_RATE_FLOOR))
+            for trait_id, strengths in catalogue.trait_strengths.items()
+        }
+
+    def calculate_features(self, description: Description) -> dict[str, Vector]:
+        return {
+            **self._score_traits(description),
+            **self._score_sizes(description),
+            **self._score_names(description),
+        }
+
+    def _score_traits(self, description: Description) -> dict[str, Vector]:
+        scores: dict[str, list[Vector]] = defaultdict(list)
+        for trait_id, polarity in description.traits.items():
+            group = get_trait_group(trait_id)
+            if group is None:
+                continue
+            if polarity == "denied":
+                is_typical = self._catalogue.trait_strengths[trait_id] >= TYPICAL_STRENGTH
+                scores["denied_trait"].append(is_typical.astype(float))
+            elif polarity == "suspected":
+                scores["suspected_kind"].append(self.trait_scores[trait_id])
+            else:
+                scores[f"{group}_trait"].append(self.trait_scores[trait_id])
+        feature_names = [f"{group}_trait" for group in TRAIT_GROUPS]
+        # Traits of one group are correlated, so their sum is damped.
+        return {
+            name: sum(scores[name], np.zeros(len(self._catalogue)))
+            / max(1, len(scores[name])) ** 0.3
+            for name in [*feature_names, "denied_trait", "suspected_kind"]
+        }
+
+    def _score_sizes(self, description: Description) -> dict[str, Vector]:
+        features = {}
+        for subject, (low, high) in self._catalogue.log_size_ranges.items():
+            penalty = np.zeros(len(self._catalogue))
+            if subject in description.sizes_mm:
+                size = math.log(description.sizes_mm[subject])
+                distance = np.maximum(0, np.maximum(low - size, size - high))
+                penalty = np.log1p((distance / _SIZE_TOLERANCE) ** 2)
+                penalty = np.nan_to_num(penalty, nan=_MAX_SIZE_PENALTY / 2)
+            features[f"{subject}_size"] = -np.minimum(penalty, _MAX_SIZE_PENALTY)
+        return features
+
+    def _score_names(self, description: Description) -> dict[str, Vector]:
+        catalogue = self._catalogue
+        features = {}
+        polarities: tuple[Polarity, ...] = ("asserted", "suspected", "denied")
+        for polarity in polarities:
+            indices = catalogue.find_indices(
+                id_ for id_, value in description.names.items() if value == polarity
+            )
+            is_named = catalogue.is_same_species[indices].any(axis=0)
+            is_similar = catalogue.is_look_alike[indices].any(axis=0) & ~is_named
+            features[f"{polarity}_name"] = is_named.astype(float)
+            features[f"{polarity}_name_look_alike"] = is_similar.astype(float)
+        return features
