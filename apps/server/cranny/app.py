@@ -12,14 +12,18 @@ from cranny.assets import routes as asset_routes
 from cranny.conversations import routes as conversation_routes
 from cranny.database import db, parse_database_url
 from cranny.guides import routes as guide_routes
+from cranny.legal import routes as legal_routes
 from cranny.media import routes as media_routes
 from cranny.notifications import routes as notification_routes
+from cranny.orders import payment_routes
+from cranny.orders import routes as order_routes
 from cranny.pests import routes as pest_routes
 from cranny.plans import routes as plan_routes
 from cranny.rate_limits import limiter
 from cranny.reports import routes as report_routes
 from cranny.services import Services
 from cranny.settings import SERVER_DIRECTORY, Settings
+from cranny.shop import routes as shop_routes
 from cranny.speech import routes as speech_routes
 from cranny.system import routes as system_routes
 from cranny.system.error_handlers import register_error_handlers
@@ -41,6 +45,10 @@ BLUEPRINTS = [
     plan_routes.blueprint,
     report_routes.blueprint,
     notification_routes.blueprint,
+    shop_routes.blueprint,
+    order_routes.blueprint,
+    payment_routes.blueprint,
+    legal_routes.blueprint,
     commands.blueprint,
     model_commands.blueprint,
 ]

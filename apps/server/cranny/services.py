@@ -10,6 +10,7 @@ from cranny.jobs.interface import JobQueue
 from cranny.live.interface import ChangePublisher
 from cranny.media.storage import MediaStorage
 from cranny.notifications.interface import MailSender, PushSender
+from cranny.payments.interface import PaymentProvider
 from cranny.settings import Settings
 from cranny.speech.interface import Transcriber
 from cranny.vision.interface import PhotoClassifier
@@ -21,6 +22,7 @@ class Services:
     change_publisher: ChangePublisher
     mail_sender: MailSender
     push_sender: PushSender
+    payment_provider: PaymentProvider
     media_storage: MediaStorage
     photo_classifier: PhotoClassifier
     transcriber: Transcriber

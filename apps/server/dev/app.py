@@ -10,9 +10,10 @@ from cranny.services import Services
 from cranny.settings import INSTANCE_DIRECTORY
 from cranny.speech.moonshine import MoonshineTranscriber
 from cranny.vision.classifier import load_photo_classifier
-from dev import plan_routes
+from dev import payment_routes, plan_routes
 from dev.jobs import ThreadJobQueue
 from dev.live import LocalChangePublisher
+from dev.payment_provider import FakePaymentProvider
 from dev.senders import FakeMailSender, FakePushSender
 from dev.settings import DevSettings
 
@@ -25,12 +26,14 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
         change_publisher=LocalChangePublisher(socket_manager),
         mail_sender=FakeMailSender(),
         push_sender=FakePushSender(),
+        payment_provider=FakePaymentProvider(),
         media_storage=DirectoryStorage(INSTANCE_DIRECTORY / "media"),
         photo_classifier=load_photo_classifier(settings.model_directory),
         transcriber=MoonshineTranscriber(),
     )
     app = create_app(settings, services)
     app.register_blueprint(plan_routes.blueprint)
+    app.register_blueprint(payment_routes.blueprint)
     attach_socket_server(app, socket_manager, async_mode="threading")
     # The browser preview runs on another port. Phones do not need CORS.
     CORS(app, expose_headers=["ETag"], max_age=3600)

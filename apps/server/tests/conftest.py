@@ -16,6 +16,7 @@ from cranny.services import Services
 from cranny.speech.moonshine import MoonshineTranscriber
 from cranny.vision.classifier import load_photo_classifier
 from dev.databases import create_database_if_missing, drop_database, rename_database_url
+from dev.payment_provider import FakePaymentProvider
 from dev.senders import FakeMailSender, FakePushSender
 from dev.settings import DevSettings
 from tests.api_client import ApiClient
@@ -47,6 +48,7 @@ def session_services(tmp_path_factory, media_directory):
         change_publisher=RecordingChangePublisher(),
         mail_sender=FakeMailSender(),
         push_sender=FakePushSender(),
+        payment_provider=FakePaymentProvider(),
         media_storage=DirectoryStorage(media_directory),
         photo_classifier=load_photo_classifier(tmp_path_factory.mktemp("no-models")),
         transcriber=MoonshineTranscriber(),
