@@ -9,8 +9,11 @@ import { browserServices } from './services';
 // The bottom sheet calls currentlyFocusedInput, which react-native-web knows under an older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-// A phone draws no focus outline around a text field.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+// On a phone, a text field has no focus outline and a multiline one grows with its text.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>',
+);
 
 provideServices(browserServices);
 registerRootComponent(AppRoot);

@@ -1,5 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+
+import { seedEmptyConversation } from '@/lib/conversations/cache';
+import { getDraft, getNewConversationId, updateDraft } from '@/lib/conversations/drafts';
 
 export type ChatParams = {
   /** The input that opens with the screen. */
@@ -9,8 +11,11 @@ export type ChatParams = {
 };
 
 /** Opens an empty chat. The server learns of the conversation with its first message. */
-export function openNewChat(params: ChatParams = {}): void {
-  router.push({ pathname: '/chat/[id]', params: { id: randomUUID(), ...params } });
+export function openNewChat({ input, text }: ChatParams = {}): void {
+  const id = getNewConversationId();
+  seedEmptyConversation(id);
+  if (text && !getDraft(id).text) updateDraft(id, { text });
+  router.push({ pathname: '/chat/[id]', params: input ? { id, input } : { id } });
 }
 
 /** Goes back, or to Home when a link or a notification opened the current screen. */

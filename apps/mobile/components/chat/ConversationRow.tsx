@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ConfidenceBadge, Icon, ListRow, Thumbnail } from '@/components/ui';
 import { formatRelativeDay } from '@/lib/format';
+import { getPlateTilt } from '@/lib/plateTilt';
 import { createThemedStyles, radius } from '@/lib/theme';
 
 type ConversationRowProps = {
@@ -30,7 +31,7 @@ export function ConversationRow({ conversation, status }: ConversationRowProps) 
           <Thumbnail
             url={identification.pest.plateUrl}
             tint={identification.pest.category}
-            tilt={20}
+            tilt={getPlateTilt(identification.pest)}
           />
         ) : (
           <View style={styles.iconFrame}>

@@ -6,6 +6,7 @@ import type { PagedData } from '@/lib/query/paging';
 export const conversationKeys = {
   all: ['conversations'] as const,
   list: ['conversations', 'list'] as const,
+  allMessages: ['conversations', 'messages'] as const,
   messages: (conversationId: string) => ['conversations', 'messages', conversationId] as const,
 };
 

@@ -3,9 +3,12 @@ import { infiniteQueryOptions, useInfiniteQuery, useMutation } from '@tanstack/r
 
 import { callApi } from '@/lib/api/client';
 import { hasErrorCode } from '@/lib/api/errors';
+import { discardConversationEntries } from '@/lib/outbox/delivery';
+import { getConversationEntries } from '@/lib/outbox/store';
 import { flattenPages, pagingOptions, type Page } from '@/lib/query/paging';
 
 import { conversationKeys, removeConversationFromCache } from './cache';
+import { discardDraft } from './drafts';
 
 /** The user's conversations, most recently updated first. */
 export function useConversationsQuery() {
@@ -45,7 +48,7 @@ export function useMessagesQuery(conversationId: string) {
   return useInfiniteQuery({ ...getMessagesQueryOptions(conversationId), select: flattenPages });
 }
 
-export async function deleteConversation(conversationId: string): Promise<void> {
+async function deleteOnServer(conversationId: string): Promise<void> {
   try {
     await callApi((api) =>
       api.DELETE('/conversations/{conversation_id}', {
@@ -55,6 +58,18 @@ export async function deleteConversation(conversationId: string): Promise<void> 
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
   }
+}
+
+/** Deletes a conversation with its draft and unsent messages. If the server fails, they stay. */
+export async function deleteConversation(conversationId: string): Promise<void> {
+  const hasUnsentMessages = getConversationEntries(conversationId).length > 0;
+  await deleteOnServer(conversationId);
+  if (hasUnsentMessages) {
+    await discardConversationEntries(conversationId);
+    // A delivery that was in flight can have created the conversation again.
+    await deleteOnServer(conversationId);
+  }
+  await discardDraft(conversationId);
   removeConversationFromCache(conversationId);
 }
 

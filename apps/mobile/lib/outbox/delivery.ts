@@ -2,13 +2,14 @@ import type { Schemas, Turn } from '@cranny/api-client';
 import { onlineManager } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
-import { ApiError, isTransientError } from '@/lib/api/errors';
+import { ApiError, isPermanentError } from '@/lib/api/errors';
 import { uploadFile } from '@/lib/api/upload';
 import { addTurnToCache } from '@/lib/conversations/cache';
 import { getServices } from '@/lib/services';
 
 import {
   findEntry,
+  getConversationEntries,
   removeEntries,
   updateEntry,
   useOutboxStore,
@@ -48,8 +49,7 @@ export async function discardConversationEntries(conversationId: string): Promis
 
 /** The conversation's oldest entry, unless it has failed and so blocks the later ones. */
 function getNextEntry(conversationId: string): OutboxEntry | undefined {
-  const { entries } = useOutboxStore.getState();
-  const oldestEntry = entries.find((entry) => entry.conversationId === conversationId);
+  const [oldestEntry] = getConversationEntries(conversationId);
   return onlineManager.isOnline() && oldestEntry?.failure === null ? oldestEntry : undefined;
 }
 
@@ -121,6 +121,5 @@ async function postMessage(entry: OutboxEntry, imageUrls: string[]): Promise<Tur
 function toFailure(error: unknown): OutboxFailure {
   if (error instanceof MissingPhotoError) return { code: 'missing_photo', isFinal: true };
   if (!(error instanceof ApiError)) return { code: 'unknown', isFinal: false };
-  // An `unknown` code is a response from something other than the API, such as a captive portal.
-  return { code: error.code, isFinal: !isTransientError(error) && error.code !== 'unknown' };
+  return { code: error.code, isFinal: isPermanentError(error) };
 }

@@ -1,15 +1,13 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { ApiError } from '@/lib/api/errors';
 import { getServices } from '@/lib/services';
 import { createPersistedStore } from '@/lib/storage/persistedStore';
 
-export type OutboxPhoto = {
-  /** The name in `pendingFiles`. */
-  fileName: string;
-  /** The server's URL, once the upload has succeeded. */
-  url: string | null;
-};
+/** `fileName` is the name in `pendingFiles`; `url` is set once the server has the photo. */
+export type OutboxPhoto =
+  { fileName: string; url: null } | { fileName: string | null; url: string };
 
 export type OutboxFailure = {
   code: ApiError['code'] | 'missing_photo';
@@ -39,6 +37,22 @@ export const useOutboxStore = createPersistedStore<{ entries: OutboxEntry[] }>({
 /** The uploaded fraction of each photo in transit, by file name. */
 export const useUploadProgressStore = create<Record<string, number | undefined>>(() => ({}));
 
+export function getConversationEntries(conversationId: string): OutboxEntry[] {
+  return useOutboxStore
+    .getState()
+    .entries.filter((entry) => entry.conversationId === conversationId);
+}
+
+export function useConversationEntries(conversationId: string): OutboxEntry[] {
+  return useOutboxStore(
+    useShallow(({ entries }) => entries.filter((entry) => entry.conversationId === conversationId)),
+  );
+}
+
+export function getFileNames(entry: OutboxEntry): string[] {
+  return entry.photos.flatMap(({ fileName }) => fileName ?? []);
+}
+
 export function findEntry(id: string): OutboxEntry | undefined {
   return useOutboxStore.getState().entries.find((entry) => entry.id === id);
 }
@@ -52,7 +66,7 @@ export async function updateEntry(id: string, changes: Partial<OutboxEntry>): Pr
 /** Removes the matching entries and deletes their photo files. */
 export async function removeEntries(isMatch: (entry: OutboxEntry) => boolean): Promise<void> {
   const { entries } = useOutboxStore.getState();
-  const photos = entries.filter(isMatch).flatMap((entry) => entry.photos);
+  const fileNames = entries.filter(isMatch).flatMap(getFileNames);
   await useOutboxStore.setState({ entries: entries.filter((entry) => !isMatch(entry)) });
-  await Promise.all(photos.map(({ fileName }) => getServices().pendingFiles.remove(fileName)));
+  await Promise.all(fileNames.map((fileName) => getServices().pendingFiles.remove(fileName)));
 }

@@ -13,6 +13,11 @@ export const errors: typeof english = {
     rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
     service_unavailable: 'Das ist gerade nicht verfügbar. Bitte versuchen Sie es später.',
     invalid_image: 'Das Foto lässt sich nicht lesen. Bitte wählen Sie ein anderes.',
+    invalid_audio: 'Die Aufnahme lässt sich nicht lesen. Bitte versuchen Sie es erneut.',
+    audio_too_long: 'Eine Aufnahme darf bis zu 60 Sekunden lang sein.',
+    no_speech: 'Es war keine Sprache zu hören. Halten Sie das Handy näher und sprechen Sie erneut.',
+    unsupported_language:
+      'Diktieren geht in Ihrer Sprache nicht. Nutzen Sie das Mikrofon Ihrer Tastatur.',
     unknown_media: 'Das Foto ist nicht mehr verfügbar. Bitte fügen Sie es erneut hinzu.',
   },
 };

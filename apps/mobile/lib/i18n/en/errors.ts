@@ -14,6 +14,11 @@ export const errors = {
     rate_limited: 'Too many attempts. Please wait a moment.',
     service_unavailable: 'This isn’t available right now. Please try again later.',
     invalid_image: 'That photo can’t be read. Please try another one.',
+    invalid_audio: 'That recording can’t be read. Please try again.',
+    audio_too_long: 'A recording can be up to 60 seconds long.',
+    no_speech: 'No speech was heard. Hold the phone closer and try again.',
+    unsupported_language:
+      'Dictation isn’t available in your language. Use your keyboard’s microphone.',
     unknown_media: 'That photo is no longer available. Please add it again.',
   } satisfies Partial<Record<ApiError['code'], string>>,
 };

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { IconButton } from '@/components/ui';
+import type { VoiceInput } from '@/lib/voice/useDictation';
+
+const HOLD_DELAY_MS = 250;
+const CANCEL_DISTANCE = 90;
+
+/** Hold to record and slide left to cancel, or tap to start and tap again to finish. */
+export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPrimary: boolean }) {
+  const { t } = useTranslation('chat');
+  const { dictation, state, begin } = voice;
+  const isRecording = state.status === 'recording';
+  const isTapRecording = isRecording && state.mode === 'tap';
+
+  function isHolding() {
+    const currentState = dictation.store.getState();
+    return currentState.status === 'recording' && currentState.mode === 'hold';
+  }
+
+  const hold = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(!isTapRecording)
+    .activateAfterLongPress(HOLD_DELAY_MS)
+    .onStart(() => void begin('hold'))
+    .onUpdate(({ translationX }) => {
+      if (translationX < -CANCEL_DISTANCE && isHolding()) void dictation.cancel();
+    })
+    .onEnd(() => {
+      if (isHolding()) void dictation.finish();
+    });
+
+  return (
+    <GestureDetector gesture={hold}>
+      <View collapsable={false}>
+        <IconButton
+          variant={isPrimary || isRecording ? 'primary' : 'outline'}
+          icon={isTapRecording ? 'checkmark' : 'mic'}
+          label={t(isRecording ? 'voice.finish' : 'voice.record')}
+          accessibilityHint={isRecording ? undefined : t('voice.recordHint')}
+          disabled={state.status === 'transcribing'}
+          onPress={() => (isRecording ? dictation.finish() : begin('tap'))}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

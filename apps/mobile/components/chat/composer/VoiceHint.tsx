@@ -1,0 +1,75 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { getErrorMessage } from '@/lib/api/errorMessage';
+import { getServices } from '@/lib/services';
+import { spacing } from '@/lib/theme';
+import type { VoiceInput } from '@/lib/voice/useDictation';
+
+import { ConsentDialog } from '../HostedConsent';
+
+/** Says why dictation is unavailable or has failed, and what to do. */
+export function VoiceHint({ voice }: { voice: VoiceInput }) {
+  const { t } = useTranslation(['chat', 'common']);
+  const { dictation, state, blocker, clearBlocker } = voice;
+
+  if (voice.isDenied) {
+    return (
+      <Hint message={t('voice.denied')}>
+        <Button
+          variant="link"
+          size="small"
+          label={t('common:openSettings')}
+          onPress={() => getServices().systemApps.openSettings()}
+          style={styles.action}
+        />
+      </Hint>
+    );
+  }
+  if (blocker === 'needsConsent') return <ConsentDialog onClose={clearBlocker} />;
+  if (blocker) return <Hint message={t(`voice.${blocker}`)} onClose={clearBlocker} />;
+  if (state.status === 'failed') {
+    return (
+      <Hint message={getErrorMessage(state.error)} onClose={dictation.dismiss}>
+        {state.retryUri && (
+          <Button
+            variant="link"
+            size="small"
+            label={t('common:retry')}
+            onPress={dictation.retry}
+            style={styles.action}
+          />
+        )}
+      </Hint>
+    );
+  }
+  if (state.status === 'idle' && state.problem) {
+    return <Hint message={t(`voice.${state.problem}`)} onClose={dictation.dismiss} />;
+  }
+  return null;
+}
+
+type HintProps = { message: string; onClose?: () => void; children?: ReactNode };
+
+function Hint({ message, onClose, children }: HintProps) {
+  const { t } = useTranslation();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View style={styles.hint}>
+      <Icon name="mic-off-outline" size={20} color="textMuted" />
+      <Text variant="caption" color="textMuted" style={styles.message}>
+        {message}
+      </Text>
+      {children}
+      {onClose && <IconButton variant="plain" icon="close" label={t('close')} onPress={onClose} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
+  message: { flex: 1 },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,60 @@
+import type { PhoneNumber } from '@cranny/api-client';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { callNumber } from '@/components/emergency/callNumber';
+import { Button, Icon, Text } from '@/components/ui';
+import { createThemedStyles, radius, spacing } from '@/lib/theme';
+
+export function EmergencyCard({
+  text,
+  phoneNumbers,
+}: {
+  text: string;
+  phoneNumbers: PhoneNumber[];
+}) {
+  const { t } = useTranslation('emergency');
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.card}>
+      <View style={styles.header}>
+        <Icon name="warning" size={24} color="danger" />
+        <Text variant="heading" role="heading" style={styles.title}>
+          {t('cardTitle')}
+        </Text>
+      </View>
+      <Text variant="bodyLarge">{text}</Text>
+      <CallButtons phoneNumbers={phoneNumbers} isUrgent />
+    </View>
+  );
+}
+
+type CallButtonsProps = { phoneNumbers: PhoneNumber[]; isUrgent?: boolean };
+
+/** One button for each number. When urgent, the first is the primary action. */
+export function CallButtons({ phoneNumbers, isUrgent = false }: CallButtonsProps) {
+  const { t } = useTranslation('emergency');
+  return phoneNumbers.map(({ label, number }, index) => (
+    <Button
+      key={number}
+      variant={isUrgent && index === 0 ? 'danger' : 'outline'}
+      size={index === 0 ? 'regular' : 'small'}
+      icon="call"
+      label={t('callLabelled', { label, number })}
+      onPress={() => callNumber(number)}
+    />
+  ));
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerFill,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,131 @@
+import type { Alternative, Identification } from '@cranny/api-client';
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Badge,
+  Card,
+  ConfidenceBadge,
+  Divider,
+  Icon,
+  ListRow,
+  Text,
+  Thumbnail,
+  Touchable,
+} from '@/components/ui';
+import { formatPercent } from '@/lib/format';
+import { getPlateTilt } from '@/lib/plateTilt';
+import { spacing } from '@/lib/theme';
+
+import { IdentificationPictures } from './IdentificationPictures';
+
+type IdentificationCardProps = { identification: Identification; text: string };
+
+export function IdentificationCard({ identification, text }: IdentificationCardProps) {
+  const { t } = useTranslation(['chat', 'common']);
+  const { pest, status, confidence, confidenceBand, matchedTraits, alternatives } = identification;
+  const openSheet = () => router.push(`/pest/${pest.id}`);
+
+  if (status !== 'current') {
+    return (
+      <Card>
+        <ListRow
+          title={pest.name}
+          subtitle={t(`identification.${status}`)}
+          leading={
+            <Thumbnail
+              url={pest.plateUrl}
+              tint={pest.category}
+              size={44}
+              tilt={getPlateTilt(pest)}
+            />
+          }
+          onPress={openSheet}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card testID="identification">
+      <IdentificationPictures pest={pest} photoUrl={identification.imageUrls.at(-1)} />
+      <View style={styles.badges}>
+        <ConfidenceBadge band={confidenceBand} confidence={confidence} />
+        {identification.isMostLikely && <Badge tone="neutral" label={t('common:mostLikely')} />}
+      </View>
+      <View style={styles.body}>
+        <Touchable
+          aria-label={t('identification.openSheet', { name: pest.name })}
+          onPress={openSheet}
+          style={styles.nameRow}
+        >
+          <View style={styles.names}>
+            <Text variant="title">{pest.name}</Text>
+            <Text variant="scientific" color="textMuted">
+              {pest.scientificName}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={20} color="textMuted" />
+        </Touchable>
+        <Text>{text}</Text>
+        {matchedTraits.length > 0 && (
+          <View style={styles.traits}>
+            {matchedTraits.map((trait) => (
+              <Badge
+                key={trait}
+                icon="checkmark"
+                label={trait}
+                accessibilityLabel={t('identification.matches', { trait })}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      {alternatives.map((alternative) => (
+        <Fragment key={alternative.pestId}>
+          <Divider />
+          <AlternativeRow alternative={alternative} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+function AlternativeRow({ alternative }: { alternative: Alternative }) {
+  const { t } = useTranslation('chat');
+  const { pest, difference, confidence } = alternative;
+  return (
+    <ListRow
+      title={t('identification.alternative', { name: pest.name })}
+      subtitle={difference}
+      leading={
+        <Thumbnail url={pest.plateUrl} tint={pest.category} size={44} tilt={getPlateTilt(pest)} />
+      }
+      trailing={
+        <Text variant="bodyStrong" color="textMuted">
+          {confidence < 0.01 ? `<${formatPercent(0.01)}` : formatPercent(confidence)}
+        </Text>
+      }
+      onPress={() => router.push(`/pest/${pest.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    pointerEvents: 'none',
+  },
+  body: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  names: { flex: 1 },
+  traits: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,2 @@
+export { EmergencySheet } from './EmergencySheet';
+export { EmergencyLink } from './EmergencyLink';

@@ -1,0 +1,82 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { fileSizes } from '@/tests/fileSystem';
+
+import { photos } from './photos';
+
+jest.mock('expo-file-system', () => jest.requireActual('@/tests/fileSystem'));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const PICKED_URI = 'file:///cache/picked.heic';
+
+/** Mocks a decoded photo whose successive encodings have the sizes in `byteCounts`. */
+function mockPhoto(width: number, height: number, byteCounts = [400_000]) {
+  fileSizes.clear();
+  fileSizes.set(PICKED_URI, 3_000_000);
+  const saveAsync = jest.fn(async ({ compress }: { compress: number }) => {
+    const uri = `file:///cache/${compress}.jpg`;
+    fileSizes.set(uri, byteCounts.shift() ?? Infinity);
+    return { uri };
+  });
+  const resize = jest.fn().mockReturnThis();
+  const renderAsync = async () => ({ width, height, saveAsync, release: jest.fn() });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ resize, renderAsync } as never);
+  return { resize, saveAsync };
+}
+
+test.each([
+  [4032, 3024, { width: 1600, height: 1200 }],
+  [3024, 4032, { width: 1200, height: 1600 }],
+  [800, 600, { width: 800, height: 600 }],
+])('a photo of %i by %i pixels is encoded at %j', async (width, height, expectedSize) => {
+  const { resize } = mockPhoto(width, height);
+  await photos.encodeForUpload(PICKED_URI);
+  expect(resize).toHaveBeenCalledWith(expectedSize);
+});
+
+test('a small photo is converted to JPEG too', async () => {
+  const { saveAsync } = mockPhoto(800, 600);
+  await photos.encodeForUpload(PICKED_URI);
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('the quality drops until the file is under 1.5 MB, and only that file remains', async () => {
+  mockPhoto(4032, 3024, [2_000_000, 1_500_000, 1_100_000]);
+  const uri = await photos.encodeForUpload(PICKED_URI);
+  expect([...fileSizes]).toEqual([[uri, 1_100_000]]);
+});
+
+test('the gallery is limited to the free slots', async () => {
+  const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
+  launch.mockResolvedValue({ canceled: true, assets: null });
+  await expect(photos.pickPhotos(2)).resolves.toEqual([]);
+  expect(launch).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 2 }));
+});
+
+test.each([
+  [null, []],
+  [{ code: 'E_FAILED', message: 'The picker failed' }, []],
+  [{ canceled: false, assets: [{ uri: PICKED_URI }] }, [PICKED_URI]],
+])('the pending result %j gives %j', async (result, expectedUris) => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result as never);
+  await expect(photos.getPendingPhotos()).resolves.toEqual(expectedUris);
+});
+
+test.each(['granted', 'denied', 'undetermined'])(
+  'the camera status %s is reported',
+  async (status) => {
+    const response = { status, granted: status === 'granted' };
+    jest.mocked(ImagePicker.getCameraPermissionsAsync).mockResolvedValue(response as never);
+    await expect(photos.cameraPermission.get()).resolves.toBe(status);
+  },
+);

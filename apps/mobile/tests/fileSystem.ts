@@ -1,0 +1,48 @@
+/** A stand-in for expo-file-system. `fileSizes` maps the URI of each existing file to its size. */
+export const fileSizes = new Map<string, number>();
+export const upload = jest.fn();
+export const Paths = { document: { uri: 'file:///documents' } };
+export const UploadType = { MULTIPART: 1 };
+
+function joinUri(parts: (string | { uri: string })[]): string {
+  return parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+}
+
+export class Directory {
+  readonly uri: string;
+
+  constructor(...parts: (string | { uri: string })[]) {
+    this.uri = joinUri(parts);
+  }
+
+  create() {}
+}
+
+export class File {
+  readonly uri: string;
+
+  constructor(...parts: (string | { uri: string })[]) {
+    this.uri = joinUri(parts);
+  }
+
+  get exists() {
+    return fileSizes.has(this.uri);
+  }
+
+  get size() {
+    return fileSizes.get(this.uri) ?? 0;
+  }
+
+  delete() {
+    if (!fileSizes.delete(this.uri)) throw new Error(`File ${this.uri} does not exist.`);
+  }
+
+  async move(destination: File) {
+    fileSizes.set(destination.uri, this.size);
+    this.delete();
+  }
+
+  upload(url: string, options: unknown) {
+    return upload(this.uri, url, options);
+  }
+}
