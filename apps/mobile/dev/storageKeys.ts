@@ -10,3 +10,6 @@ export type PermissionName = 'camera' | 'microphone' | 'notifications';
 
 /** A JSON array of the local notifications that a phone would have scheduled. */
 export const SCHEDULED_NOTIFICATIONS_KEY = 'cranny.dev.scheduledNotifications';
+
+/** When `true`, no pictures are stored for offline use, which spares the server 150 requests. */
+export const SKIP_PICTURE_DOWNLOADS_KEY = 'cranny.dev.skipPictureDownloads';

@@ -1,5 +1,8 @@
 import { Image } from 'expo-image';
 
+import { clearExports } from '@/lib/documents/exports';
+import { loadStoredEbooks } from '@/lib/guides/ebooks';
+import { loadStoredPictures } from '@/lib/offline/pictureStore';
 import { refetchAllQueries } from '@/lib/query/client';
 import { startConnectivityTracking } from '@/lib/query/connectivity';
 import { startQueryPersistence } from '@/lib/query/persistence';
@@ -12,6 +15,7 @@ import '@/lib/i18n';
 
 // The image cache holds the user's photos.
 registerUserDataResetter(() => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]));
+registerUserDataResetter(clearExports);
 
 let startup: Promise<void> | undefined;
 
@@ -26,6 +30,8 @@ export function startApp(): Promise<void> {
 
 async function restoreLocalState(): Promise<void> {
   await Promise.all([loadPersistedStores(), startQueryPersistence(), startConnectivityTracking()]);
+  // The app works without its downloaded files, so a failure here does not stop it.
+  await Promise.allSettled([loadStoredPictures(), loadStoredEbooks(), clearExports()]);
   await restoreSession();
   subscribeToSettings(refetchAllQueries);
 }

@@ -7,6 +7,7 @@ export type Schemas = components['schemas'];
 
 export type Alternative = Schemas['AlternativeOut'];
 export type AnswerOption = Schemas['AnswerOptionOut'];
+export type Article = Schemas['ArticleOut'];
 export type Capabilities = Schemas['CapabilitiesOut'];
 export type Category = PestSummary['category'];
 export type ConfidenceBand = Identification['confidenceBand'];

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getAssetUrl, type PictureWidth } from '@/lib/api/pictures';
 import { getAuthorizationHeader, resolveApiUrl } from '@/lib/api/transport';
+import { STORED_PICTURE_WIDTH, useStoredPictureUri } from '@/lib/offline/pictureStore';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { useToken } from '@/lib/session/session';
 import { radius, useTheme, type TintName } from '@/lib/theme';
@@ -48,10 +49,15 @@ export function Picture({
   style,
 }: PictureProps) {
   const { tints } = useTheme();
-  const source = useImageSource(url, width);
+  const requestedSource = useImageSource(url, width);
+  const storedUri = useStoredPictureUri(url);
+  const isOnline = useIsOnline();
   // A failure holds for one URL and connection state, so reconnecting loads the picture again.
-  const attemptKey = `${source?.uri} ${useIsOnline()}`;
+  const attemptKey = `${requestedSource?.uri} ${isOnline}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const hasFailed = failedAttemptKey === attemptKey;
+  const showsStoredCopy = storedUri && (width <= STORED_PICTURE_WIDTH || !isOnline || hasFailed);
+  const source = showsStoredCopy ? { uri: storedUri } : !hasFailed && requestedSource;
   return (
     <View
       {...(label
@@ -59,11 +65,11 @@ export function Picture({
         : { 'aria-hidden': true })}
       style={[styles.frame, { backgroundColor: tints[tint] }, style]}
     >
-      {source && failedAttemptKey !== attemptKey ? (
+      {source ? (
         <Image
           source={source}
           alt=""
-          recyclingKey={source.uri}
+          recyclingKey={url}
           cachePolicy="memory-disk"
           contentFit={fit}
           onError={() => setFailedAttemptKey(attemptKey)}

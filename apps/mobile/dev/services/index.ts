@@ -1,6 +1,8 @@
 import type { Services } from '@/lib/services/types';
 
 import { API_URL_KEY } from '../storageKeys';
+import { documents } from './documents';
+import { HtmlView } from './HtmlView';
 import { microphone } from './microphone';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -14,7 +16,9 @@ const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.ho
 
 export const browserServices: Services = {
   apiUrl: localStorage.getItem(API_URL_KEY) ?? DEFAULT_API_URL,
+  documents,
   haptics: { playTap() {}, playSuccess() {} },
+  HtmlView,
   microphone,
   network,
   notifications,

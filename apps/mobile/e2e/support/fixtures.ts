@@ -3,7 +3,12 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { API_URL_KEY, getPermissionKey, type PermissionName } from '../../dev/storageKeys';
+import {
+  API_URL_KEY,
+  getPermissionKey,
+  SKIP_PICTURE_DOWNLOADS_KEY,
+  type PermissionName,
+} from '../../dev/storageKeys';
 import { apiUrl, runDirectory } from './environment';
 
 export { expect };
@@ -11,14 +16,18 @@ export { expect };
 type Options = {
   /** Set it with `test.use`, like Playwright's own `locale`, `colorScheme` and `viewport`. */
   deniedPermissions: PermissionName[];
+  /** Whether the app downloads every plate and cover for offline use, as it does on a phone. */
+  storesPictures: boolean;
 };
 
 export const test = baseTest.extend<Options>({
   deniedPermissions: [[], { option: true }],
+  storesPictures: [false, { option: true }],
 
-  context: async ({ context, deniedPermissions }, use) => {
+  context: async ({ context, deniedPermissions, storesPictures }, use) => {
     const storedValues = {
       [API_URL_KEY]: apiUrl,
+      [SKIP_PICTURE_DOWNLOADS_KEY]: String(!storesPictures),
       ...Object.fromEntries(deniedPermissions.map((name) => [getPermissionKey(name), 'denied'])),
     };
     await context.addInitScript((values) => {

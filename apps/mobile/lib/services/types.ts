@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface Permission {
@@ -99,10 +101,48 @@ export interface Notifications {
   cancel(id: string): Promise<void>;
 }
 
+/** `exports` is temporary storage, which the system may empty. The others are durable. */
+export type DocumentDirectory = 'ebooks' | 'pictures' | 'exports';
+
+export type DownloadRequest = {
+  url: string;
+  directory: DocumentDirectory;
+  name: string;
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  /** `totalBytes` is not positive when the response has no Content-Length. */
+  onProgress?: (progress: { bytesWritten: number; totalBytes: number }) => void;
+};
+
+/** Downloaded files. A URI is valid for one run of the app, since updates change the path. */
+export interface Documents {
+  /** Resolves to the file's URI. A failure leaves an earlier file of that name unchanged. */
+  download(request: DownloadRequest): Promise<string>;
+  /** Resolves to the URI of each file, by name. */
+  list(directory: DocumentDirectory): Promise<Record<string, string>>;
+  remove(directory: DocumentDirectory, name: string): Promise<void>;
+  clear(directory: DocumentDirectory): Promise<void>;
+  readBase64(uri: string): Promise<string>;
+  /** Shows the file in the system's viewer. */
+  open(uri: string, mimeType: string): Promise<void>;
+  share(uri: string, mimeType: string): Promise<void>;
+}
+
+export type HtmlViewProps = {
+  /** A complete document. Its scripts do not run. */
+  html: string;
+  /** The accessible name. */
+  label: string;
+  /** Receives a path for a relative link and a URL otherwise. The view itself never navigates. */
+  onLinkPress: (href: string) => void;
+};
+
 /** Everything that the app needs from the device. Each entry point supplies one implementation. */
 export interface Services {
   apiUrl: string;
+  documents: Documents;
   haptics: Haptics;
+  HtmlView: ComponentType<HtmlViewProps>;
   microphone: Microphone;
   network: Network;
   notifications: Notifications;

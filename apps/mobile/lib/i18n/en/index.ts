@@ -6,3 +6,5 @@ export { chat } from './chat';
 export { emergency } from './emergency';
 export { household } from './household';
 export { plan } from './plan';
+export { guides } from './guides';
+export { pests } from './pests';

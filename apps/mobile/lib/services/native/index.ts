@@ -1,6 +1,8 @@
 import type { Services } from '../types';
 import { getApiUrl } from './apiUrl';
+import { documents } from './documents';
 import { haptics } from './haptics';
+import { HtmlView } from './HtmlView';
 import { microphone } from './microphone';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -12,7 +14,9 @@ import { uploader } from './uploader';
 
 export const nativeServices: Services = {
   apiUrl: getApiUrl(),
+  documents,
   haptics,
+  HtmlView,
   microphone,
   network,
   notifications,

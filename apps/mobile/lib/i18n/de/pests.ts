@@ -1,0 +1,66 @@
+import type { pests as english } from '../en/pests';
+
+export const pests: typeof english = {
+  search: { label: 'Lexikon durchsuchen', placeholder: 'Name, Ort oder Spur' },
+  filters: { label: 'Kategorie', all: 'Alle' },
+  count_one: '{{count}} Tier',
+  count_other: '{{count}} Tiere',
+  order: {
+    common: 'Häufigste zuerst',
+    alphabetical: 'A bis Z',
+    relevance: 'Beste Treffer zuerst',
+    hint: 'Ändert die Reihenfolge',
+  },
+  noMatch: {
+    title: 'Kein Treffer',
+    message: 'Beschreiben Sie Ihren Fund oder senden Sie ein Foto. Der Berater grenzt ihn ein.',
+    action: 'Berater fragen',
+  },
+  noMatchInCategory: {
+    title: 'Kein Treffer unter „{{category}}“',
+    message: 'Vielleicht steht das Tier in einer anderen Kategorie.',
+    action: 'In allen Kategorien suchen',
+  },
+  verdicts: {
+    harmless: 'Harmlos',
+    nuisance: 'Lästig',
+    act_soon: 'Bald handeln',
+    act_today: 'Heute handeln',
+  },
+  gallery: {
+    photo: '{{name}}, Foto {{number}}',
+    credit: 'Foto: {{author}} · {{licence}}',
+    position: '{{number}} von {{total}}',
+    next: 'Nächstes Bild, angezeigt wird {{number}} von {{total}}',
+  },
+  size: {
+    lifeSize: 'Etwa in Originalgröße',
+    reduced: 'Verkleinert',
+    rice: 'Reiskorn',
+    match: 'Streichholz',
+    pencil: 'Bleistift',
+  },
+  sections: {
+    appearance: 'Aussehen',
+    signs: 'Spuren',
+    lookAlikes: 'Leicht zu verwechseln',
+    risks: 'Ist das gefährlich?',
+    riskToPeople: 'Für Menschen',
+    riskToPets: 'Für Haustiere',
+    lifeCycle: 'Lebenszyklus',
+    cause: 'Ursache',
+    control: 'Was zu tun ist',
+    duration: 'Wie lange es dauert',
+    professionalHelp: 'Wann Fachleute nötig sind',
+    guides: 'Ratgeber',
+    products: 'Produkte',
+  },
+  stages: { adult: 'Das erwachsene Tier', larva: 'Die Larve' },
+  comparison: { label: 'Vergleichen mit', difference: 'Zu erkennen: {{name}}' },
+  askAdvisor: 'Unsicher? Berater fragen',
+  notFound: {
+    title: 'Dieser Steckbrief fehlt',
+    message: 'Der Link ist vielleicht veraltet. Suchen Sie nach dem Namen.',
+    action: 'Zum Lexikon',
+  },
+};
