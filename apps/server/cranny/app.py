@@ -7,10 +7,13 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.routing import BaseConverter
 
 from cranny import commands
+from cranny.accounts import deletion_page
 from cranny.accounts import routes as account_routes
+from cranny.addresses import routes as address_routes
+from cranny.appointments import routes as appointment_routes
 from cranny.assets import routes as asset_routes
 from cranny.conversations import routes as conversation_routes
-from cranny.database import db, parse_database_url
+from cranny.database import db, init_database
 from cranny.guides import routes as guide_routes
 from cranny.legal import routes as legal_routes
 from cranny.media import routes as media_routes
@@ -36,6 +39,9 @@ MAX_BODY_BYTES = 512 * 1024
 BLUEPRINTS = [
     system_routes.blueprint,
     account_routes.blueprint,
+    deletion_page.blueprint,
+    address_routes.blueprint,
+    appointment_routes.blueprint,
     asset_routes.blueprint,
     pest_routes.blueprint,
     guide_routes.blueprint,
@@ -62,10 +68,9 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask("cranny", title="Cranny API", version="1.0.0", docs_path=None)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
-        SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
-        # Parameters contain users' text, which must stay out of logged exceptions.
-        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, "hide_parameters": True},
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        # After a timeout, each process counts in its own memory until Redis answers again.
+        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 0.25, "socket_timeout": 0.25},
         OPENAPI_VERSION="3.1.0",
         AUTO_SERVERS=False,
     )
@@ -77,7 +82,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
 
     app.before_request(limit_request_size)
     app.after_request(add_default_headers)
-    db.init_app(app)
+    init_database(app, settings.database_url)
     limiter.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     register_error_handlers(app)

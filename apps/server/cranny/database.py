@@ -4,6 +4,7 @@ from collections.abc import Hashable
 from datetime import UTC, datetime
 from typing import Any, Literal
 
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from pydantic import TypeAdapter
 from sqlalchemy import URL, DateTime, Dialect, MetaData, Text, TypeDecorator, func, make_url, select
@@ -52,6 +53,21 @@ def get_utc_now() -> datetime:
 def parse_database_url(database_url: str) -> URL:
     """Selects psycopg2, since SQLAlchemy reads a plain `postgresql://` URL as psycopg 3."""
     return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=parse_database_url(database_url),
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "pool_pre_ping": True,
+            "pool_size": 8,
+            "max_overflow": 7,
+            "connect_args": {"connect_timeout": 5},
+            # Parameters contain users' text, which must stay out of logged exceptions.
+            "hide_parameters": True,
+        },
+    )
+    db.init_app(app)
 
 
 def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:

@@ -1,18 +1,19 @@
 """The development app: the real application with stand-ins for outside services."""
 
+import email_validator
 from apiflask import APIFlask
 from flask_cors import CORS
 
 from cranny.app import create_app
+from cranny.live.publisher import SocketChangePublisher
 from cranny.live.sockets import TokenCheckingManager, attach_socket_server
 from cranny.media.storage import DirectoryStorage
 from cranny.services import Services
 from cranny.settings import INSTANCE_DIRECTORY
 from cranny.speech.moonshine import MoonshineTranscriber
 from cranny.vision.classifier import load_photo_classifier
-from dev import payment_routes, plan_routes
+from dev import appointment_routes, outbox_routes, payment_routes, plan_routes
 from dev.jobs import ThreadJobQueue
-from dev.live import LocalChangePublisher
 from dev.payment_provider import FakePaymentProvider
 from dev.senders import FakeMailSender, FakePushSender
 from dev.settings import DevSettings
@@ -20,10 +21,13 @@ from dev.settings import DevSettings
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     settings = settings or DevSettings()
+    # Accepts addresses under the reserved `.test` domain.
+    email_validator.TEST_ENVIRONMENT = True
+    job_queue = ThreadJobQueue()
     socket_manager = TokenCheckingManager()
     services = Services(
-        job_queue=ThreadJobQueue(),
-        change_publisher=LocalChangePublisher(socket_manager),
+        job_queue=job_queue,
+        change_publisher=SocketChangePublisher(socket_manager),
         mail_sender=FakeMailSender(),
         push_sender=FakePushSender(),
         payment_provider=FakePaymentProvider(),
@@ -32,6 +36,9 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
         transcriber=MoonshineTranscriber(),
     )
     app = create_app(settings, services)
+    job_queue.app = app
+    app.register_blueprint(appointment_routes.blueprint)
+    app.register_blueprint(outbox_routes.blueprint)
     app.register_blueprint(plan_routes.blueprint)
     app.register_blueprint(payment_routes.blueprint)
     attach_socket_server(app, socket_manager, async_mode="threading")

@@ -47,7 +47,9 @@ def run_server(reset: bool, download_model: bool) -> None:
             raise click.ClickException(str(error)) from error
         get_catalogue()
     start_scheduler(app)
-    click.echo(f"API: http://localhost:{settings.port}")
+    click.echo(f"API:         http://localhost:{settings.port}")
+    click.echo(f"Back office: http://localhost:{settings.port}/admin")
+    click.echo(f"Mail:        http://localhost:{settings.port}/dev/mail")
     # Listens on every interface, so that a phone on the same network can connect.
     app.run(host="0.0.0.0", port=settings.port)
 

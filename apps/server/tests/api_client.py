@@ -44,8 +44,9 @@ class ApiClient:
         """Registers a push token, with both toggles on by default, and returns it."""
         body = {
             "pushToken": push_token or f"ExponentPushToken[{uuid4().hex}]",
-            "notifiesOrders": True,
-            "notifiesAppointments": True,
+            "notifyOrders": True,
+            "notifyAppointments": True,
+            "platform": "android",
             **toggles,
         }
         return self.put("/device", json=body).json["pushToken"]

@@ -1,12 +1,15 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cranny.accounts.household import Household
 from cranny.database import Base, PydanticJson, get_utc_now
 from cranny.localization import Locale
+
+CodePurpose = Literal["sign_in", "deletion", "back_office"]
 
 
 class User(Base):
@@ -38,3 +41,15 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+
+class OneTimeCode(Base):
+    """An unused code. It stores neither the code nor the address in readable form."""
+
+    __tablename__ = "one_time_codes"
+
+    id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    address_hash: Mapped[str] = mapped_column(index=True, doc="Of the purpose and the address.")
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)

@@ -13,18 +13,21 @@ ALGORITHM = "HS256"
 AUDIENCE = "cranny-app"
 
 
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
 def issue_token(user: User) -> str:
     auth_session = AuthSession(user_id=user.id)
     db.session.add(auth_session)
     db.session.flush()
     claims = {"jti": str(auth_session.id), "aud": AUDIENCE}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID | None:
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        return UUID(jwt.decode(token, secret_key, [ALGORITHM], audience=AUDIENCE)["jti"])
+        return UUID(jwt.decode(token, get_signing_key(), [ALGORITHM], audience=AUDIENCE)["jti"])
     except jwt.InvalidTokenError:
         return None
 

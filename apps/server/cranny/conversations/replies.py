@@ -12,6 +12,7 @@ from cranny.conversations.models import Conversation, Message, MessageDetails
 from cranny.conversations.presenter import present_messages
 from cranny.conversations.schemas import TurnOut
 from cranny.database import db, get_utc_now
+from cranny.live.events import publish_change
 from cranny.localization import LocalizedText
 from cranny.pests.catalogue import Catalogue
 from cranny.plans.service import record_identification
@@ -105,6 +106,7 @@ def commit_turn(
     db.session.add_all(messages)
     db.session.flush()
     turn = present_turn(messages, user, catalogue)
+    publish_change(user.id, "conversation", conversation.id)
     db.session.commit()
     return turn
 

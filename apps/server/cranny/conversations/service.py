@@ -13,6 +13,7 @@ from cranny.conversations.presenter import present_conversation, present_message
 from cranny.conversations.schemas import ConversationListOut, ConversationOut, MessageListOut
 from cranny.database import db
 from cranny.errors import NotFoundError
+from cranny.live.events import publish_change
 from cranny.media.service import purge_photos, release_photos
 from cranny.pagination import PageQuery, fetch_page
 from cranny.pests.catalogue import get_catalogue
@@ -86,5 +87,6 @@ def delete_conversation(user: User, conversation_id: UUID) -> None:
             )
         )
         release_photos(set(media_ids).difference(*still_used))
+    publish_change(user.id, "conversation", conversation_id)
     db.session.commit()
     purge_photos()

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from cranny.accounts.codes import purge_codes
 from cranny.jobs.interface import Job
 from cranny.media.service import purge_photos
 from cranny.notifications.delivery import check_push_receipts, send_due_mail, send_due_pushes
@@ -16,5 +17,6 @@ PERIODIC_JOBS: list[tuple[Job, timedelta]] = [
     (expire_reservations, timedelta(minutes=1)),
     (send_due_refunds, timedelta(minutes=1)),
     (purge_archived_mails, timedelta(hours=1)),
+    (purge_codes, timedelta(hours=1)),
     (purge_photos, timedelta(minutes=10)),
 ]

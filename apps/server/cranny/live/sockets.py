@@ -9,7 +9,6 @@ from flask_socketio import ConnectionRefusedError, SocketIO, join_room
 
 from cranny.accounts.tokens import find_token_user
 from cranny.errors import ErrorCode
-from cranny.live.interface import Change
 
 MAX_PACKET_BYTES = 4096
 
@@ -34,11 +33,6 @@ class RedisTokenCheckingManager(socketio.RedisManager, TokenCheckingManager):  #
 
 def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
-
-
-def emit_change(manager: socketio.Manager, change: Change) -> None:
-    payload = {"resource": change.resource, "id": str(change.resource_id)}
-    manager.emit("change", payload, namespace="/", room=get_user_room(change.user_id))
 
 
 def attach_socket_server(app: Flask, manager: TokenCheckingManager, async_mode: str) -> SocketIO:

@@ -1,7 +1,7 @@
 """Background jobs that send the outbox.
 
-A row stays locked while it is sent, so concurrent jobs never send the same message. A crash
-between sending and committing sends it again: delivery is at least once.
+A row, and a push's device, stay locked while it is sent, so concurrent jobs never send the same
+message. A crash between sending and committing sends it again: delivery is at least once.
 """
 
 from collections.abc import Callable
@@ -47,7 +47,7 @@ def send_due_rows(model: type[RowT], send_row: Callable[[RowT], None]) -> None:
     statement = select(model).where(model.due_at <= get_utc_now()).order_by(model.due_at).limit(1)
     is_service_available = True
     while is_service_available and (
-        row := db.session.scalar(statement.with_for_update(skip_locked=True))
+        row := db.session.scalar(statement.with_for_update(skip_locked=True, key_share=True))
     ):
         is_service_available = attempt_delivery(row, send_row)
         db.session.commit()
@@ -85,7 +85,7 @@ def send_push(row: OutgoingPush) -> None:
     except DeadTokenError:
         db.session.execute(delete(Device).filter_by(push_token=push.token))
     else:
-        db.session.add(PushTicket(id=ticket_id, push_token=push.token))
+        db.session.add(PushTicket(id=ticket_id, device_id=row.device_id, push_token=push.token))
 
 
 def check_push_receipts() -> None:
@@ -112,4 +112,4 @@ def apply_receipt(ticket: PushTicket, error_code: str | None) -> None:
         db.session.execute(delete(Device).filter_by(push_token=ticket.push_token))
     elif error_code:
         logger.error("push_failed", error_code=error_code)
-    db.session.delete(ticket)
+    db.session.execute(delete(PushTicket).filter_by(id=ticket.id))

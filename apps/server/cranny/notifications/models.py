@@ -1,10 +1,13 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from cranny.database import Base, get_utc_now
+
+Platform = Literal["ios", "android"]
 
 
 class Device(Base):
@@ -18,8 +21,9 @@ class Device(Base):
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), unique=True
     )
     push_token: Mapped[str] = mapped_column(unique=True)
-    notifies_orders: Mapped[bool]
-    notifies_appointments: Mapped[bool]
+    platform: Mapped[Platform]
+    notify_orders: Mapped[bool]
+    notify_appointments: Mapped[bool]
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 
@@ -52,7 +56,7 @@ class OutgoingPush(OutboxRow):
     body: Mapped[str]
     path: Mapped[str]
 
-    device: Mapped[Device] = relationship()
+    device: Mapped[Device] = relationship(lazy="joined", innerjoin=True)
 
 
 class PushTicket(Base):
@@ -61,5 +65,8 @@ class PushTicket(Base):
     __tablename__ = "push_tickets"
 
     id: Mapped[str] = mapped_column(primary_key=True)
-    push_token: Mapped[str]
+    device_id: Mapped[UUID] = mapped_column(
+        ForeignKey("devices.id", ondelete="CASCADE"), index=True
+    )
+    push_token: Mapped[str] = mapped_column(doc="The device may have a newer token by now.")
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)

@@ -15,7 +15,7 @@ from cranny.notifications.models import Device, OutgoingMail, OutgoingPush
 from cranny.services import get_services
 
 DEFAULT_LIFETIME = timedelta(days=7)
-TOGGLE_BY_TOPIC = {"orders": Device.notifies_orders, "appointments": Device.notifies_appointments}
+TOGGLE_BY_TOPIC = {"orders": Device.notify_orders, "appointments": Device.notify_appointments}
 
 
 def queue_mail(

@@ -12,8 +12,7 @@ blueprint = APIBlueprint("notifications", __name__)
 @blueprint.input(DeviceIn)
 @blueprint.output(DeviceOut)
 def register_device(json_data: DeviceIn) -> DeviceOut:
-    service.register_device(get_current_user(), get_current_session_id(), json_data)
-    return DeviceOut.model_validate(json_data)
+    return service.register_device(get_current_user(), get_current_session_id(), json_data)
 
 
 @blueprint.delete("/device")

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from cranny.accounts.models import User
 from cranny.database import db, get_utc_now
 from cranny.errors import ApiError, ErrorCode, NotFoundError
+from cranny.live.events import publish_change
 from cranny.pests.catalogue import get_catalogue
 from cranny.plans.models import Count, Identification, Plan
 from cranny.plans.presenter import present_results
@@ -78,5 +79,6 @@ def save_progress(user: User, identification: Identification) -> PlanOut:
     else:
         plan.is_open = sheet.verdict != "harmless" and not all(step.is_done for step in plan.steps)
     result = present_results([identification], user, catalogue)[0]
+    publish_change(user.id, "plan", plan.id)
     db.session.commit()
     return result.plan
