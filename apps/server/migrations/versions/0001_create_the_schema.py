@@ -17,6 +17,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
     op.create_table(
+        "legal_pages",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_legal_pages")),
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("address_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_address_hash"), "one_time_codes", ["address_hash"], unique=False
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_created_at"), "one_time_codes", ["created_at"], unique=False
+    )
+    op.create_table(
         "outgoing_mails",
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
@@ -60,16 +82,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_products_position_id"), "products", ["position", "id"], unique=False)
     op.create_table(
-        "push_tickets",
-        sa.Column("id", sa.Text(), nullable=False),
-        sa.Column("push_token", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
-    )
-    op.create_index(
-        op.f("ix_push_tickets_created_at"), "push_tickets", ["created_at"], unique=False
-    )
-    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -81,6 +93,25 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_appointments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_user_id_starts_at_id"),
+        "appointments",
+        ["user_id", "starts_at", "id"],
+        unique=False,
     )
     op.create_table(
         "articles",
@@ -165,6 +196,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal_cents", sa.Integer(), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("address", postgresql.JSONB(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("timeline", postgresql.JSONB(), nullable=False),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("tracking_no", sa.Text(), nullable=True),
+        sa.Column("has_withdrawal_instructions", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "total_cents = subtotal_cents + shipping_cents", name=op.f("ck_orders_total_adds_up")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_reserved_until"),
+        "orders",
+        ["reserved_until"],
+        unique=False,
+        postgresql_where=sa.text("reserved_until IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_orders_status"), "orders", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_orders_user_id_created_at_id"),
+        "orders",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "pests",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("sheet", postgresql.JSONB(), nullable=False),
@@ -187,6 +261,24 @@ def upgrade() -> None:
             ["asset_id"], ["assets.id"], name=op.f("fk_renditions_asset_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("asset_id", "width", name=op.f("pk_renditions")),
+    )
+    op.create_table(
+        "saved_addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_addresses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_addresses")),
+    )
+    op.create_index(
+        op.f("ix_saved_addresses_user_id"), "saved_addresses", ["user_id"], unique=False
     )
     op.create_table(
         "sign_plates",
@@ -221,6 +313,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
     )
     op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
+    op.create_table(
+        "archived_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("delete_on", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_archived_mails_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_archived_mails")),
+    )
+    op.create_index(
+        op.f("ix_archived_mails_delete_on"), "archived_mails", ["delete_on"], unique=False
+    )
+    op.create_index(
+        op.f("ix_archived_mails_order_id"), "archived_mails", ["order_id"], unique=False
+    )
     op.create_table(
         "corrections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -259,6 +372,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
         sa.Column("notify_orders", sa.Boolean(), nullable=False),
         sa.Column("notify_appointments", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -276,6 +390,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("outcome", sa.Text(), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_payments_session_id")),
+    )
+    op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
+    op.create_index(
+        "uq_payments_open",
+        "payments",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("is_open"),
+    )
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -310,6 +445,38 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_price_changes_variant_id"), "price_changes", ["variant_id"], unique=False
     )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("charge_id", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_refunds_amount_is_positive")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_refunds_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+    )
+    op.create_index(
+        op.f("ix_refunds_due_at"),
+        "refunds",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_refunds_order_id"), "refunds", ["order_id"], unique=False)
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("quantities", postgresql.JSONB(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_withdrawals_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(op.f("ix_withdrawals_order_id"), "withdrawals", ["order_id"], unique=False)
     op.create_table(
         "counts",
         sa.Column("plan_id", sa.Uuid(), nullable=False),
@@ -389,6 +556,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outgoing_pushes_due_at"), "outgoing_pushes", ["due_at"], unique=False)
     op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_push_tickets_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
+    )
+    op.create_index(
+        op.f("ix_push_tickets_created_at"), "push_tickets", ["created_at"], unique=False
+    )
+    op.create_index(op.f("ix_push_tickets_device_id"), "push_tickets", ["device_id"], unique=False)
+    op.create_table(
         "messages",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -458,6 +643,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_conversation_id_turn_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_conversation_id_created_at_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_push_tickets_device_id"), table_name="push_tickets")
+    op.drop_index(op.f("ix_push_tickets_created_at"), table_name="push_tickets")
+    op.drop_table("push_tickets")
     op.drop_index(op.f("ix_outgoing_pushes_due_at"), table_name="outgoing_pushes")
     op.drop_index(op.f("ix_outgoing_pushes_device_id"), table_name="outgoing_pushes")
     op.drop_table("outgoing_pushes")
@@ -466,20 +654,45 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_identifications_conversation_id"), table_name="identifications")
     op.drop_table("identifications")
     op.drop_table("counts")
+    op.drop_index(op.f("ix_withdrawals_order_id"), table_name="withdrawals")
+    op.drop_table("withdrawals")
+    op.drop_index(op.f("ix_refunds_order_id"), table_name="refunds")
+    op.drop_index(
+        op.f("ix_refunds_due_at"),
+        table_name="refunds",
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.drop_table("refunds")
     op.drop_index(op.f("ix_price_changes_variant_id"), table_name="price_changes")
     op.drop_table("price_changes")
     op.drop_table("plans")
+    op.drop_index("uq_payments_open", table_name="payments", postgresql_where=sa.text("is_open"))
+    op.drop_index(op.f("ix_payments_order_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_corrections_user_id"), table_name="corrections")
     op.drop_index(op.f("ix_corrections_created_at"), table_name="corrections")
     op.drop_index(op.f("ix_corrections_conversation_id"), table_name="corrections")
     op.drop_table("corrections")
+    op.drop_index(op.f("ix_archived_mails_order_id"), table_name="archived_mails")
+    op.drop_index(op.f("ix_archived_mails_delete_on"), table_name="archived_mails")
+    op.drop_table("archived_mails")
     op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
     op.drop_table("variants")
     op.drop_table("sign_plates")
+    op.drop_index(op.f("ix_saved_addresses_user_id"), table_name="saved_addresses")
+    op.drop_table("saved_addresses")
     op.drop_table("renditions")
     op.drop_table("pests")
+    op.drop_index(op.f("ix_orders_user_id_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_status"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_reserved_until"),
+        table_name="orders",
+        postgresql_where=sa.text("reserved_until IS NOT NULL"),
+    )
+    op.drop_table("orders")
     op.drop_index(op.f("ix_media_user_id"), table_name="media")
     op.drop_index(
         op.f("ix_media_created_at"), table_name="media", postgresql_where=sa.text("NOT is_attached")
@@ -491,12 +704,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("articles")
+    op.drop_index(op.f("ix_appointments_user_id_starts_at_id"), table_name="appointments")
+    op.drop_table("appointments")
     op.drop_table("users")
-    op.drop_index(op.f("ix_push_tickets_created_at"), table_name="push_tickets")
-    op.drop_table("push_tickets")
     op.drop_index(op.f("ix_products_position_id"), table_name="products")
     op.drop_index(op.f("ix_products_pest_ids"), table_name="products", postgresql_using="gin")
     op.drop_table("products")
     op.drop_index(op.f("ix_outgoing_mails_due_at"), table_name="outgoing_mails")
     op.drop_table("outgoing_mails")
+    op.drop_index(op.f("ix_one_time_codes_created_at"), table_name="one_time_codes")
+    op.drop_index(op.f("ix_one_time_codes_address_hash"), table_name="one_time_codes")
+    op.drop_table("one_time_codes")
+    op.drop_table("legal_pages")
     op.drop_table("assets")
