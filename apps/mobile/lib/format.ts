@@ -29,6 +29,10 @@ export function formatDate(isoDate: string): string {
   return new Date(isoDate).toLocaleDateString(getLocale(), options);
 }
 
+export function formatDayAndMonth(isoDate: string): string {
+  return new Date(isoDate).toLocaleDateString(getLocale(), { day: 'numeric', month: 'short' });
+}
+
 export function formatTime(isoDate: string): string {
   return new Date(isoDate).toLocaleTimeString(getLocale(), { hour: 'numeric', minute: '2-digit' });
 }

@@ -1,9 +1,15 @@
+import { useOfflineContent } from '@/lib/offline/useOfflineContent';
 import { useOutboxDelivery } from '@/lib/outbox/useOutboxDelivery';
 import { usePickerRecovery } from '@/lib/photos/usePickerRecovery';
+import { useChangeSync } from '@/lib/plans/useChangeSync';
+import { useReminderSync } from '@/lib/plans/useReminderSync';
 
 /** Hosts the hooks that run for as long as the app does, whichever screen is open. */
 export function BackgroundTasks() {
+  useOfflineContent();
   useOutboxDelivery();
   usePickerRecovery();
+  useChangeSync();
+  useReminderSync();
   return null;
 }

@@ -1,6 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { ActivePlans } from '@/components/plan/ActivePlans';
+import { FeaturedArticles } from '@/components/guides/FeaturedArticles';
 import { Notice, Screen, ScreenScroll, TabHeader } from '@/components/ui';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
@@ -25,7 +27,9 @@ export function HomeScreen() {
             message={t('offline.message')}
           />
         )}
+        <ActivePlans />
         <RecentConversations />
+        <FeaturedArticles />
       </ScreenScroll>
     </Screen>
   );

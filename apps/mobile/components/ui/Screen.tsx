@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  RefreshControl,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,16 +26,24 @@ type ScreenScrollProps = {
   /** Removes the margins, for content that starts with an edge-to-edge picture. */
   isFullBleed?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  onScroll?: ScrollViewProps['onScroll'];
 };
 
 /** Scrolling content with the screen margins. It keeps the focused field above the keyboard. */
-export function ScreenScroll({ children, refresh, isFullBleed, contentStyle }: ScreenScrollProps) {
+export function ScreenScroll({
+  children,
+  refresh,
+  isFullBleed,
+  contentStyle,
+  onScroll,
+}: ScreenScrollProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       refreshControl={refresh && <RefreshControl {...refresh} />}
       contentContainerStyle={[
         styles.content,

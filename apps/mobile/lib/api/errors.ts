@@ -29,3 +29,8 @@ export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   return error.status === null || error.status === 429 || error.status >= 500;
 }
+
+/** Whether the API refused the request. An `unknown` code can come from a captive portal. */
+export function isPermanentError(error: unknown): boolean {
+  return error instanceof ApiError && error.code !== 'unknown' && !isTransientError(error);
+}

@@ -1,11 +1,13 @@
 import type { Alternative, Identification } from '@cranny/api-client';
 import { router } from 'expo-router';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CorrectionSheet } from '@/components/plan/CorrectionSheet';
 import {
   Badge,
+  Button,
   Card,
   ConfidenceBadge,
   Divider,
@@ -21,11 +23,19 @@ import { spacing } from '@/lib/theme';
 
 import { IdentificationPictures } from './IdentificationPictures';
 
+// Less likely alternatives are listed on the result screen only, which keeps the plan in view.
+const MIN_ALTERNATIVE_CONFIDENCE = 0.05;
+
 type IdentificationCardProps = { identification: Identification; text: string };
 
 export function IdentificationCard({ identification, text }: IdentificationCardProps) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'plan']);
   const { pest, status, confidence, confidenceBand, matchedTraits, alternatives } = identification;
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const plausibleAlternatives = alternatives.filter(
+    (alternative, index) =>
+      index === 0 || identification.isMostLikely || alternative.confidence >= MIN_ALTERNATIVE_CONFIDENCE,
+  );
   const openSheet = () => router.push(`/pest/${pest.id}`);
 
   if (status !== 'current') {
@@ -69,7 +79,10 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
           </View>
           <Icon name="chevron-forward" size={20} color="textMuted" />
         </Touchable>
-        <Text>{text}</Text>
+        <Text>{pest.summary}</Text>
+        <Text variant="caption" color="textMuted">
+          {text}
+        </Text>
         {matchedTraits.length > 0 && (
           <View style={styles.traits}>
             {matchedTraits.map((trait) => (
@@ -83,12 +96,22 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
           </View>
         )}
       </View>
-      {alternatives.map((alternative) => (
+      {plausibleAlternatives.map((alternative) => (
         <Fragment key={alternative.pestId}>
           <Divider />
           <AlternativeRow alternative={alternative} />
         </Fragment>
       ))}
+      <Divider />
+      <Button
+        variant="link"
+        size="small"
+        label={t('plan:correction.open')}
+        onPress={() => setIsCorrecting(true)}
+      />
+      {isCorrecting && (
+        <CorrectionSheet identification={identification} onClose={() => setIsCorrecting(false)} />
+      )}
     </Card>
   );
 }

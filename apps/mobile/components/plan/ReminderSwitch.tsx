@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Notice, SwitchRow } from '@/components/ui';
+import { formatTime } from '@/lib/format';
+import { getReminderDate, setRemindersEnabled, useReminderStore } from '@/lib/plans/reminders';
+import { getServices } from '@/lib/services';
+import { usePermission } from '@/lib/services/usePermission';
+import { spacing } from '@/lib/theme';
+
+type ReminderSwitchProps = { planId: string; checkTime: string };
+
+export function ReminderSwitch({ planId, checkTime }: ReminderSwitchProps) {
+  const { t } = useTranslation(['plan', 'common']);
+  const { notifications, systemApps } = getServices();
+  const permission = usePermission('notifications', notifications.permission);
+  const isEnabled = useReminderStore(({ planIds }) => planIds.includes(planId));
+  const [now] = useState(() => new Date());
+
+  // The choice is kept after a denial, so reminders start once the user allows them in Settings.
+  async function changeReminders(shouldEnable: boolean) {
+    if (shouldEnable) await permission.request();
+    setRemindersEnabled(planId, shouldEnable);
+  }
+
+  return (
+    <View>
+      <SwitchRow
+        icon="notifications-outline"
+        title={t('reminders.title')}
+        subtitle={t('reminders.subtitle', {
+          time: formatTime(getReminderDate(checkTime, now).toISOString()),
+        })}
+        value={isEnabled}
+        onValueChange={changeReminders}
+      />
+      {isEnabled && permission.state && permission.state !== 'granted' && (
+        <View style={styles.notice}>
+          <Notice tone="warning" icon="notifications-off" message={t('reminders.denied')}>
+            <Button
+              variant="outline"
+              size="small"
+              label={t('common:openSettings')}
+              onPress={() => systemApps.openSettings()}
+            />
+          </Notice>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: spacing.sm, paddingTop: 0 } });
