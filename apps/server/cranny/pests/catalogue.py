@@ -19,6 +19,7 @@ build_lock = Lock()
 @dataclass(frozen=True, eq=False)
 class Catalogue:
     sheets: dict[str, PestSheet]
+    """The most common pest first."""
     photos: dict[str, list[ReferencePhoto]]
     plate_urls: dict[str, str]
     """By pest id or sign plate id."""
@@ -34,7 +35,8 @@ def get_catalogue() -> Catalogue:
 
 @lru_cache(maxsize=1)
 def build_catalogue(version: Hashable) -> Catalogue:
-    pests = db.session.scalars(select(Pest).order_by(Pest.id)).all()
+    pests = db.session.scalars(select(Pest)).all()
+    pests = sorted(pests, key=lambda pest: (-pest.profile.prior.europe, pest.id))
     plate_asset_ids = {plate.id: plate.asset_id for plate in db.session.scalars(select(SignPlate))}
     plate_asset_ids |= {pest.id: pest.plate_asset_id for pest in pests}
     return Catalogue(

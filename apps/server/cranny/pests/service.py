@@ -37,7 +37,6 @@ def serialize_pests(
         present_pest(catalogue, sheet, products, locale, is_in_germany=is_in_germany)
         for sheet in catalogue.sheets.values()
     ]
-    pests.sort(key=lambda pest: pest.name.casefold())
     return serialize_with_etag(PestListOut(items=pests, next_cursor=None))
 
 

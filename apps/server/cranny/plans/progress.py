@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import contains_eager
 
 from cranny.accounts.models import User
 from cranny.database import db, get_utc_now
@@ -56,6 +57,8 @@ def lock_plan(user: User, plan_id: UUID) -> Identification:
     identification = db.session.scalar(
         select(Identification)
         .filter_by(plan_id=plan_id, user_id=user.id)
+        .join(Identification.plan)
+        .options(contains_eager(Identification.plan))
         .order_by(Identification.created_at.desc())
         .limit(1)
         .with_for_update(of=Plan, key_share=True)
