@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { GuidesScreen as default } from '@/components/guides/GuidesScreen';

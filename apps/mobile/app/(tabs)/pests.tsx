@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { PestListScreen as default } from '@/components/pests/PestListScreen';

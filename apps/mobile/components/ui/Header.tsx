@@ -77,8 +77,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
   },
-  floating: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
   title: { flex: 1 },
   action: { flexDirection: 'row', gap: spacing.sm, minWidth: MIN_TOUCH_SIZE },
 });

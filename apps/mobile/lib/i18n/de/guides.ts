@@ -20,8 +20,6 @@ export const guides: typeof english = {
   },
   ebook: {
     free: 'Kostenloses PDF',
-    kilobytes: '{{size}} kB',
-    megabytes: '{{size}} MB',
     stored: 'Auf Ihrem Handy',
     download: 'Herunterladen',
     update: 'Neue Fassung laden',

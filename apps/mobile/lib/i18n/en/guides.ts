@@ -18,8 +18,6 @@ export const guides = {
   },
   ebook: {
     free: 'Free PDF',
-    kilobytes: '{{size}} kB',
-    megabytes: '{{size}} MB',
     stored: 'On your phone',
     download: 'Download',
     update: 'Download the new version',

@@ -1,0 +1,1 @@
+export { PestScreen as default } from '@/components/pests/PestScreen';

@@ -1,0 +1,120 @@
+import type { Pest } from '@cranny/api-client';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { RelatedGuides } from '@/components/guides/RelatedGuides';
+import { ActionBar, Button, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
+import { openNewChat } from '@/lib/navigation';
+import { createThemedStyles, spacing } from '@/lib/theme';
+
+import { FactList } from './FactList';
+import { LifeStageLinks } from './LifeStageLinks';
+import { LookAlikes } from './LookAlikes';
+import { PestGallery } from './PestGallery';
+import { SizeScale } from './SizeScale';
+import { VerdictBadge } from './VerdictBadge';
+
+/** The scroll offset at which the pictures have passed the header. */
+const SOLID_HEADER_OFFSET = 220;
+
+export function PestSheet({ pest }: { pest: Pest }) {
+  const { t } = useTranslation('pests');
+  const styles = useStyles();
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  return (
+    <Screen>
+      <View style={[styles.header, isHeaderSolid && styles.solidHeader]}>
+        <StackHeader title={isHeaderSolid ? pest.name : undefined} />
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderSolid(nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
+        }
+      >
+        <PestGallery pest={pest} />
+        <View style={styles.content}>
+          <View style={styles.introduction}>
+            <View style={styles.titleRow}>
+              <View style={styles.names}>
+                <Text variant="title" role="heading" android_hyphenationFrequency="normal">
+                  {pest.name}
+                </Text>
+                <Text variant="scientific" color="textMuted">
+                  {pest.scientificName}
+                </Text>
+              </View>
+              <VerdictBadge verdict={pest.verdict} />
+            </View>
+            <Text variant="bodyLarge">{pest.summary}</Text>
+          </View>
+          {pest.legalText ? (
+            <Notice tone="legal" title={pest.legalTitle ?? undefined} message={pest.legalText} />
+          ) : null}
+          <Section title={t('sections.appearance')}>
+            <Text>{pest.appearance}</Text>
+            <SizeScale pest={pest} />
+          </Section>
+          <Section title={t('sections.signs')}>
+            <Text>{pest.signs}</Text>
+          </Section>
+          <LookAlikes pest={pest} />
+          <Section title={t('sections.risks')}>
+            <FactList
+              facts={[
+                {
+                  icon: 'body-outline',
+                  title: t('sections.riskToPeople'),
+                  text: pest.riskToPeople,
+                },
+                { icon: 'paw-outline', title: t('sections.riskToPets'), text: pest.riskToPets },
+              ]}
+            />
+          </Section>
+          <Section title={t('sections.control')}>
+            <Text>{pest.control}</Text>
+            <FactList
+              facts={[
+                { icon: 'search-outline', title: t('sections.cause'), text: pest.cause },
+                { icon: 'time-outline', title: t('sections.duration'), text: pest.duration },
+                {
+                  icon: 'call-outline',
+                  title: t('sections.professionalHelp'),
+                  text: pest.professionalHelp,
+                },
+              ]}
+            />
+          </Section>
+          <Section title={t('sections.lifeCycle')}>
+            <Text>{pest.lifeCycle}</Text>
+            <LifeStageLinks pest={pest} />
+          </Section>
+          <RelatedGuides pestId={pest.id} />
+        </View>
+      </ScrollView>
+      <ActionBar isStacked>
+        <Button label={t('askAdvisor')} onPress={() => openNewChat()} />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  solidHeader: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.lg, padding: spacing.screen },
+  introduction: { gap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  names: { gap: spacing.xxs, maxWidth: '100%' },
+}));
