@@ -12,6 +12,7 @@ from cranny.vision.download import BackboneDownloadError, download_backbone
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database
 from dev.jobs import start_scheduler
+from dev.sample_catalogue import load_sample_catalogue
 from dev.settings import DevSettings
 
 
@@ -43,6 +44,7 @@ def run_server(reset: bool, download_model: bool) -> None:
         upgrade()
         try:
             load_content()
+            load_sample_catalogue()
         except ContentError as error:
             raise click.ClickException(str(error)) from error
         get_catalogue()

@@ -32,7 +32,7 @@ class Product(Base):
         Index(None, "pest_ids", postgresql_using="gin"),
         Index(None, "position", "id"),
     )
-    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
+    __mapper_args__ = {"eager_defaults": True}
 
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText))
@@ -67,7 +67,7 @@ class Variant(Base):
 
     __tablename__ = "variants"
     __table_args__ = (CheckConstraint("stock >= 0", name="stock_not_negative"),)
-    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
+    __mapper_args__ = {"eager_defaults": True}
 
     id: Mapped[str] = mapped_column(primary_key=True)
     product_id: Mapped[str] = mapped_column(ForeignKey("products.id"), index=True)

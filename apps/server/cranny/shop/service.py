@@ -63,5 +63,7 @@ def build_pest_condition(pest_id: str) -> ColumnElement[bool]:
     sheet = get_catalogue().sheets.get(pest_id)
     if sheet is None or sheet.verdict == "harmless":
         return false()
-    is_linked = Product.pest_ids.overlap([sheet.id, sheet.adult_id or sheet.id])
+    is_linked: ColumnElement[bool] = Product.pest_ids.overlap(
+        [sheet.id, sheet.adult_id or sheet.id]
+    )
     return is_linked & Product.method.in_(NON_LETHAL_METHODS) if sheet.is_protected else is_linked
