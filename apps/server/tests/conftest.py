@@ -15,9 +15,10 @@ from cranny.rate_limits import limiter
 from cranny.services import Services
 from cranny.speech.moonshine import MoonshineTranscriber
 from cranny.vision.classifier import load_photo_classifier
+from dev import payment_routes
 from dev.databases import create_database_if_missing, drop_database, rename_database_url
 from dev.payment_provider import FakePaymentProvider
-from dev.senders import FakeMailSender, FakePushSender
+from dev.senders import FakeMailSender, FakePushSender, find_code
 from dev.settings import DevSettings
 from tests.api_client import ApiClient
 from tests.background import ImmediateJobQueue, RecordingChangePublisher
@@ -58,6 +59,7 @@ def session_services(tmp_path_factory, media_directory):
 @pytest.fixture(scope="session")
 def session_app(database_url, session_services):
     app = create_app(DevSettings(database_url=database_url, redis_url=None), session_services)
+    app.register_blueprint(payment_routes.blueprint)
     with app.app_context():
         upgrade()
         load_content()
@@ -124,6 +126,35 @@ def create_guest(app):
         return ApiClient(app, response.json["token"], response.json["user"]["id"])
 
     return create
+
+
+@pytest.fixture
+def sign_in(app, sent_mail):
+    """Signs in with a mailed code. Each call is another device."""
+
+    def create_session(email="user@example.com"):
+        client = app.test_client()
+        client.post("/auth/code", json={"email": email})
+        code = find_code(sent_mail[-1].body)
+        response = client.post("/auth/verify", json={"email": email, "code": code})
+        return ApiClient(app, response.json["token"], response.json["user"]["id"])
+
+    return create_session
+
+
+@pytest.fixture
+def read_database(app):
+    """Returns the text of every row outside the content tables, by table."""
+
+    def read_rows():
+        with app.app_context():
+            return {
+                name: sorted(str(tuple(row)) for row in db.session.execute(table.select()))
+                for name, table in db.metadata.tables.items()
+                if name not in CONTENT_TABLES
+            }
+
+    return read_rows
 
 
 @pytest.fixture

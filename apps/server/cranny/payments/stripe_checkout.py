@@ -135,9 +135,13 @@ class StripeCheckout:
             raise PaymentProviderError(f"Stripe refund {refund.id} has status {refund.status}")
 
     def parse_webhook(self, body: bytes, headers: Headers) -> UUID | None:
+        signature = headers.get("Stripe-Signature", "")
+        if not signature.isascii():
+            # The SDK's comparison raises TypeError for such a header.
+            raise InvalidWebhookError("Stripe-Signature is not ASCII")
         try:
             event = self._client.construct_event(
-                body, headers.get("Stripe-Signature"), self._webhook_secret.get_secret_value()
+                body, signature, self._webhook_secret.get_secret_value()
             )
         except (stripe.SignatureVerificationError, ValueError) as error:
             raise InvalidWebhookError from error
