@@ -6,6 +6,7 @@ from uuid import UUID
 import socketio
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from sqlalchemy.exc import OperationalError
 
 from cranny.accounts.tokens import find_token_user
 from cranny.errors import ErrorCode
@@ -50,7 +51,10 @@ def attach_socket_server(app: Flask, manager: TokenCheckingManager, async_mode: 
 
     def accept_connection(auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
-        user = find_token_user(token) if isinstance(token, str) and token.isascii() else None
+        try:
+            user = find_token_user(token) if isinstance(token, str) and token.isascii() else None
+        except OperationalError:
+            raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE.value) from None
         if user is None:
             raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED.value)
         socket_server.server.save_session(request.sid, {"token": token})  # type: ignore[attr-defined]

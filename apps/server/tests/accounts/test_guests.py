@@ -21,7 +21,7 @@ def test_guest_id_is_not_a_token(app, guest):
 
 def test_token_signed_with_another_key_is_unauthorized(app, guest):
     claims = jwt.decode(guest.token, options={"verify_signature": False})
-    forged_token = jwt.encode(claims, create_id())
+    forged_token = jwt.encode(claims, jwt.Key.from_secret(create_id()))
 
     assert ApiClient(app, forged_token, guest.user_id).get("/account").status_code == 401
 

@@ -1,0 +1,1 @@
+"""Starts the production processes on loopback, for tests and benchmarks."""
