@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 from cranny.services import get_settings
 from cranny.vision.download import DEFAULT_BASE_URL, BackboneDownloadError, download_backbone
 
-blueprint = APIBlueprint("models", __name__, enable_openapi=False)
+blueprint = APIBlueprint("models", __name__, cli_group="models", enable_openapi=False)
 
 
 @blueprint.cli.command("download")
