@@ -11,6 +11,8 @@ en:
   - "Enormous glossy roaches in the tropical greenhouse and steam tunnels"
   - "Found a dead one on its back in the laundry, as long as a AA battery, rust coloured with a pale figure eight on the shield"
   - "Big dark flying roaches come from the live oaks and sewer on hot nights"
+  - "huge reddish cockroach in the bathroom"
+  - "big roaches come in from outside or up the drain, and they fly"
 de:
   - "Riesige rotbraune Kakerlake, bestimmt 4 cm, kam aus dem Duschabfluss"
   - "daumenlange Schabe mit gelbem Rand am Halsschild im Heizungskeller"

@@ -11,6 +11,10 @@ en:
   - "greenfly all over the lupins again this May"
   - "they sit packed together on the stalk, barely move, and smear green when I wipe them"
   - "Nasturtiums on the balcony look like they're coated in poppy seeds, but alive."
+  - "little green bugs all over the rose buds"
+  - "clusters of small soft bugs under the leaves of my peppers and kale"
+  - "tiny black bugs covering the stems, with ants, and the leaves are sticky and curled"
+  - "white flakes and small green insects on the new growth"
 de:
   - "Kleine grüne Tierchen sitzen dicht an den Rosenknospen"
   - "Die Triebspitzen vom Holunder sind ganz schwarz vor Läusen und Ameisen laufen hoch"
@@ -21,3 +25,5 @@ de:
   - "Kapuzinerkresse sieht aus wie mit Mohn bestreut, aber es lebt"
   - "Am Oleander knallgelbe Kolonien, bewegen sich kaum und lassen sich abstreifen"
   - "Im Salat und am Kohl hocken Grüppchen graugrüner weicher Insekten, Marienkäfer fressen sie"
+  - "grüne Läuse an den Rosen"
+  - "schwarze Läuse an den Trieben, alles klebt"

@@ -11,6 +11,9 @@ en:
   - "The cat brought in a thumb sized animal with big ears and black skin wings"
   - "Heaps of crumbly pellets under the ridge beam in the attic, full of shiny insect bits, nothing's been gnawed"
   - "found a few furry lumps hanging from the cellar ceiling in winter wrapped in their wings"
+  - "bats in the attic"
+  - "small animals fly out from under the roof at dusk and leave droppings on the wall"
+  - "looks like mouse droppings but they fall in one spot below the gable and turn to powder"
 de:
   - "Nachts flattert etwas lautlos im Kreis durchs Wohnzimmer, kein Vogel"
   - "Jeden Morgen schwarze Krümel wie Mäusekot auf der Fensterbank außen, trocken und glitzernd, immer unter derselben Ritze"
@@ -21,3 +24,5 @@ de:
   - "Abends zwitschert es hoch im Rollladenkasten, und an der Scheibe kleben kleine Köttel"
   - "Katze hat ein daumengroßes Tier mit Flughäuten und großen Ohren angeschleppt"
   - "Unterm First ein Haufen bröseliger Kot mit glänzenden Insektenresten, angenagt ist nichts"
+  - "Fledermäuse unter dem Dach"
+  - "sieht aus wie Mäusekot, liegt aber jeden Morgen unter derselben Spalte"

@@ -11,6 +11,10 @@ en:
   - "Found this in my suitcase lining after the hotel, brown, flat, banded abdomen, sweetish smell when crushed"
   - "My son is covered in welts and his bunk has a group of small flat chestnut beetles without wings wedged in a joint."
   - "something is biting us at night and I caught a flat amber crawler running from the flashlight under the mattress tag"
+  - "I think we have bed bugs, found a flat brown bug in the bed"
+  - "are these bed bugs? small reddish bugs along the mattress and I wake up bitten"
+  - "could it be bedbugs, black spots on the sheets and a live one on the headboard"
+  - "small brown bug on my pillow, it left blood when I squashed it"
 de:
   - "Plattes rotbraunes Tier wie ein Apfelkern in der Matratzennaht"
   - "Morgens Stiche in einer Reihe und am Lattenrost lauter schwarze Pünktchen und helle Häute"
@@ -21,3 +25,5 @@ de:
   - "Hinter der Steckdose neben dem Bett Kotspuren wie Filzstiftpunkte und ein flacher ovaler Käfer ohne Flügel"
   - "Nach der Hüttentour im Schlafsack gefunden: 5 mm, rostbraun, papierdünn, springt nicht"
   - "Wir haben keine Haustiere, werden jede Nacht zerstochen und im Bettgestell verstecken sich platte braune Krabbler"
+  - "Sind das Bettwanzen? Flache braune Tiere an der Matratze und Stiche am Arm"
+  - "Verdacht auf Bettwanzen nach dem Hotel, ein plattes Tier im Bett gefunden"

@@ -11,6 +11,8 @@ en:
   - "Brown oval beetles coming from my microwave wheat bag and the dried chilli wreath, no long nose on them"
   - "Not flat like a bed bug, more like a hard brown seed with rows on its shell, dozens near the spice rack"
   - "fish food tub has mini chestnut beetles and now they're at every window"
+  - "tiny brown beetles in the kitchen and on the window sills"
+  - "small round reddish brown beetles in the spices, pasta and dog treats"
 de:
   - "Kleine rotbraune Käfer im Gewürzregal, die Tüten haben winzige Löcher"
   - "Am Küchenfenster jeden Tag zwanzig ovale braune Käferchen, 3 mm, Kopf sieht man von oben nicht"
@@ -21,3 +23,4 @@ de:
   - "Im alten Knäckebrot weiße gekrümmte Lärvchen und runde braune Käfer"
   - "Das Lebkuchenherz an der Wand hat Stecknadellöcher und in der Lampe liegen braune Krabbler"
   - "Die haben sich durch die Folie vom Paniermehl gebohrt, sesamgroß, braun, stellen sich tot"
+  - "kleine braune Käfer in der Küche und am Fenster"

@@ -11,6 +11,9 @@ en:
   - "small mounds of fine soil in the lawn full of little black ants that don't sting"
   - "A busy queue of tiny black insects with three body parts is going into our recycling for the cola cans"
   - "sugar ants coming in by the window sill after rain, dark all over"
+  - "ants in the kitchen"
+  - "small black ants coming in under the back door"
+  - "a trail of ants across the floor to the sugar"
 de:
   - "Kleine schwarze Ameisen laufen von der Terrassentür in die Küche"
   - "Jedes Frühjahr eine Straße quer durchs Wohnzimmer bis zum Katzennapf, dunkel, so 4 mm"
@@ -21,3 +24,5 @@ de:
   - "Ameisenstraße an der Hauswand hoch zum Balkon und dort zu den Blattläusen"
   - "Im Erdgeschoss laufen sie im Gänsemarsch an der Fußleiste entlang zum Mülleimer, klein und schwarz"
   - "Erdhäufchen im Rasen voller kleiner dunkler Ameisen, stechen tun sie nicht"
+  - "Ameisen in der Küche"
+  - "kleine schwarze Ameisen kommen unter der Terrassentür durch"

@@ -11,6 +11,8 @@ en:
   - "Not brown, no cream pattern, pure black with long thin legs and a crimson patch beneath"
   - "big butt black spider with red on it in the crawl space"
   - "Cat was pawing at an inky round spider with a scarlet bow tie mark in the shed"
+  - "I think it's a black widow, shiny black with a red mark on the belly"
+  - "black spider with a round body and red spots in a messy web in the garage"
 de:
   - "Glänzend schwarze Spinne mit roter Sanduhr am Bauch in der Garage"
   - "kugelrunde lackschwarze Spinne hängt kopfüber unterm Gartenstuhl, unten ein roter Fleck"

@@ -11,6 +11,8 @@ en:
   - "coppery green flies are hanging around the rabbit hutch and her back end"
   - "I kill ten and ten more appear, chunky half inch flies with a blue sheen, something smells dead under the floor"
   - "Goldy green shimmering flies swarm out of the food waste bin whenever I lift the lid"
+  - "sudden invasion of big shiny flies in the house"
+  - "large noisy blue flies at the window and a bad smell"
 de:
   - "Plötzlich zwanzig dicke blau schillernde Fliegen im Wohnzimmer"
   - "Grün glänzende Fliegen an der Biotonne und am Hundehaufen"
@@ -21,3 +23,4 @@ de:
   - "Beim Grillen sitzen sofort goldgrüne Fliegen mit roten Augen auf dem Fleisch"
   - "Letzten Monat Mäusegift ausgelegt, nun eine Invasion von riesigen borstigen Fliegen"
   - "Schillernde Fliegen schwirren um den Kaninchenstall, nicht träge, sondern schnell und laut"
+  - "plötzlich viele dicke glänzende Fliegen in der Wohnung"

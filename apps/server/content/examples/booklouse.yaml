@@ -11,6 +11,8 @@ en:
   - "Kitchen cupboard has loads of minuscule grey-tan insects on the plates and semolina, they smear to nothing."
   - "wingless straw colored mites? but with antennae, on moldy wallpaper"
   - "Opened a stored photo album and pinpoint sized pale insects darted about."
+  - "tiny pale bugs on the damp wall and window sill"
+  - "very small tan bugs in the kitchen cupboards and on cardboard, they don't jump"
 de:
   - "Winzige helle Tierchen an den Wänden im Neubau"
   - "Kaum 1 mm, beige, dicker Kopf, laufen ruckartig über alte Bücher"
@@ -21,3 +23,4 @@ de:
   - "Auf den Kartons im klammen Keller rennen winzige gelbliche Insekten ohne Flügel"
   - "Im Küchenschrank laufen staubkorngroße graue Viecher über die Teller, Luftfeuchte 70 Prozent"
   - "An der leicht schimmligen Rückwand vom Regal sitzen Tierchen wie Mini-Termiten"
+  - "winzige helle Tierchen an der feuchten Wand"

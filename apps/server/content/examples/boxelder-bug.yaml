@@ -11,6 +11,9 @@ en:
   - "Neighbor has a box elder tree and our porch is crawling"
   - "red trimmed beetles sunning on the stucco in Utah"
   - "Each spring long oval black bugs with scarlet wing edges come out of the walls trying to get outside"
+  - "black and red bugs all over the sunny side of my house"
+  - "lots of bright red little bugs and bigger black and red ones clustered on the tree, the rocks and the foundation"
+  - "I think these are boxelder bugs, they get in around the windows in fall and spring"
 de:
   - "Hunderte schwarze Wanzen mit roten Linien an der Südwand, wir wohnen in Kanada"
   - "flache dunkle Insekten mit orangem X auf dem Rücken im Winter am Fenster in Chicago"

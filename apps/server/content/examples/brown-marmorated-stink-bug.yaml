@@ -11,6 +11,9 @@ en:
   - "Came in with the washing in October. Pentagon shape, blotchy brown, white rings on legs and antennae."
   - "prehistoric looking brown bugs drop off the ceiling and give off an odor, they don't bite"
   - "Opened the camper in spring and it's full of mottled shield bugs with banded sides."
+  - "stink bugs in the house every fall"
+  - "brown shield shaped bugs on the windows and screens"
+  - "flat gray-brown bugs that smell, they buzz around the lights in winter"
 de:
   - "Braune schildförmige Wanze mit weißen Ringen an den Fühlern"
   - "Jeden Herbst sitzen Dutzende in den Vorhängen und stinken, wenn man sie anfasst"
@@ -21,3 +24,5 @@ de:
   - "mit der Wäsche kommen ständig so fünfeckige braune Stinker rein"
   - "Im Rollladenkasten überwintern massenhaft gefleckte Wanzen mit gestreiften Fühlern"
   - "Langsames braunes Panzertier im Schlafzimmer, eingesaugt und jetzt stinkt der Staubsauger"
+  - "braune Wanzen am Fenster, die stinken"
+  - "im Herbst kommen Stinkwanzen in die Wohnung"

@@ -11,6 +11,10 @@ en:
   - "several of them run between the dumpsters at dusk, blunt nose, about a foot and a half with the tail"
   - "Our terrier killed one by the decking, coarse brown coat, grey belly, orange teeth, long hairless tail"
   - "huge mouse in the yard eating from the dog bowl in daylight then going under the shed"
+  - "rats in the garden by the compost"
+  - "I think we have rats, big droppings in the shed"
+  - "a rat ran along the fence to the bird feeder"
+  - "fist sized hole in the ground next to the foundation with dirt kicked out"
 de:
   - "Großes graubraunes Tier mit nacktem Schwanz unterm Vogelhaus"
   - "Am Hühnerstall faustgroße Löcher mit Trampelpfad, das Futter ist morgens weg"
@@ -21,3 +25,5 @@ de:
   - "Die Biotonne ist unten durchgenagt und an der Wand sind speckige Schmierspuren"
   - "Ein Ratz ist aus dem Gully gekommen und unter die Terrasse gelaufen"
   - "Mausefalle wird einfach weggeschleppt, das Abflussrohr ist angenagt, Köttel wie Olivenkerne"
+  - "Ratten an den Mülltonnen"
+  - "ich glaube, im Keller ist eine Ratte"

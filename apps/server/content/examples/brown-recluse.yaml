@@ -11,6 +11,7 @@ en:
   - "Unpacking a move from Texas and a pale brown spider with a cello shaped mark ran out"
   - "Wolf spider or the dangerous one? It has no bands or spines, and a dark violin"
   - "Found in my shoe in St Louis, caramel colored with slender bare legs and a dark head marking"
+  - "could this be a brown recluse? light brown, thin bare legs and a dark fiddle shape behind the head"
 de:
   - "Hellbraune Spinne mit dunkler Geige auf dem Vorderkörper in einem Karton aus den USA"
   - "einfarbig braun, Beine ohne Ringe, nur sechs Augen in drei Paaren"

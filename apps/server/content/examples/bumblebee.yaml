@@ -11,6 +11,8 @@ en:
   - "they clamber into the foxgloves, grape sized and woolly with pollen on their legs"
   - "Dog keeps sniffing at the decking where large round furry bees crawl in"
   - "A big fluffy yellow and black thing keeps bumping against the conservatory glass."
+  - "big fuzzy bees nesting under the shed"
+  - "fat furry black and yellow bees going into a hole in the ground"
 de:
   - "Dicke pelzige Brummer fliegen in ein Loch unter dem Gartenhaus"
   - "Rund und flauschig, schwarz mit gelben Streifen und weißem Po, wohnen im Meisenkasten"
@@ -21,3 +23,4 @@ de:
   - "Auf der Terrasse sitzt ein erschöpftes kugeliges Fellinsekt mit gelben Binden, 2 cm"
   - "Aus einem alten Mauseloch kommen große wollige Bienen, tun uns aber nichts"
   - "Ein fetter gestreifter Flauschbrummer mit Pollen an den Beinen stößt dauernd ans Fenster"
+  - "Hummeln nisten unter der Terrasse"

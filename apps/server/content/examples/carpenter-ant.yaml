@@ -11,6 +11,10 @@ en:
   - "large ants kicking foam insulation and wood out of the eaves"
   - "Hollow tree next to the house has sawdust at the base and big shiny black ants"
   - "One or two really big ants a day in the upstairs bathroom, heart shaped head"
+  - "large black ants in the house"
+  - "big ants and piles of sawdust under the window frame"
+  - "I think they're carpenter ants, large ones with wings came out of the wall"
+  - "big black ants going up and down a tree with coarse sawdust at the base"
 de:
   - "Riesige schwarze Ameisen, bestimmt 1,5 cm, kommen aus dem Holzbalken"
   - "Unter der Decke liegen grobe Späne mit toten Ameisenteilen"

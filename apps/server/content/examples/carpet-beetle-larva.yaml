@@ -11,6 +11,10 @@ en:
   - "We had a bird nest in the eaves and now stubby hairy things are appearing on the bedroom ceiling"
   - "my felt hat has bald patches and there are tiny teddy bear looking maggots with stripes on it"
   - "Short plump bristle covered bug in the linen closet, wider at the back, no long tail, maybe 4mm."
+  - "small hairy striped larvae in the closet"
+  - "tiny fuzzy brown worm on my blanket"
+  - "little bristly caterpillar things along the baseboard and in drawers"
+  - "brown striped casings in my dresser and under the bed"
 de:
   - "Winzige haarige gestreifte Raupe im Bett gefunden"
   - "Im Bettkasten liegen lauter leere braune Hüllen mit Borsten, sind das Bettwanzen?"
@@ -21,3 +25,5 @@ de:
   - "In der Sockenschublade sind pelzige Larven, kleiner als ein Reiskorn, mit Querstreifen"
   - "Am ausgestopften Vogel vom Opa rieselt es und da krabbeln struppige Minilarven"
   - "Kleine ovale Borstenviecher an der Fußleiste, kein langer Schwanz, rollen sich bei Berührung ein"
+  - "kleine haarige Larven im Kleiderschrank"
+  - "gestreifte borstige Raupen unter dem Bett"

@@ -11,6 +11,9 @@ en:
   - "I tweezed it out of her scalp after forest school and a black bit stayed in the skin"
   - "1/8 inch, no white markings on the back, dug in behind my ear after raking leaves"
   - "The cat comes in from the meadow with shiny grey blobs fixed to her neck."
+  - "found a tick on my leg"
+  - "tick attached to my dog's neck"
+  - "small dark bug stuck in my skin after a walk"
 de:
   - "Nach dem Waldspaziergang steckt ein kleines schwarzes Tier in meiner Haut"
   - "Mein Kind hat in der Kniekehle einen mohnkorngroßen Punkt mit Beinchen, der nicht abgeht"
@@ -21,3 +24,5 @@ de:
   - "Hab nach der Gartenarbeit was aus der Haut gezogen, der Kopf steckt noch drin"
   - "Nach dem Pilzesammeln drei winzige Blutsauger am Bauch, sitzen ganz fest"
   - "Mich hat ein Zeck erwischt und jetzt wird ein roter Kreis um die Stelle größer"
+  - "Zecke am Bein"
+  - "Mein Hund hat eine Zecke am Hals"

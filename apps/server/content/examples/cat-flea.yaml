@@ -11,6 +11,9 @@ en:
   - "Bowl of soapy water under a night light had 12 tiny brown hoppers by morning, we're all itchy"
   - "pinhead black jumpers on the sofa where the cat sleeps"
   - "My indoor cat has scabs round her neck and fast dark specks dive into her coat when I part it."
+  - "my dog has fleas"
+  - "tiny black bugs that jump, and bites on my ankles"
+  - "I think it's fleas, the cat scratches and there are black specks on her bed"
 de:
   - "Winzige dunkle Tierchen springen an die Socken und beißen in die Knöchel"
   - "Die Katze kratzt sich dauernd, im Fell schwarze Krümel, die auf nassem Küchenpapier rot werden"
@@ -21,3 +24,5 @@ de:
   - "2 mm, keine Flügel, lange Hinterbeine, aus dem Kater gekämmt"
   - "Bettwanzen können doch nicht springen oder? Die hier schon, vor allem am Hundekörbchen, und sie stechen"
   - "Unser Welpe knabbert sich am Schwanzansatz wund und auf der Decke hopst was Kleines"
+  - "Meine Katze hat Flöhe"
+  - "kleine schwarze Tiere springen und beißen in die Knöchel"

@@ -11,6 +11,9 @@ en:
   - "New sod and fertilizer last fall, now rusty little dots are coming in under the patio door"
   - "red pinpricks moving over the paving slabs and stone planters, no webs, gone by July"
   - "Teeny red eight legged crawlers on my laptop when I work outside in spring"
+  - "tiny red bugs on the window sill and patio"
+  - "very small red spiders all over the bricks and concrete"
+  - "red specks crawling in around the windows in spring, they stain when crushed"
 de:
   - "Winzige knallrote Punkte flitzen über die sonnige Terrassenmauer"
   - "Hunderte rote Pünktchen auf der Fensterbank, beim Wischen gibt es rote Striche"
@@ -21,3 +24,4 @@ de:
   - "Sieht zerdrückt aus wie Blut, sie sind aber nur tagsüber bei Sonne am Fenster, nie im Bett"
   - "Wir haben ein Gründach und im Mai wimmelt der Balkon von roten Winzlingen"
   - "Stecknadelkopfkleine rote Krabbler auf den Gehwegplatten, Pflanzen sind gesund, keine Gespinste"
+  - "winzige rote Tierchen auf der Fensterbank"

@@ -11,6 +11,8 @@ en:
   - "They sit with wings crossed over each other and leave a greasy mark when swatted, dozens by the skylight since October"
   - "The church tower fills with drowsy flies each fall, fields all around"
   - "vacuum up thirty clumsy flies a day from the bedroom windows in the cold months, where are they breeding"
+  - "lots of slow flies in the attic and upstairs windows in fall and early spring"
+  - "big sleepy flies buzz on the sill and die, they come back every year"
 de:
   - "Jeden Herbst Hunderte träge Fliegen am Dachfenster"
   - "Fenster aufgemacht und im Rahmen saß alles voller schläfriger Fliegen"
@@ -21,3 +23,4 @@ de:
   - "auf dem Speicher hängt ein ganzer Klumpen Fliegen in der Ecke und rührt sich kaum"
   - "Wir wohnen an einer Wiese, im September ist die Südwand schwarz vor Fliegen, die in die Ritzen kriechen"
   - "Im Frühjahr liegen haufenweise tote Fliegen im Fensterfalz im Obergeschoss, jedes Jahr wieder"
+  - "viele träge Fliegen am Dachfenster"

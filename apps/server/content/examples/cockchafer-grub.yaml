@@ -11,6 +11,8 @@ en:
   - "grass feels spongy and has no roots left"
   - "Young fruit tree died, the roots were gnawed bare and there were several large curled grubs in the ground"
   - "what are these white grub worms killing my fescue"
+  - "white C shaped grubs in the lawn"
+  - "fat white larvae with brown heads in the soil when I dig"
 de:
   - "Rasen wird gelb und lässt sich wie ein Teppich abheben, darunter weiße gekrümmte Larven"
   - "Krähen hacken den ganzen Rasen auf, in der Erde dicke Maden mit braunem Kopf"
@@ -21,3 +23,4 @@ de:
   - "beim Umgraben 4 cm große Larven, großer Kopf, kriechen nicht auf dem Rücken sondern seitlich"
   - "Erdbeeren welken, an den Wurzeln sitzen dicke weiße eingerollte Viecher mit kräftigen Beinen"
   - "Rasenschaden im September trotz Gießen, keine Wurzeln mehr dran, Larven im Boden"
+  - "dicke weiße Larven unter dem Rasen"

@@ -11,6 +11,8 @@ en:
   - "humpbacked brown beetle about 4 mm crawled out of a hole in the table"
   - "Our 1900s cottage has hundreds of pin sized holes in the loft boards, how do I tell if it's still live"
   - "wooden tool handles in the barn are riddled with little holes and shedding powder"
+  - "small holes in old wooden furniture with dust underneath"
+  - "I think it's woodworm in the floorboards"
 de:
   - "Viele kleine runde Löcher im alten Schrank, darunter Häufchen Holzmehl"
   - "Aus Omas Kommode rieselt immer wieder helles körniges Pulver, Löcher 1 bis 2 mm"
@@ -21,3 +23,5 @@ de:
   - "Stuhlbein abgebrochen, innen alles voller Gänge und eine kleine weiße gekrümmte Larve"
   - "die alte Holzfigur aus der feuchten Scheune hat neue winzige Bohrlöcher"
   - "Ein buckliger brauner Käfer von 4 mm kam aus der antiken Tischplatte"
+  - "kleine Löcher im Holz und Holzmehl darunter"
+  - "vermutlich Holzwurm im alten Schrank"

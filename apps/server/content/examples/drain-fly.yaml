@@ -11,6 +11,9 @@ en:
   - "The office restroom has mini bat shaped bugs resting on the walls around the urinals"
   - "Sewer smell in the laundry room and velvety grey flies the size of a lentil"
   - "small black larvae swimming in the bowl of an unused loo, with tiny furry winged things on the seat"
+  - "small fuzzy flies on the bathroom wall"
+  - "tiny moth like flies near the shower drain"
+  - "thin dark wriggling larvae in the shower grout and the toilet bowl"
 de:
   - "Kleine pelzige Fliegen mit herzförmigen Flügeln im Bad"
   - "Sehen aus wie Minimotten, grau, sitzen reglos auf den Fliesen neben der Dusche"
@@ -21,3 +24,5 @@ de:
   - "Runde behaarte Flügel mit weißen Pünktchen, jeden Morgen neue über dem Klo"
   - "Rohrreiniger hat nichts gebracht, die kleinen grauen Plüschfliegen sind wieder da"
   - "Nach dem Urlaub riecht es nach Kanal und überall im Bad sitzen winzige breite Falter"
+  - "kleine mottenartige Fliegen im Bad"
+  - "schwarze Würmchen im Duschabfluss"

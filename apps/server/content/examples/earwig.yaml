@@ -11,6 +11,9 @@ en:
   - "Something chews ragged holes in my clematis petals at night, by torchlight I see brown insects with forceps"
   - "Our tent seams and camp chairs were full of wriggly brown bugs with a pair of hooks behind"
   - "Baby cockroach? Long thin body, tiny short wing pads, and what looks like pliers on the abdomen"
+  - "brown bug with pincers on its tail"
+  - "earwigs in the house and in my dahlias"
+  - "long reddish bugs with pinchers hiding in the lettuce and the patio cushions"
 de:
   - "Braunes Insekt mit Zange am Hinterteil im Bad"
   - "Aus den Dahlien fallen lauter längliche glänzende Tiere mit Kneifern hinten"
@@ -21,3 +24,4 @@ de:
   - "kein Silberfisch, hart und kastanienbraun, helle Beine, hinten wie eine Pinzette"
   - "Nach dem Regen kommen schmale dunkle Krabbler mit Zwickzange unter der Terrassentür durch"
   - "Im Briefkasten und im Sonnenschirm sitzen morgens flache 1,5 cm lange Insekten mit Greifzange"
+  - "braunes Insekt mit Zange am Hinterteil"

@@ -11,6 +11,10 @@ en:
   - "big open bottomed tan nest in the barn rafters with a wet dark mess below and really large calm wasps"
   - "Five huge amber and yellow insects in the bedroom last night because the lamp was on."
   - "1.5 inch bee, hairless looking, maroon thorax, hollowing out our pears"
+  - "hornets nesting in the shed"
+  - "very large yellow and brown wasps come to the porch light at night"
+  - "huge bee like insects over an inch long hit the lit windows after dark"
+  - "I think it's a hornet, twice the size of a wasp with a reddish head"
 de:
   - "Riesige Wespe mit rotbraunem Kopf fliegt nachts gegen die Scheibe"
   - "Bestimmt 3 cm, Hinterleib gelb mit dunklen Tropfen, Beine braun, brummt ganz tief"
@@ -21,3 +25,5 @@ de:
   - "Aus dem Meisenkasten quillt ein braunes Papiernest, die Bewohner sind doppelt so groß wie Wespen"
   - "Auf dem Dachboden ein großes unten offenes Nest, darunter ein nasser Fleck, riesige rostrot-gelbe Insekten"
   - "Ein gewaltiger gelbbrauner Brummer fängt am Fallobst Wespen weg"
+  - "Hornissen am Haus"
+  - "riesige Wespe abends an der Lampe"

@@ -11,6 +11,7 @@ en:
   - "Not round like biscuit beetles, more like a red grain of rice with legs, only in the baking cupboard"
   - "Is it safe to bake with flour that had a few shiny maroon beetles in it? It has a sharp chemical smell and pink tinge."
   - "reddish beetles with straight sides keep coming out of my bread machine and the wheat flour sack"
+  - "little reddish brown bugs in the flour"
 de:
   - "Kleine glänzende rotbraune Käfer bleiben beim Mehlsieben im Sieb"
   - "Das Mehl riecht stechend und ist leicht rosa, drin krabbeln rostrote Käferchen"
@@ -21,3 +22,4 @@ de:
   - "Nicht rund, eher wie ein rotes Reiskorn mit Beinen, im Paniermehl und in der Stärke"
   - "Aus der Getreidemühle kommen kupferfarbene schlanke Käferchen, Kopf gut zu sehen"
   - "feine Gänge im Mehlglas und flache rostfarbene Käfer, die am Glas nicht hochkommen"
+  - "kleine rotbraune Käfer im Mehl"

@@ -11,6 +11,9 @@ en:
   - "My rabbit has small white worms in the dirty fur round his bottom"
   - "forgot a pack of ground beef in the car trunk and now legless off-white things are in the carpet"
   - "After the rain hundreds of creamy larvae climbed out of the food waste bin onto the drive."
+  - "maggots in the trash can"
+  - "white legless worms crawling across the floor away from the garbage"
+  - "maggots dropping from the ceiling light or vent"
 de:
   - "Die Biotonne ist voller weißer Würmer, sogar am Deckel"
   - "Heute früh krochen Dutzende reiskornartige Dinger vom Mülleimer weg über den Küchenboden"
@@ -21,3 +24,4 @@ de:
   - "Im gelben Sack war eine Fleischverpackung, jetzt windet sich da alles"
   - "Tote Maus im Keller, darunter ein Haufen cremeweißer Larven wie Angelköder"
   - "Mein Kaninchen hat am Hinterteil kleine weiße beinlose Würmer im Fell"
+  - "Maden in der Biotonne"

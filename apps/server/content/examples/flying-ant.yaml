@@ -11,6 +11,8 @@ en:
   - "Pool is covered in drowned ants with wings, all in one evening."
   - "pairs stuck together falling from the sky, one large with wings and one tiny"
   - "Once a year the little black ants by the door seem to grow wings and take off."
+  - "ants with wings are swarming on the patio"
+  - "lots of winged ants at the window, they have a narrow waist"
 de:
   - "Plötzlich Hunderte Ameisen mit Flügeln auf der Terrasse"
   - "Schwüler Julitag und aus den Pflasterfugen quellen geflügelte schwarze Insekten"
@@ -21,3 +23,4 @@ de:
   - "Aus der Fußleiste kamen heute auf einmal lauter geflügelte Krabbler, 5 bis 8 mm, wie Ameisen"
   - "Im Planschbecken schwimmen seit heute Nachmittag massenhaft Ameisen mit durchsichtigen Flügeln"
   - "Einmal im Jahr kriegen die kleinen Schwarzen an der Haustür Flügel und schwärmen"
+  - "Ameisen mit Flügeln am Fenster"

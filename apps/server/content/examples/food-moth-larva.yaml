@@ -11,6 +11,9 @@ en:
   - "The hamster food is all cobwebby and has little caterpillars."
   - "worms in the dried figs, soft, ivory, with a reddish brown face, lots of gritty webbing"
   - "Why do grubs keep climbing UP out of the cereal cabinet, found 15 today"
+  - "small white worms on the kitchen ceiling"
+  - "little caterpillars in the cereal and nuts"
+  - "cream coloured worms crawling out of the pantry and spinning cocoons in the corners"
 de:
   - "Weiße Maden kriechen an der Küchendecke entlang"
   - "Im Müsli sind Gespinste und kleine cremefarbene Würmer mit braunem Kopf"
@@ -21,3 +24,5 @@ de:
   - "Ein Würmchen hat sich am Faden vom Hängeschrank abgeseilt"
   - "Unterm Schraubdeckel vom Reisglas haben sich weiße Raupen eingesponnen"
   - "Vogelfutter total versponnen, weißliche Larven mit dunklem Köpfchen wandern aus der Tüte"
+  - "Maden an der Küchendecke"
+  - "weiße Larven im Mehl mit Fäden"

@@ -11,6 +11,9 @@ en:
   - "found a liquefied potato in the pantry with loads of teeny orange flies on it"
   - "We run a bar and small round bodied flies hang around the syrup pourers and lemon slices."
   - "poured bleach down the sink, no change, they're mostly on the fruit bowl and have a striped bum"
+  - "fruit flies in the kitchen"
+  - "tiny flies around the fruit bowl"
+  - "little gnats hovering over the bananas and the trash"
 de:
   - "Winzige Fliegen mit roten Augen am Obstkorb"
   - "Wenn ich den Biomüll aufmache, kommt mir eine ganze Wolke entgegen"
@@ -21,3 +24,5 @@ de:
   - "Im Deckel vom Komposteimer kleben Körnchen wie Sesam und es schlüpfen winzige Fliegen"
   - "Seit dem Zwetschgen einkochen überall Obstmücken, auch am Essig"
   - "Kleine Viecher schweben über dem Saftglas und dem Sauerteig, stechen nicht"
+  - "Fruchtfliegen in der Küche"
+  - "kleine Fliegen am Obst und am Biomüll"

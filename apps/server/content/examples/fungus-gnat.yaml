@@ -11,6 +11,9 @@ en:
   - "tap the planter and a dozen specks lift off and zigzag about"
   - "The office ficus is overwatered and everyone has small black bugs landing in their coffee"
   - "Glassy thread like maggots about 5mm in wet houseplant dirt, with little flies walking on the rim."
+  - "little black flies around my houseplants"
+  - "gnats come out of the soil when I water"
+  - "I think they're fungus gnats, all my seedling trays have them"
 de:
   - "Kleine schwarze Fliegen steigen beim Gießen aus der Blumenerde"
   - "Die fliegen mir dauernd ins Gesicht, dünn und dunkel wie Minimücken, ich habe viele Zimmerpflanzen"
@@ -21,3 +24,5 @@ de:
   - "Gelbsticker im Basilikum ist nach zwei Tagen voll"
   - "3 mm, zarte dunkle Flügel, torkeln um die Büropflanzen und stechen nicht"
   - "wenn ich an den Blumentopf stoße, schwirrt ein ganzer Schwarm schwarzer Pünktchen hoch"
+  - "kleine schwarze Fliegen in der Blumenerde"
+  - "Mücken an den Zimmerpflanzen"

@@ -11,6 +11,9 @@ en:
   - "Are these baby crickets? Flat, 1/8 inch, nearly black with a tan stripe, long feelers, in the kitchen and bathroom after dark"
   - "bought a used refrigerator and now quick flat brown bugs hide in every crack near the motor"
   - "Sprayed twice and they keep coming back, caramel colored water bugs about 15mm with a double stripe"
+  - "cockroaches in the kitchen at night"
+  - "I think we have roaches, small light brown ones behind the stove"
+  - "baby roaches in the cabinets of my apartment"
 de:
   - "Hellbraunes Insekt mit zwei dunklen Streifen hinterm Kopf unter dem Kühlschrank"
   - "Wenn ich nachts in der Küche Licht mache, rennen lauter flache braune Viecher weg"
@@ -21,3 +24,5 @@ de:
   - "eins hatte hinten ein Eipaket dran, sehr schnell, zwei schwarze Längsstriche auf dem Schild"
   - "Gebrauchte Mikrowelle gekauft, seitdem lichtscheue Schaben in allen Ritzen der Küche"
   - "Klebefalle unter der Spüle ist voll mit braunen Tieren in allen Größen, riecht muffig"
+  - "Kakerlaken in der Küche, nachts laufen sie weg"
+  - "ich glaube, wir haben Schaben hinter dem Kühlschrank"

@@ -11,6 +11,8 @@ en:
   - "hobo or wolf spider maybe, very long legs, lives in a hammock web behind the water heater"
   - "The cat chases these big dark long legged runners round the floor at night in late summer."
   - "tarantula sized but skinny, brown, in the shower tray this morning and slipping on the sides"
+  - "big brown spider in the bathtub"
+  - "large fast spider with long legs ran across the living room floor"
 de:
   - "Riesige braune Spinne mit langen haarigen Beinen in der Badewanne"
   - "Gestern Abend ist ein handtellergroßes Vieh mit acht Beinen blitzschnell übers Parkett gerannt"
@@ -21,3 +23,4 @@ de:
   - "hinter den Kartons in der Garage lauter Trichternetze mit großen flinken Spinnen"
   - "Dunkle langbeinige Spinne, bestimmt 8 cm Spannweite, kam unterm Sofa vor"
   - "Im Glas rutscht sie ab, braun, behaart, vorne zwei Taster wie Boxhandschuhe"
+  - "große dunkle Spinne in der Badewanne"

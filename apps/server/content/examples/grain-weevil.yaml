@@ -11,6 +11,8 @@ en:
   - "slow walkers, don't fly, dark brown and cylindrical with a long proboscis, spreading from the food cupboard"
   - "Decorative corn cobs have holes in each kernel and tiny long nosed beetles."
   - "weevils in the macaroni box and now on the kitchen walls"
+  - "small black bugs in the rice"
+  - "weevils in the pasta, dark with a long nose"
 de:
   - "Kleine schwarze Käfer mit Rüssel im Reis"
   - "Beim Nudelkochen schwammen dunkle Käferchen mit langer Nase oben"
@@ -21,3 +23,4 @@ de:
   - "Keine Gespinste, nur Staub unten in der Dinkeltüte und langsame harte Käfer mit Spitze vorn"
   - "Im Hühnerweizen wimmelt es von winzigen Rüsselkäfern"
   - "Ungeöffnete Packung Spaghetti, darin längliche schwarze Tierchen mit Stachel am Kopf"
+  - "kleine schwarze Käfer im Reis"

@@ -11,6 +11,7 @@ en:
   - "small bronze shiny oval beetles dashing over the path in the sun"
   - "Black bug with pincher jaws in front and a narrow neck, wing covers meet in a straight line, found in the hallway after rain"
   - "Long legged black beetle under the doormat, lines down its back, antennae about half its length, very speedy"
+  - "shiny black beetle running across the basement floor"
 de:
   - "Schneller glänzend schwarzer Käfer ist von der Terrassentür durchs Zimmer gerannt"
   - "Großer schwarzer Käfer mit violettem Rand und langen Beinen im Keller"
@@ -21,3 +22,4 @@ de:
   - "Im Lichtschacht sitzen morgens immer ein paar dunkle flinke Käfer mit Längsrillen"
   - "Riesiger mattschwarzer runzliger Käfer in der Garage, fliegt nicht, hat was Stinkendes gespritzt"
   - "Nach Regen einzelne schwarze Renner im Flur, an Vorräten ist nichts, Flügeldecken hart mit gerader Naht"
+  - "schwarzer glänzender Käfer läuft durch den Keller"

@@ -11,6 +11,8 @@ en:
   - "Opened the holiday cottage and there's a clump of glossy polka dot beetles behind the curtain"
   - "Not the normal seven spot kind, more yellowish with many spots and brown legs"
   - "my dog ate a bunch of the round orange spotted bugs by the door and is drooling"
+  - "hundreds of ladybugs in the house"
+  - "orange ladybug looking beetles on the ceiling and sunny windows in the fall"
 de:
   - "Hunderte orange Marienkäfer im Oktober an der Hauswand"
   - "Im Fensterrahmen hockt ein ganzer Klumpen, manche rot mit vielen Punkten, manche schwarz mit roten"
@@ -21,3 +23,4 @@ de:
   - "Schwarze stachelige Larven mit orangen Streifen an der Hecke und danach massenhaft Punktekäfer"
   - "Invasion von Glückskäfern auf dem Balkon, jeder sieht anders aus"
   - "In der Zimmerecke überwintern dicht an dicht orangerote Käfer, ca. 7 mm"
+  - "Massen von Marienkäfern am Fensterrahmen"

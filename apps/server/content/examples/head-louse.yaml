@@ -11,6 +11,7 @@ en:
   - "1/10 inch long, six legs, pale brown, was clinging to a hair on my son's pillow"
   - "nits keep coming back since nursery started"
   - "Tickling feeling on my head and when I brushed over the sink two small elongated bugs dropped out."
+  - "my child has lice, itchy head and little eggs in the hair"
 de:
   - "Meine Tochter kratzt sich am Kopf und in den Haaren krabbelt was"
   - "Hinter den Ohren kleben weiße Pünktchen am Haar, die sich nicht abstreifen lassen"
@@ -21,3 +22,4 @@ de:
   - "Flöhe vom Hund? Die sind aber nur im Kopfhaar, flach, hell und klammern sich fest"
   - "Einmal behandelt, nach zehn Tagen wieder kleine durchsichtige Viecher im Nissenkamm"
   - "Aus dem Pony fiel ein 3 mm langes flügelloses Insekt aufs Schulheft"
+  - "Mein Kind hat Läuse"

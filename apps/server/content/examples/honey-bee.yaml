@@ -11,6 +11,9 @@ en:
   - "A beard of insects has formed on my car's wing mirror, all clinging to each other"
   - "left an empty honey jar outside and now dozens of hairy tan striped ones are at it"
   - "There's a colony in the hollow maple that survived the winter, slim brown bees carrying pollen."
+  - "a swarm of bees in my tree"
+  - "big ball of bees hanging on a branch since this afternoon"
+  - "honey bees are living in the wall or chimney, steady traffic and brown fuzzy bodies"
 de:
   - "Im Apfelbaum hängt eine riesige summende Traube"
   - "Mittags kam eine Wolke aus Tausenden Tieren und sitzt jetzt als brauner Klumpen am Zaun"
@@ -21,3 +24,4 @@ de:
   - "Wespen sind das glaub ich nicht, eher bräunlich mit haariger Brust, massenhaft am Lavendel"
   - "Dem Imker nebenan ist wohl ein Schwarm abgehauen, der hängt an unserem Balkon"
   - "Am leeren Honigglas sammeln sich Dutzende graubraune behaarte Tiere, gut 1 cm"
+  - "Ein Bienenschwarm hängt im Baum"

@@ -11,6 +11,9 @@ en:
   - "Found in the laundry sink, can't climb out. Inch-long grayish body, 15 pairs of banded legs. Doesn't curl up."
   - "my cat keeps chasing these quick mustache looking things out of the floor drain area, so many legs"
   - "Is this a baby scorpion or a millipede? Pale, see-through, very long jointed legs fanning out all round, moves like lightning"
+  - "fast bug with lots of long legs in the bathroom"
+  - "feathery looking thing with stripes ran up the wall"
+  - "is this a centipede? long legs all around and very quick, in the basement sink"
 de:
   - "Ein Vieh mit unzähligen langen Beinen ist eben die Wand hochgerast"
   - "Sieht aus wie eine Mischung aus Spinne und Tausendfüßler, gelblich gestreift, irre schnell"
@@ -21,3 +24,4 @@ de:
   - "Hab draufgehauen, da sind lauter Beine abgefallen und haben weitergezuckt"
   - "Das Tier kenne ich aus dem Kroatienurlaub, jetzt bei uns im Flur: fünfzehn Beinpaare, die hinten immer länger werden"
   - "Langbeiniges Krabbeltier mit sehr vielen Beinen jagt abends Fliegen an der Wand, rollt sich nicht ein"
+  - "schnelles Tier mit sehr vielen langen Beinen an der Wand"

@@ -11,6 +11,7 @@ en:
   - "Neighbour's chicken manure pile and now we can't leave the door open for the flies on the plates"
   - "lively grey flies dabbing at crumbs with a spongy mouth"
   - "Lots of plain 7mm flies in the house in July, very alert, not the sleepy loft type."
+  - "ordinary flies in the kitchen landing on the food"
 de:
   - "Ganz normale graue Fliegen setzen sich dauernd aufs Essen"
   - "Wir wohnen neben einem Kuhstall und haben im Sommer Dutzende Fliegen in der Küche"
@@ -21,3 +22,4 @@ de:
   - "Seit der Hitze lauter mittelgroße schwarzgraue Fliegen am Mülleimer und Katzenfutter"
   - "Morgens krabbelt mir eine übers Gesicht, putzt sich die Beine und ist nie zu erwischen"
   - "Der Fliegenfänger ist schon wieder voll, die gewöhnliche Sorte mit rotbraunen Augen"
+  - "normale Fliegen in der Küche"

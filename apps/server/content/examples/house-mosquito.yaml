@@ -11,6 +11,8 @@ en:
   - "My toddler wakes with swollen bites on the face and there's a spindly insect with a red belly on the wall by the cot"
   - "mozzies in the bedroom all August, small and brownish"
   - "Something buzzing keeps me awake and bites whatever sticks out of the duvet."
+  - "mosquitoes in the bedroom keep us awake"
+  - "wigglers in the rain barrel and we get bitten every evening"
 de:
   - "Nachts sirrt es am Ohr und morgens habe ich juckende Quaddeln"
   - "Schlankes braunes Insekt mit Stechrüssel an der Schlafzimmerdecke, beim Klatschen Blutfleck"
@@ -21,3 +23,4 @@ de:
   - "im Keller sitzen im Winter ganz viele Mücken mit langem Rüssel an der Wand"
   - "In der Gießkanne schwimmen kleine dunkle Eischiffchen und zuckende Würmchen"
   - "Licht aus und schon summt das Mistvieh wieder, mein Kind ist total zerstochen"
+  - "Mücken im Schlafzimmer stechen uns nachts"

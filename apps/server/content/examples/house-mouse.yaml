@@ -11,6 +11,10 @@ en:
   - "Dog kibble is being stashed in my shoes and I saw a thumb sized furry thing dart into the pantry"
   - "We hear pitter patter in the ceiling and the chocolate has very fine tooth marks"
   - "little gray critter with a pointy face and long bare tail ran across my stovetop"
+  - "we have mice in the house"
+  - "saw a mouse run behind the stove"
+  - "mouse droppings in the kitchen drawer and under the sink"
+  - "I think it's a mouse, something scratches in the wall at night and the cereal box is chewed"
 de:
   - "Kleine schwarze Köttel wie Reiskörner im Küchenschrank"
   - "Abends ist was kleines Graues mit langem Schwanz unter den Kühlschrank gehuscht"
@@ -21,3 +25,6 @@ de:
   - "Die Katze lauert vor der Spüle und in der Schokolade sind feine Zahnspuren"
   - "Ist das eine Babyratte? Daumengroß, ganz grau, flitzt an der Fußleiste lang in die Speisekammer"
   - "Mäuseköttel in der Besteckschublade, jeden Morgen neue"
+  - "Wir haben Mäuse in der Wohnung"
+  - "eine Maus ist hinter den Herd gelaufen"
+  - "Mäusekot im Küchenschrank"

@@ -11,6 +11,10 @@ en:
   - "what is this thing on the kitchen wall it folds its wings like a tent, pale stripe then brown, maybe a centimetre, we get five a day"
   - "Moths in January, only around the food shelves, and the muesli is stringy."
   - "Found moths in the kids' leftover Halloween chocolate and now they're all over the apartment, tan front and dark rear."
+  - "moths in the pantry"
+  - "small moths flying around the kitchen every evening"
+  - "I think they are pantry moths, they sit on the ceiling"
+  - "little brown and tan moths came out of the bag of dog food or bird seed"
 de:
   - "Kleine Falter in der Küche, vorne hell und hinten kupferrot"
   - "Beim Öffnen vom Vorratsschrank flattern mir jedes Mal zwei, drei Motten entgegen, im Müsli hängen Fäden."
@@ -21,3 +25,6 @@ de:
   - "Wir haben wohl Mehlmotten, die sind aber nicht grau, sondern an den Flügelenden bronzefarben"
   - "Schmale Motten am Hundefuttersack, beim Zerdrücken bleibt brauner Staub an der Wand"
   - "seit dem Plätzchenbacken Motten im Backschrank bei den Mandeln und Rosinen"
+  - "Motten in der Küche"
+  - "kleine Motten im Vorratsschrank"
+  - "vermutlich Lebensmittelmotten, sie sitzen an der Decke"

@@ -11,6 +11,7 @@ en:
   - "Not a roach, slow, hard shell, black with one wide fuzzy khaki stripe, under the sink"
   - "They're on my deer skull and hides along with hairy larvae, adults have a pale spotted band."
   - "one or two a week in the bathtub, sunflower seed size, dark with a broad sandy bar and three dots each side"
+  - "dark beetle with a light band across the middle in the kitchen"
 de:
   - "Schwarzer Käfer mit heller Querbinde und dunklen Punkten darin"
   - "Etwa 8 mm, oval, vordere Hälfte der Flügel graugelb, hinten schwarz, beim Katzenfutter"
@@ -21,3 +22,4 @@ de:
   - "In der Tüte mit Schweineohren für den Hund waren schwarze Käfer mit breitem sandfarbenem Band"
   - "Über uns nisteten Tauben, jetzt täglich dunkle Käfer mit gelblicher Binde am Fenster"
   - "Auf dem Dachboden bei den toten Fliegen laufen knapp 1 cm lange Käfer mit hellem Streifen quer"
+  - "dunkler Käfer mit heller Querbinde in der Küche"

@@ -11,6 +11,10 @@ en:
   - "looks like bits of lint stuck all over the pothos, 1/8 inch, barely crawl, leaves yellowing"
   - "Hard little scabs all over the oleander and palm fronds, no legs that I can see, dripping sap"
   - "Ants keep visiting dome shaped brown warts on the twigs of my indoor olive"
+  - "white cottony stuff on my houseplant"
+  - "fuzzy white spots in the leaf joints of my succulent, sticky residue"
+  - "white powdery bugs on the stems and under the leaves of an indoor plant"
+  - "brown shell like bumps on the stems that scrape off, leaves shiny and sticky"
 de:
   - "Weiße Watteflocken in den Blattachseln vom Geldbaum"
   - "Braune Höcker am Zitronenbaum, lassen sich abkratzen, alles klebt"
@@ -21,3 +25,5 @@ de:
   - "Lorbeer hat kleine Deckelchen unter den Blättern und oben schwarzen Belag"
   - "Wachsige weiße ovale Viecher mit Schwanzfäden an der Hoya, kommen nach dem Abwischen immer wieder"
   - "Oleander voller harter Pocken ohne Beine, es tropft klebrig aufs Fensterbrett"
+  - "weiße Watte an der Orchidee"
+  - "braune Höcker an den Stielen und klebrige Blätter"

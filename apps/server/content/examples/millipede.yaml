@@ -11,6 +11,9 @@ en:
   - "Compost and leaf pile are full of glossy cylindrical things with two pairs of legs on each ring"
   - "dark worm with two orange stripes down its back and a fringe of white legs gliding over the path"
   - "Thin pale ringed crawlers with countless feet curled up inside damaged strawberries"
+  - "dark worm like things with lots of tiny legs that curl up, all over the garage and porch"
+  - "millipedes coming into the basement after rain"
+  - "hard brown inch long worms, mostly dead and coiled, along the foundation and sidewalk"
 de:
   - "Harte dunkle Würmer mit ganz vielen Beinchen, die sich zur Spirale einrollen"
   - "Nach Regen kriechen nachts Hunderte dünne schwarze Würmer die Hauswand hoch"
@@ -21,3 +24,4 @@ de:
   - "In der Blumenerde leben braune Vielfüßer, die sich wie eine Lakritzschnecke aufrollen"
   - "Schwarzen geringelten Wurm mit Beinen angefasst, jetzt sind die Finger gelb"
   - "Im Kompost und im Rindenmulch lauter walzenförmige Tiere mit zwei Beinpaaren pro Ring"
+  - "viele dunkle Tausendfüßer an der Hauswand"

@@ -11,6 +11,9 @@ en:
   - "Even in the snow there are fresh dark heaps all over the paddock"
   - "I opened the tunnel and it's wider than tall, nothing gnawed, lots of earthworms here"
   - "Something underground has wrecked our new turf with tidy domes of soil."
+  - "mounds of dirt all over the lawn"
+  - "raised soft tunnels running through the grass"
+  - "I think it's a mole, the ground is squishy and pushed up in lines"
 de:
   - "Über Nacht lauter Erdhaufen auf dem Rasen"
   - "Hohe runde Hügel in einer Reihe, Loch mittig darunter, die Pflanzen sind heil"
@@ -21,3 +24,5 @@ de:
   - "Rosa Rüssel, Grabpfoten, kurzer Schwanz, ca. 14 cm, lag neben einem Erdhügel"
   - "Sogar im Schnee frische schwarze Hügel auf der Wiese"
   - "Unser Rollrasen ist untergraben und sieht aus wie eine Vulkanlandschaft"
+  - "Erdhügel im Rasen"
+  - "vermutlich ein Maulwurf, jeden Tag neue Haufen"

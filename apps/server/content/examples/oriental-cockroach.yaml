@@ -11,6 +11,7 @@ en:
   - "Since the drain broke under the house we get fat dark cockroaches in the downstairs toilet"
   - "Sticky trap in the crawl space caught several sizes of dark mahogany segmented bugs with stubby wing pads"
   - "We live above a bakery, large black flightless roaches in the bin store and the heating duct"
+  - "big black roaches in the basement and around the drain"
 de:
   - "Große schwarze glänzende Viecher kommen nachts aus dem Bodenablauf im Keller"
   - "Fast 3 cm, schwarzbraun, geriffelter Rücken, nur Flügelstummel, sehr lange Fühler"
@@ -21,3 +22,4 @@ de:
   - "In Sommernächten kriechen pechschwarze Schaben aus dem Gully im Hof"
   - "Nicht die kleinen hellbraunen, sondern doppelt so groß und fast schwarz, nur am Boden, fliegen nicht"
   - "Wir wohnen über einer Bäckerei, im Müllraum große dunkle Tiere mit kurzen Flügeln und Fadenfühlern"
+  - "große schwarze Schaben im Keller"

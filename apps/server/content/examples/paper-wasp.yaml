@@ -11,6 +11,8 @@ en:
   - "sluggish long waisted wasps with orange tipped antennae show up at the attic window on warm winter days"
   - "found a palm sized flat paper comb behind the car's side mirror with white capped cells"
   - "3/4 inch, spindle shaped body, they just stare at me from their bare nest on the porch ceiling"
+  - "small open wasp nest under the eaves with a few wasps sitting on it"
+  - "slender wasps with long legs building a comb on the porch ceiling or in the mailbox"
 de:
   - "Kleine offene Wabe unterm Dachvorsprung, darauf sitzen ein paar Wespen"
   - "Schlanke schwarz-gelbe Tiere, die im Flug die langen Beine hängen lassen, ans Essen gehen sie nie"
@@ -21,3 +23,4 @@ de:
   - "An der Vogeltränke landen dünne langbeinige Wespen, total friedlich"
   - "Im Balkongeländer und am Dachfenster mehrere handtellergroße nackte Waben"
   - "Im Winter sitzen träge schlanke Wespen mit gelborangen Antennen auf dem Dachboden"
+  - "kleine offene Wabe mit ein paar Wespen unter dem Dach"

@@ -11,6 +11,7 @@ en:
   - "ant war on my front step every spring"
   - "Small brown ants from the garage expansion joint are carrying off seeds and crumbs"
   - "3mm dark ants at the patio door threshold, not yellow, leave sand heaps outside"
+  - "small brown ants making sand piles in the cracks of the sidewalk"
 de:
   - "Zwischen den Pflastersteinen lauter Sandhäufchen mit kleinen langsamen dunkelbraunen Ameisen"
   - "Auf dem Gehweg kämpfen hunderte winzige Ameisen in einem Knäuel"

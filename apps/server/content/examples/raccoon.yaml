@@ -11,6 +11,7 @@ en:
   - "Camera shows a hunched animal with rings on its bushy tail and dark patches round the eyes pulling down the bird feeder"
   - "Mother and four young with bandit faces stripping the cherry tree, not scared of us at all"
   - "Sounds like a person walking in the loft, insulation torn up, scratches and hand marks on the downspout"
+  - "a raccoon gets into the trash and the attic"
 de:
   - "Tier mit schwarzer Maske und geringeltem Schwanz auf der Terrasse"
   - "Jede Nacht wird die Mülltonne geöffnet, daneben Abdrücke wie kleine Kinderhände"
@@ -21,3 +22,4 @@ de:
   - "Gelbe Säcke zerfetzt, Teich geplündert, überall fünffingrige Pfotenspuren"
   - "Mutter mit vier Jungen im Kirschbaum, alle mit Zorrogesicht und gar nicht scheu"
   - "Kein Marder, viel pummeliger mit Buckel und Streifenschwanz, hat den Riegel am Hühnerstall aufgemacht"
+  - "Waschbär auf dem Dachboden"

@@ -11,6 +11,10 @@ en:
   - "humid laundry room has shimmering scaly crawlers hiding in the cracked silicone, 1 cm at most"
   - "They don't jump or fly, just glide under the baseboard by the shower like a drop of mercury"
   - "Damp wallpaper by the basin is nibbled and I saw a small glinting grey insect with a short tail."
+  - "silverfish in the bathroom at night"
+  - "little silver bugs on the bathroom floor"
+  - "I think I have silverfish, found one in the tub"
+  - "small grey wiggly insect in the sink that can't climb out"
 de:
   - "Kleine silbrig glänzende Tierchen flitzen nachts über den Badboden"
   - "Licht an und schon schlängelt sich was Tropfenförmiges in die Fuge"
@@ -21,3 +25,6 @@ de:
   - "Seit der Siphon tropft, wohnen unter der Spüle schimmernde Flitzer, auch winzige weiße"
   - "Kommen die aus dem Abfluss? Silberne längliche Viecher auf den Fliesen"
   - "In der Waschküche sitzen im rissigen Silikon flinke glänzende Schuppentierchen mit kurzem Schwanz"
+  - "Silberfischchen im Badezimmer"
+  - "kleine silberne Tierchen im Bad"
+  - "ich glaube, das sind Silberfische, nachts auf dem Klo"

@@ -11,6 +11,10 @@ en:
   - "something like a leech with feelers, brick red, hole on its side, climbing into the raised bed"
   - "Big hollows in the strawberries and courgettes with goo on them."
   - "I picked 200 tan slugs off the vegetable patch in one evening"
+  - "slugs are eating my lettuce"
+  - "irregular holes in the leaves overnight and shiny trails"
+  - "silvery trails across the carpet and floor in the morning"
+  - "slimy brown thing with no shell on the kitchen floor at night"
 de:
   - "Dicke rotbraune Nacktschnecken fressen den ganzen Salat"
   - "Über Nacht sind alle Setzlinge weg, nur Schleimspuren im Beet"
@@ -21,3 +25,5 @@ de:
   - "Unterm Brett weiße Eikügelchen und daneben fette braune Kriecher mit Fühlern"
   - "Die Bierfalle ist jeden Morgen voll und die Zucchini trotzdem angefressen"
   - "Ziehen sich zum Klumpen zusammen, ziegelrot, sitzen in den Erdbeeren"
+  - "Schnecken fressen meinen Salat"
+  - "morgens silbrige Spuren auf dem Küchenboden"

@@ -11,6 +11,8 @@ en:
   - "Bean leaves look sandblasted after the dry spell, undersides have grit-like eggs and tiny greenish mites"
   - "alocasia losing colour, white grainy stuff and webs along the veins on the back"
   - "Are these baby spiders? Hundreds, barely visible, wrapping the buds of my mini rose and it's dying"
+  - "fine webs on my houseplant and tiny dots moving on them"
+  - "leaves are speckled yellow and drying, with tiny mites underneath"
 de:
   - "Feine Gespinste an der Zimmerpflanze, darin laufen winzige Pünktchen"
   - "Blätter ganz hell gesprenkelt wie mit Nadeln gestochen, unten staubig"
@@ -21,3 +23,4 @@ de:
   - "Oranger Staub sammelt sich oben an der Tomate in einer Art Schleier"
   - "Nichts klebt, nichts fliegt, aber beim Besprühen vom Efeu sieht man lauter zarte Fäden und die Blätter bleichen aus"
   - "Babyspinnen an der Topfrose? Hunderte, kaum zu erkennen, die Knospen sind umwoben"
+  - "feine Spinnweben an der Zimmerpflanze und winzige Punkte"

@@ -11,6 +11,9 @@ en:
   - "Millions of tiny hopping bugs on the pool surface and the mulch next to it"
   - "Minute silvery hoppers on the wet window frame, they die as soon as it dries out"
   - "Are these baby lice? They're under the flowerpots, pale, longish and they leap, they don't fly"
+  - "tiny jumping bugs in the bathroom sink"
+  - "tiny white things hop in the soil of my plant when I water"
+  - "masses of minute gray specks floating on the pool or puddles like soot, they jump"
 de:
   - "Beim Gießen hüpfen winzige weiße Tierchen auf der Blumenerde"
   - "Graue Pünktchen in der Dusche, die wegspringen, gestochen wird niemand"
@@ -21,3 +24,4 @@ de:
   - "Neubau, nach Regen lauter weiche kleine Hüpfer an der Terrassentür"
   - "In der Wurmkiste springen massenhaft weiße Pünktchen herum"
   - "Aus der nassen Silikonfuge kommen längliche Winzlinge mit Fühlern, die bei Berührung wegschnellen"
+  - "winzige weiße Tierchen springen in der Blumenerde"

@@ -11,6 +11,8 @@ en:
   - "Cat sized, short legs, pink nose, pale throat, no mask or rings on the tail, lives in our barn"
   - "Pointed curly poo with pips keeps appearing on the garage roof and something romps in the eaves"
   - "mink looking creature with a forked white patch has babies in our attic in Germany"
+  - "something loud is running around in the attic at night"
+  - "I think we have a marten, the car cables are bitten through"
 de:
   - "Nachts poltert es auf dem Dachboden, als würde eine Katze toben"
   - "Am Auto sind Zündkabel und Kühlschlauch zerbissen, Pfotenabdrücke auf der Motorhaube"
@@ -21,3 +23,5 @@ de:
   - "Gekreische und Getrampel in der Zwischendecke, auch im Winter, viel zu laut für Mäuse"
   - "Alle Hühner totgebissen, auf der Wildkamera ein langes flaches Tier mit heller Kehle"
   - "Unterm Dach liegen Federn und Vogelreste, es stinkt, und gegen vier Uhr rumpelt es"
+  - "Nachts poltert es auf dem Dachboden"
+  - "vermutlich ein Marder, Kabel am Auto zerbissen"

@@ -11,6 +11,10 @@ en:
   - "Cardboard boxes on the garage floor are eaten through and caked with soil, little white crawlers"
   - "House in south west France, door frame crumbles in layers with earthy galleries, no sawdust"
   - "Yellowish swarmers around the lights in New Orleans in May and carton like mud in the wall"
+  - "I think we have termites, winged insects swarmed inside and left wings everywhere"
+  - "are these termites? small white soft bugs in a rotten board on the ground"
+  - "dark winged insects appear in the house for a few days each spring, drop their wings and walk in pairs"
+  - "dirt tunnels on the foundation and the baseboard is hollow"
 de:
   - "Bleistiftdicke Lehmröhren laufen an der Kellerwand hoch"
   - "weiße Ameisen in einem Brett das auf der Erde lag"

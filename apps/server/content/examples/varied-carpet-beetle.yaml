@@ -11,6 +11,10 @@ en:
   - "I keep finding salt and pepper colored round bugs by the sliding door, they don't bite and they're not in the food"
   - "Tiny black and white beetle with a red line down the middle of its back, on the rug"
   - "Twenty marbled peppercorn sized beetles around the attic skylight in May."
+  - "tiny round speckled beetles on the window sill"
+  - "I think these are carpet beetles, brown and white, about 3 mm"
+  - "very small round bugs with a mottled back on the bedroom wall and curtains"
+  - "keep finding tiny hard round bugs upstairs, they pull their legs in and play dead"
 de:
   - "Winzige runde gescheckte Käfer auf der Fensterbank"
   - "Sieht aus wie ein Mini-Marienkäfer, aber matt und braun-weiß-gelb gemustert, höchstens 3 mm"
@@ -21,3 +25,5 @@ de:
   - "Gesprenkelter Minikäfer im Kleiderschrank, haarige Larven hatte ich da auch schon"
   - "Kleiner runder Käfer, schwarz-weiß geschuppt mit roter Naht auf dem Rücken, am Schlafzimmerfenster"
   - "Die sind nicht in den Vorräten, nur an den Scheiben, rund und fleckig wie ein Wachtelei"
+  - "winzige runde gescheckte Käfer auf der Fensterbank"
+  - "vermutlich Teppichkäfer, braun-weiß gemustert"

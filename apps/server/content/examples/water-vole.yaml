@@ -11,6 +11,8 @@ en:
   - "After the snow melted the meadow is full of low messy mounds with bits of root in them and the hedge saplings are dead"
   - "Something burrowed up into the raised bed and ate the beets, leaving just the tops"
   - "round faced rodent swims across the pond and has holes in the bank, grass cropped short around them, smaller tail than a rat"
+  - "small holes and surface runways in the lawn, plants chewed off at the roots"
+  - "something tunnels in my beds and eats the bulbs and potatoes"
 de:
   - "Junger Apfelbaum umgekippt, die Wurzel ist wie angespitzt abgenagt"
   - "Flache Erdhaufen mit seitlichem Loch, Möhren von unten weggefressen"
@@ -21,3 +23,4 @@ de:
   - "Rosen welken und lassen sich ohne Wurzeln rausziehen, der Boden gibt nach"
   - "Gang aufgegraben, hochoval, nach zwei Stunden war er wieder zugeschoben"
   - "Irgendwas hat sich von unten ins Hochbeet gebuddelt und die Rote Bete gefressen"
+  - "Wühlmäuse fressen die Wurzeln im Gemüsebeet"

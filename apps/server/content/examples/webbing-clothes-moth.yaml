@@ -11,6 +11,10 @@ en:
   - "something small and gold keeps fluttering out of the old piano and the felt looks chewed"
   - "Little moths on the landing carpet, they sort of hop and scuttle, plain shimmery wings with a fringe and no dots"
   - "When I squash one on the suit rail it leaves gold powder."
+  - "moths in my wardrobe"
+  - "small beige moths in the bedroom and holes in my sweaters"
+  - "I think we have clothes moths, the wool rug has bald patches"
+  - "tiny pale moths that run rather than fly when I open the closet"
 de:
   - "Winzige goldene Falter kommen aus dem Kleiderschrank"
   - "Löcher im Kaschmirpulli und abends flattert was kleines Strohgelbes durchs Schlafzimmer"
@@ -21,3 +25,6 @@ de:
   - "Trotz Zedernholz fliegen immer wieder schmale, seidig schimmernde Tierchen aus der Kiste mit der Strickwolle."
   - "Beim Wintermantel rausholen sind mehrere kleine helle Motten weggekrabbelt"
   - "Die fliegen nicht zur Lampe, sitzen im dunklen Flur bei den Filzpantoffeln und sind hellgolden ohne Punkte"
+  - "Motten im Schrank und Löcher in den Pullovern"
+  - "kleine helle Motten im Schlafzimmer"
+  - "ich vermute Kleidermotten im Wollteppich"

@@ -11,6 +11,7 @@ en:
   - "on warm winter days one turns up in the bedroom, looks like a cross between a grasshopper and a shield bug, doesn't jump"
   - "Several on the sunny side of the house by the pines, slim, brown with fine white lines forming a diamond"
   - "Big loud flier crashed into the lamp, narrow body, checkered edges, back legs have a sort of fin"
+  - "long brown bug with wide back legs in the house in winter, slow, flies with a buzz"
 de:
   - "Längliches braunes Insekt mit blattartig verbreiterten Hinterbeinen"
   - "Brummt laut beim Fliegen, rotbraun mit feinem weißem Zickzack, kam im Oktober rein"
@@ -21,3 +22,4 @@ de:
   - "Unter den Flügeln orange-schwarz gestreift, oben braun mit weißer Raute, Beine wie Paddel"
   - "Sieht aus wie halb Heuschrecke, halb Wanze, springt aber nicht, sitzt im Winter an der Gardine"
   - "Angst vor Raubwanze: schmal, braun gemustert, Hinterbeine mit flachen Verbreiterungen, auf dem Balkon neben der Douglasie"
+  - "längliche braune Wanze mit dicken Hinterbeinen am Fenster"

@@ -11,6 +11,9 @@ en:
   - "worried they're baby roaches, but they're slow with a ribbed back and seven legs each side"
   - "dried up curled gray bugs along the garage wall"
   - "Roly polies all through the mulch and some in my strawberries."
+  - "roly polies in the garden and the basement"
+  - "small gray segmented bugs under rocks and boards"
+  - "oval gray bugs with many legs that curl into a ball when touched"
 de:
   - "Graue gepanzerte Tierchen mit vielen Beinen unter den Blumentöpfen"
   - "Sehen aus wie kleine Gürteltiere und liegen vertrocknet an der Terrassentür"
@@ -21,3 +24,5 @@ de:
   - "Im Lichtschacht und im Laub lauter gerippte graue Dinger wie Minikrebse"
   - "Nach dem Regen kommen graue Panzerkäfer mit ganz vielen Füßen in die Waschküche"
   - "Am morschen Brennholz sitzen massenhaft ovale, quer gegliederte graue Tiere"
+  - "Asseln im Keller"
+  - "graue Tierchen mit Panzer unter dem Blumentopf"

@@ -4,5 +4,5 @@ names:
 caption: { en: "Very large, red-brown, winged", de: "Sehr groß, rotbraun, geflügelt" }
 typical_traits: [cockroach, large, red-brown, long-antennae, fast, drain, winged, night]
 possible_traits: [brown, flying, bathroom, cellar, kitchen, shiny, damp, flat, egg-case,
-  flees-light, garden, heat-source, ceiling, oval]
+  flees-light, garden, heat-source, ceiling, oval, dark, droppings]
 body_size_mm: [22, 52]

@@ -6,4 +6,4 @@ names:
 caption: { en: "Pear-shaped, in colonies on shoots", de: "Birnenförmig, in Kolonien an Trieben" }
 typical_traits: [louse, green, leaves, flowers, sticky-leaves, curled-leaves, clustered]
 possible_traits: [black, houseplant, vegetables, shrub, garden, balcony, yellow, white, many, ant,
-  round, winged, motionless, shed-skins, red, orange, grey]
+  round, winged, motionless, shed-skins, red, orange, grey, pulses]

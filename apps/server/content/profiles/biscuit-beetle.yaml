@@ -3,5 +3,5 @@ caption: { en: "Red-brown oval, head hidden", de: "Rotbraun und oval, Kopf verde
 typical_traits: [beetle, red-brown, brown, oval, pantry, kitchen, grain, spices, pet-food, pinholes,
   window]
 possible_traits: [round, tan, flying, winged, holes, flour, whole-grain, nuts, humped, hard-shell,
-  seeks-light, paper, living-room, slow, bedroom]
+  seeks-light, paper, living-room, slow, bedroom, larva, c-shaped, gnawing, furry]
 hole_size_mm: [1, 2]

@@ -7,4 +7,4 @@ caption: { en: "Evenly dark, 3–5 mm", de: "Einfarbig dunkel, 3–5 mm" }
 typical_traits: [ant, black, dark, trail, kitchen, sweets, garden, balcony, paving, sand-cones,
   many]
 possible_traits: [brown, pantry, window, lawn, nest, living-room, skirting, bathroom, ground,
-  narrow-waist, houseplant, pet-food]
+  narrow-waist, houseplant, pet-food, spring, summer, potting-soil]

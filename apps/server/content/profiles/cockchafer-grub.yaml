@@ -5,4 +5,4 @@ names:
   de: [Engerling]
 caption: { en: Curved grub under the lawn, de: Gekrümmte Larve unter dem Rasen }
 typical_traits: [larva, white, plump, c-shaped, lawn, roots, dark-head, ground, dying-plants]
-possible_traits: [large, garden, raided, vegetables, long-legs, potting-soil]
+possible_traits: [large, garden, raided, vegetables, long-legs, potting-soil, brown]

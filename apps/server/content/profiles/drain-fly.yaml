@@ -4,4 +4,4 @@ names:
 caption: { en: "Furry, heart-shaped wings", de: "Pelzige, herzförmige Flügel" }
 typical_traits: [gnat, heart-wings, furry, winged, bathroom, drain, ceiling, grey]
 possible_traits: [fly, moth, black, dark, flying, damp, cellar, kitchen, jumping, slow, round,
-  brown]
+  brown, larva, wriggling, night]

@@ -6,5 +6,6 @@ names:
 caption: { en: Pincers at the rear, de: Zangen am Hinterleib }
 typical_traits: [pincers, brown, red-brown, slender, under-objects]
 possible_traits: [dark, shiny, garden, damp, flowers, balcony, bathroom, night, fast, eaten-plants,
-  vegetables, long-antennae, cellar, flat, black, kitchen, leaves, holes]
+  vegetables, long-antennae, cellar, flat, black, kitchen, leaves, holes, tail-bristles, fruit,
+  potting-soil]
 body_size_mm: [10, 22]

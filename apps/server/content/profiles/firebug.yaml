@@ -5,4 +5,4 @@ names:
 caption: { en: "Red, with two round black dots", de: Rot mit zwei runden schwarzen Punkten }
 typical_traits: [true-bug, red-and-black, red, clustered, lime-tree, garden, spotted]
 possible_traits: [beetle, black, facade, paving, daytime, many, shrub, flat, tandem, balcony,
-  spring, oval]
+  spring, oval, black-spots, flowers, round]

@@ -2,5 +2,5 @@ prior: { europe: 9, north_america: 11 }
 caption: { en: "Slim, golden brown, one tail brush", de: "Schlank, goldbraun, ein Haarschweif" }
 typical_traits: [larva, tail-tuft, tapered, tan, brown, gold, slender, skirting, carpet, shed-skins]
 possible_traits: [furry, striped, wool, wardrobe, fabric-damage, holes, red-brown, shiny, bed,
-  bedroom, kitchen, pantry, slow, living-room, armoured, bathroom, orange, pet-food]
+  bedroom, kitchen, pantry, slow, living-room, armoured, bathroom, orange, pet-food, tail-bristles]
 body_size_mm: [3, 12]

@@ -6,4 +6,5 @@ names:
 caption: { en: "Long oval, black or dark brown", de: "Länglich oval, schwarz oder dunkelbraun" }
 typical_traits: [beetle, oval, black, dark, window]
 possible_traits: [brown, spotted, carpet, wool, skirting, flying, winged, bedroom, living-room,
-  slow, wardrobe, kitchen, bathroom, shiny, hard-shell, bed, shed-skins, pantry]
+  slow, wardrobe, kitchen, bathroom, shiny, hard-shell, bed, shed-skins, pantry, white, seeks-light,
+  spring, dark-head]

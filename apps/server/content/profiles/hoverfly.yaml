@@ -4,4 +4,4 @@ names:
   en: [flower fly]
 caption: { en: "Hangs in the air, huge eyes", de: "Steht in der Luft, riesige Augen" }
 typical_traits: [fly, hovering, yellow-and-black, flying, winged, flowers, big-eyes, striped]
-possible_traits: [wasp, bee, garden, balcony, yellow, window, daytime]
+possible_traits: [wasp, bee, garden, balcony, yellow, window, daytime, larva]

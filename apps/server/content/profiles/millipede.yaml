@@ -6,4 +6,5 @@ names:
 caption: { en: "Round body, slow, coils up", de: "Runder Körper, langsam, rollt sich ein" }
 typical_traits: [centipede, many-legs, rolls-up, slow, dark, slender, damp, cellar]
 possible_traits: [larva, black, brown, hard-shell, facade, garden, under-objects, paving, armoured,
-  many, shiny, potting-soil, balcony, grey, skirting, smells-crushed, c-shaped, night]
+  many, shiny, potting-soil, balcony, grey, skirting, smells-crushed, c-shaped, night, striped,
+  compost, houseplant, lawn]

@@ -6,5 +6,5 @@ caption: { en: "Cat-sized, with a white bib", de: "Katzengroß, mit weißem Kehl
 typical_traits: [mammal, attic, thumping, night, twisted-droppings, droppings, car, insulation,
   gnawing, white-belly]
 possible_traits: [bushy-tail, brown, slender, scratching, musty-smell, shed, garden, meat,
-  birds-nearby, furry, balcony]
+  birds-nearby, furry, balcony, winter, raided]
 dropping_size_mm: [60, 100]

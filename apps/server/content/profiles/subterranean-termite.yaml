@@ -7,6 +7,7 @@ caption: { en: "No waist, four equal wings", de: "Keine Taille, vier gleich lang
 typical_traits: [termite, mud-tubes, shed-wings, swarming, timber, hollow-wood, winged, tandem,
   spring]
 possible_traits: [white, black, dark, ant, cellar, window, flying, many, damp, translucent,
-  skirting, wall-cavity, under-objects, ground, paper, firewood, bathroom, pinholes]
+  skirting, wall-cavity, under-objects, ground, paper, firewood, bathroom, pinholes, tunnels,
+  mud-plugs, potting-soil, brown]
 body_size_mm: [3, 12]
 is_costly_to_miss: true

@@ -7,4 +7,4 @@ caption: { en: "Round, domed and speckled", de: "Rund, gewölbt und gescheckt" }
 typical_traits: [beetle, round, mottled, window, hard-shell, slow]
 possible_traits: [oval, brown, black, white, spotted, striped, black-and-white, tan, flying, winged,
   carpet, wool, bed, bedroom, ceiling, bathroom, kitchen, living-room, wardrobe, flowers,
-  shed-skins, seeks-light, skirting, zigzag]
+  shed-skins, seeks-light, skirting, zigzag, yellow, spring]

@@ -5,4 +5,4 @@ names:
 caption: { en: "Matt black, short broad snout", de: "Matt schwarz, kurzer breiter Rüssel" }
 typical_traits: [beetle, snout, black, notched-leaves, shrub, leaves, night, slow]
 possible_traits: [dark, grey, garden, potting-soil, roots, larva, dying-plants, balcony, ceiling,
-  mottled, hard-shell, eaten-plants, houseplant, living-room, facade]
+  mottled, hard-shell, eaten-plants, houseplant, living-room, facade, white, legless]

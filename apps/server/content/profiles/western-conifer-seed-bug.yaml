@@ -6,4 +6,5 @@ names:
 caption: { en: "Long, with flared hind legs", de: "Länglich, Hinterbeine verbreitert" }
 typical_traits: [true-bug, leaf-legs, brown, zigzag, long-antennae, window, autumn, slow]
 possible_traits: [red-brown, buzzing, flying, winged, conifer, smells-crushed, large, slender,
-  mottled, long-legs, living-room, facade, balcony, bedroom, ceiling, winter, beetle]
+  mottled, long-legs, living-room, facade, balcony, bedroom, ceiling, winter, beetle, flat, white,
+  striped, cockroach]

@@ -5,5 +5,6 @@ names:
 caption: { en: "Brown, white belly, large eyes", de: "Braun, weißer Bauch, große Augen" }
 typical_traits: [mouse, brown, white-belly, big-eyes, shed, cellar, small-droppings, garden]
 possible_traits: [droppings, gnawing, scratching, attic, night, nuts, kitchen, bare-tail, jumping,
-  woods, pantry, fast, wall-cavity, car, nest, vegetables, tan, rice-shaped, pet-food]
+  woods, pantry, fast, wall-cavity, car, nest, vegetables, tan, rice-shaped, pet-food, white,
+  autumn]
 dropping_size_mm: [3, 7]

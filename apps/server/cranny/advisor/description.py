@@ -21,7 +21,9 @@ def list_traits_in_groups(description: Description, groups: Iterable[TraitGroup]
 
 def has_animal_evidence(description: Description) -> bool:
     """False when the text holds at most places, colours and circumstances."""
-    groups = {get_trait_group(trait_id) for trait_id in description.traits}
+    groups = {
+        get_trait_group(id_) for id_, value in description.traits.items() if value != "denied"
+    }
     return bool(
         description.names
         or GENERIC_ANIMAL_TRAIT in description.traits
@@ -35,9 +37,15 @@ def has_evidence(description: Description) -> bool:
 
 def count_clues(description: Description) -> int:
     """Counts the statements that narrow down the species, which "a small bug" does not."""
-    vague_ids = {GENERIC_ANIMAL_TRAIT, *list_traits_in_groups(description, ["size", "context"])}
-    trait_count = len(description.traits.keys() - vague_ids)
+    vague_ids = list_traits_in_groups(description, ["size", "context"])
+    trait_count = len(set(description.asserted_traits).difference(vague_ids))
     return trait_count + len(description.sizes_mm) + bool(description.names)
+
+
+def has_specific_clue(description: Description) -> bool:
+    """False when only the size, colour and place of "a bug" are known."""
+    groups: list[TraitGroup] = ["kind", "body", "behaviour", "sign"]
+    return bool(description.names or list_traits_in_groups(description, groups))
 
 
 def is_sign_only(description: Description) -> bool:

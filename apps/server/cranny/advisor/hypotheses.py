@@ -7,7 +7,7 @@ from functools import cache
 from typing import Literal
 
 from cranny.advisor.profile import SpeciesProfile, check_profile_traits
-from cranny.advisor.traits import ADVISOR_DIRECTORY, SizeRange
+from cranny.advisor.traits import ADVISOR_DIRECTORY, SizeRange, load_traits
 from cranny.content_files import ContentModel, read_content_file
 from cranny.localization import Locale, LocalizedTerms, LocalizedText
 from cranny.pests.sheet import PestSheet
@@ -58,7 +58,12 @@ class Hypothesis:
         names = list(self.profile.names.get(language))
         if self.sheet:
             names += re.split(r"[(),]", self.sheet.name.get(language))
-            names += self.sheet.aliases.get(language) + self.sheet.taxa
+            # An alias such as "mouse" helps a search, but in a description it names only a kind.
+            aliases = self.sheet.aliases.get(language)
+            names += [
+                alias for alias in aliases if alias.lower() not in _list_kind_phrases(language)
+            ]
+            names += self.sheet.taxa
         return names
 
     def list_sheet_texts(self, language: Locale) -> list[str]:
@@ -70,6 +75,12 @@ class Hypothesis:
             self.sheet.appearance.get(language),
             self.sheet.signs.get(language),
         ]
+
+
+@cache
+def _list_kind_phrases(language: Locale) -> frozenset[str]:
+    kinds = [trait.definition for trait in load_traits().values() if trait.group == "kind"]
+    return frozenset(phrase.lower() for kind in kinds for phrase in kind.get(language))
 
 
 @cache

@@ -43,11 +43,22 @@ class LanguageRules(ContentModel):
     open_question_words: WordSet
     suspicion_prefixes: PhraseList
     suspicion_suffixes: WordSet
+    suspicion_terminators: WordSet
+    comparison_prefixes: PhraseList
+    comparison_suffixes: WordSet
     neutral_phrases: PhraseList
     """Idioms whose words are neither traits nor negations."""
+    exact_endings: WordSet
+    """A one-word phrase with such an ending is not stemmed: "flooring" must not match "floor"."""
+    exact_words: WordSet
+    """Further phrases that are not stemmed, because an unrelated word has the same stem."""
+    plural_endings: WordSet
     has_compounds: bool
     misheard_phrases: dict[str, str]
     sizes: SizeWords
+
+    def is_exact_word(self, word: str) -> bool:
+        return word in self.exact_words or word.endswith(tuple(self.exact_endings))
 
 
 @cache

@@ -2,19 +2,22 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from typing import Literal, NamedTuple
 
 from cranny.advisor.language import load_language_rules
 from cranny.advisor.tokens import split_words, stem_word
-from cranny.advisor.traits import get_trait_group, load_traits
+from cranny.advisor.traits import TraitGroup, get_trait_group, load_traits
 from cranny.localization import Locale
 
-_MIN_COMPOUND_LENGTH = 7
-_MIN_PART_LENGTH = 4
+_COMPOUND_CACHE_SIZE = 8192
+_MIN_COMPOUND_LENGTH = 6
+_MIN_PART_LENGTH = 3
+_MIN_SOLE_PART_LENGTH = 5
 
 
 class Meaning(NamedTuple):
-    role: Literal["trait", "absent_trait", "name", "suspicion", "neutral"]
+    role: Literal["trait", "absent_trait", "name", "suspicion", "comparison", "neutral"]
     id: str = ""
 
     @property
@@ -28,6 +31,16 @@ class Match(NamedTuple):
     end: int
     meanings: tuple[Meaning, ...]
 
+    def has_role(self, role: str) -> bool:
+        return any(meaning.role == role for meaning in self.meanings)
+
+    def has_group(self, *groups: TraitGroup) -> bool:
+        return any(get_trait_group(meaning.id) in groups for meaning in self.meanings)
+
+    @property
+    def is_identity(self) -> bool:
+        return any(meaning.is_identity for meaning in self.meanings)
+
 
 PhraseIndex = dict[tuple[str, ...], tuple[Meaning, ...]]
 
@@ -36,6 +49,7 @@ def _list_fixed_phrases(language: Locale) -> Iterable[tuple[str, Meaning]]:
     rules = load_language_rules(language)
     yield from ((phrase, Meaning("neutral")) for phrase in rules.neutral_phrases)
     yield from ((phrase, Meaning("suspicion")) for phrase in rules.suspicion_prefixes)
+    yield from ((phrase, Meaning("comparison")) for phrase in rules.comparison_prefixes)
     for trait_id, trait in load_traits().items():
         for phrase in trait.definition.get(language):
             yield phrase, Meaning("trait", trait_id)
@@ -48,6 +62,18 @@ def _add_meaning(index: PhraseIndex, key: tuple[str, ...], meaning: Meaning) -> 
         index[key] = (*index.get(key, ()), meaning)
 
 
+def _resolve_ambiguous_kinds(matches: list[Match]) -> list[Match]:
+    """Reads "fly" as a behaviour when the text names another animal, as in "the beetles fly"."""
+    if not any(match.is_identity and not match.has_group("behaviour") for match in matches):
+        return matches
+    return [
+        match._replace(meanings=tuple(m for m in match.meanings if not m.is_identity))
+        if match.has_group("behaviour")
+        else match
+        for match in matches
+    ]
+
+
 class Lexicon:
     def __init__(self, language: Locale, names: Iterable[tuple[str, str]]) -> None:
         """`names` holds pairs of a species name and its hypothesis id."""
@@ -56,13 +82,16 @@ class Lexicon:
         self._by_words: PhraseIndex = {}
         self._by_stems: PhraseIndex = {}
         self._max_length_by_stem: dict[str, int] = defaultdict(int)
+        self._split_compound = lru_cache(_COMPOUND_CACHE_SIZE)(self._find_compound_meanings)
         for phrase, meaning in _list_fixed_phrases(language):
             self._add_phrase(split_words(phrase), meaning)
         for name, hypothesis_id in names:
-            words = split_words(name)
-            self._add_phrase(words, Meaning("name", hypothesis_id))
-            # Names are also written as one word: "bedbug", "Nosferatuspinne".
-            self._add_phrase(["".join(words)], Meaning("name", hypothesis_id))
+            words, meaning = split_words(name), Meaning("name", hypothesis_id)
+            self._add_phrase(words, meaning)
+            if len(words) > 1:
+                # "bed bug" is also written as "bedbug" or "bedbugs".
+                for ending in self._rules.plural_endings | {""}:
+                    self._add_phrase(["".join(words) + ending], meaning, is_exact=True)
         self.words = {word for phrase in self._by_words for word in phrase}
 
     def find_matches(self, tokens: Sequence[str], stems: Sequence[str]) -> list[Match]:
@@ -71,37 +100,40 @@ class Lexicon:
         start = 0
         while start < len(tokens):
             match = self._match_phrase(tokens, stems, start)
-            if not match and (meanings := self.split_compound(tokens[start])):
+            if not match and (meanings := self._split_compound(tokens[start])):
                 match = Match(start, start + 1, meanings)
             if match:
                 matches.append(match)
             start = match.end if match else start + 1
-        return matches
+        return _resolve_ambiguous_kinds(matches)
 
-    def split_compound(self, word: str) -> tuple[Meaning, ...]:
-        """Returns the meanings of the longest known head and modifier of a compound."""
-        if not self._rules.has_compounds or len(word) < _MIN_COMPOUND_LENGTH:
+    def _find_compound_meanings(self, word: str) -> tuple[Meaning, ...]:
+        """Returns the meanings of both parts of a compound, or else of one long part."""
+        is_candidate = len(word) >= _MIN_COMPOUND_LENGTH and word not in self._rules.stop_words
+        if not self._rules.has_compounds or not is_candidate:
             return ()
-        stem = stem_word(word, self._language)
-        head: tuple[Meaning, ...] = ()
-        modifier_end = len(word) - _MIN_PART_LENGTH + 1
-        for index in range(3, len(word) - _MIN_PART_LENGTH + 1):
-            if head := self._by_stems.get((stem[index:],), ()):
-                modifier_end = index
-                break
-        min_modifier_length = 3 if head else _MIN_PART_LENGTH
-        for index in range(modifier_end, min_modifier_length - 1, -1):
-            key = (word[:index],)
-            if modifier := self._by_words.get(key) or self._by_stems.get(key):
+        long_head: tuple[Meaning, ...] = ()
+        long_modifier: tuple[Meaning, ...] = ()
+        for index in range(_MIN_PART_LENGTH, len(word) - _MIN_PART_LENGTH + 1):
+            head = self._by_stems.get((stem_word(word[index:], self._language),), ())
+            modifier = self._by_stems.get((stem_word(word[:index], self._language),), ())
+            if head and modifier:
                 return modifier + head
-        return head
+            if not long_head and len(word) - index >= _MIN_SOLE_PART_LENGTH:
+                long_head = head
+            if modifier and index >= _MIN_SOLE_PART_LENGTH:
+                long_modifier = modifier
+        return long_head or long_modifier
 
-    def _add_phrase(self, words: Sequence[str], meaning: Meaning) -> None:
+    def _add_phrase(
+        self, words: Sequence[str], meaning: Meaning, *, is_exact: bool = False
+    ) -> None:
         if not words:
             return
         stems = tuple(stem_word(word, self._language) for word in words)
         _add_meaning(self._by_words, tuple(words), meaning)
-        _add_meaning(self._by_stems, stems, meaning)
+        if not is_exact and not (len(words) == 1 and self._rules.is_exact_word(words[0])):
+            _add_meaning(self._by_stems, stems, meaning)
         self._max_length_by_stem[stems[0]] = max(self._max_length_by_stem[stems[0]], len(stems))
 
     def _match_phrase(

@@ -12,7 +12,12 @@ from cranny.advisor.state import Description, Polarity
 from cranny.advisor.tokens import normalize_text, split_tokens, split_words, stem_word
 from cranny.localization import Locale
 
-POLARITY_PREFIXES: Mapping[Polarity, str] = {"asserted": "", "suspected": "?", "denied": "!"}
+POLARITY_PREFIXES: Mapping[Polarity, str] = {
+    "asserted": "",
+    "suspected": "?",
+    "compared": "~",
+    "denied": "!",
+}
 
 
 class LanguageParser:
@@ -50,7 +55,7 @@ class LanguageParser:
         polarities = assign_polarities(tokens, matches, self._rules)
         traits, names = _collect_mentions(matches, polarities)
         for match, polarity in zip(matches, polarities, strict=True):
-            is_neutral = all(meaning.role in ("neutral", "suspicion") for meaning in match.meanings)
+            is_neutral = not any(meaning.id for meaning in match.meanings)
             for index in range(match.start, match.end):
                 stems[index] = "" if is_neutral else POLARITY_PREFIXES[polarity] + stems[index]
         content_stems = [

@@ -1,4 +1,4 @@
-"""Decides whether a phrase is asserted, only suspected, or denied."""
+"""Decides whether a phrase is asserted, suspected, used as a comparison, or denied."""
 
 from collections.abc import Sequence
 
@@ -6,12 +6,13 @@ from cranny.advisor.language import LanguageRules
 from cranny.advisor.lexicon import Match
 from cranny.advisor.state import Polarity
 from cranny.advisor.tokens import PUNCTUATION
-from cranny.advisor.traits import get_trait_group
 
 # Dictated text has no punctuation, so every scope also ends after a number of tokens.
 _NEGATION_SCOPE_LENGTH = 4
 _POSTFIX_SCOPE_LENGTH = 4
 _SUSPICION_SCOPE_LENGTH = 6
+_COMPARISON_SCOPE_LENGTH = 3
+_QUESTION_SCOPE_LENGTH = 8
 
 
 def assign_polarities(
@@ -20,17 +21,17 @@ def assign_polarities(
     """Returns the polarity of each of `matches`."""
     denied_indices = _find_denied_indices(tokens, matches, rules)
     polarities: list[Polarity] = []
-    suspicion_end: int | None = None
+    cues: dict[str, Match] = {}
     for index, match in enumerate(matches):
-        if any(meaning.role == "suspicion" for meaning in match.meanings):
-            suspicion_end = match.end
-        is_identity = any(meaning.is_identity for meaning in match.meanings)
         if index in denied_indices:
             polarities.append("denied")
-        elif is_identity and _is_suspected(tokens, match, suspicion_end, rules):
+        elif _is_compared(tokens, match, cues.get("comparison"), rules):
+            polarities.append("compared")
+        elif _is_suspected(tokens, match, cues.get("suspicion"), rules):
             polarities.append("suspected")
         else:
             polarities.append("asserted")
+        cues |= {meaning.role: match for meaning in match.meanings}
     return polarities
 
 
@@ -38,18 +39,38 @@ def _is_in_scope(gap: Sequence[str], max_length: int, terminators: frozenset[str
     return len(gap) < max_length and PUNCTUATION.isdisjoint(gap) and terminators.isdisjoint(gap)
 
 
-def _is_suspected(
-    tokens: Sequence[str], match: Match, suspicion_end: int | None, rules: LanguageRules
+def _get_next_token(tokens: Sequence[str], match: Match) -> str:
+    return tokens[match.end] if match.end < len(tokens) else ""
+
+
+def _is_compared(
+    tokens: Sequence[str], match: Match, cue: Match | None, rules: LanguageRules
 ) -> bool:
-    if suspicion_end is not None and _is_in_scope(
-        tokens[suspicion_end : match.start], _SUSPICION_SCOPE_LENGTH, rules.scope_terminators
+    """True for the noun in "like a small tick" or "bark coloured"."""
+    if not match.is_identity and not match.has_group("place", "host"):
+        return False
+    if _get_next_token(tokens, match) in rules.comparison_suffixes:
+        return True
+    # A stop word ends the comparison, so "like a worm in the flour" still asserts the flour.
+    return cue is not None and _is_in_scope(
+        tokens[cue.end : match.start], _COMPARISON_SCOPE_LENGTH, rules.stop_words
+    )
+
+
+def _is_suspected(
+    tokens: Sequence[str], match: Match, cue: Match | None, rules: LanguageRules
+) -> bool:
+    if not match.is_identity:
+        return False
+    if cue is not None and _is_in_scope(
+        tokens[cue.end : match.start], _SUSPICION_SCOPE_LENGTH, rules.suspicion_terminators
     ):
         return True
-    if any(get_trait_group(meaning.id) == "symptom" for meaning in match.meanings):
+    if match.has_group("symptom"):
         return True  # A compound such as "Flohbisse" is a guess at the cause of a symptom.
-    next_token = tokens[match.end] if match.end < len(tokens) else ""
+    next_token = _get_next_token(tokens, match)
     if next_token == "?":
-        preceding = tokens[max(0, match.start - 8) : match.start]
+        preceding = tokens[max(0, match.start - _QUESTION_SCOPE_LENGTH) : match.start]
         return rules.open_question_words.isdisjoint(preceding)
     return next_token in rules.suspicion_suffixes
 
@@ -99,7 +120,4 @@ def _find_following_indices(
 
 def _is_modifier(match: Match) -> bool:
     """True for a phrase that extends a negation to the next one: "no big holes", "not like"."""
-    return any(
-        meaning.role == "suspicion" or get_trait_group(meaning.id) in ("size", "colour")
-        for meaning in match.meanings
-    )
+    return match.has_role("comparison") or match.has_group("size", "colour")

@@ -11,7 +11,7 @@ from cranny.advisor.belief import (
     get_band,
 )
 from cranny.advisor.bites import build_bites_reply, has_unexplained_bites, may_have_seen_animal
-from cranny.advisor.description import count_clues, has_animal_evidence
+from cranny.advisor.description import count_clues, has_specific_clue
 from cranny.advisor.hypotheses import Hypothesis
 from cranny.advisor.messages import format_message
 from cranny.advisor.questions import QuestionBank
@@ -24,8 +24,8 @@ Outcome = tuple[ConversationState, list[Reply]]
 
 MAX_QUESTION_COUNT = 3
 _MAX_OPTIONAL_QUESTION_COUNT = 2
-_MIN_CLUE_COUNT = 2
-_MIN_OTHER_CONFIDENCE = 0.7
+_MIN_CLUE_COUNT = 3
+_MIN_UNLISTED_CONFIDENCE = 0.65
 _MIN_COSTLY_CONFIDENCE = 0.08
 
 
@@ -43,7 +43,7 @@ class Policy:
         belief = self.calculate_belief(state, context)
         non_pest_index = belief.find_leading_non_pest()
         is_unlisted = non_pest_index != self._catalogue.other_index and (
-            belief.get_confidence(non_pest_index) >= MEDIUM_CONFIDENCE
+            belief.get_confidence(non_pest_index) >= _MIN_UNLISTED_CONFIDENCE
         )
         index = non_pest_index if is_unlisted or not belief.ranking else belief.ranking[0]
 
@@ -54,7 +54,7 @@ class Policy:
             outcome := self._ask(state, belief, context)
         ):
             return outcome
-        if belief.get_confidence(self._catalogue.other_index) >= _MIN_OTHER_CONFIDENCE:
+        if belief.get_confidence(self._catalogue.other_index) >= _MIN_UNLISTED_CONFIDENCE:
             index = self._catalogue.other_index
         return self.give_result(index, belief, state, context)
 
@@ -150,14 +150,14 @@ def _is_conclusive(state: ConversationState, confidence: float) -> bool:
     if state.question_count:
         # One more tap costs a user who is already answering less than a wrong plan does.
         return confidence >= HIGH_CONFIDENCE
-    description = state.description
-    has_basis = (
-        state.photo_log_ratios
-        or description.asserted_names
-        or count_clues(description) >= _MIN_CLUE_COUNT
-        or (has_animal_evidence(description) and confidence >= HIGH_CONFIDENCE)
-    )
-    return confidence >= MEDIUM_CONFIDENCE and bool(has_basis)
+    if state.photo_log_ratios or state.description.asserted_names:
+        return confidence >= MEDIUM_CONFIDENCE
+    # A vague first message gets a question even when one species happens to lead.
+    is_specific = has_specific_clue(state.description)
+    clue_count = count_clues(state.description) + is_specific
+    if clue_count >= _MIN_CLUE_COUNT:
+        return confidence >= MEDIUM_CONFIDENCE
+    return clue_count == _MIN_CLUE_COUNT - 1 and confidence >= HIGH_CONFIDENCE
 
 
 def _select_introduction(state: ConversationState) -> str:

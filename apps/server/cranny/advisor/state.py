@@ -10,7 +10,8 @@ from pydantic import BaseModel, ConfigDict
 
 from cranny.advisor.types import ConfidenceBand
 
-Polarity = Literal["asserted", "suspected", "denied"]
+Polarity = Literal["asserted", "suspected", "compared", "denied"]
+"""For example: "a tick", "is it a tick?", "like a tick" and "not a tick"."""
 SizeSubject = Literal["body", "hole", "dropping"]
 
 
@@ -22,7 +23,7 @@ class Description(StateModel):
     """The evidence in a text."""
 
     stems: list[str] = []
-    """Content words. A denied word has the prefix "!" and a suspected one the prefix "?"."""
+    """Content words. One that is not asserted has a prefix for its polarity."""
     traits: dict[str, Polarity] = {}
     names: dict[str, Polarity] = {}
     """The hypotheses that the text names, by id."""

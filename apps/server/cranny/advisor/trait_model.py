@@ -2,6 +2,7 @@
 
 import math
 from collections import defaultdict
+from typing import get_args
 
 import numpy as np
 
@@ -10,6 +11,7 @@ from cranny.advisor.state import Description, Polarity
 from cranny.advisor.traits import TRAIT_GROUPS, get_trait_group
 
 _BASE_RATE_FLOOR = 0.02
+_DAMPING_EXPONENT = 0.3
 _SIZE_TOLERANCE = 0.35
 """The typical error of an estimated size, as a natural logarithm."""
 _MAX_SIZE_PENALTY = 4.0
@@ -23,6 +25,14 @@ class TraitModel:
             trait_id: np.log1p(strengths / (strengths.mean() + _BASE_RATE_FLOOR))
             for trait_id, strengths in catalogue.trait_strengths.items()
         }
+        has_kind = np.array(
+            [
+                strengths >= TYPICAL_STRENGTH
+                for trait_id, strengths in catalogue.trait_strengths.items()
+                if get_trait_group(trait_id) == "kind"
+            ]
+        )
+        self._is_same_kind = has_kind.T @ has_kind
 
     def calculate_features(self, description: Description) -> dict[str, Vector]:
         return {
@@ -40,16 +50,16 @@ class TraitModel:
             if polarity == "denied":
                 is_typical = self._catalogue.trait_strengths[trait_id] >= TYPICAL_STRENGTH
                 scores["denied_trait"].append(is_typical.astype(float))
-            elif polarity == "suspected":
-                scores["suspected_kind"].append(self.trait_scores[trait_id])
-            else:
+            elif polarity == "asserted":
                 scores[f"{group}_trait"].append(self.trait_scores[trait_id])
+            elif group == "kind":
+                scores[f"{polarity}_kind"].append(self.trait_scores[trait_id])
         feature_names = [f"{group}_trait" for group in TRAIT_GROUPS]
         # Traits of one group are correlated, so their sum is damped.
         return {
             name: sum(scores[name], np.zeros(len(self._catalogue)))
-            / max(1, len(scores[name])) ** 0.3
-            for name in [*feature_names, "denied_trait", "suspected_kind"]
+            / max(1, len(scores[name])) ** _DAMPING_EXPONENT
+            for name in [*feature_names, "denied_trait", "suspected_kind", "compared_kind"]
         }
 
     def _score_sizes(self, description: Description) -> dict[str, Vector]:
@@ -67,8 +77,7 @@ class TraitModel:
     def _score_names(self, description: Description) -> dict[str, Vector]:
         catalogue = self._catalogue
         features = {}
-        polarities: tuple[Polarity, ...] = ("asserted", "suspected", "denied")
-        for polarity in polarities:
+        for polarity in get_args(Polarity):
             indices = catalogue.find_indices(
                 id_ for id_, value in description.names.items() if value == polarity
             )
@@ -76,4 +85,6 @@ class TraitModel:
             is_similar = catalogue.is_look_alike[indices].any(axis=0) & ~is_named
             features[f"{polarity}_name"] = is_named.astype(float)
             features[f"{polarity}_name_look_alike"] = is_similar.astype(float)
+            is_related = self._is_same_kind[indices].any(axis=0) & ~is_named & ~is_similar
+            features[f"{polarity}_name_kind"] = is_related.astype(float)
         return features

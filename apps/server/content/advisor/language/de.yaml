@@ -16,17 +16,28 @@ scope_terminators: aber sondern und nur doch jedoch weil wenn dafür
 open_question_words: wie was warum woher wo wann welche hilft
 suspicion_prefixes: >-
   ist das, ist es, sind das, sind es, könnte, könnten, kann das, können das, vielleicht, eventuell,
-  evtl, Angst, Sorge, Panik, befürchte, fürchte, hoffe, hoffentlich, bitte keine, bitte nicht, dachte,
-  glaube, vermute, Verdacht, wie ein, wie eine, wie kleine, wie winzige, wie große, aus wie, ähnlich,
-  ähnelt, erinnert an, als ein, als eine, als, meint, sagt, angeblich, ob es, ob das, Mischung aus
-suspicion_suffixes: bisse stiche ähnlich artig falle
+  evtl, Angst, Sorge, Panik, befürchte, fürchte, hoffe, hoffentlich, hoffentlich keine, bitte keine,
+  bitte nicht, dachte, glaube, vermute, Verdacht, meint, sagt, angeblich, ob es, ob das
+suspicion_suffixes: bisse stiche falle spray köder
+suspicion_terminators: aber sondern weil doch und
+comparison_prefixes: >-
+  wie, wie ein, wie eine, ähnlich, ähnlich einer, ähnlich einem, ähnelt, ähnelt einer, erinnert an,
+  erinnert an eine, als, als ein, als eine, für, für eine, für einen, Mischung aus
+comparison_suffixes: ähnlich artig
 neutral_phrases: >-
   keine Ahnung, weiß nicht, ich weiß, weiß ich, weiß jemand, wer weiß, weiß auch nicht, weiß leider,
   nicht sicher, nicht nur, nicht los, nicht mehr los, nicht weg, noch nie, kein Auge, vw Käfer,
   Computermaus, Funkmaus, kleine Kinder, kleines Kind, große Angst, großes Problem, vielen Dank,
   guten Abend, guten Morgen, gute Nacht, rund um, so groß, Wohnung, Wohnzimmertisch, Erdgeschoss,
   Stockwerk, im ersten Stock, im zweiten Stock, im dritten Stock, Fußboden, Hausflur, schnelle Hilfe,
-  Tierarzt, Steuererklärung, Flugzeug, Flug nach, eingebaut
+  Tierarzt, Steuererklärung, Flugzeug, Flug nach, eingebaut,
+  Klebefalle, Essigfalle, Backpulver, Kammerjäger, Oberfläche, Gelbtafel, Gelbsticker, Wintergarten
+exact_endings: ""
+exact_words: >-
+  wandern wanderung läufer kuchen imme ast äste träge lauter viele schule kamm kämmen flach platt platten
+  zucker schneider schal bau buch klamm eiche wolle wollig ostern reh krümel haufen könnte könnten
+  groß schlange trauben strich striche flug ringe schuppen stock fell erde wein gießen weiß leiste
+plural_endings: n
 has_compounds: true
 misheard_phrases:
   im mail: im mehl
@@ -52,7 +63,7 @@ sizes:
       zoll: 25.4 }
   objects_mm:
     { staubkorn: 0.5, sandkorn: 0.7, mohnkorn: 1, mohnsamen: 1, stecknadelkopf: 1.7,
-      stecknadelköpfe: 1.7, stecknadel: 1.7, sesamkorn: 3, streichholzkopf: 3.5, pfefferkorn: 4,
+      stecknadelköpfe: 1.7, stecknadel: 1.7, sesam: 3, sesamkorn: 3, streichholzkopf: 3.5, pfefferkorn: 4,
       ameise: 4, linse: 5, linsen: 5, apfelkern: 5, reiskorn: 6, reiskörner: 6, marienkäfer: 6,
       erbse: 7, erbsen: 7, kaffeebohne: 10, fingernagel: 12, bohne: 13, daumennagel: 16, cent: 17,
       euro: 24, münze: 23, daumen: 45, finger: 75, handteller: 80, hand: 120, hamster: 120,
@@ -60,7 +71,7 @@ sizes:
   comparison_prefixes: >-
     groß wie, klein wie, lang wie, winzig wie, größer als, kleiner als, Größe von, Größe einer,
     Größe eines
-  comparison_suffixes: groß, große, großer, großes, großen, größe, lang, langer, langes
+  comparison_suffixes: klein, kleine, groß, große, großer, großes, großen, größe, lang, langer, langes
   hole_words: loch löcher löchern bohrlöcher ausfluglöcher öffnung
   dropping_words: kot köttel kötel losung würste würstchen krümel
   unrelated_words: >-

@@ -12,22 +12,25 @@ stop_words: >-
   why will with without wont would yesterday yet you your
 negations: >-
   no not never without dont doesnt didnt isnt arent wasnt werent cant cannot couldnt havent hasnt
-  neither nor none nothing nothings zero unlike
+  neither nor none nothing nothings nobody zero unlike
 postfix_negations: ""
 negation_continuers: or nor
 scope_terminators: but and just only though although except because so when they it theyre its i we
 open_question_words: how what why where when which help
 suspicion_prefixes: >-
   is it, is this, is that, are these, are they, are those, could it, could this, could they,
-  could these, could be, might be, may be, maybe, perhaps, possibly, do i have, do we have, afraid,
-  worried, scared, terrified, fear, hope, hoping, praying, paranoid, panicking about, please dont,
-  please tell me, dont let it be, thought, think, assume, assumed, suspect, wonder, wondering,
-  not sure if, dont know if, look like, looks like, looked like, looking like, like a, like an,
-  like tiny, like little, like small, like big, like giant, like mini, similar to, resemble, reminds me,
-  shaped like, bit like, things like, sort of like, kind of like, than a, than an, than, mistook, says,
-  said, told me, reckons, checked for, treated for, sprayed for, cross between
-suspicion_suffixes: >-
-  bites like looking ish sized size trap traps spray bait poison powder treatment killer repellent balls
+  could these, could be, might be, might have, may be, maybe, perhaps, possibly, do i have, do we have,
+  afraid, worried, scared, terrified, fear, hope, hoping, praying, paranoid, panicking about,
+  please dont, please tell me, please say, tell me its not, tell me this isnt, say its not,
+  dont let it be, thought, think, assume, assumed, suspect, wonder, wondering, not sure if,
+  dont know if, mistook, says, said, told me, reckons, checked for, treated for, sprayed for
+suspicion_suffixes: bite bites trap traps spray bait poison powder treatment killer repellent balls paper
+suspicion_terminators: but because although though and
+comparison_prefixes: >-
+  like, like a, like an, like the, similar to, similar to a, resemble, resembles a, reminds me of,
+  reminds me of a, than, than a, than an, for a, for an, to be a, cross between, cross between a,
+  size of a, size of an, shape of a, colour of, color of
+comparison_suffixes: like looking ish sized size shaped coloured colored
 neutral_phrases: >-
   no idea, no clue, not sure, dont know, no matter, cant get rid, not only, not just, cant stop,
   nothing works, never had, never before, never seen before, not seen before, never seen anything like,
@@ -36,10 +39,18 @@ neutral_phrases: >-
   round here, round my, vw beetle, volkswagen beetle, computer mouse, wireless mouse, software bug,
   bug in my code, bug report, stomach bug, fly to, little boy, little girl, little kids, small children,
   small child, little ones, big city, big problem, big deal, in the dark, white wall, white walls,
-  white sheets, brown sugar, brown rice, white rice, white flour, red wine, clear what, sounds like,
+  white sheets, brown sugar, brown rice, white rice, white flour, clear what, sounds like,
   it sounds, in case, thank you, good morning, good evening, last night, take photos, these photos,
   it leaves, they leave, leave, leaving, tick off, spring cleaning, runs away, it runs, shed some,
-  quick question
+  quick question, baking soda, baking powder, sticky trap, sticky card, yellow sticky, sticky tape,
+  vinegar trap, ground floor, a minute, minutes, turn up, a side, like this, would like, id like, for a while,
+  for a week, for a month
+exact_endings: ing ed
+exact_words: >-
+  tails speckly boxes hairs spots shells peppers needles plates cones lumps grits seeds scratches mossie
+  trim fall files prongs invasion sink pot bark coat bristles cases scales sounds rabbits deer paws
+  photos shakes beard dash
+plural_endings: s es
 has_compounds: false
 misheard_phrases:
   bag of flower: bag of flour

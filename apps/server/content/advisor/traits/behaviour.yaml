@@ -3,11 +3,13 @@ flying:
   en: >-
     flying, flew, flown, can fly, they fly, it flies, to fly, that fly, and fly, fly around, fly
     about, fly up, fly out, fly in, fly off, fly away, fly at, flutter, fluttering, flit, flitting,
-    airborne, circling
+    airborne, circling, fly, flies, buzz around, buzzing around, glide, glided, swat, swatted, takes
+    off, took off, land on, landing on
   de: >-
     fliegt, fliegend, fliegende, flog, flogen, geflogen, sie fliegen, können fliegen, fliegen herum,
     fliegen rum, fliegen auf, fliegen um, fliegen in, fliegen ein, flattern, flattert, schwirren,
-    schwirrt, herumfliegen, rumfliegen, auffliegen, umherfliegen, Flug
+    schwirrt, herumfliegen, rumfliegen, auffliegen, umherfliegen, Flug, fliegen, angeflogen,
+    reingeflogen, hereingeflogen, flattertierchen, schwebte herein
   absent:
     en: flightless, dont fly, doesnt fly, cant fly, not fly, never fly, didnt fly, cannot fly
     de: fliegen nicht, fliegen aber nicht, flugunfähig, nicht fliegen
@@ -15,23 +17,27 @@ jumping:
   label: { en: Jumps, de: Springt }
   en: >-
     jump, jumps, jumping, jumpy, hop, hops, hopping, leap, leaping, springs away, spring away,
-    springing, bounce, ping away, catapult
+    springing, bounce, ping away, catapult, springs, pop, pops, flick, flea like
   de: >-
-    springen, springt, sprang, hüpfen, hüpft, hopsen, wegspringen, weghüpfen, Sprünge, hochspringen
+    springen, springt, sprang, hüpfen, hüpft, hopsen, wegspringen, weghüpfen, Sprünge, hochspringen,
+    hopst, Hüpfer, springend, sprangen, hüpfend, schnellen
 fast:
   label: { en: Runs fast, de: Läuft schnell }
   en: >-
     fast, quick, quickly, speedy, dart, darting, scurry, scuttle, sprint, dash, zoom, zip, race,
-    scamper, skitter, lightning, scatter, bolted, ran
+    scamper, skitter, lightning, scatter, bolted, ran, run, runs, running, shot across, shot under,
+    ran off, speed, zippy, too quick
   de: >-
     schnell, flink, flitzen, flitzt, huschen, huscht, rennen, rennt, rannte, rasend, blitzschnell,
-    sausen, wuseln, weghuschen
+    sausen, wuseln, weghuschen, Flitzer, wieselflink, fix
 slow:
   label: { en: Slow, de: Langsam }
   en: >-
     slow, slowly, sluggish, dopey, lethargic, drowsy, sleepy, lazy, dozy, groggy, clumsy, dazed,
-    lumbering
-  de: langsam, träge, behäbig, schläfrig, tollpatschig, torkeln, benommen, lahm, unbeholfen
+    lumbering, strolls, plodding, in no hurry, easy to catch, easy to swat, by hand
+  de: >-
+    langsam, träge, behäbig, schläfrig, tollpatschig, torkeln, benommen, lahm, unbeholfen, träger,
+    trägen, gemächlich, gemütlich
 motionless:
   label: { en: Does not move, de: Bewegt sich nicht }
   en: >-
@@ -54,8 +60,12 @@ seeks-light:
   en: >-
     porch light, to the light, to lights, at the light, around the light, round the light, attracted
     to light, drawn to light, lamp, outside light, outdoor light, light bulb, security light, light
-    fixture, lampshade
-  de: Lampe, zum Licht, ans Licht, ins Licht, ums Licht, Außenleuchte, Laterne, Deckenlampe
+    fixture, lampshade, light is on, lights are on, light on, lights on at night, light fitting,
+    ceiling light, door light, patio light, deck light, flood light, floodlight, screen at night,
+    windows at night, lit window
+  de: >-
+    Lampe, zum Licht, ans Licht, ins Licht, ums Licht, Außenleuchte, Laterne, Deckenlampe,
+    Lampenlicht, beleuchtet, Leuchte
 hovering:
   label: { en: Hovers, de: Schwebt }
   en: hover, hovers, hovering, helicopter, hangs in the air, hang in the air, still in the air
@@ -68,10 +78,12 @@ clustered:
   label: { en: Gathers in clusters, de: Sammelt sich in Gruppen }
   en: >-
     cluster, clustered, clump of, ball of, huddled, congregate, congregating, gather, mass of,
-    masses, beard, colony, colonies, dense, covered in, covered with, piled up
+    masses, beard, colony, colonies, dense, covered in, covered with, piled up, clump of bees, big
+    clump, dense clump, lump, bunched, packed together, pile of them, piles of them, heap of,
+    coated, covering, crowd, crowds, hanging from
   de: >-
     Traube, Klumpen, Trauben, Ansammlung, versammeln, sammeln sich, Kolonie, dicht an dicht, Knäuel,
-    Pulk
+    Pulk, haufenweise, scharenweise, Grüppchen, Gruppen, übersät, voll besetzt
 trail:
   label: { en: Walks in a line, de: Läuft in einer Straße }
   en: >-
@@ -80,16 +92,19 @@ trail:
   de: Straße, Ameisenstraße, Kolonne, Gänsemarsch, Prozession, hintereinander, marschieren
 tandem:
   label: { en: Runs in pairs, de: Läuft paarweise }
-  en: in pairs, tandem, end to end, two by two, following each other, joined together
-  de: paarweise, im Tandem
+  en: >-
+    in pairs, tandem, end to end, two by two, following each other, joined together, hooked
+    together, stuck together at, attached to each other, chasing each other, nose to tail
+  de: paarweise, im Tandem, aneinander hängen, zusammenhängend
 rolls-up:
   label: { en: Curls up, de: Rollt sich ein }
   en: >-
     rolls up, roll up, rolled up, into a ball, in a ball, rolls itself, curl up, curls up, curled
-    up, curls into, coil, coils, coiled, spiral
+    up, curls into, coil, coils, coiled, spiral, roll into, rolled into, ball up, balls up, curl
+    into, curled into, curls itself
   de: >-
     rollt sich, rollen sich, zusammenrollen, einrollen, zusammengerollt, Spirale, zur Kugel,
-    kringeln
+    kringeln, aufrollen, kugeln sich, rollt sich ein, eingerollt
 wriggling:
   label: { en: Wriggles, de: Windet sich }
   en: wriggle, wriggling, wiggle, wiggly, squirm, writhing, slither, wriggly
@@ -106,10 +121,11 @@ attached:
   label: { en: Attached to the skin, de: Festgesaugt }
   en: >-
     attached, embedded, latched, stuck in, stuck fast, stuck to my, stuck on my, burrowed into, dug
-    in, engorged, skin tag, wart, wont come off, head buried, swollen with blood
+    in, engorged, skin tag, wart, wont come off, head buried, swollen with blood, wont brush off,
+    wont budge, cant pull, head in, sucking, latch
   de: >-
     festgesaugt, festgebissen, vollgesogen, vollgesaugt, steckt in der Haut, hängt fest, sitzt fest,
-    Warze, angedockt
+    Warze, angedockt, sitzen fest, ganz fest, Blutsauger, saugt sich
 buzzing:
   label: { en: Buzzes, de: Summt }
   en: buzz, buzzing, hum, humming, drone, droning
@@ -117,13 +133,17 @@ buzzing:
 whining:
   label: { en: High whine, de: Hohes Sirren }
   en: whine, whining, high pitched, by my ear, in my ear, around my ear
-  de: sirren, surren, surrt, am Ohr, ums Ohr
+  de: sirren, surren, surrt, am Ohr, ums Ohr, Sirren, Gesirre
 smells-crushed:
   label: { en: Smells when disturbed, de: Riecht bei Störung }
   en: >-
     stink, stinks, stinky, cilantro, coriander, smell when, smells when, smelled when, smells bad
-    when, foul smell, pungent, yellow fluid, yellow liquid, rancid
-  de: stinken, stinkt, Gestank, Koriander, ranzig, gelbe Flüssigkeit, Sekret
+    when, foul smell, pungent, yellow fluid, yellow liquid, rancid, reek, reeks, stench, awful
+    smell, smell awful, smells awful, smell bad, smelly, nasty smell, smell if, odor when, odour
+    when
+  de: >-
+    stinken, stinkt, Gestank, Koriander, ranzig, gelbe Flüssigkeit, Sekret, riecht streng, übel
+    riechend, stinkende
 comes-to-food:
   label: { en: Comes to the table, de: Kommt an den Tisch }
   en: >-

@@ -9,17 +9,19 @@ furry:
   label: { en: Hairy, de: Behaart }
   en: >-
     hairy, furry, fuzzy, fluffy, bristly, bristles, hairs, woolly, spiky, prickly, tufts, velvety,
-    fuzz
+    fuzz, fur, hairy legged, peach fuzz, shaggy, spiny
   de: >-
     haarig, behaart, pelzig, flauschig, borstig, Borsten, Härchen, wuschelig, plüschig, stachelig,
-    Haarbüschel, flaumig
+    Haarbüschel, flaumig, struppig, Plüsch, Flausch, Pelzchen, fusselig
   absent:
     en: hairless, bald, smooth
     de: unbehaart, haarlos, glatt
 flat:
   label: { en: Flat, de: Flach }
-  en: flat, flattened, flattish, paper thin
-  de: flach, platt, abgeflacht, plattgedrückt
+  en: flat, flattened, flattish, paper thin, paper thin, wafer thin
+  de: >-
+    flach, platt, abgeflacht, plattgedrückt, flache, flacher, flaches, flachen, platte, platter,
+    plattes, papierdünn, plattgedrückte
 round:
   label: { en: Round, de: Rund }
   en: round, rounded, roundish, domed, dome, circular, globular, spherical, bulbous, globe, bead
@@ -58,8 +60,9 @@ two-tone-wings:
   label: { en: Two-tone wings, de: Zweifarbige Flügel }
   en: >-
     two tone, two toned, two coloured, two colored, bicolored, half and half, darker tips, dark
-    tips, wing tips, copper tips, darker at the end, half brown, half dark
-  de: zweifarbig, Flügelspitzen, vorne hell, hinten dunkel, hinten kupfer
+    tips, wing tips, copper tips, darker at the end, half brown, half dark, reddish tips, bronze
+    tips, darker half, lighter half, pale near the head
+  de: zweifarbig, Flügelspitzen, vorne hell, hinten dunkel, hinten kupfer, halb hell, hintere Hälfte
 zigzag:
   label: { en: Zigzag marks, de: Zickzackmuster }
   en: zigzag, zig zag, wavy lines, chevrons, herringbone
@@ -77,8 +80,12 @@ pale-band:
   label: { en: Pale band, de: Helle Binde }
   en: >-
     pale band, light band, tan band, cream band, yellow band, grey band, gray band, white band,
-    beige band, band across, stripe across, belt, saddle
-  de: helle Binde, helles Band, Querbinde, Querband, Gürtel, heller Streifen
+    beige band, band across, stripe across, belt, saddle, lighter stripe, lighter band, pale stripe,
+    band around the middle, stripe round the middle, stripe around the middle, band in the middle,
+    yellowish band, brown band
+  de: >-
+    helle Binde, helles Band, Querbinde, Querband, Gürtel, heller Streifen, gelbliche Binde, graue
+    Binde, heller Querstreifen, Bauchbinde
 long-antennae:
   label: { en: Long feelers, de: Lange Fühler }
   en: long antennae, long antennas, long antenna, long feelers, antennae, antennas, feelers
@@ -87,26 +94,31 @@ tail-bristles:
   label: { en: Tail bristles, de: Schwanzfäden }
   en: >-
     three tails, 3 tails, three prongs, three bristles, three hairs, three threads, three long, tail
-    bristles, tail filaments, tails, prongs, both ends, three things sticking
+    bristles, tail filaments, tails, both ends, three things sticking, tail threads, tail hairs,
+    long tail threads, whiskers at the back, feelers at the back, antennae on both ends, three
+    spikes, three feelers, three antennae, three pronged
   de: >-
     Schwanzfäden, drei Fäden, drei Schwänze, drei Borsten, Schwanzanhänge, drei lange Fäden, Fäden
-    hinten, drei Anhänge, drei Antennen
+    hinten, drei Anhänge, drei Antennen, drei Spitzen, drei Härchen
 tail-tuft:
   label: { en: Tail brush, de: Haarschweif }
   en: >-
     tail tuft, tuft of hair, tuft of hairs, hairy tail, brush tail, brush at the end, paintbrush,
-    long hairs at the end, tail of hairs
-  de: Haarschweif, Schweif, Pinsel, Haarpinsel, Haarschwanz
+    long hairs at the end, tail of hairs, long tail of hair, plume, broom, tufted end, bristly tail
+  de: Haarschweif, Schweif, Pinsel, Haarpinsel, Haarschwanz, Haarbüschel am Ende, Besen
 pincers:
   label: { en: Pincers at the rear, de: Zangen am Hinterleib }
   en: >-
     pincers, pincer, pinchers, pincher, forceps, tweezers, claws on the back, forked rear, nippers,
-    pinching
-  de: Zange, Zangen, Kneifer, Greifzange, Scheren
+    pinching, tongs, forked tail, claws at the back, pincher bug, claw, claws, pinch, hooks on the
+    end
+  de: Zange, Zangen, Kneifer, Greifzange, Scheren, Gabelschwanz, zwicken, Zwickzange
 snout:
   label: { en: Snout, de: Rüssel }
-  en: snout, trunk like, long nose, elephant, beak, proboscis, weevil, weevils, anteater
-  de: Rüssel, Rüsselkäfer, Schnabel, lange Nase
+  en: >-
+    snout, trunk like, long nose, elephant, beak, proboscis, weevil, weevils, anteater, pointy nose,
+    pointed nose, long pointy nose, spike on the head, long mouth, needle nose
+  de: Rüssel, Rüsselkäfer, Schnabel, lange Nase, Rüsselchen
 saw-edges:
   label: { en: Saw-toothed sides, de: Sägezähne }
   en: saw teeth, saw tooth, serrated, jagged, teeth on the side, sawlike
@@ -115,18 +127,24 @@ long-legs:
   label: { en: Long legs, de: Lange Beine }
   en: >-
     long legs, long legged, leggy, gangly, spindly, thin legs, long thin legs, skinny legs, long
-    skinny legs, long hairy legs, stilts, daddy long legs, daddy longlegs
-  de: lange Beine, langbeinig, dünne Beine, lange dünne Beine, Stelzen, haardünne Beine
+    skinny legs, long hairy legs, stilts, daddy long legs, daddy longlegs, legs like hairs, wispy,
+    really long legs, legs really long, thread like legs, huge legs, giant legs, hairy legged
+  de: >-
+    lange Beine, langbeinig, dünne Beine, lange dünne Beine, Stelzen, haardünne Beine, Fadenbeine,
+    Langbein, Spinnenbeine, lange haarige Beine, lange behaarte Beine
 many-legs:
   label: { en: Many legs, de: Viele Beine }
   en: >-
     many legs, lots of legs, loads of legs, tons of legs, million legs, hundred legs, hundreds of
     legs, many long legs, lot of legs, many tiny legs, many little legs, lots of little legs, lots
     of tiny legs, lots of long legs, dozens of legs, 14 legs, 30 legs, multiple legs, pairs of legs,
-    legs everywhere
+    legs everywhere, twenty legs, thirty legs, 20 legs, 100 legs, dozen legs, numerous legs, several
+    legs, countless legs, seven pairs, all legs, many feet, feathery legs, eyelash, eyelashes,
+    moustache, mustache, many short legs, many thin legs, bunch of legs
   de: >-
     viele Beine, vielen Beinen, viele Beinchen, viele lange Beine, unzählige Beine, tausend Beine,
-    14 Beine, Beinpaare, vielbeinig, viele Füße
+    14 Beine, Beinpaare, vielbeinig, viele Füße, lauter Beine, zig Beine, Vielfüßer, dreißig Beine,
+    Wimper, Wimpern, viele kurze Beine
 eight-legs:
   label: { en: Eight legs, de: Acht Beine }
   en: eight legs, 8 legs, eight legged, 8 legged
@@ -165,8 +183,9 @@ leaf-legs:
   label: { en: Flared hind legs, de: Verbreiterte Hinterbeine }
   en: >-
     leaf like legs, flared, leaf shaped legs, wide back legs, flattened hind legs, thick back legs,
-    thick hind legs, leaf footed, paddles
-  de: verbreiterte Hinterbeine, blattartig, dicke Hinterbeine
+    thick hind legs, leaf footed, paddles, bell bottoms, flat back legs, wide hind legs, flares,
+    wide shins, flat shins
+  de: verbreiterte Hinterbeine, blattartig, dicke Hinterbeine, Beine wie Paddel, Schlaghose
 yellow-feet:
   label: { en: Yellow feet, de: Gelbe Füße }
   en: yellow feet, yellow legs, yellow tipped legs, yellow socks, orange band
@@ -209,7 +228,7 @@ bushy-tail:
   de: buschiger Schwanz, buschig, Quaste, Puschelschwanz
 bare-tail:
   label: { en: Long bare tail, de: Langer nackter Schwanz }
-  en: long tail, bare tail, naked tail, scaly tail, hairless tail, thick tail, thin tail
+  en: bare tail, naked tail, scaly tail, hairless tail, thick tail, thin tail
   de: langer Schwanz, nackter Schwanz, dicker Schwanz, kahler Schwanz
 short-tail:
   label: { en: Short tail, de: Kurzer Schwanz }
@@ -241,7 +260,9 @@ dust-covered:
   label: { en: Looks like dust, de: Sieht aus wie Staub }
   en: >-
     moving dust, walking dust, dust that moves, dust moves, dust is moving, covered in dust, covered
-    in lint, walking lint, dust bunny, living dust
+    in lint, walking lint, dust bunny, living dust, dust which moves, dust seems to move, powder
+    that moves, moving powder, brown dust, mite dust, dusty layer, layer of dust
   de: >-
     wandernder Staub, Staub bewegt sich, Staub der sich bewegt, lebender Staub, mit Staub bedeckt,
-    laufende Staubflocke, Staubfluse
+    laufende Staubflocke, Staubfluse, Staubschicht, Belag bewegt sich, Staub lebt, bewegt sich der
+    Staub

@@ -22,18 +22,19 @@ tan:
   label: { en: Light brown, de: Hellbraun }
   en: >-
     tan, light brown, pale brown, beige, amber, honey coloured, honey colored, caramel, yellowish
-    brown, yellow brown, golden brown, buff, sandy, fawn, straw
+    brown, yellow brown, golden brown, buff, sandy, fawn, straw, light tan, biscuit coloured, khaki,
+    toffee, honey brown, tawny
   de: >-
     hellbraun, beige, bernstein, bernsteinfarben, bernsteingelb, honigfarben, honiggelb, gelbbraun,
-    ocker, sandfarben, goldbraun, karamell
+    ocker, sandfarben, goldbraun, karamell, zimtfarben, rehbraun, braungelb, blassbraun, lehmfarben
 gold:
   label: { en: Golden, de: Golden }
   en: gold, golden, goldish, champagne, straw, blonde, brassy
   de: gold, golden, goldfarben, goldgelb, strohgelb, strohfarben, messing
 silver:
   label: { en: Silver, de: Silbern }
-  en: silver, silvery, silverish
-  de: silber, silbern, silbrig, silberfarben, silbergrau
+  en: silver, silvery, silverish, chrome, lead coloured, pewter
+  de: silber, silbern, silbrig, silberfarben, silbergrau, silberglänzend, silbrige
 grey:
   label: { en: Grey, de: Grau }
   en: grey, gray, greyish, grayish, slate, ash, charcoal
@@ -43,7 +44,9 @@ white:
   en: >-
     white, whitish, cream, creamy, off white, pale, ivory, milky, light coloured, light colored,
     pinkish
-  de: weiß, weiße, weißlich, creme, cremefarben, hell, blass, milchig, elfenbein, rosa
+  de: >-
+    weiß, weiße, weißlich, creme, cremefarben, hell, blass, milchig, elfenbein, rosa, weißer,
+    weißes, weißen, weißem, schneeweiß
 translucent:
   label: { en: See-through, de: Durchscheinend }
   en: translucent, transparent, see through, clear, colourless, colorless, glassy
@@ -73,10 +76,12 @@ red-and-black:
   en: >-
     red and black, black and red, black and orange, orange and black, red lines, red stripes, red
     markings, orange markings, orange lines, red edges, black with red, red with black, black with
-    orange
+    orange, orange x, red x, red trim, red edging, red pinstripes, edged in red, edged in orange,
+    outlined in red, orange stripes, orange marks, red marks on, red belly, orange trim, red
+    outline, red pattern
   de: >-
     rot schwarz, schwarz rot, rotschwarz, schwarzrot, rot und schwarz, schwarz und rot, rot mit
-    schwarzen, rote Linien
+    schwarzen, rote Linien, rote Ränder, rote Streifen, oranges X, schwarz mit rot, schwarzes Muster
 black-and-white:
   label: { en: Black and white, de: Schwarz-weiß }
   en: black and white, white and black, black white, zebra, white stripes, white bands, white rings

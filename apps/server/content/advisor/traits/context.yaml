@@ -3,10 +3,12 @@ animal:
   en: >-
     bug, bugs, insect, insects, critter, creature, pest, pests, crawly, creepy crawlies, vermin,
     beastie, infestation, infested, animal, found an animal, little things, tiny things, these
-    things, small things, black things, brown things, crawling
+    things, small things, black things, brown things, crawling, crawler, crawlers, guys, buggers,
+    specimen, creepy crawly, squashed, squished, squish, squash
   de: >-
     Insekt, Insekten, Tier, Tiere, Tierchen, Viech, Viecher, Vieh, Ungeziefer, Schädling,
-    Krabbeltier, Krabbler, Befall, Biester, Getier, Dinger, krabbeln, krabbelt, kriechen
+    Krabbeltier, Krabbler, Befall, Biester, Getier, Dinger, krabbeln, krabbelt, kriechen, Kriecher,
+    Sechsbeiner, zerdrückt, Exemplar
 unseen:
   label: { en: Nothing seen, de: Nichts gesehen }
   en: >-
@@ -29,7 +31,7 @@ many:
     millions, overrun, bunch
   de: >-
     viele, Hunderte, Tausende, Dutzende, massenhaft, überall, Massen, Unmengen, Invasion, Plage,
-    lauter
+    lauter, vielen, etliche, wimmelt, wimmeln, Dutzend
 single:
   label: { en: A single one, de: Ein einzelnes }
   en: just one, only one, a single, one at a time, lone, the odd one, solitary
@@ -86,5 +88,7 @@ north-america:
     michigan, illinois, indiana, wisconsin, minnesota, iowa, missouri, kansas, oklahoma, arkansas,
     tennessee, kentucky, alabama, louisiana, arizona, nevada, utah, colorado, oregon, washington,
     massachusetts, ontario, chicago, seattle, los angeles, houston, county, hoa, condo, townhouse,
-    crawlspace, crawl space, drywall, sheetrock, siding, yard, backyard, baseboard, exterminator
-  de: USA, Amerika, Kanada, Florida, Kalifornien, Texas
+    crawlspace, crawl space, drywall, sheetrock, siding, yard, backyard, baseboard, exterminator,
+    san diego, maine, philly, philadelphia, boston, denver, atlanta, dallas, phoenix, toronto,
+    vancouver, bay area, connecticut, idaho, montana, nebraska, mississippi
+  de: USA, Amerika, Kanada, Florida, Kalifornien, Texas, Chicago

@@ -4,11 +4,12 @@ grain:
     flour, cereal, oats, oatmeal, porridge, muesli, granola, rice, pasta, noodles, spaghetti, grain,
     wheat, cornmeal, corn, semolina, couscous, quinoa, barley, bran, grits, cake mix, pancake mix,
     breadcrumbs, dry goods, dried food, dry food, crackers, biscuits, cookies, bread, packets,
-    packages, stored food
+    packages, stored food, granola bars, cornflakes, polenta, tortilla, stuffing mix, baking
+    supplies, cracker, noodle, dry pasta, cereal box
   de: >-
     Mehl, Müsli, Haferflocken, Reis, Nudeln, Getreide, Grieß, Cornflakes, Körner, Weizen, Dinkel,
     Kekse, Zwieback, Knäckebrot, Brot, Paniermehl, Lebensmittel, Backmischung, Packung, Tüte,
-    Flocken
+    Flocken, Lebkuchen, Mehltüte, Couscous, Bulgur, Kleie, Hirse, Teigwaren
 whole-grain:
   label: { en: "Rice, pasta or whole grains", de: "Reis, Nudeln oder Körner" }
   en: rice, pasta, wheat berries, whole grain, kernels, corn, macaroni
@@ -20,8 +21,8 @@ flour:
 nuts:
   label: { en: Nuts and dried fruit, de: Nüsse und Trockenobst }
   en: >-
-    nuts, almonds, walnuts, peanuts, raisins, dried fruit, dates, figs, trail mix, chocolate bar,
-    cocoa, bird seed, birdseed, sunflower seeds, seeds
+    nuts, almonds, walnuts, peanuts, raisins, dried fruit, figs, trail mix, chocolate bar, cocoa,
+    bird seed, birdseed, sunflower seeds, seeds
   de: >-
     Nüsse, Mandeln, Rosinen, Trockenobst, Datteln, Feigen, Schokolade, Kakao, Vogelfutter,
     Sonnenblumenkerne, Walnüsse, Haselnüsse
@@ -49,10 +50,11 @@ fruit:
   label: { en: Ripe fruit, de: Reifes Obst }
   en: >-
     fruit, fruit bowl, banana, bananas, apples, peaches, grapes, plums, wine, vinegar, juice, empty
-    bottles, recycling, onions, potatoes, overripe, kombucha
+    bottles, recycling, onions, potatoes, overripe, kombucha, oranges, pears, melon, berries,
+    lemons, windfall, beer bottles, red wine, wine glass
   de: >-
     Obst, Obstschale, Banane, Bananen, Äpfel, Früchte, Pfirsiche, Wein, Essig, Saft, Leergut,
-    Pfandflaschen, Fallobst
+    Pfandflaschen, Fallobst, Birnen, Weintrauben, Rotwein, Melone, Zitronen, Weinglas
 sweets:
   label: { en: Sweet things, de: Süßes }
   en: sugar, honey, syrup, sweets, sweet, candy, crumbs, jam
@@ -76,15 +78,17 @@ wool:
   en: >-
     wool, woollen, woolen, cashmere, merino, sweater, jumper, jumpers, cardigan, clothes, clothing,
     coat, suit, scarf, yarn, knitwear, fur coat, felt hat, blanket, garments, fabric, socks, shirt,
-    laundry, towel, sheepskin, tweed
+    laundry, towel, sheepskin, tweed, woollens, woolens, knits, alpaca, angora, mohair, silk dress,
+    feathers, down jacket, pullover, trousers, pants, jacket
   de: >-
     Wolle, Kaschmir, Merino, Pullover, Pulli, Kleidung, Klamotten, Mantel, Anzug, Schal,
     Strickjacke, Pelz, Filz, Stoff, Textilien, Wolldecke, Socken, Wäsche, Lammfell, Wollpullover,
-    Wollsachen
+    Wollsachen, Woll, Wollmantel, Wollteppich, Wollschal, Wollsocken, Strick, Jacke, Sakko, Kleid,
+    Federn, Daunen
 carpet:
   label: { en: Carpet, de: Teppich }
   en: carpet, carpets, rug, rugs, carpeting, upholstery
-  de: Teppich, Teppichboden, Läufer, Polster
+  de: Teppich, Teppichboden, Polster
 paper:
   label: { en: Paper and books, de: Papier und Bücher }
   en: >-
@@ -125,10 +129,13 @@ houseplant:
   en: >-
     houseplant, house plant, indoor plant, potted plant, pot plant, potted, orchid, monstera, ficus,
     succulent, cactus, pothos, fern, palm, calathea, philodendron, jade, basil, hibiscus, lemon
-    tree, greenhouse, terrarium, plant, plants
+    tree, greenhouse, terrarium, plant, plants, geranium, geraniums, african violet, begonia,
+    poinsettia, peace lily, spider plant, rubber plant, snake plant, fiddle leaf, hoya, alocasia,
+    dracaena, schefflera, coleus, aloe, bonsai, citrus, herbs, amaryllis, gardenia, bay tree
   de: >-
     Zimmerpflanze, Topfpflanze, Orchidee, Monstera, Ficus, Kaktus, Sukkulente, Palme, Basilikum,
-    Gewächshaus, Pflanze, Pflanzen, Zitronenbaum, Oleander
+    Gewächshaus, Pflanze, Pflanzen, Zitronenbaum, Oleander, Geranien, Hoya, Efeutute, Grünlilie,
+    Gummibaum, Yucca, Drachenbaum, Alocasia, Calathea, Kräutertopf, Lorbeer, Olivenbaum, Ableger
 potting-soil:
   label: { en: Potting soil, de: Blumenerde }
   en: >-
@@ -143,16 +150,21 @@ flowers:
   label: { en: Flowers, de: Blüten }
   en: >-
     flowers, blossom, blooms, rose, roses, lavender, dahlia, marigold, petals, clover, mallow,
-    hollyhock
-  de: Blumen, Blüten, Rose, Rosen, Lavendel, Dahlien, Klee, Malven, Stockrosen
+    hollyhock, milkweed, nasturtium, petunia, petunias, zinnia, sunflower, lupin, lupins, peony,
+    daisies
+  de: >-
+    Blumen, Blüten, Rose, Rosen, Lavendel, Dahlien, Klee, Malven, Stockrosen, Kapuzinerkresse,
+    Petunien, Tagetes, Lupinen, Margeriten
 vegetables:
   label: { en: Vegetables, de: Gemüse }
   en: >-
     lettuce, salad, vegetables, veg, veggies, seedlings, cabbage, kale, tomato, tomatoes,
-    strawberries, cucumber, courgette, zucchini, hosta, hostas, peppers, squash plants
+    strawberries, cucumber, courgette, zucchini, hosta, hostas, peppers, squash plants, broad beans,
+    runner beans, bean plants, pepper plants, broccoli, spinach, eggplant, peas, veg patch, garden
+    beans
   de: >-
     Salat, Gemüse, Setzlinge, Kohl, Tomaten, Erdbeeren, Gurken, Zucchini, Funkien, Jungpflanzen,
-    Kohlrabi
+    Kohlrabi, Bohnenpflanzen, Paprikapflanzen, Spinat, Mangold, Kürbis
 roots:
   label: { en: Roots, de: Wurzeln }
   en: roots, root, bulbs, tulips, carrots, tubers
@@ -161,14 +173,15 @@ shrub:
   label: { en: Shrubs and trees, de: Sträucher und Bäume }
   en: >-
     shrub, bush, bushes, hedge, tree, trees, branch, branches, trunk, rhododendron, laurel, yew,
-    ivy, spindle, hawthorn, cherry tree, apple tree
+    ivy, spindle, hawthorn, cherry tree, apple tree, lilac, willow, plum tree, fruit tree, twigs,
+    limb, twig
   de: >-
     Strauch, Busch, Hecke, Baum, Bäume, Ast, Äste, Zweige, Stamm, Rhododendron, Kirschlorbeer, Efeu,
-    Pfaffenhütchen, Traubenkirsche
+    Pfaffenhütchen, Traubenkirsche, Flieder, Obstbaum, Holunder, Weißdorn
 oak:
   label: { en: Oak, de: Eiche }
   en: oak, oaks, oak tree
-  de: Eiche, Eichen
+  de: Eiche, Eichen, Eichen, Eichenstamm, Eichenholz
 boxwood:
   label: { en: Box hedge, de: Buchsbaum }
   en: boxwood, buxus, box hedge, box tree, box bush, box ball, box plants, topiary
@@ -183,7 +196,7 @@ maple:
   de: Ahorn
 conifer:
   label: { en: Conifers, de: Nadelbäume }
-  en: pine, pines, conifer, fir, evergreen, pine needles, needles, cones
+  en: pine, pines, conifer, fir, evergreen, pine needles, needles
   de: Kiefer, Tanne, Nadelbäume, Nadeln, Zapfen, Fichtennadeln
 pet:
   label: { en: Cat or dog, de: Katze oder Hund }
@@ -199,20 +212,25 @@ birds-nearby:
   label: { en: Birds nearby, de: Vögel in der Nähe }
   en: >-
     bird nest, birds nest, birds nesting, pigeon nest, chickens, hens, coop, henhouse, hen house,
-    aviary, roost, fledged, starlings, sparrows, bird feeder
+    aviary, roost, fledged, starlings, sparrows, bird feeder, robins, robin, nested, wrens, finches,
+    baby birds, nestlings, empty nest, pigeons, swallows
   de: >-
     Vogelnest, Taubennest, Schwalbennest, Hühner, Hühnerstall, Voliere, Taubenschlag, Spatzen,
-    Wellensittich
+    Wellensittich, Amselnest, Meisen, Jungvögel, Tauben, gebrütet, Schwalben
 scalp:
   label: { en: Hair and scalp, de: Haare und Kopfhaut }
   en: >-
-    scalp, in her hair, in his hair, in my hair, sons hair, daughters hair, childs hair, comb,
-    combing, behind the ears, itchy head, scratching her head, scratching his head, school, daycare,
+    scalp, in her hair, in his hair, in my hair, sons hair, daughters hair, childs hair, combing,
+    behind the ears, itchy head, scratching her head, scratching his head, school, daycare,
     kindergarten, nape
   de: >-
     Kopfhaut, im Haar, in den Haaren, Kamm, kämmen, hinter den Ohren, Kita, Kindergarten, Schule,
     Haaransatz, am Kopf kratzen
 skin:
   label: { en: On the skin, de: Auf der Haut }
-  en: skin, on my leg, on my arm, armpit, behind my knee, groin, thigh, on my neck, on my body
-  de: Haut, am Bein, am Arm, Kniekehle, Achsel, Oberschenkel, am Körper
+  en: >-
+    skin, on my leg, on my arm, armpit, behind my knee, groin, thigh, on my neck, on my body,
+    waistband, knee, belly button, shoulder, wrist, wrists, between the fingers, between my fingers
+  de: >-
+    Haut, am Bein, am Arm, Kniekehle, Achsel, Oberschenkel, am Körper, am Bauch, Hosenbund,
+    Handgelenk, zwischen den Fingern

@@ -24,8 +24,8 @@ mosquito:
   de: Mücke, Mücken, Stechmücke, Moskito, Gelse, Schnake
 wasp:
   label: { en: Wasp, de: Wespe }
-  en: wasp, wasps
-  de: Wespe, Wespen
+  en: wasp, wasps, wasp nest, wasps nest, yellowjacket, yellow jacket
+  de: Wespe, Wespen, Wespennest
 hornet:
   label: { en: Hornet, de: Hornisse }
   en: hornet, hornets, giant wasp, huge wasp, massive wasp, enormous wasp
@@ -97,13 +97,13 @@ mouse:
 rat:
   label: { en: Rat, de: Ratte }
   en: rat, rats, rodent
-  de: Ratte, Ratten, Nager, Nagetier
+  de: Ratte, Ratten, Nager, Nagetier, Ratz
 mammal:
   label: { en: Larger animal, de: Größeres Tier }
   en: >-
     mammal, weasel, ferret, stoat, furry animal, some animal, an animal, cat sized, size of a cat,
     paws
-  de: Säugetier, Wiesel, Frettchen, katzengroß, Pfoten
+  de: Säugetier, Wiesel, Frettchen, katzengroß, Pfoten, Pelztier
 bird:
   label: { en: Bird, de: Vogel }
   en: bird, birds, chicks, cooing

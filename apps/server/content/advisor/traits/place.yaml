@@ -1,7 +1,9 @@
 kitchen:
   label: { en: Kitchen, de: Küche }
-  en: kitchen, counter, countertop, worktop, stove, cooker, microwave, toaster
-  de: Küche, Arbeitsplatte, Herd, Küchenzeile
+  en: >-
+    kitchen, counter, countertop, worktop, stove, cooker, microwave, toaster, dishes, silverware,
+    cutlery
+  de: Küche, Arbeitsplatte, Herd, Küchenzeile, Besteck, Geschirr, Teller
 pantry:
   label: { en: Food cupboard, de: Vorratsschrank }
   en: >-
@@ -32,10 +34,11 @@ bed:
   label: { en: Bed, de: Bett }
   en: >-
     bed, beds, mattress, pillow, sheets, bed sheet, bedding, duvet, headboard, box spring,
-    boxspring, bed frame, comforter, crib, cot, slats
+    boxspring, bed frame, comforter, crib, cot, slats, pillowcase, bunk, bedframe, bed skirt, quilt,
+    mattress seam
   de: >-
     Bett, Betten, Matratze, Kopfkissen, Kissen, Laken, Bettlaken, Lattenrost, Bettwäsche, Bettdecke,
-    Bettkasten
+    Bettkasten, Kopfteil, Bettgestell, Bettbezug, Schlafsofa
 bedroom:
   label: { en: Bedroom, de: Schlafzimmer }
   en: bedroom, nursery, nightstand, bedside
@@ -62,8 +65,8 @@ ceiling:
   label: { en: Walls and ceiling, de: Wand und Decke }
   en: >-
     ceiling, ceilings, on the wall, on the walls, up the wall, up the walls, on my wall, on walls,
-    kitchen wall, bedroom wall, bathroom wall
-  de: Decke, Zimmerdecke, an der Wand, an den Wänden, Wand hoch, Wände hoch
+    kitchen wall, bedroom wall, bathroom wall, wall, walls
+  de: Decke, Zimmerdecke, an der Wand, an den Wänden, Wand hoch, Wände hoch, Wand, Wände, Wänden
 cellar:
   label: { en: Cellar or garage, de: Keller oder Garage }
   en: cellar, basement, crawl space, crawlspace, garage, utility room, foundation
@@ -88,9 +91,10 @@ wall-cavity:
 facade:
   label: { en: Outside wall, de: Hauswand }
   en: >-
-    siding, outside wall, exterior wall, side of the house, side of my house, side of our house,
-    house wall, brickwork, brick, stucco, south side, sunny wall, sunny side, south facing, masonry,
-    mortar, concrete, render
+    siding, outside wall, exterior wall, side of my house, side of our house, house wall, brickwork,
+    brick, stucco, south side, sunny wall, sunny side, south facing, masonry, mortar, concrete,
+    render, side of the house, side of the garage, outside of the house, outside of my house,
+    exterior, outer wall, foundation wall
   de: Hauswand, Fassade, Außenwand, Südseite, Südwand, Mauer, Mauerwerk, Putz, Beton
 eaves:
   label: { en: Under the eaves, de: Unter dem Dachvorsprung }
@@ -119,10 +123,11 @@ ground:
   label: { en: In the ground, de: Im Boden }
   en: >-
     in the ground, underground, into the ground, out of the ground, from the ground, in the dirt,
-    bare soil, sandy soil, sandbox, sandpit, digging, dug up, mouse hole
+    bare soil, sandy soil, sandbox, sandpit, digging, dug up, mouse hole, hole in the ground, hole
+    in the lawn, burrow, hole in the yard, ground nest
   de: >-
     im Boden, in der Erde, Erdloch, Erdboden, Erdreich, unterirdisch, Sandkasten, Umgraben,
-    Mauseloch
+    Mauseloch, Erdlöcher, Loch im Boden, Loch im Rasen, Erdnest
 paving:
   label: { en: Paving, de: Pflaster }
   en: paving, pavers, pavement, sidewalk, driveway, slabs, flagstones, walkway, path, curb
@@ -141,10 +146,11 @@ damp:
   label: { en: Damp, de: Feucht }
   en: >-
     damp, moist, moisture, humid, humidity, wet, mould, mold, mouldy, moldy, mildew, leak, leaky,
-    condensation, water damage, rain, overwatered, soggy
+    condensation, water damage, rain, overwatered, soggy, leaked, leaking, rained, raining, rains,
+    steamy, sweating, flooded, flooding, dripping
   de: >-
     feucht, Feuchtigkeit, nass, Schimmel, schimmelig, Wasserschaden, undicht, Regen,
-    Luftfeuchtigkeit, klamm
+    Luftfeuchtigkeit, klamm, tropft, schimmlig, Stockflecken, geregnet
 dry:
   label: { en: Dry rooms, de: Trockene Räume }
   en: dry room, dry rooms, bone dry, dry air, very dry, dry flat, dry apartment

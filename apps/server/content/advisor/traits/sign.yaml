@@ -33,7 +33,8 @@ black-spots:
   label: { en: Black spots in seams, de: Schwarze Punkte in Nähten }
   en: >-
     black spots, black dots, dark spots, ink, ink spots, black stains, dark stains, black marks,
-    seams, seam, felt tip, marker
+    seams, seam, felt tip, marker, dark specks, black specks on the mattress, piping, little black
+    dots, tiny black dots
   de: >-
     schwarze Punkte, schwarze Flecken, schwarze Pünktchen, Kotpunkte, Kotflecken, Tinte, Naht, Nähte
 blood:
@@ -66,8 +67,9 @@ larval-cases:
   label: { en: Small cases, de: Kleine Köcher }
   en: >-
     cases, little case, small case, cocoon, cocoons, drags, dragging, carries a case, little tubes,
-    sleeping bag, pouch
-  de: Köcher, Röhrchen, Kokons, Kokon, Säckchen, Röhre, schleppt
+    sleeping bag, pouch, pokes out, pokes its head, sticks its head out, pulls it along, little
+    bags, casing with
+  de: Köcher, Röhrchen, Kokons, Kokon, Säckchen, Röhre, schleppt, guckt raus, Häuschen aus
 silk:
   label: { en: Silk or webbing, de: Gespinst }
   en: >-
@@ -88,7 +90,7 @@ orb-web:
   de: Radnetz, rundes Netz
 holes:
   label: { en: Holes, de: Löcher }
-  en: hole, holes, holey, riddled
+  en: hole, holes, holey, riddled, hole in the ground
   de: Loch, Löcher, durchlöchert, löchrig
 fabric-damage:
   label: { en: Damaged fabric, de: Fraß an Textilien }
@@ -102,10 +104,11 @@ pinholes:
   label: { en: Tiny round holes, de: Winzige runde Löcher }
   en: >-
     pinhole, pinholes, pin holes, tiny holes, small holes, little holes, round holes, tiny round
-    holes, small round holes, exit holes, shot holes, dart holes, bore holes
+    holes, small round holes, exit holes, shot holes, dart holes, bore holes, dartboard, needle
+    holes, pinprick holes, pin sized holes, neat holes, peppered with holes
   de: >-
     kleine Löcher, winzige Löcher, runde Löcher, Löchlein, Bohrlöcher, Ausfluglöcher, Wurmlöcher,
-    Nadelstiche, kleine runde Löcher
+    Nadelstiche, kleine runde Löcher, Stecknadellöcher, wurmstichig, Fluglöcher
 oval-holes:
   label: { en: Oval holes, de: Ovale Löcher }
   en: oval holes, oval hole, oval exit holes, oblong holes
@@ -128,8 +131,9 @@ hard-pellets:
   label: { en: Heaps of hard pellets, de: Häufchen harter Kügelchen }
   en: >-
     pellets, tiny pellets, like sand, granules, six sided, ridged pellets, coffee grounds, little
-    piles
-  de: Kügelchen, wie Sand, sandartig
+    piles, coarse sand, like poppy seeds, like salt and pepper, gritty pellets, sand like, grains of
+    sand, cone of, kick out holes
+  de: Kügelchen, wie Sand, sandartig, Pellets, Körnchen
 mud-tubes:
   label: { en: Mud tubes, de: Lehmröhren }
   en: >-
@@ -138,7 +142,9 @@ mud-tubes:
   de: Lehmröhren, Erdröhren, Lehmgänge, Schlammröhren
 hollow-wood:
   label: { en: Hollowed wood, de: Ausgehöhltes Holz }
-  en: hollow, hollowed, papery wood, sounds hollow, blistered, bubbling paint, honeycombed
+  en: >-
+    hollow, hollowed, papery wood, sounds hollow, blistered, bubbling paint, honeycombed, galleries,
+    eaten away, soft wood, crumbling wood
   de: hohl, ausgehöhlt, morsch, Fraßgänge
 shed-wings:
   label: { en: Shed wings, de: Abgeworfene Flügel }
@@ -149,17 +155,26 @@ shed-wings:
   de: abgeworfene Flügel, lose Flügel, Flügel abgeworfen, gleich lange Flügel
 nest:
   label: { en: Nest, de: Nest }
-  en: nest, nests, nesting, hive, in and out, coming and going, entrance
-  de: Nest, Nester, nisten, Einflugloch, ein und aus, rein und raus, Stock, Volk
+  en: >-
+    nest, wasp nest, wasps nest, nests, nesting, hive, in and out, coming and going, entrance, going
+    in and out, going into, moved into, flying in and out, fly in and out
+  de: >-
+    Nest, Wespennest, Hornissennest, Hummelnest, Nester, nisten, Einflugloch, ein und aus, rein und
+    raus, Stock, Volk, Nestern, eingenistet, fliegen ein und aus
 paper-nest:
   label: { en: Closed paper nest, de: Geschlossenes Papiernest }
   en: >-
     paper nest, papery, paper ball, grey ball, gray ball, football, basketball, paper mache, papier
-    mache, lantern, round nest, hanging nest
-  de: Papiernest, Papierkugel, graue Kugel, Fußball, Lampion, Pappmaché, Kugelnest
+    mache, lantern, round nest, hanging nest, size of a football, melon, beach ball, soccer ball,
+    cantaloupe, gray nest, grey nest, big nest, cone shaped nest
+  de: >-
+    Papiernest, Papierkugel, graue Kugel, Fußball, Lampion, Pappmaché, Kugelnest, Medizinball,
+    graues Nest, Ballon
 open-comb:
   label: { en: Open comb, de: Offene Wabe }
-  en: honeycomb, open comb, open cells, umbrella, hexagonal, hexagons, cells, exposed comb
+  en: >-
+    honeycomb, open comb, open cells, umbrella, hexagonal, hexagons, cells, exposed comb, open
+    holes, open nest, flat nest, upside down umbrella, wax combs
   de: Wabe, Waben, offene Wabe, Zellen, sechseckig
 mud-plugs:
   label: { en: Holes plugged with mud, de: Mit Lehm verschlossene Löcher }
@@ -176,8 +191,9 @@ soil-heaps:
   label: { en: Heaps of soil, de: Erdhaufen }
   en: >-
     mound, mounds, heaps of soil, piles of dirt, dirt piles, piles of soil, heaps of earth, piles of
-    earth, hills, molehill, molehills, mole hills, volcano, volcanoes
-  de: Erdhaufen, Erdhügel, Hügel, Maulwurfshügel, Haufen
+    earth, hills, molehill, molehills, mole hills, volcano, volcanoes, piles of loose, mounds of
+    dirt, dirt mounds, mounds of soil
+  de: Erdhaufen, Erdhügel, Hügel, Maulwurfshügel, Haufen, Erdhügeln
 tall-heaps:
   label: { en: Tall round heaps, de: Hohe runde Haufen }
   en: molehill, molehills, mole hills, volcano, volcanoes, round mounds, conical, round heaps
@@ -189,15 +205,19 @@ flat-heaps:
 tunnels:
   label: { en: Tunnels, de: Gänge }
   en: >-
-    tunnel, tunnels, tunneling, tunnelling, burrow, burrows, burrowing, ridges, raised ridges,
-    spongy, runs
+    tunnel, tunnels, tunneling, tunnelling, burrow, burrows, burrowing, raised ridges, raised
+    trails, spongy
   de: Gänge, Tunnel, Gangsystem, unterhöhlt, untergraben, wühlt, Bau
 sand-cones:
   label: { en: Small heaps of sand, de: Kleine Sandhäufchen }
   en: >-
     little mounds, small mounds, tiny mounds, sand piles, piles of sand, little piles of sand, small
-    piles of sand, sand between, ant hills, anthills, tiny volcanoes, little volcanoes
-  de: Sandhäufchen, Sandhaufen, Erdhäufchen, Sand aus den Fugen, kleine Hügel, Krater
+    piles of sand, sand between, ant hills, anthills, tiny volcanoes, little volcanoes, pushing
+    sand, push sand, pushing up sand, sand out of, like anthills, dig out the sand, little dirt
+    piles, small dirt piles
+  de: >-
+    Sandhäufchen, Sandhaufen, Erdhäufchen, Sand aus den Fugen, kleine Hügel, Krater, Sand
+    herausgetragen, Sandkegel
 needle-mound:
   label: { en: Mound of needles, de: Nadelhügel }
   en: >-
@@ -207,10 +227,10 @@ gnawing:
   label: { en: Gnaw marks, de: Nagespuren }
   en: >-
     gnaw, gnawed, gnawing, chewed, chew, chewing, nibbled, teeth marks, tooth marks, bitten through,
-    shredded, torn up, cables, wires, wiring
+    shredded, torn up, cables, wires, wiring, teeth, chewed through, chewed off, chewed open
   de: >-
     angenagt, angeknabbert, Nagespuren, zernagt, durchgebissen, zerbissen, zerfetzt, aufgenagt,
-    angebissen, Kabel, nagt
+    angebissen, Kabel, nagt, Zahnspuren, angefressene Kabel, durchgenagt, knabbert
 insulation:
   label: { en: Disturbed insulation, de: Zerwühlte Dämmung }
   en: insulation, styrofoam, foam board
@@ -219,21 +239,23 @@ scratching:
   label: { en: Scratching noises, de: Kratzgeräusche }
   en: >-
     scratching noise, scratching sound, scratching in, hear scratching, scrabbling, rustling,
-    scurrying, pitter patter, pattering, scampering, noise, noises, sounds, squeaking, squeak
+    scurrying, pitter patter, pattering, scampering, noise, noises, sounds, squeaking, squeak, hear
+    it, hear something, hear them, scratching, scrabble, skittering, scuffling
   de: >-
     Kratzgeräusche, Kratzen in, Rascheln, raschelt, Trippeln, trippelt, Geräusche, Scharren, Fiepen,
-    Piepsen, Getrappel
+    Piepsen, Getrappel, kratzt, kratzen, hören wir, hört man, rascheln
 thumping:
   label: { en: Loud thumping, de: Lautes Poltern }
   en: >-
     thumping, thump, thud, banging, stomping, heavy footsteps, footsteps, racket, loud noises,
-    galloping, bowling, screeching, rumbling
+    galloping, bowling, screeching, rumbling, heavy, screaming, growling, chattering, crashing,
+    stomp, romping
   de: >-
     poltern, poltert, Gepolter, rumpeln, rumpelt, Krach, Lärm, Getrampel, trampelt, Radau,
-    Kreischen, rumoren
+    Kreischen, rumoren, Gekreische, Gerumpel, toben, kegeln, Getöse, laut
 wood-noise:
   label: { en: Sounds in the wood, de: Geräusche im Holz }
-  en: rasping, ticking, tapping, crunching, clicking, munching
+  en: rasping, ticking, crunching, clicking, munching, tapping sound, tapping noise, tapping in
   de: Raspeln, Ticken, Klopfen, Knabbergeräusche, Fraßgeräusche, Knistern, Schabegeräusche
 chirping:
   label: { en: Chirping, de: Zirpen }
@@ -257,18 +279,28 @@ slime:
   label: { en: Slime trails, de: Schleimspuren }
   en: >-
     slime, slimy, slime trail, silvery trail, silver trail, shiny trail, glistening trail, mucus,
-    silvery lines, silvery tracks, silvery marks, shiny lines, shiny tracks
-  de: Schleim, Schleimspur, schleimig, silbrige Spuren, glänzende Spuren
+    silvery lines, silvery tracks, silvery marks, shiny lines, shiny tracks, silver lines, shiny
+    streaks, glittery trail, shimmering trail, snail trail, sparkly trail, glistening, silvery
+    trails
+  de: >-
+    Schleim, Schleimspur, schleimig, silbrige Spuren, glänzende Spuren, Glitzerspur, Silberspur,
+    Kriechspuren
 eaten-plants:
   label: { en: Eaten plants, de: Abgefressene Pflanzen }
   en: >-
     holes in the leaves, holes in leaves, leaves eaten, eating my plants, eating the leaves,
-    stripped, defoliated, skeletonized, ragged, devoured, munched, eaten
-  de: abgefressen, kahlgefressen, kahl, Fraß, angefressen, weggefressen, zerfressen, Kahlfraß
+    stripped, defoliated, skeletonized, ragged, devoured, munched, eaten, swiss cheese, chewed
+    leaves, leaves chewed, eating my, eats my, eaten down, lace, bare stalks, shredded leaves
+  de: >-
+    abgefressen, kahlgefressen, kahl, Fraß, angefressen, weggefressen, zerfressen, Kahlfraß,
+    Blattgerippe, löchrige Blätter, über Nacht weg, abgefressene
 notched-leaves:
   label: { en: Notched leaf edges, de: Buchtenfraß }
-  en: notches, notched, scalloped, half moon, semicircular, bites out of the edges, ticket punch
-  de: Buchtenfraß, Buchten, Kerben, halbrund, Blattränder, halbmondförmig
+  en: >-
+    notches, notched, scalloped, half moon, semicircular, bites out of the edges, ticket punch,
+    bites around the edges, bites out of, bites from the edge, edges of the leaves, leaf edges, leaf
+    margins, hole punch
+  de: Buchtenfraß, Buchten, Kerben, halbrund, Blattränder, halbmondförmig, Blattrand, ausgestanzt
 sticky-leaves:
   label: { en: Sticky leaves, de: Klebrige Blätter }
   en: sticky, honeydew, tacky, sooty, sap, syrupy

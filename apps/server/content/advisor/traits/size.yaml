@@ -3,10 +3,11 @@ speck:
   en: >-
     microscopic, minuscule, miniscule, barely visible, barely see, hardly see, hardly visible,
     pinprick, pin prick, pinpoint, moving dots, moving specks, tiny dots, red dots, magnifying
-    glass, full stop, almost invisible, super tiny, extremely small, extremely tiny, teeny
+    glass, full stop, almost invisible, super tiny, extremely small, extremely tiny, teeny, speck,
+    specks, pinhead, dots that move, minute, need a magnifier, magnifier
   de: >-
     mikroskopisch, kaum sichtbar, kaum zu sehen, kaum erkennbar, winzigste, rote Pünktchen, rote
-    Punkte, winzige Punkte, staubkorngroß, klitzeklein
+    Punkte, winzige Punkte, staubkorngroß, klitzeklein, Pünktchen, Staubkorn, Lupe
   size_mm: [0.2, 1.8]
 tiny:
   label: { en: Tiny, de: Winzig }
@@ -21,7 +22,9 @@ small:
 large:
   label: { en: Large, de: Groß }
   en: big, large, huge, giant, massive, enormous, gigantic, biggish, monster, whopping, hefty
-  de: groß, riesig, riesen, gigantisch, gewaltig, monströs
+  de: >-
+    groß, riesig, riesen, gigantisch, gewaltig, monströs, große, großer, großes, großen, großem,
+    größer, größere, daumengroß
   size_mm: [11, 900]
 under-2-mm:
   label: { en: Under 2 mm, de: Unter 2 mm }

@@ -1,0 +1,21 @@
+name: { en: American carpenter bee, de: Amerikanische Holzbiene }
+taxa: [Xylocopa virginica]
+advice:
+  en: The hovering males cannot sting. Plug the holes in autumn and paint the bare wood.
+  de: >-
+    Die schwebenden Männchen können nicht stechen. Verschließen Sie die Löcher im Herbst und
+    streichen Sie das Holz.
+profile:
+  prior: { europe: 0.05, north_america: 9 }
+  names:
+    en: [carpenter bee]
+  typical_traits: [bee, timber, holes, wood-dust, hovering, large, black, shiny, balcony, eaves]
+  possible_traits: [plump, yellow-and-black, buzzing, spring, flying, pinholes, furry, shed]
+  body_size_mm: [19, 26]
+  hole_size_mm: [9, 15]
+  examples:
+    en:
+      - like a bumblebee with a bald shiny black rear, hovering at the deck and diving at us
+      - perfectly round finger wide holes under the porch rail with sawdust and yellow stains below
+    de:
+      - hummelartige Biene mit kahlem Hinterleib bohrt kreisrunde Löcher in die Veranda

@@ -1,0 +1,18 @@
+name: { en: Whitefly, de: Weiße Fliege }
+taxa: [Trialeurodes, Bemisia, Aleyrodes]
+advice:
+  en: Rinse the undersides of the leaves and hang up yellow sticky cards.
+  de: Spülen Sie die Blattunterseiten ab und hängen Sie Gelbtafeln auf.
+profile:
+  prior: { europe: 2, north_america: 4 }
+  names:
+    en: [whitefly, white fly, white flies]
+    de: [weiße Fliege, Mottenschildlaus]
+  typical_traits: [gnat, white, flying, leaves, sticky-leaves, vegetables]
+  possible_traits: [fly, moth, houseplant, swarming, winged]
+  body_size_mm: [1, 2.5]
+  examples:
+    en:
+      - a cloud of tiny snow white flying specks rises when I touch the tomato leaves
+    de:
+      - winzige schneeweiße Tierchen fliegen von der Blattunterseite auf

@@ -1,0 +1,1 @@
+"""Commands that measure the advisor and the models on labelled data."""

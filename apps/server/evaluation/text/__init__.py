@@ -1,0 +1,1 @@
+"""Evaluation and calibration of the text advisor."""
