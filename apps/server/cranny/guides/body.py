@@ -46,10 +46,9 @@ def render_block(block: SyntaxTreeNode) -> str:
 
 def render_figure(image: SyntaxTreeNode) -> str:
     url = escape(str(image.attrs["src"]))
+    caption = escape(image.content)
     # The caption describes the picture, so alt text would be read out twice.
-    return (
-        f'<figure><img src="{url}" alt=""><figcaption>{escape(image.content)}</figcaption></figure>'
-    )
+    return f'<figure><img src="{url}" alt=""><figcaption>{caption}</figcaption></figure>'
 
 
 def calculate_reading_minutes(body: str) -> int:

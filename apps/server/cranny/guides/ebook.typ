@@ -19,8 +19,8 @@
 
 // Without a date, the same source always gives the same bytes.
 #set document(title: data.title, author: "Cranny", date: none)
-#set text(font: "Hanken Grotesk", size: 10.5pt, lang: data.locale, fill: rgb("#15211B"))
-#set par(leading: 0.62em, spacing: 1.05em)
+#set text(font: "Hanken Grotesk", size: 11pt, lang: data.locale, fill: rgb("#15211B"))
+#set par(leading: 0.62em, spacing: 1.2em)
 #set page(paper: "a5", margin: (x: 14mm, top: 15mm, bottom: 18mm))
 #set list(marker: text(fill: link-color, "•"), spacing: 0.85em, body-indent: 2.5mm)
 #set enum(
@@ -28,6 +28,8 @@
   spacing: 0.85em,
   body-indent: 3mm,
 )
+// Keeps a number on the same line as its unit.
+#show regex("\\d (°C|mm|cm|€)|§ \\d"): quantity => quantity.text.replace(" ", sym.space.nobreak)
 #show heading: set text(fill: primary)
 #show heading.where(level: 2): set text(size: 12.5pt)
 #show heading.where(level: 2): set block(above: 6mm, below: 3mm)
@@ -37,25 +39,31 @@
   column-gutter: 3.5mm,
   align: horizon,
   circle(radius: 4.6mm, fill: accent, inset: 0pt, align(center + horizon, text(13pt, number))),
-  par(leading: 0.4em, text(19pt, title)),
+  text(19pt, title),
 )
 
-#let render-plate(node) = image(data.plates.at(node.attributes.src) + ".webp", alt: node.text, height: 100%, width: 100%, fit: "contain")
+#let render-plate(node) = image(
+  data.plates.at(node.attributes.src) + ".webp",
+  alt: node.text,
+  width: 100%,
+  height: 100%,
+  fit: "contain",
+)
 
-#let render-figures(images) = block(breakable: false, above: 5mm, below: 5mm, grid(
+#let render-figures(images) = block(above: 5mm, below: 5mm, grid(
   columns: (1fr,) * calc.min(images.len(), 3),
   column-gutter: 3mm,
   row-gutter: 4mm,
-  ..images.map(node => stack(
+  ..images.map(node => grid.cell(breakable: false, stack(
     spacing: 2mm,
     block(fill: surface, radius: 3mm, inset: 2mm, width: 100%, height: 36mm, render-plate(node)),
     par(leading: 0.45em, text(size: 8.5pt, fill: muted, node.text)),
-  )),
+  ))),
 ))
 
 #let render-checklist(items) = {
   let checkbox = rect(width: 3.4mm, height: 3.4mm, radius: 0.8mm, stroke: 0.9pt + link-color)
-  block(fill: surface, radius: 3mm, inset: 4mm, width: 100%, breakable: items.len() > 10, grid(
+  block(fill: surface, radius: 3mm, inset: 4mm, width: 100%, grid(
     columns: (auto, 1fr),
     column-gutter: 3mm,
     row-gutter: 3.2mm,
@@ -63,7 +71,7 @@
   ))
 }
 
-#let render-table(header, rows) = block(above: 4.5mm, below: 5mm, breakable: rows.len() > 10, {
+#let render-table(header, rows) = block(above: 4.5mm, below: 5mm, {
   set text(size: 9pt, hyphenate: true)
   set par(leading: 0.5em)
   show table.cell.where(y: 0): set text(fill: white, weight: "bold")
@@ -82,7 +90,6 @@
   radius: 3mm,
   inset: 4mm,
   width: 100%,
-  breakable: false,
   text(size: 9.8pt, fill: rgb("#5C3E00"), body),
 )
 
@@ -106,7 +113,7 @@
   else if kind in ("fence", "code_block") { raw(node.text, block: true) }
   else if kind == "hr" { line(length: 100%, stroke: border) }
   else if kind == "image" { box(width: 8mm, height: 8mm, render-plate(node)) }
-  else if kind == "heading" { heading(level: if node.tag in ("h1", "h2") { 1 } else { 2 }, body) }
+  else if kind == "heading" { heading(level: if node.starts_chapter { 1 } else { 2 }, body) }
   else if kind == "blockquote" { render-note(body) }
   else if kind == "ordered_list" { enum(start: node.attributes.at("start", default: 1), ..children) }
   else if kind == "bullet_list" and node.markup == "+" { render-checklist(children) }
@@ -118,20 +125,20 @@
 }
 
 #page(margin: 0pt, background: image(data.cover + ".webp", width: 100%, height: 100%), {
-  block(fill: primary, width: 100%, height: 74mm, inset: (x: 14mm, top: 14mm), {
+  block(fill: primary, width: 100%, height: 74mm, inset: (x: 14mm, y: 12mm), {
     text(size: 12pt, weight: "bold", fill: accent, tracking: 1.5pt, "CRANNY")
-    v(3mm)
-    par(leading: 0.35em, text(size: 31pt, weight: "bold", fill: white, data.title))
+    v(1fr)
+    par(leading: 1em, text(size: 36pt, weight: "bold", fill: white, data.title))
   })
 })
 
 #page({
   text(size: 19pt, weight: "bold", fill: primary, labels.contents)
   par(text(fill: muted, data.summary))
-  v(3mm)
+  v(6mm)
   show outline.entry: entry => link(entry.element.location(), block(
     stroke: (bottom: border),
-    inset: (y: 3.6mm),
+    inset: (y: 4.6mm),
     spacing: 0pt,
     grid(
       columns: (8mm, 1fr, auto),

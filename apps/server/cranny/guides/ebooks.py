@@ -18,7 +18,7 @@ from cranny.database import db
 from cranny.errors import NotFoundError
 from cranny.guides.body import get_figure_images, parse_body
 from cranny.guides.draft import ArticleDraft
-from cranny.guides.models import EbookFile
+from cranny.guides.models import Article, EbookFile
 from cranny.localization import Locale
 from cranny.pdf import render_pdf
 
@@ -57,7 +57,7 @@ def serialize_node(node: SyntaxTreeNode) -> dict[str, Any]:
         return {"type": node.type, "children": children}
     return {
         "type": node.type,
-        "tag": node.tag,
+        "starts_chapter": node.tag in ("h1", "h2") and node.level == 0,
         "markup": node.markup,
         "text": node.content,
         "attributes": node.attrs,
@@ -73,8 +73,12 @@ def get_pdf(file_id: str) -> bytes:
 
 
 def typeset_pending_ebooks() -> None:
-    for ebook_file in db.session.scalars(select(EbookFile).filter_by(asset_id=None)).all():
-        typeset_ebook(ebook_file)
+    """Typesets the current version of every e-book that nobody has downloaded yet."""
+    for file_ids in db.session.scalars(select(Article.ebook_file_ids)).all():
+        for file_id in file_ids.values():
+            ebook_file = db.session.get_one(EbookFile, file_id)
+            if ebook_file.asset_id is None:
+                typeset_ebook(ebook_file)
 
 
 def typeset_ebook(ebook_file: EbookFile) -> str:
