@@ -306,6 +306,7 @@ def upgrade() -> None:
         ),
         sa.Column("stock", sa.Integer(), nullable=False),
         sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("stock >= 0", name=op.f("ck_variants_stock_not_negative")),
         sa.ForeignKeyConstraint(
             ["product_id"], ["products.id"], name=op.f("fk_variants_product_id")
