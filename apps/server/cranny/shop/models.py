@@ -85,6 +85,7 @@ class Variant(Base):
     )
     stock: Mapped[int] = mapped_column(default=0, doc="Items that no order has reserved.")
     is_published: Mapped[bool] = mapped_column(default=True)
+    updated_at: Mapped[datetime] = mapped_column(default=get_utc_now, onupdate=get_utc_now)
 
     product: Mapped[Product] = relationship(back_populates="variants")
 

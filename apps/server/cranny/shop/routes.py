@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from cranny.accounts.authentication import auth, get_current_user
-from cranny.http_caching import create_conditional_response, serialize_with_etag
+from cranny.http_caching import create_conditional_response
 from cranny.shop import quotes, service
 from cranny.shop.presenter import present_shipping
 from cranny.shop.schemas import (
@@ -23,7 +23,7 @@ blueprint = APIBlueprint("shop", __name__)
 @blueprint.output(ProductListOut)
 def list_products(query_data: ProductQuery) -> Response:
     products = service.list_products(query_data, get_current_user().locale)
-    return create_conditional_response(serialize_with_etag(products))
+    return create_conditional_response(products)
 
 
 @blueprint.get("/products/<slug:product_id>")

@@ -2,12 +2,12 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from functools import lru_cache
 
 from sqlalchemy import ColumnElement
 
 from cranny.localization import LocalizedText
-from cranny.pests.sheet import PestSheet
+from cranny.pests.catalogue import Catalogue
 from cranny.shop.models import Product
 
 UMLAUT_SPELLINGS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
@@ -28,13 +28,21 @@ def build_search_text(*texts: LocalizedText) -> str:
     return "".join(f" {term}" for term in dict.fromkeys(terms))
 
 
-def build_search_conditions(query: str, sheets: Iterable[PestSheet]) -> list[ColumnElement[bool]]:
+@lru_cache(maxsize=1)
+def index_pest_names(catalogue: Catalogue) -> list[tuple[str, str]]:
+    """Pairs each name's search text with the id that products link to: for a larva, the adult's."""
+    return [
+        (build_search_text(sheet.name), sheet.adult_id or sheet.id)
+        for sheet in catalogue.sheets.values()
+    ]
+
+
+def build_search_conditions(query: str, catalogue: Catalogue) -> list[ColumnElement[bool]]:
     """Each term must occur in the product's text or in the name of a pest that it is for."""
-    pest_texts = [(sheet, build_search_text(sheet.name)) for sheet in sheets]
     conditions = []
     for term in split_terms(query):
         fragment = term if len(term) >= MIN_INFIX_LENGTH else f" {term}"
-        pest_ids = [sheet.adult_id or sheet.id for sheet, text in pest_texts if fragment in text]
+        pest_ids = [pest_id for text, pest_id in index_pest_names(catalogue) if fragment in text]
         conditions.append(
             Product.search_text.contains(fragment) | Product.pest_ids.overlap(pest_ids)
         )

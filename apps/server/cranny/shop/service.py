@@ -1,10 +1,14 @@
 """Lists and finds the products that customers can order."""
 
-from sqlalchemy import ColumnElement, Select, false, literal, select, tuple_
-from sqlalchemy.orm import selectinload
+from decimal import Decimal
+from functools import lru_cache
+
+from sqlalchemy import ColumnElement, false, func, literal, select, tuple_
+from sqlalchemy.orm import joinedload
 
 from cranny.database import db
 from cranny.errors import NotFoundError
+from cranny.http_caching import TaggedJson, serialize_with_etag
 from cranny.localization import Locale
 from cranny.pests.catalogue import get_catalogue
 from cranny.plans.product_rules import NON_LETHAL_METHODS
@@ -13,37 +17,58 @@ from cranny.shop.presenter import present_product
 from cranny.shop.schemas import ProductListOut, ProductOut, ProductQuery
 from cranny.shop.search import build_search_conditions
 
+IS_LISTED = Product.is_orderable & Product.variants.any(Variant.is_published.is_(True))
+# A sum, not a maximum, because transactions can commit out of timestamp order.
+PRODUCT_VERSION = func.extract("epoch", Product.updated_at) + (
+    select(func.sum(func.extract("epoch", Variant.updated_at)))
+    .where(Variant.product_id == Product.id)
+    .scalar_subquery()
+)
 
-def select_listed_products() -> Select[Product]:
-    return (
+
+def present_listed_products(product_ids: list[str], locale: Locale) -> list[ProductOut]:
+    statement = (
         select(Product)
-        .where(Product.is_orderable, Product.variants.any(Variant.is_published.is_(True)))
-        .options(selectinload(Product.variants))
+        .where(IS_LISTED, Product.id.in_(product_ids))
+        .options(joinedload(Product.variants))
+        .order_by(Product.position, Product.id)
     )
+    return [present_product(product, locale) for product in db.session.scalars(statement).unique()]
 
 
 def describe_product(product_id: str, locale: Locale) -> ProductOut:
-    product = db.session.scalar(select_listed_products().where(Product.id == product_id))
-    if product is None:
+    products = present_listed_products([product_id], locale)
+    if not products:
         raise NotFoundError("product", product_id)
-    return present_product(product, locale)
+    return products[0]
 
 
-def list_products(query: ProductQuery, locale: Locale) -> ProductListOut:
-    statement = select_listed_products().where(*build_conditions(query))
-    statement = statement.order_by(Product.position, Product.id).limit(query.limit + 1)
-    products = db.session.scalars(statement).all()
-    page = products[: query.limit]
-    return ProductListOut(
-        items=[present_product(product, locale) for product in page],
-        next_cursor=f"{page[-1].position}_{page[-1].id}" if len(products) > len(page) else None,
+def list_products(query: ProductQuery, locale: Locale) -> TaggedJson:
+    statement = (
+        select(Product.id, Product.position, PRODUCT_VERSION.label("version"))
+        .where(IS_LISTED, *build_conditions(query))
+        .order_by(Product.position, Product.id)
+        .limit(query.limit + 1)
     )
+    rows = db.session.execute(statement).all()
+    page = rows[: query.limit]
+    next_cursor = f"{page[-1].position}_{page[-1].id}" if len(rows) > len(page) else None
+    return serialize_page(tuple((row.id, row.version) for row in page), next_cursor, locale)
+
+
+@lru_cache(maxsize=128)
+def serialize_page(
+    versions: tuple[tuple[str, Decimal], ...], next_cursor: str | None, locale: Locale
+) -> TaggedJson:
+    """Is cached until the text, a price or the stock of one of the page's products changes."""
+    products = present_listed_products([product_id for product_id, _ in versions], locale)
+    return serialize_with_etag(ProductListOut(items=products, next_cursor=next_cursor))
 
 
 def build_conditions(query: ProductQuery) -> list[ColumnElement[bool]]:
     conditions = []
     if query.search:
-        conditions += build_search_conditions(query.search, get_catalogue().sheets.values())
+        conditions += build_search_conditions(query.search, get_catalogue())
     if query.pest_id:
         conditions.append(build_pest_condition(query.pest_id))
     if query.on_sale:

@@ -1,8 +1,6 @@
 """The steps of a checkout, as the app and the customer's browser take them."""
 
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from threading import Barrier
 from uuid import UUID
 
 import time_machine
@@ -68,15 +66,3 @@ def advance_time(**duration):
 def run_expiry(app, minutes=31):
     with advance_time(minutes=minutes), app.app_context():
         expire_reservations()
-
-
-def run_concurrently(functions):
-    """Starts the functions at the same moment, each in a thread, and returns their results."""
-    barrier = Barrier(len(functions))
-
-    def call_after_barrier(function):
-        barrier.wait()
-        return function()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(call_after_barrier, functions))

@@ -7,11 +7,11 @@ import pytest
 from cranny.orders.refunds import send_due_refunds
 from cranny.payments.stripe_checkout import StripeCheckout, StripeSettings
 from tests.api_client import get_error_code
+from tests.concurrency import run_concurrently
 from tests.orders.checkout import (
     advance_time,
     get_order,
     place_order,
-    run_concurrently,
     run_expiry,
     start_payment,
 )
@@ -80,7 +80,7 @@ def test_repeated_webhooks_racing_with_a_retry_charge_once(
     deliver_webhook = partial(send_webhook, stripe_mock.complete_session(session_id))
     retry_payment = partial(guest.post, f"/orders/{order_id}/pay")
 
-    responses = run_concurrently([deliver_webhook, retry_payment] * 4)
+    responses = run_concurrently(*[deliver_webhook, retry_payment] * 4)
 
     assert [response.status_code for response in responses] == [204, 200] * 4
     assert (len(stripe_mock.sessions), len(sent_mail), stripe_mock.refunds) == (1, 1, [])

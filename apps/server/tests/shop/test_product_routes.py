@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import event
 
 from cranny.database import db
+from tests.orders.checkout import place_order
 from tests.shop.factories import add_product, build_lines, update_variant
 
 BIOCIDE = {"method": "repellent", "is_biocide": True, "active_substances": ["lavender oil"]}
@@ -129,6 +130,15 @@ def test_etag_holds_until_a_price_changes(app, guest):
     assert guest.get("/products", headers=headers).status_code == 304
     update_variant(app, price_cents=1100)
     assert guest.get("/products", headers=headers).status_code == 200
+
+
+def test_list_shows_the_stock_after_an_order(app, guest):
+    add_product(app)
+    guest.get("/products")
+
+    place_order(guest)
+
+    assert guest.get("/products").json["items"][0]["variants"][0]["stock"] == 8
 
 
 @pytest.mark.parametrize("query", ["cursor=x", "limit=0", "search=%00", "pestId=%00", "ids=%00"])
