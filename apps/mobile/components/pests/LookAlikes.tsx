@@ -14,6 +14,7 @@ import {
   Text,
   ZoomablePicture,
 } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { usePests } from '@/lib/pests/queries';
 import { formatSizeRange } from '@/lib/pests/size';
 import { getPlateTilt } from '@/lib/plateTilt';
@@ -75,7 +76,7 @@ function Specimen({ pest }: { pest: Pest }) {
       />
       <View style={styles.texts}>
         <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-          {pest.name}
+          {hyphenateName(pest.name)}
         </Text>
         <Text variant="caption" color="textMuted">
           {formatSizeRange(pest)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Picture, Skeleton, Text } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { formatSizeRange } from '@/lib/pests/size';
 import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
@@ -25,15 +26,15 @@ export const PestCard = memo(function PestCard({ pest }: { pest: Pest }) {
         url={pest.plateUrl}
         tint={pest.category}
         tilt={getPlateTilt(pest)}
-        scale={0.96}
+        scale={0.9}
         style={styles.plate}
       />
       <View style={styles.texts}>
         <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-          {pest.name}
+          {hyphenateName(pest.name)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {size} · {status}
+          {size} · {status.replaceAll(' ', '\u00a0')}
         </Text>
       </View>
     </Card>

@@ -51,7 +51,7 @@ export function PestGallery({ pest }: { pest: Pest }) {
             label={pest.name}
             tint={pest.category}
             tilt={getPlateTilt(pest)}
-            scale={0.88}
+            scale={0.84}
             style={pageStyle}
           />
           {pest.photos.map(({ url }, index) => (

@@ -1,16 +1,14 @@
 import type { Pest } from '@cranny/api-client';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 import { PestCard, PestCardSkeleton } from './PestCard';
 
-const CELL_MARGIN = spacing.md / 2;
-const MIN_CARD_WIDTH = 125;
-const MAX_COLUMN_COUNT = 2;
-const SKELETON_CARD_COUNT = 6;
+const MIN_COLUMN_WIDTH = 125;
+const SKELETON_ROW_COUNT = 3;
 
 type PestGridProps = {
   pests: Pest[];
@@ -20,18 +18,45 @@ type PestGridProps = {
   refresh: { refreshing: boolean; onRefresh: () => void };
 };
 
-function renderCell({ item }: { item: Pest }) {
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= 2 * MIN_COLUMN_WIDTH * fontScale ? 2 : 1;
+}
+
+// The list's items are whole rows: with `numColumns`, cards keep unequal heights after filtering.
+function splitIntoRows(pests: Pest[], columnCount: number): Pest[][] {
+  return Array.from({ length: Math.ceil(pests.length / columnCount) }, (_, rowIndex) =>
+    pests.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+function GridRow({ cells }: { cells: ReactNode[] }) {
+  const columnCount = useColumnCount();
   return (
-    <View style={styles.cell}>
-      <PestCard pest={item} />
+    <View style={styles.row}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          {cells[index]}
+        </View>
+      ))}
     </View>
   );
 }
 
+function renderRow({ item }: { item: Pest[] }) {
+  return (
+    <GridRow
+      cells={item.map((pest, index) => (
+        <PestCard key={index} pest={pest} />
+      ))}
+    />
+  );
+}
+
 export function PestGrid({ pests, filterKey, header, refresh }: PestGridProps) {
-  const listRef = useRef<FlashListRef<Pest>>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const fitsAllColumns = width / MAX_COLUMN_COUNT >= MIN_CARD_WIDTH * fontScale;
+  const listRef = useRef<FlashListRef<Pest[]>>(null);
+  const columnCount = useColumnCount();
+  const rows = useMemo(() => splitIntoRows(pests, columnCount), [pests, columnCount]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -41,12 +66,9 @@ export function PestGrid({ pests, filterKey, header, refresh }: PestGridProps) {
     <FlashList
       ref={listRef}
       testID="pest-grid"
-      data={pests}
-      numColumns={fitsAllColumns ? MAX_COLUMN_COUNT : 1}
-      keyExtractor={({ id }) => id}
-      renderItem={renderCell}
+      data={rows}
+      renderItem={renderRow}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -57,23 +79,19 @@ export function PestGrid({ pests, filterKey, header, refresh }: PestGridProps) {
 }
 
 export function PestGridSkeleton() {
+  const card = <PestCardSkeleton />;
   return (
     <View style={[styles.content, styles.skeleton]}>
-      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <View key={index} style={styles.skeletonCell}>
-          <PestCardSkeleton />
-        </View>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <GridRow key={index} cells={[card, card]} />
       ))}
     </View>
   );
 }
 
-const cellPadding = { paddingHorizontal: CELL_MARGIN, paddingBottom: spacing.md };
-
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen - CELL_MARGIN, paddingBottom: spacing.md },
-  header: { paddingHorizontal: CELL_MARGIN },
-  cell: { ...cellPadding, flexGrow: 1 },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: MIN_TOUCH_SIZE },
-  skeletonCell: { ...cellPadding, width: '50%' },
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+  cell: { flex: 1 },
+  skeleton: { paddingTop: MIN_TOUCH_SIZE },
 });

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { RelatedGuides } from '@/components/guides/RelatedGuides';
 import { ActionBar, Button, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
 import { openNewChat } from '@/lib/navigation';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { createThemedStyles, spacing } from '@/lib/theme';
 
 import { FactList } from './FactList';
@@ -39,7 +40,7 @@ export function PestSheet({ pest }: { pest: Pest }) {
             <View style={styles.titleRow}>
               <View style={styles.names}>
                 <Text variant="title" role="heading" android_hyphenationFrequency="normal">
-                  {pest.name}
+                  {hyphenateName(pest.name)}
                 </Text>
                 <Text variant="scientific" color="textMuted">
                   {pest.scientificName}

@@ -16,7 +16,7 @@ export function Ruler({ width, pointsPerMm }: { width: number; pointsPerMm: numb
   const { colors } = useTheme();
   const mmPerTick = [1, 2, 5, 10].find((mm) => mm * pointsPerMm >= MIN_TICK_SPACING) ?? 20;
   const tickSpacing = mmPerTick * pointsPerMm;
-  const tickCount = width > 0 ? Math.floor(width / tickSpacing) + 1 : 0;
+  const tickCount = Math.floor(width / tickSpacing) + 1;
   const ticks = Array.from({ length: tickCount }, (_, index) => ({
     index,
     x: index * tickSpacing + 0.5,

@@ -1,7 +1,6 @@
 import type { Pest } from '@cranny/api-client';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
 import { calculateScale, formatSizeRange, getReferenceObject } from '@/lib/pests/size';
@@ -10,21 +9,20 @@ import { createThemedStyles, radius, spacing } from '@/lib/theme';
 import { ReferenceDrawing } from './ReferenceDrawing';
 import { Ruler } from './Ruler';
 
+/** The screen margin, and the card's border and padding. */
+const HORIZONTAL_INSET = spacing.screen + 1 + spacing.lg;
+
 /** The animal's length along a ruler, with a familiar object at the same scale. */
 export function SizeScale({ pest }: { pest: Pest }) {
   const { t } = useTranslation('pests');
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
   const { isLifeSize, pointsPerMm } = calculateScale(pest, width);
   const reference = getReferenceObject(pest);
   const referenceSize = { minSizeMm: reference.lengthMm, maxSizeMm: reference.lengthMm };
   return (
     <Card isPadded>
-      <View
-        accessible
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.content}
-      >
+      <View accessible style={styles.content}>
         <View style={styles.labels}>
           <Text variant="bodyStrong">{formatSizeRange(pest)}</Text>
           <Text variant="caption" color="textMuted">

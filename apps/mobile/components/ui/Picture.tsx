@@ -72,6 +72,8 @@ export function Picture({
           recyclingKey={url}
           cachePolicy="memory-disk"
           contentFit={fit}
+          placeholder={showsStoredCopy ? undefined : storedUri}
+          placeholderContentFit={fit}
           onError={() => setFailedAttemptKey(attemptKey)}
           style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${tilt}deg` }, { scale }] }]}
         />

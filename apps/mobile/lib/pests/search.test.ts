@@ -36,6 +36,7 @@ function findNames(filter: Partial<PestFilter>): string[] {
 test.each([
   ['the start of a name', 'silv', 'Silverfish'],
   ['a misspelt name', 'silverfsih', 'Silverfish'],
+  ['a short name with swapped letters', 'mloe', 'Mole'],
   ['a plural', 'fruit flies', 'Fruit fly'],
   ['two words written as one', 'bedbug', 'Bed bug'],
   ['an alias', 'vinegar', 'Fruit fly'],

@@ -1,12 +1,15 @@
 import type { Category, Pest } from '@cranny/api-client';
-import MiniSearch from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 
-import { listSuffixes, normalizeTerm } from './searchTerms';
+import { foldUmlauts, listSuffixes, listTranspositions, splitWords, stemWord } from './searchTerms';
 
 export const CATEGORIES: Category[] = ['textile', 'food', 'wood', 'hygiene', 'garden', 'protected'];
 
 export type PestOrder = 'common' | 'alphabetical';
 export type PestFilter = { query: string; category: Category | null; order: PestOrder };
+
+const MIN_TYPO_WORD_LENGTH = 4;
+const MAX_EDITS_PER_LETTER = 0.25;
 
 const FIELD_BOOSTS = {
   name: 12,
@@ -30,7 +33,7 @@ function createDocument(pest: Pest, index: number): SearchDocument {
     aliases: pest.aliases.join(' '),
     // People write "bedbug" for "bed bug".
     joinedNames: names.map((name) => name.replace(/[ -]/g, '')).join(' '),
-    compounds: names.join(' '),
+    compounds: splitWords(names.join(' ')).flatMap(listSuffixes).join(' '),
     scientificNames: [pest.scientificName, ...pest.taxa].join(' '),
     searchTerms: pest.searchTerms.join(' '),
     description: `${pest.tagline} ${pest.signs} ${pest.appearance}`,
@@ -40,11 +43,13 @@ function createDocument(pest: Pest, index: number): SearchDocument {
 function buildIndex(pests: Pest[]): MiniSearch<SearchDocument> {
   const index = new MiniSearch<SearchDocument>({
     fields: Object.keys(FIELD_BOOSTS),
-    processTerm(word, field) {
-      const term = normalizeTerm(word);
-      return term && field === 'compounds' ? listSuffixes(term) : term;
+    tokenize: splitWords,
+    processTerm: stemWord,
+    searchOptions: {
+      boost: FIELD_BOOSTS,
+      // The most common pest scores twice as high as the rarest.
+      boostDocument: (id: number) => 2 - id / pests.length,
     },
-    searchOptions: { boost: FIELD_BOOSTS, combineWith: 'AND', prefix: true },
   });
   index.addAll(pests.map(createDocument));
   return index;
@@ -57,23 +62,41 @@ export function ensureSearchIndex(pests: Pest[]): MiniSearch<SearchDocument> {
   return index;
 }
 
-function getMaxEditDistance(term: string): number {
-  if (term.length >= 6) return 2;
-  return term.length >= 4 ? 1 : 0;
+/** Matches any form of `word`, and longer words that start with it as typed. */
+function buildExactQuery(word: string): Query {
+  return { queries: [word, { queries: [word], prefix: true, processTerm: foldUmlauts }] };
+}
+
+function buildTypoQuery(word: string): Query {
+  if (word.length < MIN_TYPO_WORD_LENGTH) return buildExactQuery(word);
+  const fuzzyQuery = {
+    queries: [word],
+    processTerm: foldUmlauts,
+    fuzzy: MAX_EDITS_PER_LETTER,
+    maxFuzzy: 2,
+  };
+  return { queries: [buildExactQuery(word), fuzzyQuery, ...listTranspositions(word)] };
 }
 
 /** Best match first. Typos are considered only when the query as typed matches nothing. */
 function searchPests(pests: Pest[], query: string): Pest[] {
   const index = ensureSearchIndex(pests);
-  const exactResults = index.search(query);
-  const results =
-    exactResults.length > 0 ? exactResults : index.search(query, { fuzzy: getMaxEditDistance });
+  const searchAllWords = (buildQuery: (word: string) => Query) =>
+    index.search({
+      combineWith: 'AND',
+      queries: splitWords(query).map((word) => ({
+        combineWith: 'OR',
+        queries: [buildQuery(word)],
+      })),
+    });
+  const exactResults = searchAllWords(buildExactQuery);
+  const results = exactResults.length > 0 ? exactResults : searchAllWords(buildTypoQuery);
   return results.flatMap(({ id }) => pests[id] ?? []);
 }
 
 /** A stop word such as "a" is also how a name starts, so it must not empty the list. */
 export function hasSearchTerms(query: string): boolean {
-  return query.split(/\s+/).some(normalizeTerm);
+  return splitWords(query).length > 0;
 }
 
 function isInCategory(pest: Pest, category: Category | null): boolean {

@@ -8,28 +8,39 @@ const STOP_WORDS = new Set(
   ].flatMap((words) => words.split(' ')),
 );
 
-/** Gives "Käfer", "Kaefer" and "Kafer" one spelling. */
-function foldSpelling(word: string): string {
-  return word
+/** Lower-case words without diacritics and without stop words. */
+export function splitWords(text: string): string[] {
+  return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss')
-    .replace(/([aou])e/g, '$1');
+    .split(/[^a-z0-9]+/)
+    .filter((word) => word !== '' && !STOP_WORDS.has(word));
+}
+
+/** Spells "kaefer" as "kafer", which is what `splitWords` makes of "Käfer". */
+export function foldUmlauts(word: string): string {
+  return word.replace(/([aou])e/g, '$1');
 }
 
 /** Removes the common English and German plural endings. */
-function stemWord(word: string): string {
-  return word.replace(/ies$/, 'y').replace(/^(.{3,}?)(?:es|en|s|n|e)$/, '$1');
-}
-
-/** The form in which a word is indexed and searched for, or null for a stop word. */
-export function normalizeTerm(word: string): string | null {
-  return STOP_WORDS.has(word.toLowerCase()) ? null : stemWord(foldSpelling(word));
+export function stemWord(word: string): string {
+  return foldUmlauts(word)
+    .replace(/ies$/, 'y')
+    .replace(/^(.{3,}?)[ens]+$/, '$1');
 }
 
 /** The endings of a compound, so that "Motte" finds "Kleidermotte". */
-export function listSuffixes(term: string): string[] {
-  const suffixCount = Math.max(term.length - MIN_SUFFIX_LENGTH, 0);
-  return Array.from({ length: suffixCount }, (_, index) => term.slice(index + 1));
+export function listSuffixes(word: string): string[] {
+  const suffixCount = Math.max(word.length - MIN_SUFFIX_LENGTH, 0);
+  return Array.from({ length: suffixCount }, (_, index) => word.slice(index + 1));
+}
+
+/** `word` with each pair of adjacent letters swapped, a typo that edit distance counts twice. */
+export function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => `${word.slice(0, index)}${word[index + 1]}${word[index]}${word.slice(index + 2)}`,
+  );
 }

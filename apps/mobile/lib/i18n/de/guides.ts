@@ -10,7 +10,7 @@ export const guides: typeof english = {
   linkFailed: 'Keine App auf diesem Handy kann den Link öffnen.',
   empty: {
     title: 'Noch nichts zu lesen',
-    message: 'Bis dahin steht in jedem Steckbrief, was zu tun ist.',
+    message: 'In jedem Steckbrief steht, was zu tun ist.',
     action: 'Zum Lexikon',
   },
   notFound: {

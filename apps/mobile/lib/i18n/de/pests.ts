@@ -56,7 +56,7 @@ export const pests: typeof english = {
     products: 'Produkte',
   },
   stages: { adult: 'Das erwachsene Tier', larva: 'Die Larve' },
-  comparison: { label: 'Vergleichen mit', difference: 'Zu erkennen: {{name}}' },
+  comparison: { label: 'Vergleichen mit', difference: 'Typisch für: {{name}}' },
   askAdvisor: 'Unsicher? Berater fragen',
   notFound: {
     title: 'Dieser Steckbrief fehlt',

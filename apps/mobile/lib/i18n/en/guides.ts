@@ -8,7 +8,7 @@ export const guides = {
   linkFailed: 'No app on this phone can open that link.',
   empty: {
     title: 'Nothing to read yet',
-    message: 'Until then, each pest’s sheet tells you what to do.',
+    message: 'Each pest’s sheet tells you what to do.',
     action: 'Browse all pests',
   },
   notFound: {

@@ -54,7 +54,7 @@ export const pests = {
     products: 'Products',
   },
   stages: { adult: 'The adult', larva: 'The larva' },
-  comparison: { label: 'Compare with', difference: 'How to tell: {{name}}' },
+  comparison: { label: 'Compare with', difference: 'Typical of: {{name}}' },
   askAdvisor: 'Not sure? Ask the advisor',
   notFound: {
     title: 'This sheet isn’t available',
