@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Icon, ListCard, Section, Text, Thumbnail, Touchable } from '@/components/ui';
 import { formatDayAndMonth } from '@/lib/format';
-import { getPlateTilt } from '@/lib/pests/plates';
+import { getPlateTilt } from '@/lib/plateTilt';
 import { useLocalPlan } from '@/lib/plans/changeQueue';
 import {
   countProgress,

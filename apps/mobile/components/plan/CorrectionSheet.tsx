@@ -6,8 +6,10 @@ import { View } from 'react-native';
 
 import { Button, Card, ListCard, Notice, Sheet, Thumbnail } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessage';
-import { getPlateTilt } from '@/lib/pests/plates';
+import { usePestsQuery } from '@/lib/pests/queries';
+import { listCorrectionOptions } from '@/lib/plans/correctionOptions';
 import { useCorrectionMutation } from '@/lib/plans/queries';
+import { getPlateTilt } from '@/lib/plateTilt';
 
 import { CheckRow } from './CheckRow';
 
@@ -21,6 +23,7 @@ type CorrectionSheetProps = {
 /** "That's not it": rejects a result in favour of an alternative or of further questions. */
 export function CorrectionSheet({ identification, onCorrected, onClose }: CorrectionSheetProps) {
   const { t } = useTranslation('plan');
+  const options = listCorrectionOptions(identification, usePestsQuery().data ?? []);
   const mutation = useCorrectionMutation(identification.id);
   // One id for every attempt, so that a retry after a lost response corrects only once.
   const [messageId] = useState(() => randomUUID());
@@ -43,7 +46,7 @@ export function CorrectionSheet({ identification, onCorrected, onClose }: Correc
     <Sheet title={t('correction.title')} onClose={onClose}>
       <View role="radiogroup" aria-label={t('correction.title')}>
         <ListCard>
-          {identification.alternatives.map(({ pest, difference }) => (
+          {options.map(({ pest, difference }) => (
             <CheckRow
               key={pest.id}
               kind="option"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, ListCard, ListRow, Section, Text } from '@/components/ui';
 import { formatDayAndMonth, formatRelativeDay } from '@/lib/format';
 import { deleteCount, enqueueChange, useQueuedChanges } from '@/lib/plans/changeQueue';
-import { findNextCheckTime } from '@/lib/plans/nextTask';
+import { findNextCheckTime, isCheckDue } from '@/lib/plans/nextTask';
 import type { Count, FollowUp } from '@/lib/plans/types';
 import { radius, spacing, useTheme } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
@@ -23,7 +23,8 @@ type FollowUpSectionProps = { planId: string; followUp: FollowUp; onLogCount: ()
 
 export function FollowUpSection({ planId, followUp, onLogCount }: FollowUpSectionProps) {
   const { t } = useTranslation('plan');
-  const nextCheckTime = findNextCheckTime(followUp, new Date());
+  const now = new Date();
+  const nextCheckTime = isCheckDue(followUp, now) ? undefined : findNextCheckTime(followUp, now);
   const lastCount = followUp.counts.at(-1);
   const [firstCheckTime] = followUp.checkTimes;
   return (

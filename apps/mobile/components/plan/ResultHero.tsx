@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text, ZoomablePicture } from '@/components/ui';
-import { getPlateTilt } from '@/lib/pests/plates';
+import { getPlateTilt } from '@/lib/plateTilt';
 import { formatSizeRange } from '@/lib/pests/size';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/lib/theme';
 
@@ -45,7 +45,7 @@ function PhotoComparison({ pest, imageUrls }: Pick<Identification, 'pest' | 'ima
           </Text>
         </View>
         <View style={styles.half}>
-          <ZoomablePicture {...getPlateProps(pest)} style={styles.tile} />
+          <ZoomablePicture {...getPlateProps(pest)} scale={0.9} style={styles.tile} />
           <Text variant="captionStrong" color="onTint" align="center">
             {`${t('reference')} · ${formatSizeRange(pest)}`}
           </Text>
@@ -72,7 +72,7 @@ function Plate({ pest }: { pest: PestSummary }) {
   const styles = useStyles();
   return (
     <View>
-      <ZoomablePicture {...getPlateProps(pest)} scale={0.92} style={styles.plate} />
+      <ZoomablePicture {...getPlateProps(pest)} scale={0.88} style={styles.plate} />
       <View style={styles.size}>
         <Text variant="captionStrong" color="onTint" align="center">
           {formatSizeRange(pest)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfidenceBadge, ListRow, Thumbnail } from '@/components/ui';
 import { formatRelativeDay } from '@/lib/format';
-import { getPlateTilt } from '@/lib/pests/plates';
+import { getPlateTilt } from '@/lib/plateTilt';
 import { useLocalPlan } from '@/lib/plans/changeQueue';
 import { countProgress } from '@/lib/plans/nextTask';
 

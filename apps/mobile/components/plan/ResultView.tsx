@@ -4,18 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar, Button, IconButton, Notice, Screen, ScreenScroll, Text } from '@/components/ui';
-import { useLocalPlan, useQueuedChanges } from '@/lib/plans/changeQueue';
+import { IconButton, Notice, Screen, ScreenScroll } from '@/components/ui';
+import { useLocalPlan } from '@/lib/plans/changeQueue';
 import { useShareReportMutation } from '@/lib/plans/report';
-import { useIsOnline } from '@/lib/query/connectivity';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
 import { spacing } from '@/lib/theme';
-import { showToast } from '@/lib/toast';
 
 import { Checklist } from './Checklist';
 import { CorrectionSheet } from './CorrectionSheet';
 import { CurrentPlan } from './CurrentPlan';
 import { PlanNotices } from './PlanNotices';
+import { ResultActions } from './ResultActions';
 import { ResultHeader } from './ResultHeader';
 import { HEADER_HEIGHT, HERO_HEIGHT, ResultHero } from './ResultHero';
 import { ResultSummary } from './ResultSummary';
@@ -25,8 +24,6 @@ type ResultViewProps = { result: Result; refetch: () => Promise<unknown> };
 export function ResultView({ result, refetch }: ResultViewProps) {
   const { t } = useTranslation('plan');
   const plan = useLocalPlan(result.plan);
-  const hasQueuedChanges = useQueuedChanges(plan.id).length > 0;
-  const isOnline = useIsOnline();
   const refresh = usePullToRefresh(refetch);
   const reportMutation = useShareReportMutation();
   const [isPastHero, setIsPastHero] = useState(false);
@@ -45,13 +42,6 @@ export function ResultView({ result, refetch }: ResultViewProps) {
 
   function shareReport() {
     if (!reportMutation.isPending) reportMutation.mutate(id);
-  }
-
-  function confirmSaved() {
-    showToast(t('savedMessage'), {
-      label: t('openHistory'),
-      onPress: () => router.dismissTo('/history'),
-    });
   }
 
   return (
@@ -97,21 +87,7 @@ export function ResultView({ result, refetch }: ResultViewProps) {
           )
         }
       />
-      <ActionBar isStacked>
-        {hasQueuedChanges && !isOnline && (
-          <Text variant="caption" color="textMuted" align="center" role="status">
-            {t('queued')}
-          </Text>
-        )}
-        <View style={styles.actions}>
-          <Button variant="secondary" icon="bookmark" label={t('saved')} onPress={confirmSaved} />
-          <Button
-            label={t(status === 'current' ? 'askMore' : 'status.openConversation')}
-            style={styles.mainAction}
-            onPress={openConversation}
-          />
-        </View>
-      </ActionBar>
+      <ResultActions result={result} onOpenConversation={openConversation} />
       {isCorrecting && (
         <CorrectionSheet
           identification={result}
@@ -125,6 +101,4 @@ export function ResultView({ result, refetch }: ResultViewProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  mainAction: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import type { plan as english } from '../en/plan';
 export const plan: typeof english = {
   yourPhoto: 'Ihr Foto',
   numberedPhoto: 'Ihr Foto {{number}}',
-  reference: 'Vergleichsbild',
+  reference: 'Vergleich',
   factSheet: 'Steckbrief',
   saved: 'Gespeichert',
   savedMessage: 'Jedes Ergebnis wird im Verlauf gespeichert.',
