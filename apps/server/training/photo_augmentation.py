@@ -1,4 +1,4 @@
-"""Makes a reference photo resemble a phone snapshot: small subject, blur, dim light, noise."""
+"""Random variants of a training photo, most of them like a phone snapshot."""
 
 import io
 
@@ -8,11 +8,25 @@ from PIL import Image, ImageEnhance, ImageFilter
 CANVAS_SIZE = 512
 
 
-def simulate_phone_photo(image: Image.Image, random: np.random.Generator) -> Image.Image:
+def vary_framing(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Rotate, mirror and crop `image` slightly, without reducing its quality."""
     rotated = image.rotate(90 * int(random.integers(4)), expand=True)
     if random.random() < 0.5:
         rotated = rotated.transpose(Image.Transpose.FLIP_LEFT_RIGHT)
-    return _degrade_image(_shrink_subject(rotated, random), random)
+    left, top, right, bottom = random.uniform(0, 0.12, 4) * (rotated.size * 2)
+    return rotated.crop((left, top, rotated.width - right, rotated.height - bottom))
+
+
+def simulate_phone_photo(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Make the subject small, blurred, dim and noisy."""
+    return _degrade_image(_shrink_subject(vary_framing(image, random), random), random)
+
+
+def simulate_empty_surface(image: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Enlarge a corner of `image`, which shows the wall, floor or fabric under the animal."""
+    side = min(image.size) * random.uniform(0.03, 0.25)
+    corner = vary_framing(image, random).resize((CANVAS_SIZE, CANVAS_SIZE), box=(0, 0, side, side))
+    return _degrade_image(corner, random)
 
 
 def _shrink_subject(image: Image.Image, random: np.random.Generator) -> Image.Image:

@@ -1,7 +1,9 @@
 """Fits the head's two layers to feature vectors and calibrates them by cross-validation."""
 
 from collections.abc import Callable, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from functools import partial
+from itertools import accumulate, pairwise
 
 import numpy as np
 from numpy.typing import NDArray
@@ -10,7 +12,7 @@ from scipy.special import log_softmax
 from sklearn.covariance import shrunk_covariance
 from sklearn.linear_model import LogisticRegression
 
-from cranny.vision.backbone import FloatArray
+from cranny.vision.backbone import CHANNEL_COUNT_BY_OUTPUT, FloatArray
 from cranny.vision.groups import PhotoGroup
 from cranny.vision.head import Head, LinearLayer
 
@@ -18,7 +20,7 @@ IntArray = NDArray[np.intp]
 
 FOLD_COUNT = 5
 COVARIANCE_SHRINKAGE = 0.3
-LOGISTIC_INVERSE_REGULARIZATION = 10
+LOGISTIC_INVERSE_REGULARIZATION = 4
 # A label with fewer photos has proportionally less influence on the calibration.
 FULL_WEIGHT_PHOTO_COUNT = 10
 
@@ -48,12 +50,11 @@ def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
     group_indices = np.array(
         [index for index, group in enumerate(groups.values()) for _ in group.classes]
     )
-    group_samples = Samples(
-        class_samples.features,
-        group_indices[class_samples.labels],
-        class_samples.photo_indices,
-        class_samples.weights,
-    )
+    group_samples = replace(class_samples, labels=group_indices[class_samples.labels])
+    discriminants: list[Fitter] = [
+        partial(_fit_discriminant, columns=slice(start, stop))
+        for start, stop in pairwise(accumulate(CHANNEL_COUNT_BY_OUTPUT.values(), initial=0))
+    ]
     shows_animal = np.array([group.shows_animal for group in groups.values()])
 
     def fit_animal_gate(samples: Samples, label_count: int) -> FloatArray:
@@ -66,12 +67,12 @@ def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
 
     group_coefficients = _fit_calibrated_sum(
         group_samples,
-        [_fit_discriminant, _fit_logistic, _fit_count_bias, fit_animal_gate, fit_animal_bias],
+        [*discriminants, _fit_logistic, _fit_count_bias, fit_animal_gate, fit_animal_bias],
         are_rivals=np.ones((len(groups), len(groups)), np.bool_),
     )
     class_coefficients = _fit_calibrated_sum(
         class_samples,
-        [_fit_discriminant, _fit_count_bias],
+        [*discriminants, _fit_count_bias],
         are_rivals=group_indices[:, np.newaxis] == group_indices,
     )
     return Head(
@@ -119,12 +120,12 @@ def _cross_validate(samples: Samples, fit: Fitter, label_count: int) -> FloatArr
     return scores
 
 
-def _fit_discriminant(samples: Samples, label_count: int) -> FloatArray:
+def _fit_discriminant(samples: Samples, label_count: int, columns: slice) -> FloatArray:
     """Linear discriminant analysis with each direction scaled to unit within-label variance.
 
     Unscaled, the noisy mean of a label with few photos would almost never win.
     """
-    embeddings = samples.features[:, :-1]
+    embeddings = samples.features[:, columns]
     labels, label_indices = np.unique(samples.labels, return_inverse=True)
     means = np.stack(
         [
@@ -138,16 +139,17 @@ def _fit_discriminant(samples: Samples, label_count: int) -> FloatArray:
     offsets = (means - centre).T
     directions = np.linalg.solve(shrunk_covariance(covariance, COVARIANCE_SHRINKAGE), offsets)
     directions /= np.sqrt((directions * offsets).sum(axis=0))
-    return _build_coefficients(directions, centre, labels, label_count)
+    return _build_coefficients(samples, label_count, columns, directions, centre)
 
 
 def _fit_logistic(samples: Samples, label_count: int) -> FloatArray:
-    embeddings = samples.features[:, :-1]
+    columns = slice(sum(CHANNEL_COUNT_BY_OUTPUT.values()))
+    embeddings = samples.features[:, columns]
     centre = embeddings.mean(axis=0)
     weights = _balance_weights(samples)
     model = LogisticRegression(C=LOGISTIC_INVERSE_REGULARIZATION, fit_intercept=False, max_iter=300)
     model.fit(embeddings - centre, samples.labels, sample_weight=weights * 1000 / weights.sum())
-    return _build_coefficients(model.coef_.T, centre, model.classes_, label_count)
+    return _build_coefficients(samples, label_count, columns, model.coef_.T, centre)
 
 
 def _fit_count_bias(samples: Samples, label_count: int) -> FloatArray:
@@ -157,11 +159,12 @@ def _fit_count_bias(samples: Samples, label_count: int) -> FloatArray:
 
 
 def _build_coefficients(
-    directions: FloatArray, centre: FloatArray, labels: IntArray, label_count: int
+    samples: Samples, label_count: int, columns: slice, directions: FloatArray, centre: FloatArray
 ) -> FloatArray:
-    """The last feature, which is not part of the embedding, gets the weight zero."""
-    coefficients = np.zeros((len(directions) + 2, label_count), np.float32)
-    coefficients[:-2, labels] = directions
+    """Features outside `columns` and labels absent from `samples` get the coefficient zero."""
+    labels = np.unique(samples.labels)
+    coefficients = np.zeros((samples.features.shape[1] + 1, label_count), np.float32)
+    coefficients[columns, labels] = directions
     coefficients[-1, labels] = -centre @ directions
     return coefficients
 

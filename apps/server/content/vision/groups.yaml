@@ -203,6 +203,10 @@ no_animal:
   shows_animal: false
   classes:
     no_animal: []
+empty_surface:
+  shows_animal: false
+  classes:
+    empty_surface: []
 trace:
   shows_animal: false
   classes:

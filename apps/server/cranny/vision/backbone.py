@@ -14,6 +14,14 @@ BACKBONE_NAME = "efficientnet_lite4"
 BLOCK_COUNT = 30
 DOWNSAMPLING_BLOCKS = {1, 5, 9, 21}
 BLOCKS_WITHOUT_RESIDUAL = {0, 1, 5, 9, 15, 21, 29}
+# The graph's outputs and their channel counts. The last layer is specialised to ImageNet's
+# classes; the earlier ones keep details that separate animals which ImageNet lacks.
+CHANNEL_COUNT_BY_OUTPUT = {
+    "block21_conv0_relu6": 960,
+    "block24_conv1_relu6": 1632,
+    "block29_conv0_relu6": 1632,
+    "conv0_relu6": 1280,
+}
 ONNX_OPSET_VERSION = 17
 ONNX_IR_VERSION = 9
 
@@ -36,11 +44,14 @@ class Backbone:
         self._imagenet_weights = _load_tensor(weights_directory, "dense0_w")
         self._imagenet_bias = _load_tensor(weights_directory, "dense0_b").reshape(-1)
 
-    def compute_feature_map(self, image: Image.Image) -> FloatArray:
-        """Return (rows, columns, 1280) features, one cell per 32 px of the RGB `image`."""
+    def compute_feature_maps(self, image: Image.Image) -> list[FloatArray]:
+        """Return a (rows, columns, channels) array for each of `CHANNEL_COUNT_BY_OUTPUT`.
+
+        The last one has one cell per 32 px of the RGB `image`.
+        """
         pixels = (np.asarray(image, dtype=np.float32) - 127) / 128
-        (features,) = self._session.run(None, {"image": pixels.transpose(2, 0, 1)[np.newaxis]})
-        return np.ascontiguousarray(features[0].transpose(1, 2, 0))
+        outputs = self._session.run(None, {"image": pixels.transpose(2, 0, 1)[np.newaxis]})
+        return [output[0].transpose(1, 2, 0) for output in outputs]
 
     def compute_imagenet_logits(self, features: FloatArray) -> FloatArray:
         """Map the last axis of `features` from 1,280 channels to the 1,000 ImageNet classes."""
@@ -67,12 +78,15 @@ class _GraphBuilder:
         output = "image"
         for index in range(BLOCK_COUNT):
             output = self._add_block(index, output)
-        output = self._add_relu6(self._add_convolution("conv0", output))
+        self._add_relu6(self._add_convolution("conv0", output))
         graph = helper.make_graph(
             self._nodes,
             BACKBONE_NAME,
             [helper.make_tensor_value_info("image", TensorProto.FLOAT, [1, 3, "height", "width"])],
-            [helper.make_tensor_value_info(output, TensorProto.FLOAT, None)],
+            [
+                helper.make_tensor_value_info(name, TensorProto.FLOAT, None)
+                for name in CHANNEL_COUNT_BY_OUTPUT
+            ],
             self._tensors,
         )
         model = helper.make_model(

@@ -2,6 +2,7 @@
 
 import io
 import math
+from dataclasses import dataclass
 
 import numpy as np
 from PIL import Image
@@ -15,11 +16,19 @@ FRAME_SIZE = 288
 MAX_FRAME_CELL_COUNT = 18
 CROP_SIZE = 224
 CROP_FRACTIONS = (0.55, 0.28)
-# At this size the smallest crop has `CROP_SIZE` pixels, so decoding more would gain nothing.
+# The decoder skips detail beyond this shorter side, which the smallest crop would not resolve.
 DECODED_SIZE = 600
 IMAGENET_ANIMAL_CLASS_COUNT = 398
 # Damps the few very large activations, which would otherwise dominate every distance.
 ACTIVATION_EXPONENT = 0.7
+
+
+@dataclass(frozen=True)
+class _View:
+    embeddings: list[FloatArray]
+    """One unit vector for each output of the backbone."""
+    saliency: FloatArray
+    animal_log_odds: float
 
 
 def decode_photo(photo: bytes) -> Image.Image:
@@ -29,34 +38,35 @@ def decode_photo(photo: bytes) -> Image.Image:
 
 
 def extract_features(backbone: Backbone, image: Image.Image) -> FloatArray:
-    """Return the embedding, followed by the ImageNet log odds that the photo shows an animal."""
-    return pool_feature_maps(backbone, compute_feature_maps(backbone, image))
-
-
-def compute_feature_maps(backbone: Backbone, image: Image.Image) -> list[FloatArray]:
-    """Each crop is centred on the animal as found in the view before it."""
+    """Return each layer's embedding, then the ImageNet log odds that `image` shows an animal."""
     box: Box = (0, 0, image.width, image.height)
-    feature_maps = [backbone.compute_feature_map(image.resize(_calculate_frame_size(image)))]
+    views = [_analyze_view(backbone, image.resize(_calculate_frame_size(image)))]
     for fraction in CROP_FRACTIONS:
-        centre = _locate_animal(_calculate_saliency(backbone, feature_maps[-1]), box)
-        box = _calculate_crop_box(image, centre, fraction)
-        crop = image.resize((CROP_SIZE, CROP_SIZE), box=box)
-        feature_maps.append(backbone.compute_feature_map(crop))
-    return feature_maps
+        box = _calculate_crop_box(image, _locate_animal(views[-1].saliency, box), fraction)
+        views.append(_analyze_view(backbone, image.resize((CROP_SIZE, CROP_SIZE), box=box)))
+    embeddings = [
+        _normalize_vector(np.sum(layer_embeddings, axis=0))
+        for layer_embeddings in zip(*(view.embeddings for view in views), strict=True)
+    ]
+    animal_log_odds = max(view.animal_log_odds for view in views)
+    return np.concatenate([*embeddings, [animal_log_odds]], dtype=np.float32)
 
 
-def pool_feature_maps(backbone: Backbone, feature_maps: list[FloatArray]) -> FloatArray:
-    salient_means = []
-    for feature_map in feature_maps:
-        weights = _calculate_saliency(backbone, feature_map) ** 2
-        salient_means.append(np.tensordot(weights / weights.sum(), feature_map, axes=2))
-    maxima = [feature_map.max(axis=(0, 1)) for feature_map in feature_maps]
-    animal_log_odds = max(
-        _calculate_animal_log_odds(backbone, feature_map) for feature_map in feature_maps
+def _analyze_view(backbone: Backbone, image: Image.Image) -> _View:
+    feature_maps = backbone.compute_feature_maps(image)
+    saliency = _calculate_saliency(backbone, feature_maps[-1])
+    return _View(
+        [_pool_salient_cells(feature_map, saliency) for feature_map in feature_maps],
+        saliency,
+        _calculate_animal_log_odds(backbone, feature_maps[-1]),
     )
-    return np.concatenate(
-        [_average_views(salient_means), _average_views(maxima), [animal_log_odds]], dtype=np.float32
-    )
+
+
+def _pool_salient_cells(feature_map: FloatArray, saliency: FloatArray) -> FloatArray:
+    scale = len(feature_map) // len(saliency)
+    weights = (saliency**2).repeat(scale, axis=0).repeat(scale, axis=1)
+    pooled = np.einsum("rc,rcf->f", weights, feature_map)
+    return _normalize_vector(pooled**ACTIVATION_EXPONENT)
 
 
 def _calculate_frame_size(image: Image.Image) -> tuple[int, int]:
@@ -101,7 +111,5 @@ def _calculate_animal_log_odds(backbone: Backbone, feature_map: FloatArray) -> f
     return float(np.logaddexp.reduce(animal_logits) - np.logaddexp.reduce(object_logits))
 
 
-def _average_views(vectors: list[FloatArray]) -> FloatArray:
-    damped = np.stack(vectors) ** ACTIVATION_EXPONENT
-    mean: FloatArray = (damped / np.linalg.norm(damped, axis=1, keepdims=True)).mean(axis=0)
-    return mean / np.linalg.norm(mean)
+def _normalize_vector(vector: FloatArray) -> FloatArray:
+    return vector / np.linalg.norm(vector)

@@ -6,7 +6,7 @@ from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
 from cranny.vision.backbone import BACKBONE_NAME
-from cranny.vision.download import BackboneDownloadError, download_backbone
+from cranny.vision.download import BackboneDownloadError, download_backbone, is_backbone_valid
 
 FILES = {"first_w.npy": b"first tensor", "second_w.npy": b"second tensor"}
 
@@ -45,6 +45,15 @@ def run_download(tmp_path, mirror):
         "\n".join(f"{name} {hashlib.sha256(data).hexdigest()}" for name, data in FILES.items())
     )
     return lambda: download_backbone(tmp_path, mirror.url, checksums_path)
+
+
+@pytest.fixture
+def run_command(app, mirror, tmp_path, monkeypatch):
+    settings = app.extensions["settings"].model_copy(update={"model_directory": tmp_path})
+    monkeypatch.setitem(app.extensions, "settings", settings)
+    return lambda: app.test_cli_runner().invoke(
+        args=["models", "download", "--base-url", mirror.url]
+    )
 
 
 def read_stored_files(model_directory):
@@ -101,3 +110,19 @@ def test_unreachable_server_is_named(run_download, mirror):
 
     with pytest.raises(BackboneDownloadError, match=f"{mirror.url}.* is unreachable"):
         run_download()
+
+
+def test_command_installs_the_real_backbone(run_command, mirror, model_directory, tmp_path):
+    mirror.files = read_stored_files(model_directory)
+
+    result = run_command()
+
+    assert result.exit_code == 0
+    assert is_backbone_valid(tmp_path)
+
+
+def test_command_reports_a_failure_without_a_traceback(run_command):
+    result = run_command()
+
+    assert result.exit_code == 1
+    assert "Error: cannot download the photo model: 404" in result.stderr
