@@ -20,22 +20,20 @@ export function EbookCard({ article }: { article: Article }) {
           <Text variant="heading" android_hyphenationFrequency="normal">
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {article.summary}
-          </Text>
           <Text variant="captionStrong" color="link">
             {t('ebook.free')}
             {pdfSizeBytes ? ` · ${formatFileSize(pdfSizeBytes)}` : ''}
           </Text>
         </View>
       </Touchable>
+      <Text color="textMuted">{article.summary}</Text>
       {pdfUrl ? <EbookActions ebook={{ id, pdfUrl }} /> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  cover: { width: 84, aspectRatio: 148 / 210, borderRadius: spacing.sm },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  cover: { width: 72, aspectRatio: 148 / 210, borderRadius: spacing.sm },
   texts: { flex: 1, gap: spacing.xs },
 });

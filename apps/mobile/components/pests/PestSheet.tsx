@@ -20,7 +20,7 @@ import { VerdictBadge } from './VerdictBadge';
 const SOLID_HEADER_OFFSET = 220;
 
 export function PestSheet({ pest }: { pest: Pest }) {
-  const { t } = useTranslation('pests');
+  const { t } = useTranslation(['pests', 'guides']);
   const styles = useStyles();
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   return (
@@ -92,6 +92,9 @@ export function PestSheet({ pest }: { pest: Pest }) {
             <LifeStageLinks pest={pest} />
           </Section>
           <RelatedGuides pestId={pest.id} />
+          <Text variant="caption" color="textMuted">
+            {t('guides:authorship')}
+          </Text>
         </View>
       </ScrollView>
       <ActionBar isStacked>

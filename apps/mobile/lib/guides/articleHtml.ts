@@ -27,5 +27,6 @@ function buildPestLinks(pests: Pest[]): string {
 
 /** The fragment that the reader shows: cover and title, the body, and links to `pests`. */
 export function buildArticleHtml(article: Article, pests: Pest[]): string {
-  return `${buildHeader(article)}${article.bodyHtml}${buildPestLinks(pests)}`;
+  const footer = `<footer>${i18n.t('guides:authorship')}</footer>`;
+  return [buildHeader(article), article.bodyHtml, buildPestLinks(pests), footer].join('');
 }

@@ -55,14 +55,15 @@ function buildStyleSheet({ theme, fontScale, bottomInset }: ReaderAppearance): s
     }
     .figures { display: flex; flex-wrap: wrap; gap: ${spacing.md}px; margin: 1.2em 0; }
     figure { flex: 1 1 4.8rem; min-width: 0; margin: 0; }
-    figure img { aspect-ratio: 1; max-height: 220px; }
-    figcaption, .byline { color: ${colors.textMuted}; font-size: 0.78rem; line-height: 1.35; }
+    figure img { aspect-ratio: 1; max-height: 220px; padding: 6%; box-sizing: border-box; }
+    figcaption, footer, .byline { color: ${colors.textMuted}; font-size: 0.78rem; line-height: 1.35; }
     figcaption { margin-top: ${spacing.sm}px; }
     .cover { aspect-ratio: 3 / 2; object-fit: cover; }
     .cover.portrait { aspect-ratio: 148 / 210; width: 44%; border-radius: ${spacing.sm}px; }
     .byline { margin: ${spacing.screen}px 0 0; font-weight: bold; }
     .summary { color: ${colors.textMuted}; font-size: 1.06rem; line-height: 1.45; }
     header { margin-bottom: 1.2em; border-bottom: 1px solid ${colors.border}; }
+    footer { margin-top: ${spacing.xl}px; }
     nav { display: flex; flex-wrap: wrap; gap: ${spacing.sm}px; }
     nav a {
       display: flex; align-items: center; gap: ${spacing.sm}px;

@@ -7,6 +7,7 @@ export const guides: typeof english = {
   featured: 'Lesenswert',
   readingTime: '{{minutes}} Min. Lesezeit',
   relatedPests: 'In diesem Ratgeber',
+  authorship: 'Von einem KI-Modell geschrieben und nicht fachlich geprüft.',
   linkFailed: 'Keine App auf diesem Handy kann den Link öffnen.',
   empty: {
     title: 'Noch nichts zu lesen',

@@ -5,6 +5,7 @@ export const guides = {
   featured: 'Worth reading',
   readingTime: '{{minutes}} min read',
   relatedPests: 'In this guide',
+  authorship: 'Written by an AI model and not reviewed by an expert.',
   linkFailed: 'No app on this phone can open that link.',
   empty: {
     title: 'Nothing to read yet',
