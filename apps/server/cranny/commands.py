@@ -5,6 +5,7 @@ from pathlib import Path
 import click
 from apiflask import APIBlueprint
 
+from cranny.assets.service import render_pending_pictures
 from cranny.content_files import CONTENT_DIRECTORY, ContentError
 from cranny.database import db
 from cranny.guides.ebooks import typeset_pending_ebooks
@@ -29,8 +30,19 @@ def run_load_command() -> None:
         load_content()
     except ContentError as error:
         raise click.ClickException(str(error)) from error
-    typeset_pending_ebooks()
     click.echo("Content loaded.")
+
+
+def render_content() -> None:
+    typeset_pending_ebooks()
+    render_pending_pictures()
+
+
+@blueprint.cli.command("render")
+def run_render_command() -> None:
+    """Render the e-books and picture sizes that would otherwise be rendered on first use."""
+    render_content()
+    click.echo("Content rendered.")
 
 
 @blueprint.cli.command("import-photos")

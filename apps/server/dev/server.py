@@ -1,12 +1,15 @@
 """`python -m dev.server`: prepares the database and serves the development app."""
 
+from threading import Thread
+
 import click
 from flask_migrate import upgrade
 from sqlalchemy.exc import OperationalError
 
-from cranny.commands import load_content
+from cranny.commands import load_content, render_content
 from cranny.content_files import ContentError
 from cranny.database import parse_database_url
+from cranny.jobs.runner import run_job
 from cranny.pests.catalogue import get_catalogue
 from cranny.vision.download import BackboneDownloadError, download_backbone
 from dev.app import create_dev_app
@@ -31,7 +34,8 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
 @click.command()
 @click.option("--reset", is_flag=True, help="Drop the database first.")
 @click.option("--download-model", is_flag=True, help="Fetch the photo model if it is missing.")
-def run_server(reset: bool, download_model: bool) -> None:
+@click.option("--prerender", is_flag=True, help="Render e-books and pictures in the background.")
+def run_server(reset: bool, download_model: bool, prerender: bool) -> None:
     settings = DevSettings()
     prepare_database(settings.database_url, reset=reset)
     if download_model:
@@ -49,6 +53,8 @@ def run_server(reset: bool, download_model: bool) -> None:
             raise click.ClickException(str(error)) from error
         get_catalogue()
     start_scheduler(app)
+    if prerender:
+        Thread(target=run_job, args=(app, render_content), daemon=True).start()
     click.echo(f"API:         http://localhost:{settings.port}")
     click.echo(f"Back office: http://localhost:{settings.port}/admin")
     click.echo(f"Mail:        http://localhost:{settings.port}/dev/mail")

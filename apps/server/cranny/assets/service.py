@@ -2,15 +2,17 @@
 
 import hashlib
 import io
+import itertools
 from typing import Literal
 
-import resvg_py
 from PIL import Image
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from cranny.assets.models import Asset, Rendition
 from cranny.database import db
 from cranny.errors import NotFoundError
+from cranny.typesetting import rasterize_svg
 
 ContentType = Literal["image/svg+xml", "image/jpeg", "image/png", "application/pdf"]
 
@@ -56,10 +58,17 @@ def render_picture(asset_id: str, width: int) -> bytes:
     return content
 
 
+def render_pending_pictures() -> None:
+    """Creates every missing rendition, the smallest first, so that no user waits for one."""
+    asset_ids = db.session.scalars(select(Asset.id).where(Asset.content_type.startswith("image/")))
+    for width, asset_id in itertools.product(PICTURE_WIDTHS, asset_ids.all()):
+        render_picture(asset_id, width)
+
+
 def convert_to_webp(asset: Asset, width: int) -> bytes:
     content = asset.content
     if asset.content_type == "image/svg+xml":
-        content = resvg_py.svg_to_bytes(content.decode(), width=width, skip_system_fonts=True)
+        content = rasterize_svg(content.decode(), width)
     picture = Image.open(io.BytesIO(content))
     picture.thumbnail((width, picture.height))
     output = io.BytesIO()

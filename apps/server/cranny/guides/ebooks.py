@@ -20,7 +20,7 @@ from cranny.guides.body import get_figure_images, parse_body
 from cranny.guides.draft import ArticleDraft
 from cranny.guides.models import Article, EbookFile
 from cranny.localization import Locale
-from cranny.pdf import render_pdf
+from cranny.typesetting import render_pdf
 
 TEMPLATE_PATH = Path(__file__).with_name("ebook.typ")
 COVER_WIDTH_PIXELS = 1280

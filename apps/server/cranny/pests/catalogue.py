@@ -8,6 +8,7 @@ from threading import Lock
 from sqlalchemy import select
 
 from cranny.advisor.engine import Advisor
+from cranny.advisor.profile import SpeciesProfile
 from cranny.assets.service import get_asset_url
 from cranny.database import db, get_table_version
 from cranny.pests.models import Pest, ReferencePhoto, SignPlate
@@ -20,6 +21,7 @@ build_lock = Lock()
 class Catalogue:
     sheets: dict[str, PestSheet]
     """The most common pest first."""
+    profiles: dict[str, SpeciesProfile]
     photos: dict[str, list[ReferencePhoto]]
     plate_urls: dict[str, str]
     """By pest id or sign plate id."""
@@ -41,6 +43,7 @@ def build_catalogue(version: Hashable) -> Catalogue:
     plate_asset_ids |= {pest.id: pest.plate_asset_id for pest in pests}
     return Catalogue(
         sheets={pest.id: pest.sheet for pest in pests},
+        profiles={pest.id: pest.profile for pest in pests},
         photos={pest.id: pest.photos for pest in pests},
         plate_urls={key: get_asset_url(asset_id) for key, asset_id in plate_asset_ids.items()},
         advisor=Advisor([(pest.sheet, pest.profile) for pest in pests]),

@@ -4,6 +4,8 @@ from collections.abc import Hashable
 from functools import lru_cache
 
 from cranny.accounts.models import User
+from cranny.advisor.profile import SpeciesProfile
+from cranny.advisor.traits import load_traits
 from cranny.assets.service import get_asset_url
 from cranny.database import get_table_version
 from cranny.http_caching import TaggedJson, serialize_with_etag
@@ -21,6 +23,9 @@ from cranny.pests.sheet import PestSheet
 from cranny.plans.product_rules import is_lawful_product, is_product_for_pest
 from cranny.shop.models import Product
 from cranny.shop.recommendations import list_products_for_pests
+
+SEARCHABLE_TRAIT_GROUPS = ("place", "host", "sign")
+PHRASES_PER_TRAIT = 3
 
 
 def list_pests(user: User) -> TaggedJson:
@@ -55,6 +60,16 @@ def present_pest_summary(catalogue: Catalogue, pest_id: str, locale: Locale) -> 
     )
 
 
+def list_search_terms(sheet: PestSheet, profile: SpeciesProfile, locale: Locale) -> list[str]:
+    """Returns the sheet's own terms and the common words for its typical places and signs."""
+    terms = list(sheet.search_terms.get(locale))
+    for trait_id, trait in load_traits().items():
+        if trait_id in profile.typical_traits and trait.group in SEARCHABLE_TRAIT_GROUPS:
+            terms.append(trait.definition.label.get(locale))
+            terms += trait.definition.get(locale)[:PHRASES_PER_TRAIT]
+    return list(dict.fromkeys(terms))
+
+
 def present_pest(
     catalogue: Catalogue,
     sheet: PestSheet,
@@ -74,7 +89,7 @@ def present_pest(
         **dict(present_pest_summary(catalogue, sheet.id, locale)),
         taxa=sheet.taxa,
         aliases=sheet.aliases.get(locale),
-        search_terms=sheet.search_terms.get(locale),
+        search_terms=list_search_terms(sheet, catalogue.profiles[sheet.id], locale),
         tagline=sheet.tagline.get(locale),
         images=[catalogue.plate_urls[sheet.id], *(photo.url for photo in photos)],
         photos=photos,

@@ -17,10 +17,10 @@ from cranny.conversations.models import Message
 from cranny.database import db, get_utc_now
 from cranny.localization import Locale, LocalizedText
 from cranny.media.service import load_photo, parse_media_url
-from cranny.pdf import render_pdf
 from cranny.pests.models import Pest
 from cranny.plans.schemas import ResultOut
 from cranny.plans.service import get_result
+from cranny.typesetting import render_pdf
 
 TEMPLATE_PATH = Path(__file__).with_name("report.typ")
 PLATE_WIDTH = 512

@@ -37,3 +37,7 @@ def test_plate_is_public_and_rendered_at_the_next_standard_width(client, guest):
     response = client.get(f"{find_pest(guest, 'silverfish')['plateUrl']}?width=100")
 
     assert Image.open(io.BytesIO(response.data)).size == (192, 192)
+
+
+def test_search_terms_include_the_typical_places(guest):
+    assert "bedroom" in find_pest(guest, "bed-bug")["searchTerms"]

@@ -1,4 +1,4 @@
-"""Typesets PDFs with Typst."""
+"""Typesets PDFs and rasterises SVGs with Typst, which releases the GIL while it works."""
 
 import json
 from collections.abc import Mapping
@@ -10,6 +10,10 @@ import typst
 from font_hanken_grotesk import font_directory
 
 FONTS = typst.Fonts(include_system_fonts=False, font_paths=[font_directory])
+ONE_INCH_SVG_TEMPLATE = b"""
+#set page(width: auto, height: auto, margin: 0pt, fill: none)
+#image(bytes(sys.inputs.svg), width: 1in)
+"""
 
 
 def render_pdf(template_path: Path, data: Mapping[str, Any], files: Mapping[str, bytes]) -> bytes:
@@ -23,3 +27,10 @@ def render_pdf(template_path: Path, data: Mapping[str, Any], files: Mapping[str,
         return typst.compile(
             Path(directory, "main.typ"), font_paths=FONTS, sys_inputs={"data": json.dumps(data)}
         )
+
+
+def rasterize_svg(svg: str, width: int) -> bytes:
+    """Returns a PNG that is `width` pixels wide."""
+    return typst.compile(
+        ONE_INCH_SVG_TEMPLATE, format="png", ppi=width, font_paths=FONTS, sys_inputs={"svg": svg}
+    )
