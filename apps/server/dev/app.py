@@ -5,6 +5,8 @@ from apiflask import APIFlask
 from flask_cors import CORS
 
 from cranny.app import create_app
+from cranny.hosted.factory import create_hosted_advisor, create_hosted_transcriber
+from cranny.hosted.settings import HostedSettings
 from cranny.live.publisher import SocketChangePublisher
 from cranny.live.sockets import TokenCheckingManager, attach_socket_server
 from cranny.media.storage import DirectoryStorage
@@ -23,6 +25,7 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
     settings = settings or DevSettings()
     # Accepts addresses under the reserved `.test` domain.
     email_validator.TEST_ENVIRONMENT = True
+    hosted_settings = HostedSettings()
     job_queue = ThreadJobQueue()
     socket_manager = TokenCheckingManager()
     services = Services(
@@ -34,6 +37,8 @@ def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
         media_storage=DirectoryStorage(INSTANCE_DIRECTORY / "media"),
         photo_classifier=load_photo_classifier(settings.model_directory),
         transcriber=MoonshineTranscriber(),
+        hosted_advisor=create_hosted_advisor(hosted_settings),
+        hosted_transcriber=create_hosted_transcriber(hosted_settings),
     )
     app = create_app(settings, services)
     job_queue.app = app

@@ -14,6 +14,7 @@ from cranny.speech.audio import SAMPLE_RATE, decode_recording
 from cranny.speech.interface import NoSpeechError
 from cranny.speech.segments import split_at_pauses
 
+LANGUAGES: tuple[Locale, ...] = ("en",)
 NORMALIZED_PEAK = 0.5
 # The voice detector keeps its state between calls. Without trailing silence, a segment that
 # ends in speech makes the next one start with a spurious word.
@@ -33,7 +34,7 @@ class MoonshineTranscriber:
 
     @property
     def languages(self) -> Collection[Locale]:
-        return ("en",)
+        return LANGUAGES
 
     def transcribe(self, audio: bytes, locale: Locale) -> str:
         if locale not in self.languages:

@@ -15,7 +15,7 @@ MIN_LIKELIHOOD = 0.001
 # details that a photo often hides: a hornet from a wasp, a shrew from a mouse.
 CLASS_SMOOTHING = 0.1
 # The prior weight of a group without an animal, relative to one group of animals.
-NO_ANIMAL_WEIGHT = 4.0
+NO_ANIMAL_WEIGHT = 6.0
 
 
 @dataclass(frozen=True)
