@@ -1,4 +1,4 @@
-"""The production entry: builds the application with real services, or exits naming a setting."""
+"""The production entry: builds the application with real services, or raises SettingsError."""
 
 from collections.abc import Collection
 

@@ -15,6 +15,10 @@ MIN_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_PATTERN = re.compile(r"secret|password|change.?me|example|12345678", re.IGNORECASE)
 
 
+class SettingsError(Exception):
+    """Names each missing or invalid variable, and never its value."""
+
+
 class ProductionSettings(Settings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
@@ -41,7 +45,6 @@ class MediaDirectorySettings(BaseSettings):
 
 
 def read_settings(settings_type: type[SettingsT]) -> SettingsT:
-    """Exits with the name of each missing or invalid variable, and never with its value."""
     try:
         return settings_type()
     except ValidationError as error:
@@ -52,4 +55,6 @@ def read_settings(settings_type: type[SettingsT]) -> SettingsT:
             else problem["msg"]
             for problem in error.errors()
         ]
-        raise SystemExit("\n".join(["Cannot start. Correct these settings:", *problems])) from None
+        raise SettingsError(
+            "\n".join(["Cannot start. Correct these settings:", *problems])
+        ) from None

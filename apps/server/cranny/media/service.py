@@ -39,7 +39,12 @@ def upload_photo(user: User, content: bytes) -> str:
     # The row is committed first, so a crash cannot leave a file that no deletion would find.
     db.session.add(media)
     db.session.commit()
+    # The lock makes an account deletion wait for the file, which it would otherwise miss.
+    statement = select(Media.id).filter_by(id=media.id, user_id=user.id).with_for_update()
+    if db.session.scalar(statement) is None:
+        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The token was revoked during the upload.")
     get_services().media_storage.save(get_storage_key(media.id), photo)
+    db.session.commit()
     return get_media_url(media.id)
 
 

@@ -15,7 +15,14 @@ from structlog.typing import EventDict, Processor
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
 # At DEBUG, libraries log request bodies, so that level is not offered. These log noise at INFO.
-QUIET_LOGGERS = ["celery.app.trace", "celery.worker.strategy", "httpx2", "stripe"]
+QUIET_LOGGERS = [
+    "engineio.server",
+    "socketio.server",
+    "celery.app.trace",
+    "celery.worker.strategy",
+    "httpx2",
+    "stripe",
+]
 
 logger = structlog.get_logger()
 

@@ -53,10 +53,17 @@ class HttpUser:
 
 
 class LiveClient:
-    """Collects `change` events. Raises socketio's ConnectionError if the server refuses."""
+    """Collects `change` events. Raises ConnectionRefusedError with the server's reason."""
 
     def __init__(self, url: str, auth: object) -> None:
         self.changes: list[dict[str, str]] = []
         self.socket = socketio.Client(reconnection=False, handle_sigint=False)
         self.socket.on("change", self.changes.append)
-        self.socket.connect(url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS)
+        refusals: list[object] = []
+        self.socket.on("connect_error", refusals.append)
+        try:
+            self.socket.connect(
+                url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
+            )
+        except socketio.exceptions.ConnectionError as error:
+            raise ConnectionRefusedError(refusals) from error

@@ -46,7 +46,7 @@ class Process:
         self,
         command: Sequence[str],
         log_path: Path,
-        is_ready: Callable[[Self], bool],
+        is_ready: Callable[["Process"], bool],
         environment: Mapping[str, str] | None = None,
     ) -> None:
         self._command = command

@@ -15,13 +15,21 @@ from dev.stack.expo_mock import ExpoMock
 from dev.stack.processes import HOST, Process, create_redis_process, find_free_port
 from dev.stack.smtp_server import SmtpServer
 
+CONTENT_SCRIPT = """
+from cranny.commands import load_content
+from cranny.production import create_app
+
+with create_app().app_context():
+    load_content()
+"""
+
 
 class HttpProcess(Process):
     url: str
 
 
 class ProductionStack:
-    """Entering starts the outside services. Leaving stops everything that the stack started.
+    """Entering starts the outside services. Leaving ends everything that the stack started.
 
     `settings` and later changes to `environment` apply to processes started afterwards.
     """
@@ -69,6 +77,10 @@ class ProductionStack:
         """Runs `flask ARGUMENTS` and returns its output."""
         return self.run_python("-m", "flask", "--app", "cranny.production", *arguments)
 
+    def load_content(self) -> None:
+        """Like `flask content load`, without typesetting the e-books, which takes most of it."""
+        self.run_python("-c", CONTENT_SCRIPT)
+
     def run_python(self, *arguments: str) -> str:
         result = subprocess.run(
             [sys.executable, *arguments],
@@ -95,15 +107,18 @@ class ProductionStack:
 
     def _start_gunicorn(self, name: str, *options: str) -> HttpProcess:
         address = f"{HOST}:{find_free_port()}"
+        url = f"http://{address}"
         arguments = ["--config", f"deploy/gunicorn_{name}.py", "--bind", address, *options]
         process = HttpProcess(
             [sys.executable, "-m", "gunicorn", *arguments],
             self._create_log_path(name),
-            lambda started: is_healthy(started.url),
+            lambda _: is_healthy(url),
             self.environment,
         )
-        process.url = f"http://{address}"
-        return self._cleanup.enter_context(process)
+        process.url = url
+        process.start()
+        self._cleanup.callback(process.kill)
+        return process
 
     def _start_celery(self, ready_text: str, command: str, *options: str) -> Process:
         process = Process(
@@ -121,7 +136,9 @@ class ProductionStack:
             lambda started: ready_text in started.read_log(),
             self.environment,
         )
-        return self._cleanup.enter_context(process)
+        process.start()
+        self._cleanup.callback(process.kill)
+        return process
 
     def _create_log_path(self, name: str) -> Path:
         return self._directory / f"{name}-{secrets.token_hex(3)}.log"

@@ -7,6 +7,7 @@ from zipfile import ZipFile
 import pytest
 
 from cranny.media.service import purge_photos
+from tests.api_client import encode_image
 from tests.concurrency import run_concurrently
 from tests.user_records import ADDRESS, ORDER_EMAIL, create_records, read_row_ids
 
@@ -110,6 +111,14 @@ def test_file_that_could_not_be_deleted_is_deleted_later(
         purge_photos()
 
     assert not (media_directory / f"{ids['media_id']}.jpg").exists()
+
+
+def test_upload_that_races_with_deletion_leaves_no_file(guest, media_directory):
+    expected_files = set(media_directory.iterdir())
+
+    run_concurrently(lambda: guest.delete("/account"), *[lambda: guest.upload(encode_image())] * 6)
+
+    assert set(media_directory.iterdir()) == expected_files
 
 
 def test_deletion_keeps_other_users_rows(app, guest, row_ids, create_guest):
