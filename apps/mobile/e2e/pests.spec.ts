@@ -71,6 +71,12 @@ test('a protected species shows its legal box and no products', async ({ page })
   await expect(page.getByRole('heading', { name: 'Products' })).toHaveCount(0);
 });
 
+test('a sheet lists its products with their prices', async ({ page }) => {
+  await page.goto('/pest/webbing-clothes-moth');
+  await expect(page.getByRole('heading', { name: 'Products' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /€/ }).first()).toBeVisible();
+});
+
 test('the comparison shows the chosen look-alike and opens its sheet', async ({ page }) => {
   await page.goto('/pest/european-hornet');
   await page.getByRole('radio', { name: 'Hoverfly' }).click();

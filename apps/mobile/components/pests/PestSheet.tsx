@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { RelatedGuides } from '@/components/guides/RelatedGuides';
+import { ProductRows } from '@/components/shop/ProductRows';
 import { ActionBar, Button, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
 import { openNewChat } from '@/lib/navigation';
 import { hyphenateName } from '@/lib/pests/hyphenation';
@@ -91,10 +92,15 @@ export function PestSheet({ pest }: { pest: Pest }) {
             <Text>{pest.lifeCycle}</Text>
             <LifeStageLinks pest={pest} />
           </Section>
-          <RelatedGuides pestId={pest.id} />
           <Text variant="caption" color="textMuted">
             {t('guides:authorship')}
           </Text>
+          <RelatedGuides pestId={pest.id} />
+          {pest.productIds.length > 0 && (
+            <Section title={t('sections.products')}>
+              <ProductRows productIds={pest.productIds} />
+            </Section>
+          )}
         </View>
       </ScrollView>
       <ActionBar isStacked>
