@@ -64,7 +64,7 @@ export default defineConfig({
     {
       command: reuse === 'all' ? serveCommand : `${exportCommand} && ${serveCommand}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-      url: previewUrl,
+      port: previewPort,
       timeout: 600_000,
     },
   ],

@@ -26,7 +26,7 @@ test('acceptance check 2: photo identification', async ({ page }) => {
     !MODEL_DIRECTORY || !PHOTO_DATA_DIRECTORY,
     'Needs MODEL_DIRECTORY (the classifier) and PHOTO_DATA_DIRECTORY (a real moth photo).',
   );
-  const mothPhoto = path.join(PHOTO_DATA_DIRECTORY!, 'validation/moth/tineola_bisselliella.jpg');
+  const mothPhoto = path.join(PHOTO_DATA_DIRECTORY!, 'display/tineola_bisselliella.jpg');
   await page.goto('/');
   await page.getByRole('button', { name: 'Take a photo' }).click();
   await choosePhotos(page, 'Open camera', mothPhoto);

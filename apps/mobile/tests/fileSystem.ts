@@ -1,7 +1,7 @@
 /** A stand-in for expo-file-system. `fileSizes` maps the URI of each existing file to its size. */
 export const fileSizes = new Map<string, number>();
 export const upload = jest.fn();
-export const Paths = { document: { uri: 'file:///documents' } };
+export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 export const UploadType = { MULTIPART: 1 };
 
 function joinUri(parts: (string | { uri: string })[]): string {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmergencyLink } from '@/components/emergency';
 import { Illustration, Text } from '@/components/ui';
+import { useHasDraftPhotos } from '@/lib/conversations/drafts';
 import { sendText } from '@/lib/outbox/actions';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { spacing } from '@/lib/theme';
@@ -15,6 +16,7 @@ import { Suggestions } from './Suggestions';
 /** The content of a chat without messages. */
 export function Welcome({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation('chat');
+  const hasPhotos = useHasDraftPhotos(conversationId);
   const isOnline = useIsOnline();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -23,13 +25,13 @@ export function Welcome({ conversationId }: { conversationId: string }) {
       <View style={styles.introduction}>
         <Illustration name="search" size={96} />
         <Text variant="title" role="heading" style={styles.title}>
-          {t('welcome.title')}
+          {t(hasPhotos ? 'welcome.photoTitle' : 'welcome.title')}
         </Text>
         <Text variant="bodyLarge" color="textMuted">
-          {t('welcome.message')}
+          {t(hasPhotos ? 'welcome.photoMessage' : 'welcome.message')}
         </Text>
       </View>
-      <Suggestions onSelect={(text) => runSend(sendText(conversationId, text))} />
+      {!hasPhotos && <Suggestions onSelect={(text) => runSend(sendText(conversationId, text))} />}
       <View style={styles.link}>{isOnline && <EmergencyLink />}</View>
     </ScrollView>
   );

@@ -7,22 +7,24 @@ import { openNewChat } from '@/lib/navigation';
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
 const BUTTON_SIZE = 52;
-const LENS_WIDTH_FRACTION = 0.48;
+const LENS_SIZE = 184;
+const LENS_OVERHANG = 34;
+const COMPACT_LENS_SIZE = 132;
 // Below this window width, divided by the font scale, the three buttons do not fit on one line.
-const MIN_ROW_WIDTH = 360;
+const MIN_ROW_WIDTH = 370;
 
 export function IdentifyCard() {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const lensSize = Math.min(width * LENS_WIDTH_FRACTION, 196);
   const isCompact = width / fontScale < MIN_ROW_WIDTH;
+  const lensSize = isCompact ? COMPACT_LENS_SIZE : LENS_SIZE;
   return (
     <View style={styles.card}>
-      <View style={[styles.lens, { width: lensSize, height: lensSize }]}>
-        <Image source={require('../../assets/hero-beetle.webp')} alt="" style={styles.beetle} />
+      <View aria-hidden style={[styles.lens, { width: lensSize, height: lensSize }]}>
+        <Image source={require('../../assets/hero-beetle.webp')} style={styles.beetle} />
       </View>
-      <View style={[styles.texts, { marginRight: lensSize * 0.7 }]}>
+      <View style={[styles.texts, { marginRight: lensSize - LENS_OVERHANG - spacing.screen }]}>
         <Text
           variant={isCompact ? 'title' : 'display'}
           color="onHero"
@@ -72,8 +74,8 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   },
   lens: {
     position: 'absolute',
-    top: -36,
-    right: -38,
+    top: -LENS_OVERHANG,
+    right: -LENS_OVERHANG,
     borderRadius: radius.full,
     borderWidth: 10,
     borderColor: colors.heroRaised,

@@ -33,18 +33,27 @@ export function Notice({ tone = 'info', icon, title, message, children, testID }
       testID={testID}
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon ?? defaultIcon} color={accent} />
-      <View style={styles.content}>
-        {title ? <Text variant="bodyStrong">{title}</Text> : null}
-        {message ? <Text>{message}</Text> : null}
-        {children ? <View style={styles.actions}>{children}</View> : null}
+      <View style={styles.firstLine}>
+        <Icon name={icon ?? defaultIcon} color={accent} />
+        <Text variant={title ? 'bodyStrong' : 'body'} style={styles.text}>
+          {title || message}
+        </Text>
       </View>
+      {title && message ? <Text>{message}</Text> : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
-  content: { flex: 1, gap: spacing.xxs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  notice: { gap: spacing.xs, padding: spacing.lg, borderRadius: radius.card },
+  firstLine: { flexDirection: 'row', gap: 10 },
+  text: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+    marginTop: spacing.sm,
+  },
 });

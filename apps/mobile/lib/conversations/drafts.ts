@@ -45,6 +45,12 @@ export function useDraft(conversationId: string): Draft {
   return useDraftStore((state) => state.draftsByConversationId[conversationId] ?? EMPTY_DRAFT);
 }
 
+export function useHasDraftPhotos(conversationId: string): boolean {
+  return useDraftStore(
+    (state) => (state.draftsByConversationId[conversationId] ?? EMPTY_DRAFT).photoNames.length > 0,
+  );
+}
+
 export function updateDraft(conversationId: string, changes: Partial<Draft>): void {
   const draft = { ...getDraft(conversationId), ...changes };
   useDraftStore.setState(({ draftsByConversationId }) => ({

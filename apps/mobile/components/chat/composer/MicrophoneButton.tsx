@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui';
 import type { VoiceInput } from '@/lib/voice/useDictation';
 
 const HOLD_DELAY_MS = 250;
+const SLIDE_START_DISTANCE = 10;
 const CANCEL_DISTANCE = 90;
 
 /** Hold to record and slide left to cancel, or tap to start and tap again to finish. */
@@ -20,20 +21,19 @@ export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPr
     return currentState.status === 'recording' && currentState.mode === 'hold';
   }
 
-  const hold = Gesture.Pan()
+  // The long press starts the recording; this gesture follows the finger until it lifts.
+  const slide = Gesture.Pan()
     .runOnJS(true)
-    .enabled(!isTapRecording)
-    .activateAfterLongPress(HOLD_DELAY_MS)
-    .onStart(() => void begin('hold'))
+    .activeOffsetX(-SLIDE_START_DISTANCE)
     .onUpdate(({ translationX }) => {
       if (translationX < -CANCEL_DISTANCE && isHolding()) void dictation.cancel();
     })
-    .onEnd(() => {
+    .onFinalize(() => {
       if (isHolding()) void dictation.finish();
     });
 
   return (
-    <GestureDetector gesture={hold}>
+    <GestureDetector gesture={slide}>
       <View collapsable={false}>
         <IconButton
           variant={isPrimary || isRecording ? 'primary' : 'outline'}
@@ -41,6 +41,8 @@ export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPr
           label={t(isRecording ? 'voice.finish' : 'voice.record')}
           accessibilityHint={isRecording ? undefined : t('voice.recordHint')}
           disabled={state.status === 'transcribing'}
+          delayLongPress={HOLD_DELAY_MS}
+          onLongPress={isTapRecording ? undefined : () => begin('hold')}
           onPress={() => (isRecording ? dictation.finish() : begin('tap'))}
         />
       </View>

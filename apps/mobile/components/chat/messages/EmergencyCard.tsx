@@ -23,22 +23,22 @@ export function EmergencyCard({
           {t('cardTitle')}
         </Text>
       </View>
+      <CallButtons phoneNumbers={phoneNumbers.slice(0, 1)} variant="danger" />
       <Text variant="bodyLarge">{text}</Text>
-      <CallButtons phoneNumbers={phoneNumbers} isUrgent />
+      <CallButtons phoneNumbers={phoneNumbers.slice(1)} />
     </View>
   );
 }
 
-type CallButtonsProps = { phoneNumbers: PhoneNumber[]; isUrgent?: boolean };
+type CallButtonsProps = { phoneNumbers: PhoneNumber[]; variant?: 'danger' | 'outline' };
 
-/** One button for each number. When urgent, the first is the primary action. */
-export function CallButtons({ phoneNumbers, isUrgent = false }: CallButtonsProps) {
+export function CallButtons({ phoneNumbers, variant = 'outline' }: CallButtonsProps) {
   const { t } = useTranslation('emergency');
-  return phoneNumbers.map(({ label, number }, index) => (
+  return phoneNumbers.map(({ label, number }) => (
     <Button
       key={number}
-      variant={isUrgent && index === 0 ? 'danger' : 'outline'}
-      size={index === 0 ? 'regular' : 'small'}
+      variant={variant}
+      size={variant === 'danger' ? 'regular' : 'small'}
       icon="call"
       label={t('callLabelled', { label, number })}
       onPress={() => callNumber(number)}

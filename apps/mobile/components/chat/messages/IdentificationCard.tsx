@@ -34,7 +34,9 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
   const [isCorrecting, setIsCorrecting] = useState(false);
   const plausibleAlternatives = alternatives.filter(
     (alternative, index) =>
-      index === 0 || identification.isMostLikely || alternative.confidence >= MIN_ALTERNATIVE_CONFIDENCE,
+      index === 0 ||
+      identification.isMostLikely ||
+      alternative.confidence >= MIN_ALTERNATIVE_CONFIDENCE,
   );
   const openSheet = () => router.push(`/pest/${pest.id}`);
 
@@ -72,7 +74,7 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
           style={styles.nameRow}
         >
           <View style={styles.names}>
-            <Text variant="title">{pest.name}</Text>
+            <Text variant={hasLongWord(pest.name) ? 'heading' : 'title'}>{pest.name}</Text>
             <Text variant="scientific" color="textMuted">
               {pest.scientificName}
             </Text>
@@ -114,6 +116,11 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
       )}
     </Card>
   );
+}
+
+/** Whether a word, such as a German compound, would break at title size on a narrow phone. */
+function hasLongWord(name: string): boolean {
+  return /[^\s-]{17}/.test(name);
 }
 
 function AlternativeRow({ alternative }: { alternative: Alternative }) {

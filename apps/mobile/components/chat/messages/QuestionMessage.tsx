@@ -1,11 +1,14 @@
 import type { AnswerOption, Question } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Picture, Text } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import { QuickReplies } from './QuickReplies';
+
+// Below this window width, divided by the font scale, captions do not fit in three columns.
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 type QuestionMessageProps = {
   question: Question;
@@ -40,13 +43,24 @@ export function QuestionMessage({ question, onReply }: QuestionMessageProps) {
 type PictureOptionsProps = { options: AnswerOption[]; onReply: (text: string) => void };
 
 function PictureOptions({ options, onReply }: PictureOptionsProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isDense = options.length > 4 && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
   return (
     <View style={styles.grid}>
       {options.map(({ text, plateUrl, category }) => (
-        <Card key={text} label={text} onPress={() => onReply(text)} style={styles.option}>
-          <Picture url={plateUrl} tint={category ?? 'plain'} style={styles.picture} />
+        <Card
+          key={text}
+          label={text}
+          onPress={() => onReply(text)}
+          style={isDense ? styles.third : styles.half}
+        >
+          <Picture
+            url={plateUrl}
+            tint={category ?? 'plain'}
+            style={{ aspectRatio: isDense ? 1.1 : 1.45 }}
+          />
           <View style={styles.caption}>
-            <Text variant="bodyStrong" align="center">
+            <Text variant={isDense ? 'captionStrong' : 'bodyStrong'} align="center">
               {text}
             </Text>
           </View>
@@ -59,8 +73,13 @@ function PictureOptions({ options, onReply }: PictureOptionsProps) {
 const styles = StyleSheet.create({
   message: { gap: spacing.md },
   texts: { gap: spacing.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 10 },
-  option: { width: '48.5%' },
-  picture: { aspectRatio: 1.45 },
-  caption: { flexGrow: 1, justifyContent: 'center', padding: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  half: { flexBasis: '40%', flexGrow: 1, maxWidth: '49%' },
+  third: { flexBasis: '30%', flexGrow: 1, maxWidth: '32%' },
+  caption: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
+  },
 });

@@ -3,16 +3,18 @@ import type { chat as english } from '../en/chat';
 export const chat: typeof english = {
   title: 'Beratung',
   newChat: 'Neues Gespräch',
-  aiNotice: 'Die Antworten sind automatisch erstellt (KI) und können falsch sein.',
+  aiNotice: 'Hier antwortet eine KI. Sie kann sich irren.',
   welcome: {
     title: 'Was haben Sie entdeckt?',
     message: 'Senden Sie ein Foto oder nennen Sie Größe, Farbe und Fundort.',
+    photoTitle: 'Bereit zum Senden',
+    photoMessage: 'Mit dem Fundort wird die Antwort sicherer. Das Foto allein geht auch.',
   },
   suggestions: {
     bathroom: 'Kleine silberne Insekten im Bad',
     wardrobe: 'Löcher in meinen Wollpullovern',
     pantry: 'Motten und Gespinste im Vorrat',
-    bed: 'Juckende Stiche nach dem Schlafen',
+    bed: 'Juckende Stiche am Morgen',
   },
   offline: { title: 'Sie sind offline', message: 'Nachrichten werden später gesendet.' },
   composer: {

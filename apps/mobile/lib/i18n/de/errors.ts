@@ -18,6 +18,15 @@ export const errors: typeof english = {
     no_speech: 'Es war keine Sprache zu hören. Halten Sie das Handy näher und sprechen Sie erneut.',
     unsupported_language:
       'Diktieren geht in Ihrer Sprache nicht. Nutzen Sie das Mikrofon Ihrer Tastatur.',
+    price_changed: 'Ein Preis hat sich geändert. Bitte prüfen Sie die neue Summe.',
+    insufficient_stock:
+      'Von einem Artikel ist nicht mehr genug da. Bitte prüfen Sie den Warenkorb.',
+    product_unavailable: 'Einen Artikel gibt es nicht mehr. Bitte prüfen Sie den Warenkorb.',
+    not_deliverable: 'Ein Artikel kann nicht in dieses Land geliefert werden.',
+    payment_unavailable: 'Die Zahlung ist gerade nicht möglich. Bitte versuchen Sie es erneut.',
+    invalid_order_status: 'Diese Bestellung hat sich inzwischen geändert.',
+    not_withdrawable: 'Diese Artikel lassen sich nicht mehr widerrufen.',
+    too_many_addresses: 'Sie können bis zu 20 Adressen speichern.',
     unknown_media: 'Das Foto ist nicht mehr verfügbar. Bitte fügen Sie es erneut hinzu.',
   },
 };

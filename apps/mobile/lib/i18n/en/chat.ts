@@ -1,10 +1,12 @@
 export const chat = {
   title: 'Advisor',
   newChat: 'New chat',
-  aiNotice: 'Answers come from an automated advisor (AI) and can be wrong.',
+  aiNotice: 'Answers come from an AI and can be wrong.',
   welcome: {
     title: 'What have you found?',
     message: 'Send a photo, or tell me its size, its colour and where it was.',
+    photoTitle: 'Ready to send',
+    photoMessage: 'Add where you found it for a surer answer, or send the photo as it is.',
   },
   suggestions: {
     bathroom: 'Small silver insects in the bathroom',
@@ -58,7 +60,7 @@ export const chat = {
     tips: {
       close: { title: 'Get close', detail: 'Let the animal fill the frame, and tap to focus.' },
       light: { title: 'Use good light', detail: 'A plain background such as paper works best.' },
-      safety: { title: 'Stay safe', detail: 'Keep your distance from nests. Never touch a bat.' },
+      safety: { title: 'Stay safe', detail: 'Keep away from nests. Never touch a bat.' },
     },
     camera: 'Open camera',
     gallery: 'Choose from gallery',

@@ -19,6 +19,14 @@ export const errors = {
     no_speech: 'No speech was heard. Hold the phone closer and try again.',
     unsupported_language:
       'Dictation isn’t available in your language. Use your keyboard’s microphone.',
+    price_changed: 'A price has changed. Please check the new total.',
+    insufficient_stock: 'There isn’t enough of an item left. Please review your cart.',
+    product_unavailable: 'An item is no longer sold. Please review your cart.',
+    not_deliverable: 'An item can’t be delivered to this country.',
+    payment_unavailable: 'Payment isn’t available right now. Please try again.',
+    invalid_order_status: 'This order has changed in the meantime.',
+    not_withdrawable: 'These items can no longer be withdrawn.',
+    too_many_addresses: 'You can save up to 20 addresses.',
     unknown_media: 'That photo is no longer available. Please add it again.',
   } satisfies Partial<Record<ApiError['code'], string>>,
 };

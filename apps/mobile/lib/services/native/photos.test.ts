@@ -56,6 +56,13 @@ test('the quality drops until the file is under 1.5 MB, and only that file remai
   expect([...fileSizes]).toEqual([[uri, 1_100_000]]);
 });
 
+test('a source outside the cache directory is not deleted', async () => {
+  mockPhoto(800, 600);
+  fileSizes.set('content://media/1', 3_000_000);
+  await photos.encodeForUpload('content://media/1');
+  expect(fileSizes.has('content://media/1')).toBe(true);
+});
+
 test('the gallery is limited to the free slots', async () => {
   const launch = jest.mocked(ImagePicker.launchImageLibraryAsync);
   launch.mockResolvedValue({ canceled: true, assets: null });

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -27,8 +27,8 @@ async function encodeForUpload(uri: string): Promise<string> {
     throw new Error(`No JPEG quality brings the photo under ${MAX_PHOTO_BYTES} bytes.`);
   } finally {
     resized.release();
-    // The picker's copy still holds the location metadata.
-    new File(uri).delete();
+    // The picker's copy in the cache still holds the location metadata.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   }
 }
 
