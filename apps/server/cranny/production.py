@@ -15,6 +15,7 @@ from cranny.live.publisher import SocketChangePublisher
 from cranny.localization import Locale
 from cranny.media.s3 import S3Settings, S3Storage
 from cranny.media.storage import DirectoryStorage, MediaStorage
+from cranny.native_limits import limit_native_libraries
 from cranny.notifications.expo import ExpoPushSender, ExpoSettings
 from cranny.notifications.smtp import SmtpMailSender, SmtpSettings
 from cranny.payments.stripe_checkout import StripeCheckout, StripeSettings
@@ -61,6 +62,7 @@ def create_api_app() -> APIFlask:
 
 
 def create_services(settings: ProductionSettings, *, load_models: bool) -> Services:
+    limit_native_libraries()
     hosted_settings = read_settings(HostedSettings)
     redis_manager = socketio.RedisManager(
         settings.redis_url, write_only=True, redis_options=PUBLISH_OPTIONS

@@ -10,6 +10,7 @@ from cranny.hosted.settings import HostedSettings
 from cranny.live.publisher import SocketChangePublisher
 from cranny.live.sockets import TokenCheckingManager, attach_socket_server
 from cranny.media.storage import DirectoryStorage
+from cranny.native_limits import limit_native_libraries
 from cranny.services import Services
 from cranny.settings import INSTANCE_DIRECTORY
 from cranny.speech.moonshine import MoonshineTranscriber
@@ -22,6 +23,7 @@ from dev.settings import DevSettings
 
 
 def create_dev_app(settings: DevSettings | None = None) -> APIFlask:
+    limit_native_libraries()
     settings = settings or DevSettings()
     # Accepts addresses under the reserved `.test` domain.
     email_validator.TEST_ENVIRONMENT = True
