@@ -1,4 +1,4 @@
-import type { Identification } from '@cranny/api-client';
+import type { Result } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +7,14 @@ import { VerdictBadge } from '@/components/pests/VerdictBadge';
 import { Badge, Button, ConfidenceBadge, Text } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
-type ResultSummaryProps = { identification: Identification; onCorrect: () => void };
+type ResultSummaryProps = { result: Result; onCorrect: () => void };
 
 /** What the animal is, how sure that is, and whether to worry. */
-export function ResultSummary({ identification, onCorrect }: ResultSummaryProps) {
+export function ResultSummary({ result, onCorrect }: ResultSummaryProps) {
   const { t } = useTranslation(['plan', 'common']);
-  const { pest, status, confidence, confidenceBand, isMostLikely } = identification;
+  const { pest, status, confidence, confidenceBand, isMostLikely } = result;
   const isCurrent = status === 'current';
+  const isGone = result.plan.followUp?.verdict === 'gone';
   return (
     <View style={styles.summary}>
       <View style={styles.names}>
@@ -28,7 +29,7 @@ export function ResultSummary({ identification, onCorrect }: ResultSummaryProps)
         <View style={styles.badges}>
           {isMostLikely && <Badge tone="neutral" label={t('common:mostLikely')} />}
           <ConfidenceBadge band={confidenceBand} confidence={confidence} />
-          <VerdictBadge verdict={pest.verdict} />
+          {!isGone && <VerdictBadge verdict={pest.verdict} />}
         </View>
       ) : (
         <View style={styles.badges}>

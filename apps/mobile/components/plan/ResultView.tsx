@@ -55,7 +55,7 @@ export function ResultView({ result, refetch }: ResultViewProps) {
       >
         <ResultHero pest={pest} imageUrls={result.imageUrls} />
         <View style={styles.content} testID="result">
-          <ResultSummary identification={result} onCorrect={() => setIsCorrecting(true)} />
+          <ResultSummary result={result} onCorrect={() => setIsCorrecting(true)} />
           {status === 'current' ? (
             <CurrentPlan
               plan={plan}

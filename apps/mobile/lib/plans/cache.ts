@@ -1,4 +1,5 @@
 import type { Message, Plan, Result } from '@cranny/api-client';
+import { notifyManager } from '@tanstack/react-query';
 
 import { conversationKeys, IDENTIFICATIONS_KEY } from '@/lib/conversations/cache';
 import { queryClient } from '@/lib/query/client';
@@ -28,7 +29,10 @@ function findResultInMessages(id: string): Result | undefined {
   return identification && plan ? { ...identification, plan } : undefined;
 }
 
-/** Replaces `plan` in every cached result that has it. */
+/**
+ * Replaces `plan` in every cached result that has it. Resolves once the screens have been notified,
+ * so that removing the queued change afterwards does not show the old plan for a frame.
+ */
 export async function updatePlanInCache(plan: Plan): Promise<void> {
   const replacePlan = (result: Result) =>
     result.plan.id === plan.id ? { ...result, plan } : result;
@@ -49,6 +53,7 @@ export async function updatePlanInCache(plan: Plan): Promise<void> {
   );
   void queryClient.invalidateQueries({ queryKey: IDENTIFICATIONS_KEY });
   void queryClient.invalidateQueries({ queryKey: conversationKeys.list });
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
 
 /** Also refetches the results that no screen shows, so that none opens offline with old warnings. */
