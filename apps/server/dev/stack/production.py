@@ -15,14 +15,6 @@ from dev.stack.expo_mock import ExpoMock
 from dev.stack.processes import HOST, Process, create_redis_process, find_free_port
 from dev.stack.smtp_server import SmtpServer
 
-CONTENT_SCRIPT = """
-from cranny.commands import load_content
-from cranny.production import create_app
-
-with create_app().app_context():
-    load_content()
-"""
-
 
 class HttpProcess(Process):
     url: str
@@ -76,10 +68,6 @@ class ProductionStack:
     def run_command(self, *arguments: str) -> str:
         """Runs `flask ARGUMENTS` and returns its output."""
         return self.run_python("-m", "flask", "--app", "cranny.production", *arguments)
-
-    def load_content(self) -> None:
-        """Like `flask content load`, without typesetting the e-books, which takes most of it."""
-        self.run_python("-c", CONTENT_SCRIPT)
 
     def run_python(self, *arguments: str) -> str:
         result = subprocess.run(

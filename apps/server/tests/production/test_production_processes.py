@@ -52,7 +52,7 @@ def stack(tmp_path_factory):
     try:
         with ProductionStack(database_url, tmp_path_factory.mktemp("production")) as stack:
             stack.run_command("db", "upgrade")
-            stack.load_content()
+            stack.run_command("content", "load")
             yield stack
     finally:
         drop_database(database_url)
