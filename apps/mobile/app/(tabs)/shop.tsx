@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { ShopScreen as default } from '@/components/shop/ShopScreen';

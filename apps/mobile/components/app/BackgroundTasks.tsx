@@ -1,4 +1,5 @@
 import { useOfflineContent } from '@/lib/offline/useOfflineContent';
+import { usePaymentRecovery } from '@/lib/orders/usePendingOrder';
 import { useOutboxDelivery } from '@/lib/outbox/useOutboxDelivery';
 import { usePickerRecovery } from '@/lib/photos/usePickerRecovery';
 import { useChangeSync } from '@/lib/plans/useChangeSync';
@@ -8,6 +9,7 @@ import { useReminderSync } from '@/lib/plans/useReminderSync';
 export function BackgroundTasks() {
   useOfflineContent();
   useOutboxDelivery();
+  usePaymentRecovery();
   usePickerRecovery();
   useChangeSync();
   useReminderSync();

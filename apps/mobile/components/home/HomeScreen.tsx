@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivePlans } from '@/components/plan/ActivePlans';
 import { FeaturedArticles } from '@/components/guides/FeaturedArticles';
+import { OffersSection } from '@/components/shop/OffersSection';
 import { Notice, Screen, ScreenScroll, TabHeader } from '@/components/ui';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
@@ -29,6 +30,7 @@ export function HomeScreen() {
         )}
         <ActivePlans />
         <RecentConversations />
+        <OffersSection />
         <FeaturedArticles />
       </ScreenScroll>
     </Screen>

@@ -1,13 +1,13 @@
 import type { Pest } from '@cranny/api-client';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { GridRow, useGridRows } from '@/components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
 import { PestCard, PestCardSkeleton } from './PestCard';
 
-const MIN_COLUMN_WIDTH = 125;
 const SKELETON_ROW_COUNT = 3;
 
 type PestGridProps = {
@@ -17,31 +17,6 @@ type PestGridProps = {
   header: ReactElement;
   refresh: { refreshing: boolean; onRefresh: () => void };
 };
-
-function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width >= 2 * MIN_COLUMN_WIDTH * fontScale ? 2 : 1;
-}
-
-// The list's items are whole rows: with `numColumns`, cards keep unequal heights after filtering.
-function splitIntoRows(pests: Pest[], columnCount: number): Pest[][] {
-  return Array.from({ length: Math.ceil(pests.length / columnCount) }, (_, rowIndex) =>
-    pests.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
-function GridRow({ cells }: { cells: ReactNode[] }) {
-  const columnCount = useColumnCount();
-  return (
-    <View style={styles.row}>
-      {Array.from({ length: columnCount }, (_, index) => (
-        <View key={index} style={styles.cell}>
-          {cells[index]}
-        </View>
-      ))}
-    </View>
-  );
-}
 
 function renderRow({ item }: { item: Pest[] }) {
   return (
@@ -55,8 +30,7 @@ function renderRow({ item }: { item: Pest[] }) {
 
 export function PestGrid({ pests, filterKey, header, refresh }: PestGridProps) {
   const listRef = useRef<FlashListRef<Pest[]>>(null);
-  const columnCount = useColumnCount();
-  const rows = useMemo(() => splitIntoRows(pests, columnCount), [pests, columnCount]);
+  const rows = useGridRows(pests);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -91,7 +65,5 @@ export function PestGridSkeleton() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
-  cell: { flex: 1 },
   skeleton: { paddingTop: MIN_TOUCH_SIZE },
 });

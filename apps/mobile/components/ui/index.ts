@@ -7,6 +7,7 @@ export { ConfidenceBadge } from './ConfidenceBadge';
 export { ConfirmDialog } from './ConfirmDialog';
 export { EmptyState, ErrorState, OfflineState } from './EmptyState';
 export { FormTextField } from './FormTextField';
+export { GridRow, useGridRows } from './Grid';
 export { StackHeader, TabHeader } from './Header';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,6 +1,7 @@
 import type { Services } from '@/lib/services/types';
 
 import { API_URL_KEY } from '../storageKeys';
+import { authSession } from './authSession';
 import { documents } from './documents';
 import { HtmlView } from './HtmlView';
 import { microphone } from './microphone';
@@ -16,6 +17,7 @@ const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? `http://${location.ho
 
 export const browserServices: Services = {
   apiUrl: localStorage.getItem(API_URL_KEY) ?? DEFAULT_API_URL,
+  authSession,
   documents,
   haptics: { playTap() {}, playSuccess() {} },
   HtmlView,

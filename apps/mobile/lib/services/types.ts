@@ -34,6 +34,12 @@ export interface SystemApps {
   shareText(text: string): Promise<void>;
 }
 
+/** A browser that shows a provider's page, such as the payment form, and returns to the app. */
+export interface AuthSession {
+  /** Resolves when the page links to the app's route `returnPath`, or when the user closes it. */
+  open(url: string, returnPath: string): Promise<void>;
+}
+
 export interface Photos {
   cameraPermission: Permission;
   /** The picker methods resolve to temporary file URIs, and to none when the user cancels. */
@@ -140,6 +146,7 @@ export type HtmlViewProps = {
 /** Everything that the app needs from the device. Each entry point supplies one implementation. */
 export interface Services {
   apiUrl: string;
+  authSession: AuthSession;
   documents: Documents;
   haptics: Haptics;
   HtmlView: ComponentType<HtmlViewProps>;

@@ -7,10 +7,11 @@ import { updateSettings } from '@/lib/settings';
 import { loadPersistedStores } from '@/lib/storage/persistedStore';
 import { createErrorResponse, mockApi } from '@/tests/api';
 import { provideTestServices } from '@/tests/services';
+import { createCartLine } from '@/tests/shop';
 
 import { ensureToken, restoreSession, switchUser, upgradeSession } from './session';
 
-const CART_LINES = [{ variantId: 'moth-trap-2', quantity: 1 }];
+const CART_LINES = [createCartLine()];
 
 function getPests() {
   return callApi((api) => api.GET('/pests'));

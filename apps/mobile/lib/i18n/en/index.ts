@@ -8,3 +8,8 @@ export { household } from './household';
 export { plan } from './plan';
 export { guides } from './guides';
 export { pests } from './pests';
+export { shop } from './shop';
+export { cart } from './cart';
+export { checkout } from './checkout';
+export { orders } from './orders';
+export { legal } from './legal';

@@ -1,5 +1,6 @@
 import type { Services } from '../types';
 import { getApiUrl } from './apiUrl';
+import { authSession } from './authSession';
 import { documents } from './documents';
 import { haptics } from './haptics';
 import { HtmlView } from './HtmlView';
@@ -14,6 +15,7 @@ import { uploader } from './uploader';
 
 export const nativeServices: Services = {
   apiUrl: getApiUrl(),
+  authSession,
   documents,
   haptics,
   HtmlView,

@@ -1,0 +1,133 @@
+import type { Order, Quote, ShippingCountry } from '@cranny/api-client';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QuoteStatus } from '@/components/cart/QuoteStatus';
+import { Totals } from '@/components/cart/Totals';
+import { ItemRow } from '@/components/orders/ItemRow';
+import { Button, Icon, ListCard, ListRow, Notice, Sheet, Text, Touchable } from '@/components/ui';
+import { formatAddress } from '@/lib/addresses/format';
+import { getErrorMessage } from '@/lib/api/errorMessage';
+import { selectRequestLines, useQuote } from '@/lib/cart/quote';
+import { LEGAL_PAGE_IDS } from '@/lib/legal/queries';
+import { selectAddress, type CheckoutValues } from '@/lib/orders/checkoutForm';
+import { usePlaceOrderMutation } from '@/lib/orders/placeOrder';
+import { formatDeliveryDays, formatVariantSummary } from '@/lib/shop/labels';
+import { spacing } from '@/lib/theme';
+
+type PaymentSheetProps = {
+  values: CheckoutValues;
+  countries: ShippingCountry[];
+  onOrdered: (order: Order) => void;
+  onClose: () => void;
+};
+
+/** The summary and the order button that BGB §312j prescribes. The amount is beside the button. */
+export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentSheetProps) {
+  const { t } = useTranslation(['checkout', 'legal']);
+  const { quote, isCurrent, error, refetch } = useQuote();
+  const orderMutation = usePlaceOrderMutation();
+  const country = countries.find(({ code }) => code === values.country);
+  if (!quote) return null;
+
+  function submitOrder({ lines, totalCents }: Quote) {
+    const request = {
+      lines: selectRequestLines(lines),
+      address: selectAddress(values),
+      email: values.email,
+      expectedTotalCents: totalCents,
+    };
+    orderMutation.mutate(request, { onSuccess: onOrdered });
+  }
+
+  // The sheet would cover the pushed screen.
+  function openLegalPage(id: string) {
+    onClose();
+    router.push(`/legal/${id}`);
+  }
+
+  return (
+    <Sheet title={t('sheet.title')} onClose={onClose}>
+      <View style={styles.content}>
+        <ListCard>
+          <ListRow
+            icon="location-outline"
+            title={values.name}
+            subtitle={`${formatAddress(values, countries)}\n${values.email}`}
+            trailing={
+              <Button variant="link" size="small" label={t('sheet.edit')} onPress={onClose} />
+            }
+          />
+          {country && (
+            <ListRow
+              icon="cube-outline"
+              title={t('sheet.delivery', { days: formatDeliveryDays(country) })}
+            />
+          )}
+        </ListCard>
+        <View>
+          <Text variant="caption" color="textMuted">
+            {t('sheet.terms')}
+          </Text>
+          <View style={styles.links}>
+            {LEGAL_PAGE_IDS.map((id) => (
+              <Touchable key={id} role="link" onPress={() => openLegalPage(id)} style={styles.link}>
+                <Text variant="captionStrong" color="link">
+                  {t(`legal:pages.${id}`)}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </View>
+        <ListCard>
+          {quote.lines.map(
+            ({ variantId, item, quantity, lineTotalCents }) =>
+              item && (
+                <ItemRow
+                  key={variantId}
+                  item={item}
+                  detail={`${quantity} × ${formatVariantSummary(item.variant)}`}
+                  totalCents={lineTotalCents}
+                />
+              ),
+          )}
+        </ListCard>
+        <Totals totals={quote} isStale={!isCurrent} />
+        <QuoteStatus error={error} onRetry={refetch} />
+        {orderMutation.error && (
+          <Notice tone="danger" message={getErrorMessage(orderMutation.error)} />
+        )}
+        {quote.isOrderable || orderMutation.isPending ? (
+          <Button
+            label={t('sheet.order')}
+            disabled={!isCurrent}
+            isLoading={orderMutation.isPending}
+            onPress={() => submitOrder(quote)}
+          />
+        ) : (
+          <Button label={t('reviewCart')} onPress={() => router.dismissTo('/cart')} />
+        )}
+        <View style={styles.security}>
+          <Icon name="lock-closed" size={14} color="textMuted" />
+          <Text variant="caption" color="textMuted" style={styles.securityText}>
+            {t('sheet.payment')}
+          </Text>
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  link: { justifyContent: 'center' },
+  security: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  securityText: { flexShrink: 1 },
+});

@@ -1,0 +1,70 @@
+import type { Product } from '@cranny/api-client';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Card, GridRow, Picture, Skeleton, Text } from '@/components/ui';
+import { selectVariant } from '@/lib/shop/variants';
+import { spacing } from '@/lib/theme';
+
+import { BiocideNotice } from './BiocideNotice';
+import { Price } from './Price';
+
+const PICTURE_HEIGHT = 136;
+
+function ProductCard({ product }: { product: Product }) {
+  const { t } = useTranslation('shop');
+  const variant = selectVariant(product);
+  const isSoldOut = variant.stock === 0;
+  return (
+    <Card onPress={() => router.push(`/product/${product.id}`)} style={styles.card}>
+      <Picture url={product.images[0]} scale={0.96} style={styles.picture} />
+      <View style={styles.texts}>
+        <View>
+          <Text variant="bodyStrong" android_hyphenationFrequency="normal">
+            {product.name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {variant.sizeLabel}
+          </Text>
+        </View>
+        <Price variant={variant} />
+        <BiocideNotice text={product.biocideNotice} />
+      </View>
+      {isSoldOut && <Badge tone="neutral" label={t('soldOut')} style={styles.badge} />}
+      {variant.isOnSale && !isSoldOut && (
+        <Badge tone="sale" label={t('sale')} style={styles.badge} />
+      )}
+    </Card>
+  );
+}
+
+export function ProductCardRow({ products }: { products: Product[] }) {
+  return (
+    <GridRow
+      cells={products.map((product, index) => (
+        <ProductCard key={index} product={product} />
+      ))}
+    />
+  );
+}
+
+export function ProductCardSkeleton() {
+  return (
+    <Card>
+      <Skeleton height={PICTURE_HEIGHT} borderRadius={0} />
+      <View style={styles.texts}>
+        <Skeleton width="80%" />
+        <Skeleton width="45%" height={12} />
+        <Skeleton width="55%" height={20} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  picture: { height: PICTURE_HEIGHT },
+  texts: { gap: spacing.sm, padding: spacing.md },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+});

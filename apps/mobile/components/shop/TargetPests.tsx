@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text, Thumbnail, Touchable } from '@/components/ui';
+import { usePests } from '@/lib/pests/queries';
+import { getPlateTilt } from '@/lib/plateTilt';
+import { spacing } from '@/lib/theme';
+
+const COLLAPSED_COUNT = 4;
+
+/** The pests that a product is meant for, as links to their sheets. */
+export function TargetPests({ pestIds }: { pestIds: string[] }) {
+  const { t } = useTranslation('shop');
+  const pests = usePests(pestIds);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (pests.length === 0) return null;
+  const visiblePests = isExpanded ? pests : pests.slice(0, COLLAPSED_COUNT);
+  return (
+    <View style={styles.section}>
+      <Text variant="bodyStrong" role="heading">
+        {t('product.pests')}
+      </Text>
+      <View style={styles.pests}>
+        {visiblePests.map((pest) => (
+          <Touchable
+            key={pest.id}
+            onPress={() => router.push(`/pest/${pest.id}`)}
+            style={styles.pest}
+          >
+            <Thumbnail
+              url={pest.plateUrl}
+              tint={pest.category}
+              tilt={getPlateTilt(pest)}
+              size={44}
+            />
+            <Text style={styles.name}>{pest.name}</Text>
+          </Touchable>
+        ))}
+        {visiblePests.length < pests.length && (
+          <Button
+            variant="link"
+            size="small"
+            label={t('product.allPests', { count: pests.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  pests: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  pest: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,16 @@
+import type { legal as english } from '../en/legal';
+
+export const legal: typeof english = {
+  pages: {
+    terms: 'AGB',
+    withdrawal: 'Widerrufsbelehrung',
+    privacy: 'Datenschutz',
+    imprint: 'Impressum',
+  },
+  updated: 'Stand: {{date}}',
+  share: 'Speichern oder teilen',
+  missing: {
+    title: 'Noch nicht veröffentlicht',
+    message: 'Der Betreiber dieses Shops hat diese Seite noch nicht hinterlegt.',
+  },
+};

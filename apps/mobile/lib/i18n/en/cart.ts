@@ -1,0 +1,32 @@
+export const cart = {
+  empty: {
+    title: 'Your cart is empty',
+    message: 'Traps, screens and storage jars are waiting in the shop.',
+    action: 'Go to the shop',
+  },
+  toFreeShipping: 'Add {{amount}} for free shipping',
+  freeShipping: 'Your order ships free',
+  priceChanged: 'The price has changed from {{previous}} to {{current}}.',
+  availability: {
+    short_stock: 'Only {{count}} left.',
+    sold_out: 'This is sold out.',
+    unavailable: 'This is no longer sold.',
+  },
+  reduce: 'Reduce to {{count}}',
+  remove: 'Remove',
+  removed: 'Removed: {{name}}',
+  undo: 'Undo',
+  notOrderable: 'Adjust the marked items to continue.',
+  offline: 'You’re offline. Checkout needs a connection; your cart is saved.',
+  lastQuote: 'Totals from your last connection',
+  totals: {
+    subtotal: 'Subtotal',
+    shipping: 'Shipping',
+    total: 'Total',
+    vat: 'Includes VAT',
+    vatAmount: 'Includes {{amount}} VAT',
+  },
+  unpaidOrder: 'Order {{number}} is waiting for your payment.',
+  viewOrder: 'View order',
+  checkOut: 'Go to checkout',
+};

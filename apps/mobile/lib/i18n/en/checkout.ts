@@ -1,0 +1,38 @@
+export const checkout = {
+  title: 'Checkout',
+  address: 'Delivery address',
+  savedAddresses: 'Saved addresses',
+  fields: {
+    name: 'Full name',
+    street: 'Street and house number',
+    postcode: 'Postcode',
+    city: 'City',
+    country: 'Country',
+    email: 'E-mail',
+  },
+  chooseCountry: 'Choose a country',
+  emailHint: 'For your order confirmation. No account needed.',
+  errors: {
+    name: 'Enter your name.',
+    street: 'Enter your street and house number.',
+    city: 'Enter your city.',
+    postcode: 'Enter a postcode like {{example}}.',
+    country: 'Choose a country that we deliver to.',
+    email: 'Enter an e-mail address like name@example.com.',
+    tooLong: 'Use at most {{count}} characters.',
+  },
+  saveAddress: 'Save this address',
+  addressNotSaved: 'The address wasn’t saved. {{reason}}',
+  continue: 'Continue to payment',
+  reviewCart: 'Review cart',
+  cartChanged: 'Something in your cart is no longer available.',
+  sheet: {
+    title: 'Review and pay',
+    edit: 'Edit',
+    delivery: 'Delivery in {{days}}',
+    payment: 'You enter your card on the payment provider’s secure page.',
+    terms:
+      'The terms and conditions apply. You have a 14-day right of withdrawal and a legal guarantee of at least two years.',
+    order: 'Order with obligation to pay',
+  },
+};
