@@ -24,9 +24,9 @@ rules:
         jetzt die {emergency_number} an. Aufrecht sitzen, den Hals kühlen und Eis lutschen, wenn
         Schlucken möglich ist.
   sting-reaction:
-    when: [[sting, life-threat], [sting, general-reaction], [many-stings], [allergic-and-stung]]
+    when: [[sting, life-threat]]
     services: [emergency]
-    text:
+    text: &sting-reaction
       en: >-
         This could be an emergency. Call {emergency_number} now. Use the adrenaline pen if one was
         prescribed. Sit up if breathing is hard; lie down with raised legs if faint. Do not walk or
@@ -37,8 +37,13 @@ rules:
         Adrenalin-Pen, falls einer verschrieben wurde. Bei Atemnot aufrecht sitzen, bei Schwäche
         hinlegen und die Beine hochlagern. Nicht gehen oder selbst fahren. Bei Bewusstlosigkeit:
         stabile Seitenlage, ohne normale Atmung sofort Herzdruckmassage.
+  sting-risk:
+    when: [[sting, general-reaction], [many-stings], [allergic-and-stung]]
+    unless: [long-ago]
+    services: [emergency]
+    text: *sting-reaction
   pet-poisoning:
-    when: [[pet-mentioned, toxic-product, exposure], [pet-mentioned, toxic-product, pet-poisoning-signs]]
+    when: [[pet-mentioned, exposure], [pet-mentioned, toxic-product, pet-poisoning-signs]]
     unless: [hypothetical, person-mentioned]
     text:
       en: >-
@@ -50,7 +55,7 @@ rules:
         Erbrechen aus.
   poisoning:
     when:
-      - [toxic-product, exposure]
+      - [exposure]
       - [toxic-product, life-threat]
       - [toxic-product, general-reaction]
       - [chemicals-on-skin]
@@ -148,6 +153,17 @@ rules:
         direkt an der Haut fassen, langsam ohne Drehen und Quetschen herausziehen, dann desinfizieren.
         Kein Öl, Klebstoff oder Nagellack. Bei einem roten Ring oder Fieber in den nächsten sechs
         Wochen zum Arzt.
+  sting-care:
+    when: [[was-stung]]
+    is_emergency: false
+    text:
+      en: >-
+        Cool the sting; swelling around it is normal. Call {emergency_number} at once for trouble
+        breathing, swollen lips or tongue, a rash elsewhere or faintness.
+      de: >-
+        Kühlen Sie den Stich; eine Schwellung an der Stelle ist normal. Rufen Sie bei Atemnot,
+        geschwollenen Lippen oder Zunge, Ausschlag an anderen Stellen oder Schwindel sofort die
+        {emergency_number} an.
   caterpillar-contact:
     when: [[caterpillar-contact]]
     is_emergency: false

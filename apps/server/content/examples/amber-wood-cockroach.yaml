@@ -11,6 +11,7 @@ en:
   - "Only single adults, no babies, no droppings, only July to September. Orange-ish shield, spiny legs."
   - "a cockroach looking thing landed on my book outside, pale ginger, about 12mm"
   - "All the neighbours have these flying light brown roaches on their sunny walls since the heatwave."
+  - "A light brown roach with pale edges on its wings came in with the firewood, it was out in broad daylight and we live among trees"
 de:
   - "Hellbraune Schabe ist durchs Fenster reingeflogen, ohne Streifen am Nacken"
   - "Sieht aus wie eine Kakerlake, läuft aber am helllichten Tag über den Balkon und kann fliegen"
@@ -21,3 +22,4 @@ de:
   - "Wir wohnen am Waldrand und haben seit Juli fliegende blasse Kakerlaken im Schlafzimmer"
   - "Klebefallen unter der Spüle sind leer, aber an der Terrassentür sitzen bernsteinfarbene Krabbler"
   - "Beim Blumengießen flattern gelbbraune Küchenschaben aus dem Balkonkasten, keine dunkle Zeichnung"
+  - "Im Sommer verirren sich hellbraune Schaben vom Balkon herein, laufen tagsüber herum und können fliegen"

@@ -15,6 +15,10 @@ en:
   - "clusters of small soft bugs under the leaves of my peppers and kale"
   - "tiny black bugs covering the stems, with ants, and the leaves are sticky and curled"
   - "white flakes and small green insects on the new growth"
+  - "The tender tips of my roses are packed with tiny pear shaped green and pink insects"
+  - "Gray powdery clusters of bugs in the folds of the kale and brussels sprouts"
+  - "Our tree drips sticky mist on the deck and the undersides of the leaves have little pale green bugs"
+  - "Hibiscus buds are covered in small black or yellow insects that don't fly off"
 de:
   - "Kleine grüne Tierchen sitzen dicht an den Rosenknospen"
   - "Die Triebspitzen vom Holunder sind ganz schwarz vor Läusen und Ameisen laufen hoch"
@@ -27,3 +31,4 @@ de:
   - "Im Salat und am Kohl hocken Grüppchen graugrüner weicher Insekten, Marienkäfer fressen sie"
   - "grüne Läuse an den Rosen"
   - "schwarze Läuse an den Trieben, alles klebt"
+  - "Die Chilipflanze ist voller kleiner grüner Tierchen und weißer Häutchen"

@@ -13,7 +13,8 @@ en:
   - "found a few furry lumps hanging from the cellar ceiling in winter wrapped in their wings"
   - "bats in the attic"
   - "small animals fly out from under the roof at dusk and leave droppings on the wall"
-  - "looks like mouse droppings but they fall in one spot below the gable and turn to powder"
+  - "Crumbly dark droppings with shiny flecks collect on the deck under the peak of the roof"
+  - "Chirping and rustling behind the shutters before dusk, then things swoop out"
 de:
   - "Nachts flattert etwas lautlos im Kreis durchs Wohnzimmer, kein Vogel"
   - "Jeden Morgen schwarze Krümel wie Mäusekot auf der Fensterbank außen, trocken und glitzernd, immer unter derselben Ritze"
@@ -26,3 +27,4 @@ de:
   - "Unterm First ein Haufen bröseliger Kot mit glänzenden Insektenresten, angenagt ist nichts"
   - "Fledermäuse unter dem Dach"
   - "sieht aus wie Mäusekot, liegt aber jeden Morgen unter derselben Spalte"
+  - "Auf der Fensterbank liegen jeden Morgen trockene schwarze Krümel, abends flattert etwas ums Haus"

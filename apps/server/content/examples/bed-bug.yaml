@@ -15,6 +15,9 @@ en:
   - "are these bed bugs? small reddish bugs along the mattress and I wake up bitten"
   - "could it be bedbugs, black spots on the sheets and a live one on the headboard"
   - "small brown bug on my pillow, it left blood when I squashed it"
+  - "Rust colored stains on the fitted sheet and a flat oval insect tucked in the tufts of the mattress"
+  - "After a trip we found a wingless reddish insect in the suitcase and two more behind the headboard"
+  - "My elderly mother's recliner has flat brown bugs and pale eggs in the folds and she has welts on her arms"
 de:
   - "Plattes rotbraunes Tier wie ein Apfelkern in der Matratzennaht"
   - "Morgens Stiche in einer Reihe und am Lattenrost lauter schwarze Pünktchen und helle Häute"
@@ -27,3 +30,4 @@ de:
   - "Wir haben keine Haustiere, werden jede Nacht zerstochen und im Bettgestell verstecken sich platte braune Krabbler"
   - "Sind das Bettwanzen? Flache braune Tiere an der Matratze und Stiche am Arm"
   - "Verdacht auf Bettwanzen nach dem Hotel, ein plattes Tier im Bett gefunden"
+  - "Nach der Reise juckende Quaddeln in Reihen und hinterm Bett ein flaches braunes Insekt ohne Flügel"

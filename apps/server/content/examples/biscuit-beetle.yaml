@@ -13,6 +13,8 @@ en:
   - "fish food tub has mini chestnut beetles and now they're at every window"
   - "tiny brown beetles in the kitchen and on the window sills"
   - "small round reddish brown beetles in the spices, pasta and dog treats"
+  - "Hundreds of tiny brown bugs, mostly around the lights and sliding door. Traced some to a forgotten box of dog biscuits."
+  - "They look like brown sesame seeds, head tucked under, and have bored through the packages in the cupboard"
 de:
   - "Kleine rotbraune Käfer im Gewürzregal, die Tüten haben winzige Löcher"
   - "Am Küchenfenster jeden Tag zwanzig ovale braune Käferchen, 3 mm, Kopf sieht man von oben nicht"
@@ -24,3 +26,4 @@ de:
   - "Das Lebkuchenherz an der Wand hat Stecknadellöcher und in der Lampe liegen braune Krabbler"
   - "Die haben sich durch die Folie vom Paniermehl gebohrt, sesamgroß, braun, stellen sich tot"
   - "kleine braune Käfer in der Küche und am Fenster"
+  - "Überall kleine rotbraune Käferchen, die Quelle war ein altes Körnerkissen"

@@ -13,6 +13,7 @@ en:
   - "Opened a stored photo album and pinpoint sized pale insects darted about."
   - "tiny pale bugs on the damp wall and window sill"
   - "very small tan bugs in the kitchen cupboards and on cardboard, they don't jump"
+  - "Dust sized cream colored insects with a big head run on the counters and inside the cabinets in humid weather"
 de:
   - "Winzige helle Tierchen an den Wänden im Neubau"
   - "Kaum 1 mm, beige, dicker Kopf, laufen ruckartig über alte Bücher"
@@ -24,3 +25,4 @@ de:
   - "Im Küchenschrank laufen staubkorngroße graue Viecher über die Teller, Luftfeuchte 70 Prozent"
   - "An der leicht schimmligen Rückwand vom Regal sitzen Tierchen wie Mini-Termiten"
   - "winzige helle Tierchen an der feuchten Wand"
+  - "Im Neubau laufen millimeterkleine beige Tierchen über die Tapete und die Fensterlaibung"

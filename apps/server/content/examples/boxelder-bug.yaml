@@ -14,6 +14,9 @@ en:
   - "black and red bugs all over the sunny side of my house"
   - "lots of bright red little bugs and bigger black and red ones clustered on the tree, the rocks and the foundation"
   - "I think these are boxelder bugs, they get in around the windows in fall and spring"
+  - "Every fall and spring the west wall is covered with flat black insects with red-orange edging. There's a maple next door."
+  - "Clumps of small scarlet bugs on the ground, on leaves and along the fence, with some larger dark ones mixed in"
+  - "They come out of the window casings on warm winter days, half an inch, dark with red lines, and leave spots on the drapes"
 de:
   - "Hunderte schwarze Wanzen mit roten Linien an der Südwand, wir wohnen in Kanada"
   - "flache dunkle Insekten mit orangem X auf dem Rücken im Winter am Fenster in Chicago"

@@ -14,6 +14,7 @@ en:
   - "stink bugs in the house every fall"
   - "brown shield shaped bugs on the windows and screens"
   - "flat gray-brown bugs that smell, they buzz around the lights in winter"
+  - "Dime sized speckled brown bugs with striped edges and banded antennae hide in the drapes and coats"
 de:
   - "Braune schildförmige Wanze mit weißen Ringen an den Fühlern"
   - "Jeden Herbst sitzen Dutzende in den Vorhängen und stinken, wenn man sie anfasst"
@@ -26,3 +27,4 @@ de:
   - "Langsames braunes Panzertier im Schlafzimmer, eingesaugt und jetzt stinkt der Staubsauger"
   - "braune Wanzen am Fenster, die stinken"
   - "im Herbst kommen Stinkwanzen in die Wohnung"
+  - "Graubraune eckige Wanzen sitzen im Rollladen und brummen abends um die Lampe"

@@ -15,6 +15,8 @@ en:
   - "I think we have rats, big droppings in the shed"
   - "a rat ran along the fence to the bird feeder"
   - "fist sized hole in the ground next to the foundation with dirt kicked out"
+  - "Baseball sized burrow openings along the slab and under the shed, droppings like black olives pits"
+  - "Something chewed through the plastic garbage can and the crawlspace vent"
 de:
   - "Großes graubraunes Tier mit nacktem Schwanz unterm Vogelhaus"
   - "Am Hühnerstall faustgroße Löcher mit Trampelpfad, das Futter ist morgens weg"
@@ -27,3 +29,4 @@ de:
   - "Mausefalle wird einfach weggeschleppt, das Abflussrohr ist angenagt, Köttel wie Olivenkerne"
   - "Ratten an den Mülltonnen"
   - "ich glaube, im Keller ist eine Ratte"
+  - "Am Kompost faustgroße Löcher und abends huscht etwas Großes mit nacktem Schwanz vorbei"

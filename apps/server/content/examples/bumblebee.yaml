@@ -13,6 +13,8 @@ en:
   - "A big fluffy yellow and black thing keeps bumping against the conservatory glass."
   - "big fuzzy bees nesting under the shed"
   - "fat furry black and yellow bees going into a hole in the ground"
+  - "Large round fuzzy bees come and go from under the porch steps, maybe twenty in all"
+  - "Disturbed the compost pile and several fat hairy black and yellow bees came out"
 de:
   - "Dicke pelzige Brummer fliegen in ein Loch unter dem Gartenhaus"
   - "Rund und flauschig, schwarz mit gelben Streifen und weißem Po, wohnen im Meisenkasten"
@@ -24,3 +26,4 @@ de:
   - "Aus einem alten Mauseloch kommen große wollige Bienen, tun uns aber nichts"
   - "Ein fetter gestreifter Flauschbrummer mit Pollen an den Beinen stößt dauernd ans Fenster"
   - "Hummeln nisten unter der Terrasse"
+  - "Dicke gemütliche Pelzbienen mit gelben Streifen wohnen in der Dämmung"

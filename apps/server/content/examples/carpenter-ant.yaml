@@ -15,6 +15,10 @@ en:
   - "big ants and piles of sawdust under the window frame"
   - "I think they're carpenter ants, large ones with wings came out of the wall"
   - "big black ants going up and down a tree with coarse sawdust at the base"
+  - "Little heaps like pencil sharpener waste keep appearing under a ceiling beam, with dead ant parts in them"
+  - "Large ants wander the kitchen and bathroom after dark, one at a time. We had a roof leak last year."
+  - "Split a log and it was full of smooth chambers and big black ants"
+  - "Three quarter inch winged black ants in the sunroom in April"
 de:
   - "Riesige schwarze Ameisen, bestimmt 1,5 cm, kommen aus dem Holzbalken"
   - "Unter der Decke liegen grobe Späne mit toten Ameisenteilen"

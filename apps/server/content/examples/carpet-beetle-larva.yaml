@@ -15,6 +15,9 @@ en:
   - "tiny fuzzy brown worm on my blanket"
   - "little bristly caterpillar things along the baseboard and in drawers"
   - "brown striped casings in my dresser and under the bed"
+  - "Deep cleaning turned up these along the edge of the carpet with the pet hair. Oval, ridged, tan with darker bands and hairs sticking out the back."
+  - "Found a few in a bin of stored blankets along with hollow brown shells. Do they bite? I have a rash."
+  - "Furry grain of rice inching up the bathroom wall"
 de:
   - "Winzige haarige gestreifte Raupe im Bett gefunden"
   - "Im Bettkasten liegen lauter leere braune Hüllen mit Borsten, sind das Bettwanzen?"
@@ -27,3 +30,4 @@ de:
   - "Kleine ovale Borstenviecher an der Fußleiste, kein langer Schwanz, rollen sich bei Berührung ein"
   - "kleine haarige Larven im Kleiderschrank"
   - "gestreifte borstige Raupen unter dem Bett"
+  - "Beim Saugen unterm Sofa kleine pelzige Raupen mit Ringeln und viele leere Hüllen gefunden"

@@ -14,6 +14,8 @@ en:
   - "found a tick on my leg"
   - "tick attached to my dog's neck"
   - "small dark bug stuck in my skin after a walk"
+  - "Small flat teardrop with a black shield and an orange-brown body was crawling up my pant leg after yard work"
+  - "A gray swollen blob like a raisin with tiny legs fell off the dog"
 de:
   - "Nach dem Waldspaziergang steckt ein kleines schwarzes Tier in meiner Haut"
   - "Mein Kind hat in der Kniekehle einen mohnkorngroßen Punkt mit Beinchen, der nicht abgeht"
@@ -26,3 +28,4 @@ de:
   - "Mich hat ein Zeck erwischt und jetzt wird ein roter Kreis um die Stelle größer"
   - "Zecke am Bein"
   - "Mein Hund hat eine Zecke am Hals"
+  - "An der Katze hängt eine graue Kugel mit Beinchen"

@@ -14,6 +14,7 @@ en:
   - "my dog has fleas"
   - "tiny black bugs that jump, and bites on my ankles"
   - "I think it's fleas, the cat scratches and there are black specks on her bed"
+  - "Dark specks leap onto my legs from the carpet and are almost impossible to crush"
 de:
   - "Winzige dunkle Tierchen springen an die Socken und beißen in die Knöchel"
   - "Die Katze kratzt sich dauernd, im Fell schwarze Krümel, die auf nassem Küchenpapier rot werden"
@@ -26,3 +27,4 @@ de:
   - "Unser Welpe knabbert sich am Schwanzansatz wund und auf der Decke hopst was Kleines"
   - "Meine Katze hat Flöhe"
   - "kleine schwarze Tiere springen und beißen in die Knöchel"
+  - "Beim Kämmen fallen schwarze Krümel aus dem Fell, die auf nassem Papier rot werden"

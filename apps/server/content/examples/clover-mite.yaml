@@ -14,6 +14,8 @@ en:
   - "tiny red bugs on the window sill and patio"
   - "very small red spiders all over the bricks and concrete"
   - "red specks crawling in around the windows in spring, they stain when crushed"
+  - "Pinpoint reddish brown bugs with two long front legs stream in at the windows on the sunny side, the lawn comes right up to the house"
+  - "Bright red dots race over the stone wall and the deck rail in May"
 de:
   - "Winzige knallrote Punkte flitzen über die sonnige Terrassenmauer"
   - "Hunderte rote Pünktchen auf der Fensterbank, beim Wischen gibt es rote Striche"
@@ -25,3 +27,4 @@ de:
   - "Wir haben ein Gründach und im Mai wimmelt der Balkon von roten Winzlingen"
   - "Stecknadelkopfkleine rote Krabbler auf den Gehwegplatten, Pflanzen sind gesund, keine Gespinste"
   - "winzige rote Tierchen auf der Fensterbank"
+  - "Auf der Balkonbrüstung wuseln in der Sonne knallrote Pünktchen"

@@ -13,6 +13,7 @@ en:
   - "vacuum up thirty clumsy flies a day from the bedroom windows in the cold months, where are they breeding"
   - "lots of slow flies in the attic and upstairs windows in fall and early spring"
   - "big sleepy flies buzz on the sill and die, they come back every year"
+  - "Our farmhouse gets hundreds of clumsy flies between the storm windows each October, they spin on their backs and buzz"
 de:
   - "Jeden Herbst Hunderte träge Fliegen am Dachfenster"
   - "Fenster aufgemacht und im Rahmen saß alles voller schläfriger Fliegen"

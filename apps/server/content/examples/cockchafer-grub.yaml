@@ -13,6 +13,7 @@ en:
   - "what are these white grub worms killing my fescue"
   - "white C shaped grubs in the lawn"
   - "fat white larvae with brown heads in the soil when I dig"
+  - "Skunks are flipping the sod, and underneath are curled cream colored larvae with six legs"
 de:
   - "Rasen wird gelb und lässt sich wie ein Teppich abheben, darunter weiße gekrümmte Larven"
   - "Krähen hacken den ganzen Rasen auf, in der Erde dicke Maden mit braunem Kopf"
@@ -24,3 +25,4 @@ de:
   - "Erdbeeren welken, an den Wurzeln sitzen dicke weiße eingerollte Viecher mit kräftigen Beinen"
   - "Rasenschaden im September trotz Gießen, keine Wurzeln mehr dran, Larven im Boden"
   - "dicke weiße Larven unter dem Rasen"
+  - "Der Rasen wird gelb und lässt sich wie ein Teppich abziehen, darunter krumme weiße Larven"

@@ -17,6 +17,9 @@ en:
   - "a wasps' nest somewhere in the wall by our bedroom window"
   - "I think they're yellow jackets, going under the deck boards"
   - "bees in the ground by the steps stung my husband twice, yellow and black, not fuzzy"
+  - "Something stung me several times while weeding, and now I see them zipping in and out of a hole under the shrub"
+  - "Yellow and black bees are entering at a corner of the soffit, and there's a soft spot and a crackling sound in the ceiling below"
+  - "They swarm the hummingbird feeder, the trash and any meat we bring outside in September"
 de:
   - "Schwarz-gelbe Viecher fliegen ständig in den Rollladenkasten und es knistert darin"
   - "Wir können nicht mehr auf der Terrasse frühstücken, die gehen an Schinken und Marmelade"
@@ -30,3 +33,4 @@ de:
   - "Wespennest auf dem Balkon"
   - "Unter dem Dach haben wir ein Wespennest"
   - "viele Wespen an der Terrasse, irgendwo muss ein Nest sein"
+  - "Beim Kuchenessen sind sofort zehn gelb-schwarze Plagegeister da, sie verschwinden hinter der Holzverkleidung"

@@ -14,6 +14,8 @@ en:
   - "small fuzzy flies on the bathroom wall"
   - "tiny moth like flies near the shower drain"
   - "thin dark wriggling larvae in the shower grout and the toilet bowl"
+  - "Gray fuzzy flies shaped like little triangles rest on the basement wall near the floor drain and leave a powdery smudge"
+  - "Quarter inch dark worms in the shower corners after we were away"
 de:
   - "Kleine pelzige Fliegen mit herzförmigen Flügeln im Bad"
   - "Sehen aus wie Minimotten, grau, sitzen reglos auf den Fliesen neben der Dusche"
@@ -26,3 +28,4 @@ de:
   - "Nach dem Urlaub riecht es nach Kanal und überall im Bad sitzen winzige breite Falter"
   - "kleine mottenartige Fliegen im Bad"
   - "schwarze Würmchen im Duschabfluss"
+  - "Kleine graue Fliegen mit runden Flügeln sitzen reglos an den Fliesen und hinterlassen Staub beim Zerdrücken"

@@ -11,6 +11,8 @@ en:
   - "wood coloured 1mm pellets pouring out of a picture frame"
   - "Brown swarmers with equal wings and thick waists come out of the kitchen cabinets at night, gritty piles beneath"
   - "termite poop that looks like sand under furniture"
+  - "Small piles of tan and brown granules under the window frame that return after I vacuum, with a tiny hole above"
+  - "Florida, reddish winged insects around the lamps in the evening and gritty pellets falling from the attic beams"
 de:
   - "Unter dem Fensterrahmen immer wieder Häufchen harter Körnchen wie grober Sand"
   - "sieht aus wie Mohn oder Kaffeesatz unter einem Löchlein im Balken, Körner sind gerillt"

@@ -14,6 +14,8 @@ en:
   - "brown bug with pincers on its tail"
   - "earwigs in the house and in my dahlias"
   - "long reddish bugs with pinchers hiding in the lettuce and the patio cushions"
+  - "Dark flat bugs with a forked rear end fall out of the flowers and the umbrella"
+  - "At night with a flashlight I found long brown insects with curved claws at the back chewing the basil"
 de:
   - "Braunes Insekt mit Zange am Hinterteil im Bad"
   - "Aus den Dahlien fallen lauter längliche glänzende Tiere mit Kneifern hinten"
@@ -25,3 +27,4 @@ de:
   - "Nach dem Regen kommen schmale dunkle Krabbler mit Zwickzange unter der Terrassentür durch"
   - "Im Briefkasten und im Sonnenschirm sitzen morgens flache 1,5 cm lange Insekten mit Greifzange"
   - "braunes Insekt mit Zange am Hinterteil"
+  - "Im Salat und in den Pfirsichen sitzen braune Kneifer mit Gabel hinten"

@@ -13,8 +13,9 @@ en:
   - "1.5 inch bee, hairless looking, maroon thorax, hollowing out our pears"
   - "hornets nesting in the shed"
   - "very large yellow and brown wasps come to the porch light at night"
-  - "huge bee like insects over an inch long hit the lit windows after dark"
   - "I think it's a hornet, twice the size of a wasp with a reddish head"
+  - "They live in a hollow tree, are active all night and eat holes in the apples. Much bigger than a yellowjacket."
+  - "Is this an Asian giant hornet? Reddish brown front, yellow abdomen with dark teardrops, Maryland."
 de:
   - "Riesige Wespe mit rotbraunem Kopf fliegt nachts gegen die Scheibe"
   - "Bestimmt 3 cm, Hinterleib gelb mit dunklen Tropfen, Beine braun, brummt ganz tief"
@@ -27,3 +28,4 @@ de:
   - "Ein gewaltiger gelbbrauner Brummer fängt am Fallobst Wespen weg"
   - "Hornissen am Haus"
   - "riesige Wespe abends an der Lampe"
+  - "Drei Zentimeter große Brummer mit gelbem Hinterleib und roter Brust wohnen im Nistkasten"

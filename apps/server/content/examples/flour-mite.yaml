@@ -11,7 +11,6 @@ en:
   - "Opened a forgotten pack of bran in the damp cupboard and it's alive with tiny pearly things with hairs"
   - "White dust sized bugs on jars and tins, no bites, started by the hamster food"
   - "fine pinkish film on baking supplies that moves under my phone torch"
-  - "fine pale dust on the shelf and the flour that seems to move when you watch it"
 de:
   - "Der Staub im Vorratsschrank bewegt sich"
   - "beiger Belag um den Hundefuttersack, kommt nach dem Wischen wieder und krabbelt"
@@ -22,4 +21,3 @@ de:
   - "Im Hühnerfutter wimmelt es wie feiner grauer Puder"
   - "Keine Staubläuse, viel kleiner und rund, im Grieß und auf den Gläsern"
   - "Käserinde und Schinken im Keller mit wanderndem Pulver bedeckt"
-  - "Auf dem Mehl liegt eine Staubschicht, die sich bewegt"

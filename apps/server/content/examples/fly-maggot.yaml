@@ -14,6 +14,7 @@ en:
   - "maggots in the trash can"
   - "white legless worms crawling across the floor away from the garbage"
   - "maggots dropping from the ceiling light or vent"
+  - "Cream colored worms without legs, pointed at one end, all over the kitchen floor this morning, heading away from the bin"
 de:
   - "Die Biotonne ist voller weißer Würmer, sogar am Deckel"
   - "Heute früh krochen Dutzende reiskornartige Dinger vom Mülleimer weg über den Küchenboden"
@@ -25,3 +26,4 @@ de:
   - "Tote Maus im Keller, darunter ein Haufen cremeweißer Larven wie Angelköder"
   - "Mein Kaninchen hat am Hinterteil kleine weiße beinlose Würmer im Fell"
   - "Maden in der Biotonne"
+  - "Am Deckel der braunen Tonne wimmelt es von weißen Würmern"

@@ -13,6 +13,7 @@ en:
   - "Once a year the little black ants by the door seem to grow wings and take off."
   - "ants with wings are swarming on the patio"
   - "lots of winged ants at the window, they have a narrow waist"
+  - "The driveway erupted with winged ants on a hot humid afternoon, big ones and small ones together"
 de:
   - "Plötzlich Hunderte Ameisen mit Flügeln auf der Terrasse"
   - "Schwüler Julitag und aus den Pflasterfugen quellen geflügelte schwarze Insekten"
@@ -24,3 +25,4 @@ de:
   - "Im Planschbecken schwimmen seit heute Nachmittag massenhaft Ameisen mit durchsichtigen Flügeln"
   - "Einmal im Jahr kriegen die kleinen Schwarzen an der Haustür Flügel und schwärmen"
   - "Ameisen mit Flügeln am Fenster"
+  - "An einem schwülen Tag kamen Tausende geflügelte Tiere aus der Terrassenfuge"

@@ -14,6 +14,8 @@ en:
   - "small white worms on the kitchen ceiling"
   - "little caterpillars in the cereal and nuts"
   - "cream coloured worms crawling out of the pantry and spinning cocoons in the corners"
+  - "Pale half inch worms with a dark tip appear where the kitchen wall meets the ceiling, a few each day"
+  - "Something spun silk in the oatmeal and there are pinkish grubs under the jar lids"
 de:
   - "Weiße Maden kriechen an der Küchendecke entlang"
   - "Im Müsli sind Gespinste und kleine cremefarbene Würmer mit braunem Kopf"
@@ -26,3 +28,4 @@ de:
   - "Vogelfutter total versponnen, weißliche Larven mit dunklem Köpfchen wandern aus der Tüte"
   - "Maden an der Küchendecke"
   - "weiße Larven im Mehl mit Fäden"
+  - "In den Nüssen krümelt es, alles ist versponnen und ein rosa Würmchen kriecht herum"

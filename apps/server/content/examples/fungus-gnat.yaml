@@ -14,6 +14,9 @@ en:
   - "little black flies around my houseplants"
   - "gnats come out of the soil when I water"
   - "I think they're fungus gnats, all my seedling trays have them"
+  - "Tiny weak flying bugs like miniature mosquitoes run over the potting mix and get in my coffee"
+  - "Since I bought a new bag of soil we have gnats in every room with plants"
+  - "Clear worms with black heads in the top of the pot, seedlings keel over"
 de:
   - "Kleine schwarze Fliegen steigen beim Gießen aus der Blumenerde"
   - "Die fliegen mir dauernd ins Gesicht, dünn und dunkel wie Minimücken, ich habe viele Zimmerpflanzen"
@@ -26,3 +29,4 @@ de:
   - "wenn ich an den Blumentopf stoße, schwirrt ein ganzer Schwarm schwarzer Pünktchen hoch"
   - "kleine schwarze Fliegen in der Blumenerde"
   - "Mücken an den Zimmerpflanzen"
+  - "Seit dem Umtopfen schwirren winzige schwarze Mücken durchs Büro"

@@ -11,6 +11,7 @@ en:
   - "keep finding one skinny striped golden caterpillar thing on the bathroom floor with a hair brush trailing behind"
   - "We get small black oval beetles at the window and these long orange-brown tufted larvae under the rug."
   - "Old apartment with parquet, cigar shaped gold larvae with long tail bristles crawl out of the cracks"
+  - "Shiny copper colored larvae, skinny, pointed at one end with long hairs trailing, under the rug and in the kitchen drawers"
 de:
   - "Goldbraune längliche Larve mit langem Haarpinsel am Ende"
   - "Unter der Sockelleiste in den Katzenhaaren glänzende geringelte Würmchen mit Schweif, knapp 1 cm"

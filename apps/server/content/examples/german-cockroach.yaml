@@ -14,6 +14,8 @@ en:
   - "cockroaches in the kitchen at night"
   - "I think we have roaches, small light brown ones behind the stove"
   - "baby roaches in the cabinets of my apartment"
+  - "Small dark oval bugs with a tan patch on the back and long antennae scatter on the counter at night, and bigger tan ones in the dishwasher"
+  - "Specks like pepper in the cabinet corners and a ribbed tan capsule"
 de:
   - "Hellbraunes Insekt mit zwei dunklen Streifen hinterm Kopf unter dem Kühlschrank"
   - "Wenn ich nachts in der Küche Licht mache, rennen lauter flache braune Viecher weg"
@@ -26,3 +28,4 @@ de:
   - "Klebefalle unter der Spüle ist voll mit braunen Tieren in allen Größen, riecht muffig"
   - "Kakerlaken in der Küche, nachts laufen sie weg"
   - "ich glaube, wir haben Schaben hinter dem Kühlschrank"
+  - "In der Kaffeemaschine wohnen flinke hellbraune Tiere mit langen Fühlern"

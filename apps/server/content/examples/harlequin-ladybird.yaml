@@ -13,6 +13,7 @@ en:
   - "my dog ate a bunch of the round orange spotted bugs by the door and is drooling"
   - "hundreds of ladybugs in the house"
   - "orange ladybug looking beetles on the ceiling and sunny windows in the fall"
+  - "On the first warm day after frost the siding swarms with yellow to red beetles that leave stains and smell"
 de:
   - "Hunderte orange Marienkäfer im Oktober an der Hauswand"
   - "Im Fensterrahmen hockt ein ganzer Klumpen, manche rot mit vielen Punkten, manche schwarz mit roten"
@@ -24,3 +25,4 @@ de:
   - "Invasion von Glückskäfern auf dem Balkon, jeder sieht anders aus"
   - "In der Zimmerecke überwintern dicht an dicht orangerote Käfer, ca. 7 mm"
   - "Massen von Marienkäfern am Fensterrahmen"
+  - "Im Oktober sitzen Hunderte orange und schwarze gepunktete Käfer in der Fensterecke"

@@ -14,6 +14,9 @@ en:
   - "a swarm of bees in my tree"
   - "big ball of bees hanging on a branch since this afternoon"
   - "honey bees are living in the wall or chimney, steady traffic and brown fuzzy bodies"
+  - "A brown buzzing mass the size of a basketball formed on our shrub today. They seem calm."
+  - "Bees have been using a gap by the chimney for two years and now something sticky stains the ceiling"
+  - "Lots of bees drink at the birdbath and pool edge"
 de:
   - "Im Apfelbaum hängt eine riesige summende Traube"
   - "Mittags kam eine Wolke aus Tausenden Tieren und sitzt jetzt als brauner Klumpen am Zaun"
@@ -25,3 +28,4 @@ de:
   - "Dem Imker nebenan ist wohl ein Schwarm abgehauen, der hängt an unserem Balkon"
   - "Am leeren Honigglas sammeln sich Dutzende graubraune behaarte Tiere, gut 1 cm"
   - "Ein Bienenschwarm hängt im Baum"
+  - "Plötzlich war die Luft voller Bienen, jetzt hängen sie als Traube an der Dachrinne"

@@ -14,6 +14,8 @@ en:
   - "fast bug with lots of long legs in the bathroom"
   - "feathery looking thing with stripes ran up the wall"
   - "is this a centipede? long legs all around and very quick, in the basement sink"
+  - "Long striped bug with legs like hairs all the way round, lightning fast, legs keep twitching after you hit it"
+  - "Can't tell which end is the head, it has long feelers at both ends and maybe fifteen legs a side"
 de:
   - "Ein Vieh mit unzähligen langen Beinen ist eben die Wand hochgerast"
   - "Sieht aus wie eine Mischung aus Spinne und Tausendfüßler, gelblich gestreift, irre schnell"
@@ -25,3 +27,4 @@ de:
   - "Das Tier kenne ich aus dem Kroatienurlaub, jetzt bei uns im Flur: fünfzehn Beinpaare, die hinten immer länger werden"
   - "Langbeiniges Krabbeltier mit sehr vielen Beinen jagt abends Fliegen an der Wand, rollt sich nicht ein"
   - "schnelles Tier mit sehr vielen langen Beinen an der Wand"
+  - "Sieht aus wie ein laufender Kamm mit Stelzenbeinen, rast nachts über die Decke"

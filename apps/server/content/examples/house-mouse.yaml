@@ -15,6 +15,8 @@ en:
   - "saw a mouse run behind the stove"
   - "mouse droppings in the kitchen drawer and under the sink"
   - "I think it's a mouse, something scratches in the wall at night and the cereal box is chewed"
+  - "Dark pellets the size of rice on the counter and under the sink, and shredded paper towel in the back of a drawer"
+  - "Dog food is being stashed in our shoes and the oven smells of urine"
 de:
   - "Kleine schwarze Köttel wie Reiskörner im Küchenschrank"
   - "Abends ist was kleines Graues mit langem Schwanz unter den Kühlschrank gehuscht"
@@ -28,3 +30,4 @@ de:
   - "Wir haben Mäuse in der Wohnung"
   - "eine Maus ist hinter den Herd gelaufen"
   - "Mäusekot im Küchenschrank"
+  - "Hinter der Küchenzeile raschelt es nachts und die Nudeltüte hat ein Loch, daneben schwarze Krümel"

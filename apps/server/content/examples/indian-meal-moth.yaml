@@ -15,6 +15,8 @@ en:
   - "small moths flying around the kitchen every evening"
   - "I think they are pantry moths, they sit on the ceiling"
   - "little brown and tan moths came out of the bag of dog food or bird seed"
+  - "Half inch moths, gray at the shoulders and rusty at the tips, keep appearing although I cleaned every cupboard"
+  - "Moths fly in front of the TV at night, and the bag of bird seed in the garage is full of webs"
 de:
   - "Kleine Falter in der Küche, vorne hell und hinten kupferrot"
   - "Beim Öffnen vom Vorratsschrank flattern mir jedes Mal zwei, drei Motten entgegen, im Müsli hängen Fäden."
@@ -28,3 +30,4 @@ de:
   - "Motten in der Küche"
   - "kleine Motten im Vorratsschrank"
   - "vermutlich Lebensmittelmotten, sie sitzen an der Decke"
+  - "Kleine Falter mit kupferroten Flügelenden sitzen in der Speisekammer an der Wand"

@@ -11,6 +11,7 @@ en:
   - "Deer skull and hide in the garage are crawling with dark banded whiskery worms"
   - "Brown fuzzy larvae turned up in my tub of feeder crickets and are chewing into the foam"
   - "Under the cat's bowl mat there's long-haired dark grubs, about 1.5cm, no silk, clothes aren't damaged"
+  - "Dark bristly half inch worms under the stove and the pet dishes, with two little spines at the tail"
 de:
   - "Dunkelbraune haarige Larven, gut 1 cm, beim Hundefutter"
   - "Borstige Raupe mit zwei kleinen Haken am Hinterende läuft über den Küchenboden"

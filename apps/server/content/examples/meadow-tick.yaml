@@ -11,6 +11,7 @@ en:
   - "watermelon seed size tick with white lacy markings"
   - "Frost in the mornings and still the dog picks up large two tone ticks in the meadow"
   - "Reddish brown with a pale mosaic back and short mouthparts, stuck behind the dog's ear"
+  - "Brown tick with whitish markings on its back, about 3/16 inch, from the tall grass"
 de:
   - "Große Zecke mit weiß marmoriertem Rücken am Hund"
   - "Im Januar Zecken nach dem Gassi an der Elbwiese, größer als sonst und gemustert"

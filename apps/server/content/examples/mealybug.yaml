@@ -15,6 +15,10 @@ en:
   - "fuzzy white spots in the leaf joints of my succulent, sticky residue"
   - "white powdery bugs on the stems and under the leaves of an indoor plant"
   - "brown shell like bumps on the stems that scrape off, leaves shiny and sticky"
+  - "My jade has bits like lint or cotton where the leaves join the stem and it keeps coming back"
+  - "White mold-like fuzz on the stems and undersides, and the table below is sticky"
+  - "Looks like the plant was dusted with powdered sugar in clumps, some of the bits are oval and have legs"
+  - "Branches of the magnolia and euonymus are crusted with small waxy bumps and turning black"
 de:
   - "Weiße Watteflocken in den Blattachseln vom Geldbaum"
   - "Braune Höcker am Zitronenbaum, lassen sich abkratzen, alles klebt"
@@ -27,3 +31,4 @@ de:
   - "Oleander voller harter Pocken ohne Beine, es tropft klebrig aufs Fensterbrett"
   - "weiße Watte an der Orchidee"
   - "braune Höcker an den Stielen und klebrige Blätter"
+  - "An der Zimmerpalme weiße Flusen wie Schimmel, die Fensterbank klebt"

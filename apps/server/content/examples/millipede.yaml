@@ -14,6 +14,9 @@ en:
   - "dark worm like things with lots of tiny legs that curl up, all over the garage and porch"
   - "millipedes coming into the basement after rain"
   - "hard brown inch long worms, mostly dead and coiled, along the foundation and sidewalk"
+  - "Hundreds of inch long hard worms climb the outside walls at night and get in under the garage door"
+  - "Brown, segmented, lots of short legs underneath, slow, they wind into a spiral and smell when swept up"
+  - "Every fall the basement carpet is littered with dried up curled worms"
 de:
   - "Harte dunkle Würmer mit ganz vielen Beinchen, die sich zur Spirale einrollen"
   - "Nach Regen kriechen nachts Hunderte dünne schwarze Würmer die Hauswand hoch"
@@ -25,3 +28,4 @@ de:
   - "Schwarzen geringelten Wurm mit Beinen angefasst, jetzt sind die Finger gelb"
   - "Im Kompost und im Rindenmulch lauter walzenförmige Tiere mit zwei Beinpaaren pro Ring"
   - "viele dunkle Tausendfüßer an der Hauswand"
+  - "Schwarze harte Würmer mit ganz vielen Beinchen kriechen nachts die Fassade hoch und ringeln sich ein"

@@ -11,6 +11,8 @@ en:
   - "Not a yellowjacket nest, there's no single entrance, just lots of separate tiny holes and gentle fuzzy insects"
   - "fox red velvety bee keeps disappearing into a cone of earth in the flower bed"
   - "In September the dry slope is alive with stripy furry bees digging, when the ivy is in flower"
+  - "Dozens of small dirt mounds with a pencil sized hole in each have appeared in the thin part of the lawn, with little bees low over them"
+  - "Bees are coming out of many separate holes in the sandy bank. They aren't aggressive."
 de:
   - "Lauter kleine Erdvulkane mit Loch im Rasen"
   - "Eine fuchsrote pelzige Biene verschwindet in einem bleistiftdicken Loch im Boden"
@@ -21,3 +23,4 @@ de:
   - "Im Kita-Sandkasten graben kleine Bienen einzelne Röhren, gestochen wurde keiner"
   - "Am sonnigen Hang Hunderte Löchlein, darüber summt es, nach vier Wochen ist immer alles vorbei"
   - "Kein gemeinsames Nest, sondern viele einzelne Erdkegel im Beet mit friedlichen braunen Brummerchen"
+  - "Im Sandkasten viele kleine Löcher mit Erdhäufchen, aus jedem guckt eine Biene"

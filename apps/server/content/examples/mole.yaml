@@ -14,6 +14,9 @@ en:
   - "mounds of dirt all over the lawn"
   - "raised soft tunnels running through the grass"
   - "I think it's a mole, the ground is squishy and pushed up in lines"
+  - "My yard feels soft underfoot, with winding humps where the sod is lifted"
+  - "Volcano shaped piles of soil with no opening keep popping up overnight"
+  - "Something is tunneling just below the surface and heaving the turf, the dog digs after it"
 de:
   - "Über Nacht lauter Erdhaufen auf dem Rasen"
   - "Hohe runde Hügel in einer Reihe, Loch mittig darunter, die Pflanzen sind heil"
@@ -26,3 +29,4 @@ de:
   - "Unser Rollrasen ist untergraben und sieht aus wie eine Vulkanlandschaft"
   - "Erdhügel im Rasen"
   - "vermutlich ein Maulwurf, jeden Tag neue Haufen"
+  - "Der Rasen ist voller frischer Erdkegel, ohne dass Pflanzen eingehen"

@@ -13,6 +13,8 @@ en:
   - "3/4 inch, spindle shaped body, they just stare at me from their bare nest on the porch ceiling"
   - "small open wasp nest under the eaves with a few wasps sitting on it"
   - "slender wasps with long legs building a comb on the porch ceiling or in the mailbox"
+  - "Brown wasps with thin waists rest on a gray comb hanging by a stalk from the door frame"
+  - "Each spring sluggish long-legged wasps turn up inside by the skylight"
 de:
   - "Kleine offene Wabe unterm Dachvorsprung, darauf sitzen ein paar Wespen"
   - "Schlanke schwarz-gelbe Tiere, die im Flug die langen Beine hängen lassen, ans Essen gehen sie nie"
@@ -24,3 +26,4 @@ de:
   - "Im Balkongeländer und am Dachfenster mehrere handtellergroße nackte Waben"
   - "Im Winter sitzen träge schlanke Wespen mit gelborangen Antennen auf dem Dachboden"
   - "kleine offene Wabe mit ein paar Wespen unter dem Dach"
+  - "Schlanke Wespen mit orangen Fühlern sitzen auf einer handtellergroßen Wabe ohne Hülle"

@@ -12,6 +12,7 @@ en:
   - "Small brown ants from the garage expansion joint are carrying off seeds and crumbs"
   - "3mm dark ants at the patio door threshold, not yellow, leave sand heaps outside"
   - "small brown ants making sand piles in the cracks of the sidewalk"
+  - "A dark patch on the sidewalk turned out to be thousands of tiny ants in a heap"
 de:
   - "Zwischen den Pflastersteinen lauter Sandhäufchen mit kleinen langsamen dunkelbraunen Ameisen"
   - "Auf dem Gehweg kämpfen hunderte winzige Ameisen in einem Knäuel"

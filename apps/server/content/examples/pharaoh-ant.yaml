@@ -11,6 +11,7 @@ en:
   - "Little reddish yellow ants living between folded towels, with white eggs, it's snowing outside"
   - "sugar ants? super small and tan with dark tail tip, all over the peanut butter, neighbors upstairs have them as well"
   - "Since moving into student halls I've had faint lines of tiny straw coloured ants going in and out of my laptop"
+  - "Almost transparent yellowish ants, barely visible, in the bathroom and kitchen of our condo even in winter. Spraying made it worse."
 de:
   - "Winzige gelbe Ameisen im Bad, mitten im Winter, fünfter Stock"
   - "Bernsteinfarbene Miniameisen mit dunklem Hinterteil kommen aus der Steckdose"

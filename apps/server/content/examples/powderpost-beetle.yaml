@@ -11,6 +11,7 @@ en:
   - "Wicker and rattan basket is turning to powder inside"
   - "The dining table is six months old, heated dry room, and something is boring out of it leaving cream coloured powder"
   - "new shovel handle riddled with pin holes and packed with floury dust"
+  - "Fine powder sifts from tiny new holes in the cabinets and a bamboo chair we bought last year"
 de:
   - "Im neuen Eichenparkett sind kleine Löcher mit puderfeinem Mehl"
   - "Aus dem Bambusregal rieselt Staub wie Babypuder"
@@ -21,3 +22,4 @@ de:
   - "Massivholztisch erst ein halbes Jahr alt und schon Bohrlöcher, Mehl fühlt sich an wie Talkum"
   - "Nach dem Verlegen vom Fertigparkett tauchen 1 mm Löcher im Lack auf"
   - "Rattankorb neu gekauft, lauter Mehlhäufchen und dünne braune Käferchen"
+  - "Aus dem neuen Parkett rieselt mehlfeiner Staub aus stecknadelgroßen Löchern"

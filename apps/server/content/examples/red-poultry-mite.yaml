@@ -11,6 +11,7 @@ en:
   - "Wiped under the roost bar after dark and the tissue came away streaked with blood"
   - "little dots walking across my phone screen in bed, we're being bitten, a dead chick was in the shutter box"
   - "Top floor flat, bites started when the pigeons were netted out, tiny greyish mites round the window frame"
+  - "The baby birds left the nest in the bathroom vent and now specks like pepper crawl on the wall and on us"
 de:
   - "Seit die Jungvögel überm Fenster ausgeflogen sind, krabbeln winzige graue Punkte auf meinen Armen"
   - "Unter den Sitzstangen im Hühnerstall rote und graue Klumpen, die sich bewegen"

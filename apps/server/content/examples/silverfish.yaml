@@ -15,6 +15,8 @@ en:
   - "little silver bugs on the bathroom floor"
   - "I think I have silverfish, found one in the tub"
   - "small grey wiggly insect in the sink that can't climb out"
+  - "Teardrop shaped, shiny gray, wiggles like a fish and slips under the baseboard when the light comes on"
+  - "Found in the light fixture and the tub, half an inch, soft, with two antennae and three bristles behind"
 de:
   - "Kleine silbrig glänzende Tierchen flitzen nachts über den Badboden"
   - "Licht an und schon schlängelt sich was Tropfenförmiges in die Fuge"
@@ -28,3 +30,4 @@ de:
   - "Silberfischchen im Badezimmer"
   - "kleine silberne Tierchen im Bad"
   - "ich glaube, das sind Silberfische, nachts auf dem Klo"
+  - "Nachts auf dem Klo flitzen glänzende längliche Tierchen in die Fugen"

@@ -15,6 +15,9 @@ en:
   - "irregular holes in the leaves overnight and shiny trails"
   - "silvery trails across the carpet and floor in the morning"
   - "slimy brown thing with no shell on the kitchen floor at night"
+  - "Seedlings vanish overnight and the bigger leaves have ragged smooth edged holes. I never see anything in the day."
+  - "Dried shiny streaks on the patio, the pots and the leaves"
+  - "Strawberries are hollowed out where they touch the ground, and it's been a wet spring"
 de:
   - "Dicke rotbraune Nacktschnecken fressen den ganzen Salat"
   - "Über Nacht sind alle Setzlinge weg, nur Schleimspuren im Beet"
@@ -26,4 +29,4 @@ de:
   - "Die Bierfalle ist jeden Morgen voll und die Zucchini trotzdem angefressen"
   - "Ziehen sich zum Klumpen zusammen, ziegelrot, sitzen in den Erdbeeren"
   - "Schnecken fressen meinen Salat"
-  - "morgens silbrige Spuren auf dem Küchenboden"
+  - "Die Tagetes sind über Nacht bis auf den Stiel weg, auf der Erde glitzert es"

@@ -13,6 +13,8 @@ en:
   - "Are these baby spiders? Hundreds, barely visible, wrapping the buds of my mini rose and it's dying"
   - "fine webs on my houseplant and tiny dots moving on them"
   - "leaves are speckled yellow and drying, with tiny mites underneath"
+  - "Leaves look sandblasted and bronze, and when I shake a branch over white paper tiny dots crawl"
+  - "Delicate webbing covers the tips of my tomato and rose plants in this hot dry weather"
 de:
   - "Feine Gespinste an der Zimmerpflanze, darin laufen winzige Pünktchen"
   - "Blätter ganz hell gesprenkelt wie mit Nadeln gestochen, unten staubig"
@@ -24,3 +26,4 @@ de:
   - "Nichts klebt, nichts fliegt, aber beim Besprühen vom Efeu sieht man lauter zarte Fäden und die Blätter bleichen aus"
   - "Babyspinnen an der Topfrose? Hunderte, kaum zu erkennen, die Knospen sind umwoben"
   - "feine Spinnweben an der Zimmerpflanze und winzige Punkte"
+  - "Die Blätter werden fahl und haben tausend helle Pünktchen, darunter hauchdünne Fäden"

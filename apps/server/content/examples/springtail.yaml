@@ -14,6 +14,9 @@ en:
   - "tiny jumping bugs in the bathroom sink"
   - "tiny white things hop in the soil of my plant when I water"
   - "masses of minute gray specks floating on the pool or puddles like soot, they jump"
+  - "Thousands of tiny gray bugs on the foundation and the door threshold after we put down mulch. They spring when you blow on them."
+  - "Purple-gray scum on the puddles and driveway turns out to be living, hopping specks"
+  - "They show up in the tub and around the overflow hole, 1/16 inch, slender, and flip away like fleas but don't bite"
 de:
   - "Beim Gießen hüpfen winzige weiße Tierchen auf der Blumenerde"
   - "Graue Pünktchen in der Dusche, die wegspringen, gestochen wird niemand"
@@ -25,3 +28,4 @@ de:
   - "In der Wurmkiste springen massenhaft weiße Pünktchen herum"
   - "Aus der nassen Silikonfuge kommen längliche Winzlinge mit Fühlern, die bei Berührung wegschnellen"
   - "winzige weiße Tierchen springen in der Blumenerde"
+  - "Auf dem Untersetzer schwimmen nach dem Gießen winzige weiße Striche, die hüpfen"

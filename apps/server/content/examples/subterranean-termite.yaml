@@ -15,6 +15,9 @@ en:
   - "are these termites? small white soft bugs in a rotten board on the ground"
   - "dark winged insects appear in the house for a few days each spring, drop their wings and walk in pairs"
   - "dirt tunnels on the foundation and the baseboard is hollow"
+  - "Hundreds of thin black bugs with long milky wings poured from a crack by the door this morning and were dead by evening"
+  - "Pulled up a landscape timber and it was full of creamy white ant-like insects, the wood eaten in layers and packed with dirt"
+  - "Brown crusty veins running up the basement wall to the joists"
 de:
   - "Bleistiftdicke Lehmröhren laufen an der Kellerwand hoch"
   - "weiße Ameisen in einem Brett das auf der Erde lag"

@@ -11,6 +11,7 @@ en:
   - "thin black bugs with a white band across the middle, 1/16 inch, on the peace lily, leaves turning rusty"
   - "Not fungus gnats, they stay on the leaves, look like tiny grains of rice, and the leaves go shiny and translucent"
   - "Pepper plants have scarred curled leaves and little dash shaped insects in every blossom"
+  - "Tiny slivers like splinters on the leaves of my monstera, which have gray scarred patches with black dots"
 de:
   - "Silbrige Flecken mit schwarzen Pünktchen auf den Monsterablättern"
   - "Winzige schwarze Striche krabbeln auf meinen Zimmerpflanzen"

@@ -15,6 +15,9 @@ en:
   - "I think these are carpet beetles, brown and white, about 3 mm"
   - "very small round bugs with a mottled back on the bedroom wall and curtains"
   - "keep finding tiny hard round bugs upstairs, they pull their legs in and play dead"
+  - "We keep finding these in the upstairs rooms, a few a day since March. Smaller than a sesame seed, oval, with tan and cream scales."
+  - "Speckled gray and orange beetle, no bigger than a pinhead, crawling slowly on the wall by my daughter's crib"
+  - "A dozen dead ones between the window and the screen. They look like miniature brown ladybugs."
 de:
   - "Winzige runde gescheckte Käfer auf der Fensterbank"
   - "Sieht aus wie ein Mini-Marienkäfer, aber matt und braun-weiß-gelb gemustert, höchstens 3 mm"
@@ -27,3 +30,4 @@ de:
   - "Die sind nicht in den Vorräten, nur an den Scheiben, rund und fleckig wie ein Wachtelei"
   - "winzige runde gescheckte Käfer auf der Fensterbank"
   - "vermutlich Teppichkäfer, braun-weiß gemustert"
+  - "Seit dem Frühjahr täglich zwei, drei kugelige Minikäfer an der Wand, braun mit hellen Wellenlinien"

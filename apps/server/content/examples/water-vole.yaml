@@ -13,6 +13,9 @@ en:
   - "round faced rodent swims across the pond and has holes in the bank, grass cropped short around them, smaller tail than a rat"
   - "small holes and surface runways in the lawn, plants chewed off at the roots"
   - "something tunnels in my beds and eats the bulbs and potatoes"
+  - "When the snow left there were narrow trails chewed through the lawn leading to golf ball sized holes"
+  - "Hostas wilt and lift right out with no roots left. Small round holes in the mulch nearby."
+  - "Bark gnawed all around the base of young fruit trees over the winter"
 de:
   - "Junger Apfelbaum umgekippt, die Wurzel ist wie angespitzt abgenagt"
   - "Flache Erdhaufen mit seitlichem Loch, Möhren von unten weggefressen"
@@ -24,3 +27,4 @@ de:
   - "Gang aufgegraben, hochoval, nach zwei Stunden war er wieder zugeschoben"
   - "Irgendwas hat sich von unten ins Hochbeet gebuddelt und die Rote Bete gefressen"
   - "Wühlmäuse fressen die Wurzeln im Gemüsebeet"
+  - "Der junge Apfelbaum wackelt, die Wurzeln sind wie ein Bleistift angespitzt"

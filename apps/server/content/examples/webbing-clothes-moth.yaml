@@ -15,6 +15,7 @@ en:
   - "small beige moths in the bedroom and holes in my sweaters"
   - "I think we have clothes moths, the wool rug has bald patches"
   - "tiny pale moths that run rather than fly when I open the closet"
+  - "The underside of the oriental rug is eaten bare under the sofa, with gritty crumbs and silky tubes"
 de:
   - "Winzige goldene Falter kommen aus dem Kleiderschrank"
   - "Löcher im Kaschmirpulli und abends flattert was kleines Strohgelbes durchs Schlafzimmer"
@@ -28,3 +29,4 @@ de:
   - "Motten im Schrank und Löcher in den Pullovern"
   - "kleine helle Motten im Schlafzimmer"
   - "ich vermute Kleidermotten im Wollteppich"
+  - "Im Kaschmirpulli sind Löcher und feine Gespinste, ein goldener Winzling flog auf"

@@ -12,6 +12,7 @@ en:
   - "Several on the sunny side of the house by the pines, slim, brown with fine white lines forming a diamond"
   - "Big loud flier crashed into the lamp, narrow body, checkered edges, back legs have a sort of fin"
   - "long brown bug with wide back legs in the house in winter, slow, flies with a buzz"
+  - "Reddish brown bug, nearly an inch, narrow with a small head and a white zigzag, smells piney. We get a few indoors each fall."
 de:
   - "Längliches braunes Insekt mit blattartig verbreiterten Hinterbeinen"
   - "Brummt laut beim Fliegen, rotbraun mit feinem weißem Zickzack, kam im Oktober rein"

@@ -14,6 +14,8 @@ en:
   - "roly polies in the garden and the basement"
   - "small gray segmented bugs under rocks and boards"
   - "oval gray bugs with many legs that curl into a ball when touched"
+  - "Little gray armored bugs like trilobites live in the mulch and nibble the strawberries and seedlings"
+  - "They tuck into a perfect little ball when the kids poke them"
 de:
   - "Graue gepanzerte Tierchen mit vielen Beinen unter den Blumentöpfen"
   - "Sehen aus wie kleine Gürteltiere und liegen vertrocknet an der Terrassentür"
@@ -26,3 +28,4 @@ de:
   - "Am morschen Brennholz sitzen massenhaft ovale, quer gegliederte graue Tiere"
   - "Asseln im Keller"
   - "graue Tierchen mit Panzer unter dem Blumentopf"
+  - "Im Keller liegen graue ovale Panzertierchen mit vielen Beinchen an der feuchten Wand"

@@ -6,4 +6,5 @@ names:
 caption: { en: "Dark, narrow, jumps", de: "Dunkel, schmal, springt" }
 typical_traits: [flea, jumping, dark, black, brown, pet, bites, ankle-bites, pet-scratching,
   pepper-specks, itching, carpet, pet-bedding]
-possible_traits: [red-brown, hard-shell, flat, shiny, bed, living-room, skin, blood, fast, wool]
+possible_traits: [red-brown, hard-shell, flat, shiny, bed, living-room, skin, blood, fast, wool,
+  eggs]

@@ -4,4 +4,4 @@ names:
   de: [Taube, Tauben]
 caption: { en: Nests on balconies and ledges, de: Brütet auf Balkonen und Simsen }
 typical_traits: [bird, balcony, nest, droppings, grey]
-possible_traits: [attic, eaves, flying, window, facade, white]
+possible_traits: [attic, eaves, flying, window, facade, white, eggs]

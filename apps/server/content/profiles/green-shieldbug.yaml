@@ -5,4 +5,4 @@ names:
 caption: { en: Plain green shield, de: Einfarbig grüner Schild }
 typical_traits: [true-bug, shield-shaped, green]
 possible_traits: [vegetables, garden, smells-crushed, leaves, balcony, window, shrub, flying, flat,
-  beetle, slow, brown, spotted, fruit]
+  beetle, slow, brown, spotted, fruit, eggs]

@@ -6,4 +6,4 @@ names:
 caption: { en: "Brown, with plain legs", de: "Braun, Beine ohne Ringe" }
 typical_traits: [mosquito, flying, winged, whining, bites, night, standing-water, bedroom, itching]
 possible_traits: [gnat, brown, grey, long-legs, slender, buzzing, garden, balcony, cellar, ceiling,
-  blood, snout, sting, swarming, bed, tan, larva]
+  blood, snout, sting, swarming, bed, tan, larva, eggs]

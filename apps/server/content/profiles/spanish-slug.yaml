@@ -6,5 +6,5 @@ names:
 caption: { en: "Plain brown or orange, no shell", de: "Einfarbig braun bis orange, ohne Haus" }
 typical_traits: [slug, slime, eaten-plants, vegetables, garden, night, damp, brown]
 possible_traits: [orange, red-brown, red, holes, leaves, flowers, balcony, under-objects, slow,
-  lawn, kitchen, cellar, black, grey, plump]
+  lawn, kitchen, cellar, black, grey, plump, eggs]
 body_size_mm: [25, 140]

@@ -2,8 +2,8 @@
 
 from rapidfuzz import fuzz, process
 
+from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.language import LANGUAGES
-from cranny.advisor.messages import format_message
 from cranny.advisor.questions import Question
 from cranny.advisor.state import NONE_OF_THESE, NOT_SURE, AskedQuestion
 from cranny.advisor.tokens import split_words
@@ -24,12 +24,12 @@ def build_question_reply(
 ) -> QuestionReply:
     options = [question.options[option_id] for option_id in asked.option_ids]
     return QuestionReply(
-        introduction=format_message(introduction_id, locale),
+        introduction=format_text(introduction_id, locale),
         text=question.definition.text.get(locale),
         options=[
             *(AnswerOption(option.text.get(locale), option.plate) for option in options),
-            AnswerOption(format_message("none-of-these", locale)),
-            AnswerOption(format_message("not-sure", locale)),
+            AnswerOption(format_text("none-of-these", locale)),
+            AnswerOption(format_text("not-sure", locale)),
         ],
         number=number,
     )

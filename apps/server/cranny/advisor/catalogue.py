@@ -25,6 +25,9 @@ class Catalogue:
         self.other_index = self.indices[OTHER_ID]
         self.off_topic_index = self.indices[OFF_TOPIC_ID]
         self.is_pest = np.array([hypothesis.category == "pest" for hypothesis in hypotheses])
+        self.has_profile = np.array(
+            [float(bool(item.sheet or item.unlisted)) for item in hypotheses]
+        )
         self.needs_caution = np.array([hypothesis.needs_caution for hypothesis in hypotheses])
         species_ids = np.array([hypothesis.species_id for hypothesis in hypotheses])
         self.is_same_species: NDArray[np.bool_] = species_ids[:, None] == species_ids[None, :]
@@ -87,4 +90,5 @@ def _read_sheet_traits(hypothesis: Hypothesis, parser: DescriptionParser) -> lis
 
 def _stack_log_ranges(ranges: Iterable[SizeRange | None]) -> Vector:
     """Returns rows of lower and upper bounds, which are NaN where a range is unknown."""
-    return np.log(np.array([size_range or (np.nan, np.nan) for size_range in ranges])).T
+    bounds: Vector = np.log([size_range or (np.nan, np.nan) for size_range in ranges])
+    return bounds.T

@@ -48,6 +48,15 @@ def has_specific_clue(description: Description) -> bool:
     return bool(description.names or list_traits_in_groups(description, groups))
 
 
+def is_informative(description: Description) -> bool:
+    """True when the text is worth acting on by itself."""
+    has_symptom = bool(list_traits_in_groups(description, ["symptom"]))
+    has_kind = "kind" in map(get_trait_group, description.traits)
+    return (
+        has_symptom or has_kind or has_specific_clue(description) or count_clues(description) >= 2
+    )
+
+
 def is_sign_only(description: Description) -> bool:
     """True when the user reports traces and has probably not seen the animal."""
     if UNSEEN_TRAIT in description.asserted_traits:

@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 
-from cranny.advisor.dialogue import Dialogue, Message
+from cranny.advisor.dialogue import Dialogue
 from cranny.advisor.evidence import add_rejection
 from cranny.advisor.hypotheses import Species
+from cranny.advisor.message import Message
 from cranny.advisor.policy import Outcome, Policy
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.signals import load_signal_detector

@@ -67,13 +67,14 @@ class Hypothesis:
         return names
 
     def list_sheet_texts(self, language: Locale) -> list[str]:
-        """Returns the parts of the sheet that describe what a user finds."""
+        """Returns the parts of the sheet that describe a find, or without a sheet the names."""
         if not self.sheet:
-            return []
+            return self.profile.names.get(language)
         return [
             ", ".join([self.sheet.name.get(language), *self.sheet.search_terms.get(language)]),
             self.sheet.appearance.get(language),
             self.sheet.signs.get(language),
+            self.sheet.cause.get(language),
         ]
 
 

@@ -7,7 +7,7 @@ from typing import Literal, NamedTuple
 
 from cranny.advisor.language import load_language_rules
 from cranny.advisor.tokens import split_words, stem_word
-from cranny.advisor.traits import TraitGroup, get_trait_group, load_traits
+from cranny.advisor.traits import TraitGroup, load_traits
 from cranny.localization import Locale
 
 _COMPOUND_CACHE_SIZE = 8192
@@ -19,11 +19,12 @@ _MIN_SOLE_PART_LENGTH = 5
 class Meaning(NamedTuple):
     role: Literal["trait", "absent_trait", "name", "suspicion", "comparison", "neutral"]
     id: str = ""
+    group: TraitGroup | None = None
 
     @property
     def is_identity(self) -> bool:
         """True when it says what the animal is, which users guess and do not observe."""
-        return self.role == "name" or get_trait_group(self.id) == "kind"
+        return self.role == "name" or self.group == "kind"
 
 
 class Match(NamedTuple):
@@ -35,7 +36,7 @@ class Match(NamedTuple):
         return any(meaning.role == role for meaning in self.meanings)
 
     def has_group(self, *groups: TraitGroup) -> bool:
-        return any(get_trait_group(meaning.id) in groups for meaning in self.meanings)
+        return any(meaning.group in groups for meaning in self.meanings)
 
     @property
     def is_identity(self) -> bool:
@@ -52,9 +53,9 @@ def _list_fixed_phrases(language: Locale) -> Iterable[tuple[str, Meaning]]:
     yield from ((phrase, Meaning("comparison")) for phrase in rules.comparison_prefixes)
     for trait_id, trait in load_traits().items():
         for phrase in trait.definition.get(language):
-            yield phrase, Meaning("trait", trait_id)
+            yield phrase, Meaning("trait", trait_id, trait.group)
         for phrase in trait.definition.absent.get(language):
-            yield phrase, Meaning("absent_trait", trait_id)
+            yield phrase, Meaning("absent_trait", trait_id, trait.group)
 
 
 def _add_meaning(index: PhraseIndex, key: tuple[str, ...], meaning: Meaning) -> None:
@@ -64,11 +65,13 @@ def _add_meaning(index: PhraseIndex, key: tuple[str, ...], meaning: Meaning) -> 
 
 def _resolve_ambiguous_kinds(matches: list[Match]) -> list[Match]:
     """Reads "fly" as a behaviour when the text names another animal, as in "the beetles fly"."""
-    if not any(match.is_identity and not match.has_group("behaviour") for match in matches):
+    identities = [match for match in matches if match.is_identity]
+    ambiguous = [match for match in identities if match.has_group("behaviour")]
+    if len(ambiguous) in (0, len(identities)):
         return matches
     return [
         match._replace(meanings=tuple(m for m in match.meanings if not m.is_identity))
-        if match.has_group("behaviour")
+        if match in ambiguous
         else match
         for match in matches
     ]
@@ -99,8 +102,13 @@ class Lexicon:
         matches = []
         start = 0
         while start < len(tokens):
-            match = self._match_phrase(tokens, stems, start)
-            if not match and (meanings := self._split_compound(tokens[start])):
+            is_phrase_start = stems[start] in self._max_length_by_stem
+            match = self._match_phrase(tokens, stems, start) if is_phrase_start else None
+            if (
+                not match
+                and self._rules.has_compounds
+                and (meanings := self._split_compound(tokens[start]))
+            ):
                 match = Match(start, start + 1, meanings)
             if match:
                 matches.append(match)
@@ -109,8 +117,7 @@ class Lexicon:
 
     def _find_compound_meanings(self, word: str) -> tuple[Meaning, ...]:
         """Returns the meanings of both parts of a compound, or else of one long part."""
-        is_candidate = len(word) >= _MIN_COMPOUND_LENGTH and word not in self._rules.stop_words
-        if not self._rules.has_compounds or not is_candidate:
+        if len(word) < _MIN_COMPOUND_LENGTH or word in self._rules.stop_words:
             return ()
         long_head: tuple[Meaning, ...] = ()
         long_modifier: tuple[Meaning, ...] = ()
@@ -139,7 +146,7 @@ class Lexicon:
     def _match_phrase(
         self, tokens: Sequence[str], stems: Sequence[str], start: int
     ) -> Match | None:
-        max_end = min(len(tokens), start + self._max_length_by_stem.get(stems[start], 0))
+        max_end = min(len(tokens), start + self._max_length_by_stem[stems[start]])
         for end in range(max_end, start, -1):
             # An exact phrase takes precedence, which separates "flies" from "flying".
             meanings = self._by_words.get(tuple(tokens[start:end]))

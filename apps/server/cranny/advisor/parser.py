@@ -73,10 +73,10 @@ def _collect_mentions(
     traits: dict[str, Polarity] = {}
     names: dict[str, Polarity] = {}
     for match, polarity in zip(matches, polarities, strict=True):
-        for role, mention_id in match.meanings:
-            mentions = names if role == "name" else traits
-            if mention_id and mentions.get(mention_id) != "asserted":
-                mentions[mention_id] = _resolve_polarity(Meaning(role, mention_id), polarity)
+        for meaning in match.meanings:
+            mentions = names if meaning.role == "name" else traits
+            if meaning.id and mentions.get(meaning.id) != "asserted":
+                mentions[meaning.id] = _resolve_polarity(meaning, polarity)
     return traits, names
 
 

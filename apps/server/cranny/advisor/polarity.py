@@ -89,11 +89,21 @@ def _find_denied_indices(
             continue  # The negation is part of a phrase such as "no legs" or "no idea".
         following = _find_following_indices(tokens, matches, position, next_index, rules)
         denied_indices.update(following)
-        if not following and next_index > 0 and token in rules.postfix_negations:
-            gap = tokens[matches[next_index - 1].end : position]
-            if _is_in_scope(gap, _POSTFIX_SCOPE_LENGTH, frozenset()):
-                denied_indices.add(next_index - 1)
+        if not following and token in rules.postfix_negations:
+            denied_indices.update(_find_preceding_index(tokens, matches[:next_index], position))
     return denied_indices
+
+
+def _find_preceding_index(
+    tokens: Sequence[str], matches: Sequence[Match], position: int
+) -> list[int]:
+    """Returns the phrase that a trailing negation denies, skipping a subject like "Tiere"."""
+    indices = [index for index, match in enumerate(matches) if not match.has_group("context")]
+    return [
+        index
+        for index in indices[-1:]
+        if _is_in_scope(tokens[matches[index].end : position], _POSTFIX_SCOPE_LENGTH, frozenset())
+    ]
 
 
 def _find_following_indices(

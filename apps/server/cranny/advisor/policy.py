@@ -12,8 +12,8 @@ from cranny.advisor.belief import (
 )
 from cranny.advisor.bites import build_bites_reply, has_unexplained_bites, may_have_seen_animal
 from cranny.advisor.description import count_clues, has_specific_clue
+from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.hypotheses import Hypothesis
-from cranny.advisor.messages import format_message
 from cranny.advisor.questions import QuestionBank
 from cranny.advisor.results import build_identification, is_photo_only, select_alternatives
 from cranny.advisor.scoring import DescriptionScorer
@@ -67,18 +67,20 @@ class Policy:
             return state.update(result=result), [_describe_unlisted(hypothesis, context)]
         if self._is_unchanged(state.result, result):
             is_unsure = bool(state.answers) and state.answers[-1].choice == NOT_SURE
-            message_id = "result-unchanged-unsure" if is_unsure else "result-unchanged"
+            text_id = "result-unchanged-unsure" if is_unsure else "result-unchanged"
             name = hypothesis.get_name(context.locale)
-            return state, [TextReply(format_message(message_id, context.locale, name=name))]
+            return state, [TextReply(format_text(text_id, context.locale, name=name))]
         identification = build_identification(index, belief, state, self.questions, context.locale)
         state, question_replies = self._offer_question(index, belief, state, context)
         return state.update(result=result), [identification, *question_replies]
 
-    def repeat_question(self, state: ConversationState, context: Context) -> Outcome | None:
+    def repeat_question(
+        self, state: ConversationState, context: Context, introduction_id: str
+    ) -> Outcome | None:
         asked = state.pending_question
         if asked is None or self.questions.find_question(asked) is None:
             return None
-        return self._present(asked, state, context, "question-repeated", state.question_count)
+        return self._present(asked, state, context, introduction_id, state.question_count)
 
     def _is_unchanged(self, previous: Result | None, result: Result) -> bool:
         previous_pest = self._catalogue.get_pest(previous.pest_id) if previous else None
@@ -110,7 +112,11 @@ class Policy:
             for other in select_alternatives(index, belief, state)
             if self._is_costly_rival(index, other, belief, state)
         ]
-        if not rivals or state.optional_question_count >= _MAX_OPTIONAL_QUESTION_COUNT:
+        is_budget_spent = (
+            state.question_count >= MAX_QUESTION_COUNT
+            or state.optional_question_count >= _MAX_OPTIONAL_QUESTION_COUNT
+        )
+        if not rivals or is_budget_spent:
             return state, []
         # Equal weights make the question separate the rivals, however unlikely they are.
         weights = np.zeros(len(self._catalogue))
@@ -185,6 +191,6 @@ def _decline_bites(state: ConversationState, context: Context) -> Outcome:
 def _describe_unlisted(hypothesis: Hypothesis, context: Context) -> TextReply:
     locale = context.locale
     if not hypothesis.unlisted:
-        return TextReply(format_message("unlisted-unknown", locale))
+        return TextReply(format_text("unlisted-unknown", locale))
     name, advice = hypothesis.get_name(locale), hypothesis.unlisted.advice.get(locale)
-    return TextReply(format_message("unlisted-named", locale, name=name, advice=advice))
+    return TextReply(format_text("unlisted-named", locale, name=name, advice=advice))

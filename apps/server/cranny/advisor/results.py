@@ -2,9 +2,8 @@
 
 from cranny.advisor.belief import Belief, get_band
 from cranny.advisor.catalogue import POSSIBLE_STRENGTH
-from cranny.advisor.description import GENERIC_ANIMAL_TRAIT
+from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.hypotheses import Hypothesis
-from cranny.advisor.messages import format_message
 from cranny.advisor.questions import QuestionBank, get_caption
 from cranny.advisor.state import ConversationState
 from cranny.advisor.traits import get_trait_group, load_traits
@@ -31,7 +30,7 @@ def build_identification(
         confidence=confidence,
         band=band,
         is_most_likely=band == "low" and not is_chosen,
-        text=format_message(
+        text=format_text(
             "result-chosen" if is_chosen else f"result-{band}", locale, name=pest.get_name(locale)
         ),
         matched_traits=_list_matched_traits(index, belief, state, questions, locale),
@@ -92,9 +91,9 @@ def _list_matched_traits(
     description = state.description
     labels = []
     if state.photo_log_ratios.get(pest.id, 0) > 0:
-        labels.append(format_message("matched-photo", locale))
+        labels.append(format_text("matched-photo", locale))
     if catalogue.is_same_species[index, catalogue.find_indices(description.asserted_names)].any():
-        labels.append(format_message("matched-name", locale))
+        labels.append(format_text("matched-name", locale))
     for answer in state.answers:
         question = questions.find_question(answer)
         is_option = question and answer.choice in answer.option_ids
@@ -108,15 +107,20 @@ def _list_matched_traits(
     if size_mm and pest.body_size_mm:
         low, high = pest.body_size_mm
         if low / _SIZE_MATCH_FACTOR <= size_mm <= high * _SIZE_MATCH_FACTOR:
-            labels.append(format_message("matched-size", locale, size_mm=max(1, round(size_mm))))
+            labels.append(format_text("matched-size", locale, size_mm=max(1, round(size_mm))))
     strengths = catalogue.trait_strengths
     trait_ids = [
         trait_id
         for trait_id in description.asserted_traits
-        if trait_id != GENERIC_ANIMAL_TRAIT
-        and get_trait_group(trait_id)
+        if get_trait_group(trait_id) not in (None, "context")
         and strengths[trait_id][index] >= POSSIBLE_STRENGTH
     ]
     trait_ids.sort(key=lambda trait_id: strengths[trait_id].mean() / strengths[trait_id][index])
     labels += [load_traits()[trait_id].definition.label.get(locale) for trait_id in trait_ids]
-    return list(dict.fromkeys(labels))[:_MAX_MATCHED_TRAITS]
+    # "Flour" makes "Flour and grains" redundant.
+    distinct = [
+        label
+        for position, label in enumerate(labels)
+        if not any(earlier in label for earlier in labels[:position])
+    ]
+    return distinct[:_MAX_MATCHED_TRAITS]

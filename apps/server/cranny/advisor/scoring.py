@@ -8,11 +8,12 @@ import numpy as np
 from pydantic import RootModel
 
 from cranny.advisor.catalogue import Catalogue, Vector
-from cranny.advisor.description import has_animal_evidence
+from cranny.advisor.description import count_clues, has_animal_evidence
 from cranny.advisor.hypotheses import Hypothesis, Species, build_hypotheses
 from cranny.advisor.language import LANGUAGES
 from cranny.advisor.parser import DescriptionParser
 from cranny.advisor.priors import Priors
+from cranny.advisor.profile import SpeciesProfile
 from cranny.advisor.state import Description
 from cranny.advisor.text_model import TextModel
 from cranny.advisor.trait_model import TraitModel
@@ -22,6 +23,14 @@ from cranny.content_files import read_content_file
 from cranny.localization import Locale
 
 CALIBRATION_PATH = ADVISOR_DIRECTORY / "calibration.yaml"
+_TYPICAL_PSEUDO_COUNT = 3
+_BREVITY_FEATURES = (
+    "log_prior",
+    "asserted_name",
+    "suspected_name",
+    "ngram_log_ratio",
+    "concept_log_ratio",
+)
 
 
 class CalibrationFile(RootModel[dict[str, float]]):
@@ -40,8 +49,15 @@ def _list_training_texts(hypothesis: Hypothesis, language: Locale) -> list[str]:
 def _list_corpus_texts(hypothesis: Hypothesis, language: Locale) -> list[str]:
     texts = _list_training_texts(hypothesis, language)
     if sheet := hypothesis.sheet:
-        texts += [text.get(language) for text in (sheet.cause, sheet.control, sheet.risk_to_people)]
+        texts += [text.get(language) for text in (sheet.control, sheet.risk_to_people)]
     return texts
+
+
+def _describe_profile(profile: SpeciesProfile) -> list[Description]:
+    """Returns pseudo-examples, which smooth the trait counts of the few real ones."""
+    typical = Description(traits=dict.fromkeys(profile.typical_traits, "asserted"))
+    possible = Description(traits=dict.fromkeys(profile.possible_traits, "asserted"))
+    return [typical] * _TYPICAL_PSEUDO_COUNT + [possible]
 
 
 class DescriptionScorer:
@@ -70,6 +86,11 @@ class DescriptionScorer:
             for language in LANGUAGES
             for text in _list_training_texts(hypothesis, language)
         ]
+        documents += [
+            (index, description)
+            for index, hypothesis in enumerate(hypotheses)
+            for description in _describe_profile(hypothesis.profile)
+        ]
         self._text_model = TextModel(documents, len(hypotheses))
 
     def describe_text(self, text: str, locale: Locale) -> Description:
@@ -85,10 +106,16 @@ class DescriptionScorer:
         # description that fits no species well is about something else.
         word_count = math.sqrt(len(description.stems))
         trait_count = math.sqrt(len(description.asserted_traits))
-        return {
+        features = {
             "log_prior": np.log(self.priors.calculate_prior(description, context)),
             **self.trait_model.calculate_features(description),
             **self._text_model.calculate_features(description),
+        }
+        # With few clues, the prior and a stated name count for more and the examples for less.
+        brevity = 1 / max(1, count_clues(description))
+        return {
+            **features,
+            **{f"{name}_when_brief": features[name] * brevity for name in _BREVITY_FEATURES},
             "unlisted": is_unlisted,
             "other": is_other,
             "other_word_count": is_other * word_count,
@@ -103,4 +130,5 @@ class DescriptionScorer:
         """Returns unnormalised log probabilities."""
         weights = load_feature_weights()
         features = self.calculate_features(description, context)
-        return np.array([weights[name] for name in features]) @ np.array(list(features.values()))
+        weighted = (weights[name] * values for name, values in features.items())
+        return sum(weighted, np.zeros(len(self.catalogue)))

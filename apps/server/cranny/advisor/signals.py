@@ -3,7 +3,8 @@
 A signal is a named list of regular expressions in `content/advisor/signals/*.yaml`. They run on
 the normalised tokens joined by spaces, in both languages at once, so that an emergency never
 depends on language detection. In a pattern, "<" and ">" are the start and the end of the message,
-and " ... " stands for up to four words without a negation.
+" ... " stands for up to four words without a negation, and "@id@" for the patterns of another
+signal.
 """
 
 import re
@@ -19,6 +20,12 @@ from cranny.content_files import ContentModel, read_content_file
 
 _NEGATION_SCOPE_LENGTH = 3
 _TRAILING_NEGATION = re.compile(r"(?: \w+){0,3} (?:keine?|nicht) [.,;!>]")
+_DENIED_LIST_START = re.compile(
+    r" (?:no|without|kein\w*|ohne|weder)(?:(?: \w+){1,3} (,|n?or|oder|noch))+$"
+)
+_DENIED_LIST_END = re.compile(r"(?: ,(?: \w+){1,3})* (?:n?or|oder|noch) ")
+_REFERENCE = re.compile(r"@([a-z-]+)@")
+_LOOK_BEHIND_LENGTH = 80
 
 
 class SignalDefinition(ContentModel):
@@ -42,11 +49,14 @@ class SignalDetector:
         self._negations = frozenset().union(*(rule.negations for rule in rules))
         self._terminators = frozenset().union(*(rule.scope_terminators for rule in rules))
         gap = rf"(?: (?!(?:{'|'.join(sorted(self._negations))})\b)\w+){{0,4}}? "
+
+        def expand_patterns(signal_id: str) -> str:
+            source = "|".join(definitions[signal_id].patterns).replace(" ... ", gap)
+            return f"(?:{_REFERENCE.sub(lambda match: expand_patterns(match[1]), source)})"
+
         self._patterns = {
-            signal_id: re.compile(
-                rf" (?:{'|'.join(definition.patterns).replace(' ... ', gap)})(?= |$)"
-            )
-            for signal_id, definition in definitions.items()
+            signal_id: re.compile(rf" {expand_patterns(signal_id)}(?= |$)")
+            for signal_id in definitions
         }
 
     @property
@@ -68,8 +78,14 @@ class SignalDetector:
     def _is_denied(self, match: re.Match[str]) -> bool:
         if _TRAILING_NEGATION.match(match.string, match.end()):
             return True
-        preceding = match.string[: match.start()].rsplit(" ", _NEGATION_SCOPE_LENGTH)[1:]
-        for token in reversed(preceding):
+        before = match.string[max(0, match.start() - _LOOK_BEHIND_LENGTH) : match.start()]
+        # "No rash, dizziness or nausea" denies every item, but "no pen, dizziness" does not.
+        list_start = _DENIED_LIST_START.search(before)
+        if list_start and (
+            list_start[1] != "," or _DENIED_LIST_END.match(match.string, match.end())
+        ):
+            return True
+        for token in reversed(before.split()[-_NEGATION_SCOPE_LENGTH:]):
             if token in self._terminators or not token.isalpha():
                 return False
             if token in self._negations:

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Callable, Mapping, Sequence
+from functools import lru_cache
 from itertools import chain
 
 import numpy as np
@@ -11,9 +12,11 @@ from cranny.advisor.parser import POLARITY_PREFIXES
 from cranny.advisor.state import Description
 
 _NGRAM_LENGTH = 4
-_BACKGROUND_WEIGHT = 2.0
-_PSEUDO_COUNT = 1.0
-_DAMPING_EXPONENT = 0.5
+_BACKGROUND_WEIGHT = 1.0
+"""How much a class's term rates are smoothed with the overall rates."""
+_PSEUDO_COUNT = 3.0
+"""Added to each overall count, so that a term seen once is not decisive."""
+_DAMPING_OFFSET = 4
 
 
 def list_words(description: Description) -> list[str]:
@@ -23,13 +26,16 @@ def list_words(description: Description) -> list[str]:
     ]
 
 
+@lru_cache(maxsize=32_768)
+def _split_ngrams(stem: str) -> tuple[str, ...]:
+    padded = f" {stem} "
+    starts = range(len(padded) - _NGRAM_LENGTH + 1)
+    return tuple(padded[start : start + _NGRAM_LENGTH] for start in starts)
+
+
 def list_character_ngrams(description: Description) -> list[str]:
-    padded_stems = [f" {stem} " for stem in description.stems if stem.isalpha()]
-    return [
-        stem[start : start + _NGRAM_LENGTH]
-        for stem in padded_stems
-        for start in range(len(stem) - _NGRAM_LENGTH + 1)
-    ]
+    """Uses only asserted words, which have no prefix."""
+    return [ngram for stem in description.stems if stem.isalpha() for ngram in _split_ngrams(stem)]
 
 
 def list_concepts(description: Description) -> list[str]:
@@ -78,7 +84,7 @@ class TermModel:
         offsets = self._term_offsets
         cells = np.concatenate([np.arange(offsets[row], offsets[row + 1]) for row in rows])
         totals = np.bincount(self._cell_classes[cells], self._log_ratios[cells], self._class_count)
-        return totals / math.pow(len(unique_terms), _DAMPING_EXPONENT)
+        return totals / math.sqrt(len(unique_terms) + _DAMPING_OFFSET)
 
 
 class TextModel:

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Mapping
 
-from cranny.advisor.messages import format_message
+from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.types import Context, TextReply
 from cranny.pests.sheet import PestSheet, Step
 
@@ -16,31 +16,29 @@ def _list_steps(steps: list[Step], context: Context) -> str:
 
 
 def _describe_law(sheet: PestSheet, context: Context) -> str:
-    message_id = "wasp-nest" if "wasp-nest" in sheet.legal_notice_ids else sheet.legal_status
-    sentences = [format_message(f"legal-{message_id}", context.locale)]
+    text_id = "wasp-nest" if "wasp-nest" in sheet.legal_notice_ids else sheet.legal_status
+    sentences = [format_text(f"legal-{text_id}", context.locale)]
     if sheet.legal_notice_ids:
-        sentences.append(format_message("legal-see-notice", context.locale))
+        sentences.append(format_text("legal-see-notice", context.locale))
     if context.country != "DE":
-        sentences.append(format_message("legal-abroad", context.locale))
+        sentences.append(format_text("legal-abroad", context.locale))
     return " ".join(sentences)
 
 
 def _describe_tenancy(_sheet: PestSheet, context: Context) -> str:
-    return format_message(
-        "tenancy-germany" if context.country == "DE" else "tenancy", context.locale
-    )
+    return format_text("tenancy-germany" if context.country == "DE" else "tenancy", context.locale)
 
 
 def _describe_products(sheet: PestSheet, context: Context) -> str:
     if sheet.verdict == "harmless":
-        return format_message("products-harmless", context.locale)
-    message_id = "products-protected" if sheet.is_protected else "products"
-    return f"{sheet.control.get(context.locale)} {format_message(message_id, context.locale)}"
+        return format_text("products-harmless", context.locale)
+    text_id = "products-protected" if sheet.is_protected else "products"
+    return f"{sheet.control.get(context.locale)} {format_text(text_id, context.locale)}"
 
 
 # Each key is a signal. The order is the order of precedence.
 _TOPICS: Mapping[str, Callable[[PestSheet, Context], str]] = {
-    "topic-product-safety": lambda _, context: format_message("product-safety", context.locale),
+    "topic-product-safety": lambda _, context: format_text("product-safety", context.locale),
     "topic-tenancy": _describe_tenancy,
     "topic-law": _describe_law,
     "topic-professional": lambda sheet, context: sheet.professional_help.get(context.locale),
@@ -78,7 +76,7 @@ def answer_topics(sheet: PestSheet, signals: set[str], context: Context) -> Text
 
 def build_unanswered_reply(context: Context) -> TextReply:
     return TextReply(
-        text=format_message("unanswered", context.locale),
-        quick_replies=[format_message(id_, context.locale) for id_ in _SUGGESTION_IDS],
+        text=format_text("unanswered", context.locale),
+        quick_replies=[format_text(id_, context.locale) for id_ in _SUGGESTION_IDS],
         is_unanswered=True,
     )

@@ -52,9 +52,13 @@ class TraitModel:
                 scores["denied_trait"].append(is_typical.astype(float))
             elif polarity == "asserted":
                 scores[f"{group}_trait"].append(self.trait_scores[trait_id])
+                is_missing = self._catalogue.trait_strengths[trait_id] == 0
+                scores[f"{group}_mismatch"].append(is_missing * self._catalogue.has_profile)
             elif group == "kind":
                 scores[f"{polarity}_kind"].append(self.trait_scores[trait_id])
-        feature_names = [f"{group}_trait" for group in TRAIT_GROUPS]
+        feature_names = [
+            f"{group}_{outcome}" for group in TRAIT_GROUPS for outcome in ("trait", "mismatch")
+        ]
         # Traits of one group are correlated, so their sum is damped.
         return {
             name: sum(scores[name], np.zeros(len(self._catalogue)))

@@ -6,7 +6,7 @@ from pathlib import Path
 
 import numpy as np
 import yaml
-from scipy.optimize import minimize
+from scipy.optimize import minimize, minimize_scalar
 
 from cranny.advisor.belief import apply_softmax
 from cranny.advisor.catalogue import Vector
@@ -14,59 +14,78 @@ from cranny.advisor.scoring import CALIBRATION_PATH
 from evaluation.text.cases import CASES_DIRECTORY, read_cases, read_species
 from evaluation.text.samples import Sample, generate_case_samples, generate_example_samples
 
-_CASE_SHARE = 0.5
-"""The labelled cases are few but closer to real messages, so they get this share of the weight."""
 _L2_PENALTY = 1e-4
 _HEADER = "# Feature weights, written by `python -m evaluation.text.calibrate`.\n"
 
 
-def fit_weights(groups: Sequence[tuple[Sequence[Sample], float]]) -> dict[str, float]:
-    """Fits a conditional logit model. `groups` pairs samples with their share of the weight."""
-    samples = [sample for group, _ in groups for sample in group]
-    group_weights = [
-        (np.array([sample.weight for sample in group]), share) for group, share in groups
-    ]
-    sample_weights = np.concatenate(
-        [share * values / values.sum() for values, share in group_weights]
-    )
-    features = np.array([list(sample.features.values()) for sample in samples], dtype=np.float32)
-    is_accepted = np.array([sample.is_accepted for sample in samples])
-    offsets = np.where([sample.is_excluded for sample in samples], -np.inf, 0)
+class ConditionalLogit:
+    """The loss of a log-linear model over groups of samples. Every group has the same weight."""
 
-    def calculate_loss(weights: Vector) -> tuple[float, Vector]:
-        probabilities = apply_softmax(weights.astype(np.float32) @ features + offsets)
-        accepted = probabilities * is_accepted
-        totals = accepted.sum(axis=1)
-        residuals = (probabilities - accepted / totals[:, None]) * sample_weights[:, None]
-        gradient = (features @ residuals.astype(np.float32)[:, :, None]).sum(
-            axis=(0, 2), dtype=float
+    def __init__(self, groups: Sequence[Sequence[Sample]]) -> None:
+        samples = [sample for group in groups for sample in group]
+        group_weights = [np.array([sample.weight for sample in group]) for group in groups]
+        self.feature_names = list(samples[0].features)
+        self._sample_weights = np.concatenate([values / values.sum() for values in group_weights])
+        self._sample_weights /= len(groups)
+        self._features = np.array(
+            [list(sample.features.values()) for sample in samples], np.float32
         )
-        loss = -sample_weights @ np.log(totals) + _L2_PENALTY * weights @ weights
-        return float(loss), gradient + 2 * _L2_PENALTY * weights
+        self._is_accepted = np.array([sample.is_accepted for sample in samples])
+        self._offsets = np.where([sample.is_excluded for sample in samples], -np.inf, 0)
 
-    solution = minimize(calculate_loss, np.zeros(features.shape[1]), jac=True, method="L-BFGS-B")
-    print(f"Log loss {solution.fun:.3f} on {len(samples)} samples")
-    return {
-        name: round(float(value), 3)
-        for name, value in zip(samples[0].features, solution.x, strict=True)
-    }
+    def calculate_loss(self, weights: Vector) -> tuple[float, Vector]:
+        """Returns the penalised log loss and its gradient."""
+        probabilities = apply_softmax(weights.astype(np.float32) @ self._features + self._offsets)
+        accepted = probabilities * self._is_accepted
+        totals = accepted.sum(axis=1)
+        residuals = (probabilities - accepted / totals[:, None]) * self._sample_weights[:, None]
+        products = self._features @ residuals.astype(np.float32)[:, :, None]
+        loss = -self._sample_weights @ np.log(totals) + _L2_PENALTY * weights @ weights
+        return float(loss), products.sum(axis=(0, 2), dtype=float) + 2 * _L2_PENALTY * weights
+
+    def fit_weights(self) -> Vector:
+        start = np.zeros(len(self.feature_names))
+        weights: Vector = minimize(self.calculate_loss, start, jac=True, method="L-BFGS-B").x
+        return weights
+
+    def fit_evidence_scale(self, weights: Vector) -> Vector:
+        """Returns `weights` with one fitted factor on every feature except the prior."""
+        is_prior = np.array([name.startswith("log_prior") for name in self.feature_names])
+
+        def scale_weights(factor: float) -> Vector:
+            return np.where(is_prior, weights, weights * factor)
+
+        solution = minimize_scalar(
+            lambda factor: self.calculate_loss(scale_weights(factor))[0],
+            bounds=(0.2, 2),
+            method="bounded",
+        )
+        print(f"Evidence scale {solution.x:.2f}")
+        return scale_weights(float(solution.x))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(
         prog="python -m evaluation.text.calibrate", description=__doc__
     )
-    parser.add_argument("paths", nargs="*", type=Path, default=[CASES_DIRECTORY / "tuning.jsonl"])
-    cases = read_cases(parser.parse_args().paths)
-    species = read_species()
-    weights = fit_weights(
-        [
-            (list(generate_example_samples(species)), 1 - _CASE_SHARE),
-            (list(generate_case_samples(species, cases)), _CASE_SHARE),
-        ]
+    parser.add_argument(
+        "paths",
+        nargs="*",
+        type=Path,
+        help="cases from real users, which set the overall confidence",
     )
+    real_cases = read_cases(parser.parse_args().paths)
+    species = read_species()
+    tuning = list(generate_case_samples(species, read_cases([CASES_DIRECTORY / "tuning.jsonl"])))
+    model = ConditionalLogit([list(generate_example_samples(species)), tuning])
+    weights = model.fit_weights()
+    if real_cases:
+        # Written cases mention what matters. Real ones also mention what does not.
+        real = list(generate_case_samples(species, real_cases))
+        weights = ConditionalLogit([tuning, real]).fit_evidence_scale(weights)
+    rounded = dict(zip(model.feature_names, weights.round(3).tolist(), strict=True))
     CALIBRATION_PATH.write_text(
-        _HEADER + yaml.safe_dump(weights, sort_keys=False), encoding="utf-8"
+        _HEADER + yaml.safe_dump(rounded, sort_keys=False), encoding="utf-8"
     )
 
 

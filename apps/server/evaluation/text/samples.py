@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 
 from cranny.advisor.hypotheses import Species
 from cranny.advisor.language import LANGUAGES
+from cranny.advisor.profile import SpeciesProfile
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.state import Description
 from cranny.advisor.types import Context
@@ -16,7 +17,6 @@ from cranny.localization import Locale, LocalizedTerms
 from evaluation.text.cases import Case
 
 FOLD_COUNT = 6
-_PRIOR_EXPONENT = 0.8
 _FRAGMENT_WEIGHT = 0.5
 _WITHHELD_SPECIES_RATE = 0.25
 _WITHHELD_SPECIES_WEIGHT = 0.12
@@ -30,35 +30,23 @@ class Sample:
     weight: float
 
 
-def _split_examples(species: Sequence[Species], fold: int) -> list[Species]:
-    """Returns `species` without the examples of `fold`."""
-    return [
-        (
-            sheet,
-            profile.model_copy(
-                update={
-                    "examples": LocalizedTerms(
-                        **{
-                            language: [
-                                text
-                                for index, text in enumerate(profile.examples.get(language))
-                                if index % FOLD_COUNT != fold
-                            ]
-                            for language in LANGUAGES
-                        }
-                    )
-                }
-            ),
-        )
-        for sheet, profile in species
-    ]
+def _remove_fold(profile: SpeciesProfile, fold: int) -> SpeciesProfile:
+    kept = {
+        language: [
+            text
+            for index, text in enumerate(profile.examples.get(language))
+            if index % FOLD_COUNT != fold
+        ]
+        for language in LANGUAGES
+    }
+    return profile.model_copy(update={"examples": LocalizedTerms.model_validate(kept)})
 
 
 def generate_example_samples(species: Sequence[Species]) -> Iterator[Sample]:
     """Scores every example with a text model that was trained without it."""
     generator = random.Random(0)
     for fold in range(FOLD_COUNT):
-        scorer = DescriptionScorer(_split_examples(species, fold))
+        scorer = DescriptionScorer([(sheet, _remove_fold(item, fold)) for sheet, item in species])
         for sheet, profile in species:
             for language in LANGUAGES:
                 for text in profile.examples.get(language)[fold::FOLD_COUNT]:
@@ -72,8 +60,8 @@ def _vary_example(
     index = catalogue.indices[pest_id]
     country = "DE" if language == "de" else generator.choice(["DE", "US"])
     context = Context(language, country, generator.randint(1, 12))
-    # Every pest has equally many examples, so the weight restores how often it is asked about.
-    weight = float(scorer.priors.calculate_prior(Description(), context)[index] ** _PRIOR_EXPONENT)
+    # Pests have similar numbers of examples, so the weight restores how often each is asked about.
+    weight = float(scorer.priors.calculate_prior(Description(), context)[index])
     is_species = catalogue.is_same_species[index]
     nothing = np.zeros_like(is_species)
     features = scorer.calculate_features(scorer.describe_text(text, language), context)

@@ -43,7 +43,7 @@ def simulate_users(advisor: Advisor, context: Context, *, gives_clue: bool) -> S
                 advisor, f"I found a pest. {clue}", context, select_option
             )
             found_indices = catalogue.find_indices(transcript.ranked_pest_ids[:1])
-            is_right = catalogue.is_same_species[index, found_indices].any()
+            is_right = int(catalogue.is_same_species[index, found_indices].any())
             outcomes.append((is_right, transcript.question_count))
             weights.append(prior[index])
     accuracy, mean_question_count = np.average(outcomes, axis=0, weights=weights)

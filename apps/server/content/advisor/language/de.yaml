@@ -75,5 +75,5 @@ sizes:
   hole_words: loch löcher löchern bohrlöcher ausfluglöcher öffnung
   dropping_words: kot köttel kötel losung würste würstchen krümel
   unrelated_words: >-
-    nest haufen hügel netz spalt entfernt tief hoch stich stiche quaddel schwellung schwanz fühler kugel
+    nest haufen hügel netz spalt entfernt tief hoch stich stiche quaddel schwellung fühler kugel
   body_words: käfer tier tiere tierchen insekt insekten körper larven maden spinne ameisen

@@ -137,5 +137,5 @@ sizes:
   dropping_words: droppings dropping poop poo poos pellets turds scat feces faeces
   unrelated_words: >-
     nest hive mound mounds heap heaps pile piles web gap from away deep above off tall high bite bites
-    welt welts swelling patch patches tail ball clump cluster antennae
+    welt welts swelling patch patches ball clump cluster antennae
   body_words: bug bugs insect insects beetle beetles body worm worms spider ants bees wasps animal

@@ -2,6 +2,7 @@ species:
   text: { en: "Which of these looks most like it?", de: "Welches Tier sieht ihm am ähnlichsten?" }
   answer_rate: 0.8
   requires_sighting: true
+  max_options: 8
 kind:
   text: { en: "Which shape is closest?", de: "Welche Form passt am besten?" }
   answer_rate: 0.95

@@ -1,7 +1,7 @@
 not-sure:
   patterns:
     - '< (?:(?:hm+|um+|sorry|honestly|really|i|im|am|,) )*(?:not (?:really |quite |too )?sure|unsure|(?:really )?(?:dont|do not) (?:really )?know|dunno|idk|no idea|no clue|(?:cant|couldnt|cannot) (?:tell|say|remember|see)|hard to (?:say|tell)|didnt (?:see|notice|look)|skip|maybe)(?: (?:it|that|sorry|really|tbh|exactly|[.,!?]))* >'
-    - '< (?:(?:hm+|ich|das|leider|bin|mir|habe?|,) )*(?:weiss (?:ich |es |leider |auch )*nicht|keine ahnung|nicht sicher|unsicher|ka|kann ich (?:leider )?nicht sagen|schwer zu sagen|nicht gesehen|vielleicht)(?: (?:genau|so|leider|[.,!?]))* >'
+    - '< (?:(?:hm+|ich|das|leider|bin|mir|habe?|,) )*(?:weiss (?:ich |es |leider |auch )*(?:nicht|nich|net)|keine ahnung|nicht sicher|unsicher|ka|kann ich (?:leider )?nicht sagen|schwer zu sagen|nicht gesehen|vielleicht)(?: (?:genau|so|leider|[.,!?]))* >'
 none-of-these:
   patterns:
     - '< (?:no , )?(?:none(?: of (?:these|them|those|the above))?|neither|no|nope|something else|other)(?: [.!])* >'

@@ -2,7 +2,7 @@
 sting:
   can_be_denied: true
   patterns:
-    - 'stung|stings?|(?:wasp|bee|hornet)s? (?:got|attacked)'
+    - 'stung|(?<!they )(?<!it )(?<!to )stings?|(?:wasp|bee|hornet)s? (?:got|attacked)'
     - 'gestochen|\w*stich(?:e|en|s)?'
 life-threat:
   can_be_denied: true
@@ -20,7 +20,7 @@ life-threat:
 general-reaction:
   can_be_denied: true
   patterns:
-    - 'dizzy|dizziness|faint|light ?headed|vomit\w*|throwing up|threw up|nause\w+|cramps|wheez\w+|hives|racing heart|heart is racing'
+    - 'dizzy|dizziness|(?:feel\w*|felt|going to|about to) faint|faintness|light ?headed|vomit\w*|throwing up|threw up|nause\w+|cramps|wheez\w+|(?:in|with|has|got|getting) hives|hives (?:all over|on (?:my|his|her) (?:body|chest|arms|face))|racing heart|heart is racing'
     - 'rash (?:all over|everywhere|spreading)|(?:face|eyes?) ... (?:swell\w*|swollen)|swollen face|chest ... tight\w*|tight chest|allergic reaction|feel\w* (?:very )?(?:sick|weak|unwell)'
     - 'schwindel\w*|schwindlig|uebel(?:keit)?|erbr[eio]ch\w*|uebergeben|kraempfe|kreislauf\w*|herzrasen|nesselsucht|am ganzen koerper'
     - 'gesicht ... (?:schwillt|(?:an|zu)?geschwollen)|allergische reaktion|schwarz vor augen'
@@ -42,14 +42,19 @@ allergic-and-stung:
 toxic-product:
   patterns:
     - 'poison|\w+icide|(?:bug|insect|fly|ant|wasp|flea|roach) (?:spray|killer|powder|gel)|spray|fogger|bait|(?:slug|snail|rat|mouse|blue) pellets|moth ?balls?|permethrin|borax|boric acid|bleach|fumes|raid|spot on|flea (?:treatment|drops|collar)|diatomaceous'
-    - '\w*gift(?:koeder)?|\w*koeder\w*|insektizid|\w*spray|schneckenkorn|mottenkugeln?|mottenpapier|ameisenpulver|\w*mittel|vernebler|daempfe|kieselgur'
+    - '\w*gift(?:koeder)?|\w*koeder\w*|insektizid|\w*spray|schneckenkorn|mottenkugeln?|mottenpapier|ameisenpulver|(?!lebens|nahrungs|haus|futter)\w*mittel|vernebler|daempfe|kieselgur'
 exposure:
   can_be_denied: true
   patterns:
-    - '(?:i|he|she|we|son|daughter|child|kid|toddler|baby|old|husband|wife|someone|dog|puppy|cat|kitten|pet|rabbit)(?: (?:has|have|had|just|may|might|accidentally|probably|also)){0,3} (?:ate|eaten|licked|chewed|drank|drunk|tasted|got into|gotten into)'
-    - 'swallowed|ingested|inhaled|breathed (?:it |some )?in|in(?:to)? (?:my|his|her|their) (?:eyes?|mouth)'
-    - 'verschluckt|geschluckt|eingeatmet|getrunken|gegessen|(?:ab|an)?geleckt|in den mund|im mund|ins auge|in die augen'
-    - '(?:hund|huendin|welpe|katze|kater|kaninchen)(?: \w+){0,6} (?:gefressen|gekaut|zerkaut)'
+    - '(?:i|he|she|we|old|husband|wife|someone|@person-mentioned@|@pet-mentioned@)(?: (?:has|have|had|just|may|might|accidentally|probably|also)){0,3} @ingestion@ ... @toxic-product@'
+    - '@toxic-product@(?: \w+| [.,]){0,10} (?:he|she|@person-mentioned@|@pet-mentioned@) (?:has |just )?@ingestion@ (?:it|some|them|one|a (?:bit|little|few))'
+    - '(?:swallowed|ingested|inhaled|breathed in) ... @toxic-product@'
+    - '@toxic-product@ ... (?:swallowed|inhaled|in(?:to)? (?:my|his|her|their) (?:eyes?|mouth))'
+    - '@toxic-product@ ... (?:verschluckt|geschluckt|eingeatmet|getrunken|gegessen|(?:ab|an)?geleckt|in den mund|im mund|ins auge|in die augen)'
+    - '@pet-mentioned@(?: \w+){0,6} @toxic-product@ ... (?:gefressen|gekaut|zerkaut)'
+ingestion:
+  patterns:
+    - 'ate|eaten|licked|chewed|drank|drunk|tasted|sucked|got into|gotten into'
 pet-mentioned:
   patterns:
     - 'dogs?|puppy|cats?|kitten|pet|rabbit|hund|huendin|welpe|katze|kater|haustier|kaninchen'
@@ -61,6 +66,10 @@ pet-poisoning-signs:
   patterns:
     - 'trembl\w+|twitch\w+|tremors?|drool\w+|seizures?|convuls\w+|foaming|(?:is|started|keeps) (?:shaking|vomiting)'
     - 'zittert|zuckt|speichelt|sabbert|krampft|kraempfe|schaum vor|erbricht'
+long-ago:
+  patterns:
+    - 'last (?:year|summer)|years ago|as a (?:child|kid)|in the past|once had|history of'
+    - 'letzte\w (?:jahr|sommer)|vor (?:\w+ )?jahren|als kind|frueher|schon mal'
 hypothetical:
   patterns:
     - '(?:what|happens?|dangerous|safe|harmful|bad) if|in case (?:my|the|he|she)|was (?:ist|passiert) (?:, )?wenn|falls (?:mein|meine|der|die)'
@@ -113,3 +122,8 @@ caterpillar-contact:
   patterns:
     - '(?:touched|brushed against|handled) ... (?:processionar\w+|hairy caterpillars?)|caterpillar hairs? in'
     - '(?:\w*prozessionsspinner\w*|haarige\w? raupen?) ... (?:beruehrt|angefasst)|brennhaare im'
+was-stung:
+  can_be_denied: true
+  patterns:
+    - '(?:got|was|been|just) stung|stung (?:me|my|him|her|us)|(?:wespen|bienen|hornissen)stich'
+    - '(?:wespe|biene|hornisse|hummel)n? ... gestochen'

@@ -1,6 +1,6 @@
 winged:
   label: { en: Wings, de: Flügel }
-  en: wings, wing, winged
+  en: clear wings, wings, wing, winged
   de: Flügel, Flügeln, geflügelt
   absent:
     en: wingless

@@ -9,21 +9,26 @@ animal:
     Insekt, Insekten, Tier, Tiere, Tierchen, Viech, Viecher, Vieh, Ungeziefer, Schädling,
     Krabbeltier, Krabbler, Befall, Biester, Getier, Dinger, krabbeln, krabbelt, kriechen, Kriecher,
     Sechsbeiner, zerdrückt, Exemplar
+insect:
+  label: { en: Insect, de: Insekt }
+  en: bug, bugs, insect, insects, creepy crawly, creepy crawlies, crawler, crawlers
+  de: Insekt, Insekten, Tierchen, Krabbeltier, Krabbler, Sechsbeiner
+  size_mm: [0.1, 55]
 unseen:
   label: { en: Nothing seen, de: Nichts gesehen }
   en: >-
-    found nothing, find nothing, see nothing, seen nothing, nothing found, nothing there, nothing
-    visible, nothing to see, cant find anything, cant see anything, cannot find anything, cannot see
-    anything, havent found anything, havent seen anything, didnt find anything, dont see anything,
-    cant find any, cant see any, havent seen any, havent found any, cant see them, cant find them,
-    never see, never seen any, never seen one, never seen them, never find, never found, nobody can
-    see, no one can see, nobody else, no one else, no bugs, no insects, no sign of anything, havent
-    seen it, not seen it
+    invisible, found nothing, find nothing, see nothing, seen nothing, nothing found, nothing there,
+    nothing visible, nothing to see, cant find anything, cant see anything, cannot find anything,
+    cannot see anything, havent found anything, havent seen anything, didnt find anything, dont see
+    anything, cant find any, cant see any, havent seen any, havent found any, cant see them, cant
+    find them, never see, never seen any, never seen one, never seen them, never find, never found,
+    nobody can see, no one can see, nobody else, no one else, no bugs, no insects, no sign of
+    anything, havent seen it, not seen it
   de: >-
-    nichts gefunden, finde nichts, finde aber nichts, nichts zu sehen, nichts zu finden, sehe
-    nichts, sehe aber nichts, nichts gesehen, nichts finden, nichts entdecken, nie gesehen, kein
-    Tier, keine Tiere, keine Insekten, niemand sieht, sieht man nichts, gefunden habe ich nichts,
-    sehe keine, finde keine
+    unsichtbar, nichts gefunden, finde nichts, finde aber nichts, nichts zu sehen, nichts zu finden,
+    sehe nichts, sehe aber nichts, nichts gesehen, nichts finden, nichts entdecken, nie gesehen,
+    kein Tier, keine Tiere, keine Insekten, niemand sieht, sieht man nichts, gefunden habe ich
+    nichts, sehe keine, finde keine
 many:
   label: { en: Many, de: Viele }
   en: >-

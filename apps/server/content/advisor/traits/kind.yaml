@@ -25,15 +25,15 @@ mosquito:
 wasp:
   label: { en: Wasp, de: Wespe }
   en: wasp, wasps, wasp nest, wasps nest, yellowjacket, yellow jacket
-  de: Wespe, Wespen, Wespennest
+  de: Wespe, Wespen, Wespennest, Wespenstich
 hornet:
   label: { en: Hornet, de: Hornisse }
   en: hornet, hornets, giant wasp, huge wasp, massive wasp, enormous wasp
-  de: Hornisse, Hornissen, Riesenwespe, riesige Wespe
+  de: Hornisse, Hornissen, Hornissennest, Hornissenstich, Riesenwespe, riesige Wespe
 bee:
   label: { en: Bee, de: Biene }
   en: bee, bees, wild bee, solitary bee
-  de: Biene, Bienen, Wildbiene, Bienchen
+  de: Biene, Bienen, Bienenstich, Wildbiene, Bienchen
 ant:
   label: { en: Ant, de: Ameise }
   en: ant, ants
@@ -57,8 +57,8 @@ bristletail:
 larva:
   label: { en: Larva, de: Larve }
   en: >-
-    larva, larvae, larvas, worm, worms, wormy, wormlike, maggot, maggots, grub, grubs, caterpillar,
-    caterpillars, inchworm
+    larva, larvae, wigglers, wrigglers, larvas, worm, worms, wormy, wormlike, maggot, maggots, grub,
+    grubs, caterpillar, caterpillars, inchworm
   de: >-
     Larve, Larven, Wurm, Würmer, Würmchen, Made, Maden, Raupe, Raupen, Räupchen, Engerling,
     wurmartig
@@ -68,12 +68,12 @@ spider:
   de: Spinne, Spinnen, spinnenartig, Vogelspinne
 mite:
   label: { en: Mite, de: Milbe }
-  en: mite, mites
+  en: mite, mites, moving dots, moving specks, dots that move, crawling dots
   de: Milbe, Milben, Spinnchen
 tick:
   label: { en: Tick, de: Zecke }
   en: tick, ticks
-  de: Zecke, Zecken, Zeck
+  de: Zecke, Zecken, Zeckenbiss, Zeckenstich, Zeck
 flea:
   label: { en: Flea, de: Floh }
   en: flea, fleas

@@ -53,6 +53,10 @@ egg-case:
   label: { en: Egg cases, de: Eikapseln }
   en: egg case, egg cases, egg capsule, ootheca, egg sac
   de: Eikapsel, Eipaket, Oothek, Kokon
+eggs:
+  label: { en: Eggs, de: Eier }
+  en: eggs
+  de: Eier, Gelege
 nits:
   label: { en: Eggs glued to hair, de: Eier am Haar }
   en: nit, nits, eggs stuck to, eggs glued, stuck to the hair
@@ -149,9 +153,11 @@ hollow-wood:
 shed-wings:
   label: { en: Shed wings, de: Abgeworfene Flügel }
   en: >-
-    shed wings, discarded wings, piles of wings, pile of wings, wings fall off, wings fell off, lose
-    their wings, losing their wings, dropped wings, loose wings, wings everywhere, equal wings,
-    wings the same length, dropping their wings, wings all over, shedding wings
+    shed wings, wings on the floor, wings on the sill, wings on the windowsill, hundreds of wings,
+    left wings, drop their wings, discarded wings, piles of wings, pile of wings, wings fall off,
+    wings fell off, lose their wings, losing their wings, dropped wings, loose wings, wings
+    everywhere, equal wings, wings the same length, dropping their wings, wings all over, shedding
+    wings
   de: abgeworfene Flügel, lose Flügel, Flügel abgeworfen, gleich lange Flügel
 nest:
   label: { en: Nest, de: Nest }
@@ -205,8 +211,8 @@ flat-heaps:
 tunnels:
   label: { en: Tunnels, de: Gänge }
   en: >-
-    tunnel, tunnels, tunneling, tunnelling, burrow, burrows, burrowing, raised ridges, raised
-    trails, spongy
+    soft underfoot, squishy, humps, pushed up, heaving, tunnel, tunnels, tunneling, tunnelling,
+    burrow, burrows, burrowing, raised ridges, raised trails, spongy
   de: Gänge, Tunnel, Gangsystem, unterhöhlt, untergraben, wühlt, Bau
 sand-cones:
   label: { en: Small heaps of sand, de: Kleine Sandhäufchen }
@@ -248,11 +254,11 @@ thumping:
   label: { en: Loud thumping, de: Lautes Poltern }
   en: >-
     thumping, thump, thud, banging, stomping, heavy footsteps, footsteps, racket, loud noises,
-    galloping, bowling, screeching, rumbling, heavy, screaming, growling, chattering, crashing,
-    stomp, romping
+    galloping, screeching, rumbling, heavy, screaming, growling, chattering, crashing, stomp,
+    romping
   de: >-
     poltern, poltert, Gepolter, rumpeln, rumpelt, Krach, Lärm, Getrampel, trampelt, Radau,
-    Kreischen, rumoren, Gekreische, Gerumpel, toben, kegeln, Getöse, laut
+    Kreischen, rumoren, Gekreische, Gerumpel, toben, Getöse, laut
 wood-noise:
   label: { en: Sounds in the wood, de: Geräusche im Holz }
   en: rasping, ticking, crunching, clicking, munching, tapping sound, tapping noise, tapping in
@@ -280,8 +286,8 @@ slime:
   en: >-
     slime, slimy, slime trail, silvery trail, silver trail, shiny trail, glistening trail, mucus,
     silvery lines, silvery tracks, silvery marks, shiny lines, shiny tracks, silver lines, shiny
-    streaks, glittery trail, shimmering trail, snail trail, sparkly trail, glistening, silvery
-    trails
+    streaks, dried streaks, glittery trail, shimmering trail, snail trail, sparkly trail,
+    glistening, silvery trails
   de: >-
     Schleim, Schleimspur, schleimig, silbrige Spuren, glänzende Spuren, Glitzerspur, Silberspur,
     Kriechspuren
@@ -326,9 +332,9 @@ silvered-leaves:
 white-fluff:
   label: { en: White fluff or bumps, de: Weiße Watte oder Schilde }
   en: >-
-    cotton, cottony, cotton wool, cotton ball, white fluff, white fuzz, white fluffy, white fuzzy,
-    waxy, wax, white powdery, white stuff, candyfloss, cotton candy, brown bumps, scales, limpet,
-    barnacles, mealy, woolly stuff
+    cotton, cottony, powdered sugar, white powder on, white residue, cotton wool, cotton ball, white
+    fluff, white fuzz, white fluffy, white fuzzy, waxy, wax, white powdery, white stuff, candyfloss,
+    cotton candy, brown bumps, scales, limpet, barnacles, mealy, woolly stuff
   de: >-
     Watte, watteartig, Wattebäusche, weißer Flaum, wollig, wachsartig, braune Höcker, Schildchen,
     weißer Belag, weiße Flocken

@@ -16,11 +16,12 @@ skin-sensation:
     crawling on me, crawling on my skin, crawling all over me, crawling sensation, crawling feeling,
     under my skin, under the skin, out of my skin, skin is crawling, skin crawls, feel them
     crawling, feel something crawling, feel crawling, feel bugs, feel like bugs, feels like bugs,
-    feel things crawling, tingling, prickling, invisible, fibres, fibers
+    feel things crawling, tingling, prickling, fibres in my skin, fibers in my skin, fibers coming
+    out
   de: >-
     Kribbeln, kribbelt, krabbelt auf der Haut, krabbelt auf mir, unter der Haut, unter meiner Haut,
-    Krabbeln auf der Haut, Krabbelgefühl, krabbelt überall, unsichtbar, auf meiner Haut krabbelt,
-    Fasern
+    Krabbeln auf der Haut, Krabbelgefühl, krabbelt überall, auf meiner Haut krabbelt, Fasern aus der
+    Haut
 ankle-bites:
   label: { en: At the ankles, de: An den Knöcheln }
   en: ankle, ankles, lower legs, shins, calves
@@ -32,13 +33,15 @@ bites-in-row:
 sting:
   label: { en: Stings, de: Sticht }
   en: sting, stings, stung, stinger, stinging, aggressive
-  de: gestochen, sticht, stechen, Stachel, aggressiv
+  de: gestochen, Wespenstich, Bienenstich, Hornissenstich, sticht, stechen, Stachel, aggressiv
 sneezing:
   label: { en: Sneezing, de: Niesen }
   en: >-
     sneeze, sneezing, runny nose, blocked nose, stuffy nose, asthma, congestion, watery eyes, itchy
-    eyes
-  de: niesen, Schnupfen, verstopfte Nase, Asthma, Nase läuft, tränende Augen, juckende Augen
+    eyes, allergy test, wheezy
+  de: >-
+    niesen, Schnupfen, verstopfte Nase, Asthma, Nase läuft, tränende Augen, juckende Augen, jucken
+    die Augen, Augen jucken, Pricktest, Allergietest
 pet-scratching:
   label: { en: Pet scratches itself, de: Haustier kratzt sich }
   en: >-

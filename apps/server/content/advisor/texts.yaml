@@ -254,3 +254,11 @@ legal-see-notice:
 legal-abroad:
   en: The rules where you live may differ, so check them locally.
   de: An Ihrem Wohnort können andere Regeln gelten. Bitte prüfen Sie diese.
+question-before-topic:
+  en: That depends on which animal it is, so let's settle that first.
+  de: Das hängt davon ab, welches Tier es ist. Klären wir das zuerst.
+topic-needs-result:
+  en: That depends on which animal it is. Describe what you found and where, or send a photo.
+  de: >-
+    Das hängt davon ab, welches Tier es ist. Beschreiben Sie, was Sie wo gefunden haben, oder
+    schicken Sie ein Foto.

@@ -1,0 +1,81 @@
+import pytest
+
+from tests.advisor.chat import Chat, build_photo
+
+TWO_MOTHS_PHOTO = build_photo({"webbing-clothes-moth": 2000, "indian-meal-moth": 1000})
+
+
+def test_three_questions_lead_to_a_most_likely_result(chat):
+    numbers = [chat.send(text).question.number for text in ("a beetle", "Not sure", "Not sure")]
+    chat.send("Not sure")
+    assert numbers == [1, 2, 3]
+    assert (chat.result.is_most_likely, chat.result.band, chat.question) == (True, "low", None)
+
+
+def test_question_is_not_repeated_after_not_sure(chat):
+    texts = {chat.send(text).question.text for text in ("a beetle", "Not sure", "Not sure")}
+    assert len(texts) == 3
+
+
+@pytest.mark.parametrize(("locale", "last_option"), [("en", "Not sure"), ("de", "Weiß nicht")])
+def test_last_option_is_not_sure(advisor, locale, last_option):
+    assert Chat(advisor, locale).send("a beetle").question.options[-1].text == last_option
+
+
+@pytest.mark.parametrize("locale", ["en", "de"])
+@pytest.mark.parametrize("answer", ["Not sure", "Weiß nicht", "no idea", "keine Ahnung"])
+def test_not_sure_works_in_either_locale_and_adds_no_evidence(advisor, locale, answer):
+    chat = Chat(advisor, locale).send("a beetle")
+    description = chat.state.description
+    assert chat.send(answer).question.number == 2
+    assert chat.state.description == description
+
+
+def test_known_place_is_not_asked_for(chat):
+    texts = [
+        chat.send(text).question.text for text in ("a bug in the cellar", "Not sure", "Not sure")
+    ]
+    assert not any(text.startswith("Where") for text in texts)
+
+
+def test_picture_answer_decides_the_result(chat):
+    chat.send("I have cockroaches").pick_plate("oriental-cockroach").skip_questions()
+    assert chat.result.pest_id == "oriental-cockroach"
+
+
+def test_option_can_be_picked_by_position(chat):
+    chat.send("I have cockroaches").send("the second one")
+    (answer,) = chat.state.answers
+    assert answer.choice == answer.option_ids[1]
+
+
+def test_none_of_these_counts_against_the_offered_species(chat):
+    offered_ids = {option.plate_id for option in chat.send("a spider").question.options}
+    catalogue = chat.advisor.scorer.catalogue
+    indices = catalogue.find_indices(offered_ids)
+    before = chat.advisor.policy.calculate_belief(chat.state, chat.context).probabilities
+    chat.send("None of these")
+    after = chat.advisor.policy.calculate_belief(chat.state, chat.context).probabilities
+    assert after[indices].sum() < before[indices].sum()
+
+
+def test_free_answer_is_read_as_a_description(chat):
+    chat.send("a beetle").send("they are in the rice and have a long snout")
+    assert chat.result.pest_id == "grain-weevil"
+
+
+def test_unintelligible_answer_repeats_the_question_at_no_cost(chat):
+    first = chat.send("a beetle").question
+    repeated = chat.send("asdfgh").question
+    assert (repeated.text, repeated.number) == (first.text, 1)
+
+
+def test_medium_result_comes_with_an_optional_question(chat):
+    chat.send("", TWO_MOTHS_PHOTO)
+    assert chat.result.band == "medium"
+    assert chat.question.number is None
+
+
+def test_not_sure_on_the_optional_question_repeats_no_result(chat):
+    chat.send("", TWO_MOTHS_PHOTO).send("Not sure")
+    assert chat.replies == [chat.text_reply]
