@@ -23,6 +23,9 @@ COVARIANCE_SHRINKAGE = 0.3
 LOGISTIC_INVERSE_REGULARIZATION = 4
 # A label with fewer photos has proportionally less influence on the calibration.
 FULL_WEIGHT_PHOTO_COUNT = 10
+# Simulated phone photos are harder than real ones, so the calibration alone is underconfident.
+# Chosen on the tuning half of the validation photos.
+GROUP_SCORE_SCALE = 1.25
 
 
 @dataclass(frozen=True)
@@ -65,7 +68,7 @@ def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
     def fit_animal_bias(samples: Samples, label_count: int) -> FloatArray:
         return _build_bias(samples, shows_animal.astype(np.float32))
 
-    group_coefficients = _fit_calibrated_sum(
+    group_coefficients = GROUP_SCORE_SCALE * _fit_calibrated_sum(
         group_samples,
         [*discriminants, _fit_logistic, _fit_count_bias, fit_animal_gate, fit_animal_bias],
         are_rivals=np.ones((len(groups), len(groups)), np.bool_),

@@ -12,6 +12,7 @@ from pathlib import Path
 import click
 import numpy as np
 from PIL import Image
+from threadpoolctl import threadpool_limits
 from tqdm import tqdm
 
 from cranny.vision.backbone import Backbone, FloatArray
@@ -75,7 +76,7 @@ def extract_all_features(
             image = variant.transform(image, np.random.default_rng(index))
         return extract_features(backbone, image)
 
-    with ThreadPoolExecutor(thread_count) as executor:
+    with threadpool_limits(1), ThreadPoolExecutor(thread_count) as executor:
         rows = executor.map(extract_variant_features, range(len(variants)))
         return np.stack(list(tqdm(rows, total=len(variants), unit="image")))
 
