@@ -1,3 +1,4 @@
+import { completeGuestMerge } from '@/lib/session/guestMerge';
 import { discardRejectedToken, ensureToken } from '@/lib/session/session';
 import { syncSettings } from '@/lib/session/settingsSync';
 
@@ -19,6 +20,7 @@ export async function runWithToken<Result>(
 ): Promise<Result> {
   const token = await ensureToken();
   try {
+    await completeGuestMerge(token);
     await syncSettings(token);
     return await operation(token);
   } catch (error) {

@@ -30,7 +30,11 @@ export function isTransientError(error: unknown): boolean {
   return error.status === null || error.status === 429 || error.status >= 500;
 }
 
-/** Whether the API refused the request. An `unknown` code can come from a captive portal. */
+/**
+ * Whether the API refused the request for good. `unknown` can come from a captive portal, and
+ * `unauthorized` from a guest token that a sign-in replaced during the request.
+ */
 export function isPermanentError(error: unknown): boolean {
-  return error instanceof ApiError && error.code !== 'unknown' && !isTransientError(error);
+  if (!(error instanceof ApiError) || isTransientError(error)) return false;
+  return error.code !== 'unknown' && error.code !== 'unauthorized';
 }

@@ -66,6 +66,37 @@ test('signing in keeps the cart', async () => {
   expect(useCartStore.getState().lines).toEqual(CART_LINES);
 });
 
+test('a merge whose response was lost is repeated before the next request', async () => {
+  const merge = jest.fn().mockRejectedValueOnce(new TypeError('Network request failed'));
+  const requests = mockApi({
+    'POST /auth/merge': merge.mockResolvedValue({}),
+    'GET /pests': () => ({ items: [] }),
+  });
+  await ensureToken();
+  await upgradeSession('account-token');
+  await expect(getPests()).rejects.toMatchObject({ code: 'unreachable' });
+  await getPests();
+  await getPests();
+  expect(requests.filter((key) => key !== 'PATCH /account')).toEqual([
+    'POST /auth/guest',
+    'POST /auth/merge',
+    'POST /auth/merge',
+    'GET /pests',
+    'GET /pests',
+  ]);
+});
+
+test('a guest token rejected after signing in does not end the session', async () => {
+  mockApi({
+    async 'GET /pests'() {
+      await upgradeSession('account-token');
+      return createErrorResponse(401, 'unauthorized');
+    },
+  });
+  await expect(getPests()).rejects.toMatchObject({ code: 'unauthorized' });
+  await expect(ensureToken()).resolves.toBe('account-token');
+});
+
 test('stored user data is erased when its token cannot be read', async () => {
   await upgradeSession('account-token');
   useCartStore.setState({ lines: CART_LINES });

@@ -6,6 +6,7 @@ import { getServices } from '@/lib/services';
 import { getSettings } from '@/lib/settings';
 import { createPersistedStore } from '@/lib/storage/persistedStore';
 
+import { restoreGuestMerge, scheduleGuestMerge } from './guestMerge';
 import { resetUserData } from './resetters';
 
 const TOKEN_KEY = 'cranny.token';
@@ -32,6 +33,7 @@ export async function restoreSession(): Promise<void> {
   const token = await getServices()
     .secureStorage.getItem(TOKEN_KEY)
     .catch(() => null);
+  await restoreGuestMerge();
   if (token === null && useOwnerStore.getState().hasToken) await resetUserData();
   useTokenStore.setState({ token });
   useOwnerStore.setState({ hasToken: token !== null });
@@ -47,8 +49,13 @@ export async function ensureToken(): Promise<string> {
   return pendingGuestToken;
 }
 
-/** Continues under `token` and keeps the cart, drafts and outbox: for sign-in after a merge. */
+/**
+ * Signs the guest in to the account of `token`, keeping the cart, drafts and outbox. The guest's
+ * records are merged before the next request, so a lost response or a restart cannot strand them.
+ */
 export async function upgradeSession(token: string): Promise<void> {
+  const guestToken = useTokenStore.getState().token;
+  if (guestToken !== null) await scheduleGuestMerge(guestToken);
   await saveToken(token);
   refetchAllQueries();
 }
