@@ -16,8 +16,8 @@ from cranny.hosted.settings import HostedSettings
 logger = structlog.get_logger()
 
 UNLISTED_ID = "unlisted"
-# Likelihoods relative to a pest that the model did not rank. They are low enough that the
-# ranking cannot produce a High result without agreeing evidence.
+# Likelihoods relative to a pest that the model did not rank. They are small because a language
+# model ranks as firmly when it guesses as when it knows.
 LIKELIHOOD_BY_RANK = (12.0, 5.0, 3.0, 2.0, 1.5)
 MAX_PHOTO_COUNT = 3
 # Reasoning models count their hidden tokens against this limit.

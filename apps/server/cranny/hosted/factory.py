@@ -1,6 +1,6 @@
 """Builds the hosted models that the settings switch on.
 
-The imports are local because the SDK adds about 30 MB to each process that loads it.
+The imports are local so that a process without hosted models does not hold the SDK in memory.
 """
 
 from cranny.hosted.interface import HostedAdvisor
