@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfidenceBadge, Icon, ListRow, Thumbnail } from '@/components/ui';
+import { getConversationTitle } from '@/lib/conversations/title';
 import { formatRelativeDay } from '@/lib/format';
 import { getPlateTilt } from '@/lib/plateTilt';
 import { createThemedStyles, radius } from '@/lib/theme';
@@ -18,12 +19,12 @@ type ConversationRowProps = {
 export function ConversationRow({ conversation, status }: ConversationRowProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const { id, title, identification, progress, updatedAt } = conversation;
+  const { id, identification, progress, updatedAt } = conversation;
   const progressText = progress?.stepCount ? t('conversation.progress', progress) : undefined;
   const detail = status ?? (identification ? progressText : t('conversation.open'));
   return (
     <ListRow
-      title={identification?.pest.name ?? (title || t('conversation.untitled'))}
+      title={getConversationTitle(conversation)}
       subtitle={[formatRelativeDay(updatedAt), detail].filter(Boolean).join(' · ')}
       numberOfLines={2}
       leading={

@@ -4,13 +4,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LegalRows } from '@/components/legal/LegalRows';
-import { GridRow, useGridRows } from '@/components/ui';
+import { GridRow, NextPageStatus, useGridRows } from '@/components/ui';
 import { loadNextPage } from '@/lib/query/paging';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
 import type { useProductsQuery } from '@/lib/shop/queries';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 
-import { NextPageStatus } from './NextPageStatus';
 import { ProductCardRow, ProductCardSkeleton } from './ProductCard';
 import { VatNote } from './VatNote';
 

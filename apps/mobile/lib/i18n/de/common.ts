@@ -16,6 +16,7 @@ export const common: typeof english = {
   clearSearch: 'Suche löschen',
   openSettings: 'Einstellungen öffnen',
   loading: 'Wird geladen',
+  loadMore: 'Mehr laden',
   enlarge: 'Vergrößern: {{name}}',
   zoomHint: 'Zum Zoomen aufziehen oder doppelt tippen',
   today: 'Heute',

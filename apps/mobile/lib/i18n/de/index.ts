@@ -13,3 +13,4 @@ export { cart } from './cart';
 export { checkout } from './checkout';
 export { orders } from './orders';
 export { legal } from './legal';
+export { history } from './history';

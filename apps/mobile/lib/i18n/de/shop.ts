@@ -70,5 +70,4 @@ export const shop: typeof english = {
     remove: 'Entfernen: {{name}}',
   },
   productsOffline: 'Die Produkte werden geladen, sobald Sie wieder online sind.',
-  loadMore: 'Mehr laden',
 };

@@ -14,6 +14,7 @@ export const common = {
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   loading: 'Loading',
+  loadMore: 'Load more',
   enlarge: 'Enlarge: {{name}}',
   zoomHint: 'Pinch or double-tap to zoom',
   today: 'Today',

@@ -68,5 +68,4 @@ export const shop = {
     remove: 'Remove: {{name}}',
   },
   productsOffline: 'Products will load as soon as you’re connected again.',
-  loadMore: 'Load more',
 };
