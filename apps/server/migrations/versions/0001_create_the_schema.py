@@ -17,6 +17,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("editor_email", sa.Text(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("record", sa.Text(), nullable=False),
+        sa.Column("changes", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_table(
+        "editors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("session_key", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editors")),
+        sa.UniqueConstraint("email", name=op.f("uq_editors_email")),
+        sa.UniqueConstraint("session_key", name=op.f("uq_editors_session_key")),
+    )
+    op.create_table(
         "legal_pages",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("body", postgresql.JSONB(), nullable=False),
@@ -717,4 +740,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_one_time_codes_address_hash"), table_name="one_time_codes")
     op.drop_table("one_time_codes")
     op.drop_table("legal_pages")
+    op.drop_table("editors")
+    op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_table("assets")
