@@ -94,3 +94,15 @@ test('the emergency numbers are reachable offline from the chat', async ({ page 
   await expect(page.getByRole('button', { name: 'Call 112' })).toBeInViewport();
   await expect(page.getByRole('button', { name: /Berlin 030 19240/ })).toBeVisible();
 });
+
+test('the emergency numbers stay open when the connection returns', async ({ page }) => {
+  await goOffline(page);
+  await openChat(page);
+  await page.getByRole('button', { name: 'Emergency numbers' }).click();
+  await goOnline(page);
+  await expect(
+    page.getByText('Messages are sent when you reconnect.', { exact: true }),
+  ).toHaveCount(0);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { EmergencySheetHost } from '@/components/emergency';
 import { ToastHost } from '@/components/ui';
 import { queryClient } from '@/lib/query/client';
 import { useTheme } from '@/lib/theme';
@@ -35,6 +36,7 @@ export function RootLayout() {
           <ThemeProvider value={navigationTheme}>
             <BottomSheetModalProvider>
               <Stack screenOptions={{ headerShown: false }} />
+              <EmergencySheetHost />
             </BottomSheetModalProvider>
             <BackgroundTasks />
             <ToastHost />

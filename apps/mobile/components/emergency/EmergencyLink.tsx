@@ -1,23 +1,26 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { Button } from '@/components/ui';
 
 import { EmergencySheet } from './EmergencySheet';
 
+const useIsOpen = create(() => false);
+
 export function EmergencyLink() {
   const { t } = useTranslation('emergency');
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button
-        variant="link"
-        size="small"
-        icon="call-outline"
-        label={t('title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <EmergencySheet onClose={() => setIsOpen(false)} />}
-    </>
+    <Button
+      variant="link"
+      size="small"
+      icon="call-outline"
+      label={t('title')}
+      onPress={() => useIsOpen.setState(true)}
+    />
   );
+}
+
+/** Lives in the root layout, so the sheet stays open when the notice that held the link goes. */
+export function EmergencySheetHost() {
+  return useIsOpen() && <EmergencySheet onClose={() => useIsOpen.setState(false)} />;
 }

@@ -1,2 +1,2 @@
 export { EmergencySheet } from './EmergencySheet';
-export { EmergencyLink } from './EmergencyLink';
+export { EmergencyLink, EmergencySheetHost } from './EmergencyLink';

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ActivePlans } from '@/components/plan/ActivePlans';
 import { FeaturedArticles } from '@/components/guides/FeaturedArticles';
+import { ActivePlans } from '@/components/plan/ActivePlans';
 import { OffersSection } from '@/components/shop/OffersSection';
 import { Notice, Screen, ScreenScroll, TabHeader } from '@/components/ui';
 import { useIsOnline } from '@/lib/query/connectivity';

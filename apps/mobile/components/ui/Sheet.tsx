@@ -92,6 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },

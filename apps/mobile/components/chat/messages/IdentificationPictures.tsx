@@ -17,6 +17,7 @@ export function IdentificationPictures({ pest, photoUrl }: IdentificationPicture
       label={pest.name}
       tint={pest.category}
       tilt={getPlateTilt(pest)}
+      scale={photoUrl ? 0.82 : 0.96}
       style={styles.fill}
     />
   );
