@@ -10,6 +10,7 @@ from cranny import commands
 from cranny.accounts import deletion_page
 from cranny.accounts import routes as account_routes
 from cranny.addresses import routes as address_routes
+from cranny.admin.setup import register_back_office
 from cranny.appointments import routes as appointment_routes
 from cranny.assets import routes as asset_routes
 from cranny.conversations import routes as conversation_routes
@@ -89,6 +90,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.spec_processor(complete_document)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    register_back_office(app, settings)
     return app
 
 

@@ -1,6 +1,7 @@
 """Settings that every entry point needs. Each is read from the environment variable of its name."""
 
 from pathlib import Path
+from zoneinfo import ZoneInfo
 
 from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings
@@ -16,3 +17,5 @@ class Settings(BaseSettings):
     model_directory: Path = INSTANCE_DIRECTORY / "models"
     trusted_proxy_count: NonNegativeInt = 0
     rate_limit_multiplier: PositiveInt = 1
+    secure_cookies: bool = True
+    back_office_time_zone: ZoneInfo = ZoneInfo("Europe/Berlin")

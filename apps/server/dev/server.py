@@ -6,6 +6,7 @@ import click
 from flask_migrate import upgrade
 from sqlalchemy.exc import OperationalError
 
+from cranny.admin.editors import add_editor
 from cranny.commands import load_content, render_content
 from cranny.content_files import ContentError
 from cranny.database import parse_database_url
@@ -17,6 +18,8 @@ from dev.databases import create_database_if_missing, drop_database
 from dev.jobs import start_scheduler
 from dev.sample_catalogue import load_sample_catalogue
 from dev.settings import DevSettings
+
+EDITOR_EMAIL = "editor@example.com"
 
 
 def prepare_database(database_url: str, *, reset: bool) -> None:
@@ -51,12 +54,13 @@ def run_server(reset: bool, download_model: bool, prerender: bool) -> None:
             load_sample_catalogue()
         except ContentError as error:
             raise click.ClickException(str(error)) from error
+        add_editor(EDITOR_EMAIL)
         get_catalogue()
     start_scheduler(app)
     if prerender:
         Thread(target=run_job, args=(app, render_content), daemon=True).start()
     click.echo(f"API:         http://localhost:{settings.port}")
-    click.echo(f"Back office: http://localhost:{settings.port}/admin")
+    click.echo(f"Back office: http://localhost:{settings.port}/admin (sign in as {EDITOR_EMAIL})")
     click.echo(f"Mail:        http://localhost:{settings.port}/dev/mail")
     # Listens on every interface, so that a phone on the same network can connect.
     app.run(host="0.0.0.0", port=settings.port)

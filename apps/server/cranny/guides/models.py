@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, date, datetime
 from typing import Any
 
 from sqlalchemy import ForeignKey
@@ -27,6 +27,10 @@ class Article(Base):
     published_at: Mapped[datetime]
     is_edited: Mapped[bool] = mapped_column(default=False, doc="The loader skips an edited guide.")
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_now, onupdate=get_utc_now)
+
+    @property
+    def published_on(self) -> date:
+        return self.published_at.astimezone(UTC).date()
 
 
 class EbookFile(Base):

@@ -1,0 +1,56 @@
+"""The base classes of the back office's pages."""
+
+from collections.abc import Callable
+from datetime import datetime
+from typing import Any, ClassVar
+
+from flask import redirect, url_for
+from flask.typing import ResponseReturnValue
+from flask_admin.contrib.sqla import ModelView, typefmt
+from wtforms import Form
+
+from cranny.admin.editors import find_signed_in_editor
+from cranny.admin.formatting import format_time
+from cranny.database import Base, db
+from cranny.errors import ApiError, ErrorCode
+from cranny.localization import LocalizedText
+
+FORM_METHODS = ("GET", "POST")
+
+
+class EditorsOnly:
+    def is_accessible(self) -> bool:
+        return find_signed_in_editor() is not None
+
+    def inaccessible_callback(self, name: str, **kwargs: Any) -> ResponseReturnValue:
+        return redirect(url_for("sign_in.request_code"))
+
+
+class RecordListView(EditorsOnly, ModelView):
+    """A searchable list. Flask-Admin's own editing is off, because it would bypass the services."""
+
+    can_create = False
+    can_edit = False
+    can_delete = False
+    column_display_actions = False
+    form = Form
+    list_template = "back_office/list.html"
+    page_size = 50
+    column_type_formatters = {
+        **typefmt.DEFAULT_FORMATTERS,
+        datetime: lambda view, value, name: format_time(value),
+        LocalizedText: lambda view, value, name: value.en,
+    }
+
+    add_label: ClassVar[str | None] = None
+    """The label of a button that opens the view's `add` page."""
+
+
+def create_formatter(format_row: Callable[[Any], object]) -> Callable[..., Any]:
+    """Adapts a function of the row to Flask-Admin's `column_formatters`."""
+    return lambda view, context, row, name: format_row(row)
+
+
+def check_id_is_free(model: type[Base], record_id: str) -> None:
+    if db.session.get(model, record_id):
+        raise ApiError(409, ErrorCode.CONFLICT, f"The id {record_id} is already in use.")

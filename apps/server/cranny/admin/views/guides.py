@@ -1,0 +1,91 @@
+from flask import url_for
+from flask.typing import ResponseReturnValue
+from flask_admin import expose
+from flask_wtf.file import FileField, FileRequired
+from wtforms import BooleanField, DateField, FormField, SelectChoice, SelectField, StringField
+
+from cranny.admin.fields import (
+    ChoicesField,
+    MarkdownForm,
+    create_paragraph_field,
+    create_title_field,
+    list_pest_choices,
+)
+from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
+from cranny.admin.formatting import format_asset_thumbnail, format_link
+from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
+from cranny.assets.service import store_asset
+from cranny.database import db, get_utc_now
+from cranny.guides.draft import ArticleDraft
+from cranny.guides.models import Article
+from cranny.guides.service import save_article
+from cranny.media.images import normalize_photo
+
+COVER_HINT = "3:2 for an article, A5 portrait for an e-book."
+
+
+class GuideForm(BackOfficeForm):
+    kind = SelectField(
+        "Kind", choices=[SelectChoice("article", "Article"), SelectChoice("ebook", "E-book")]
+    )
+    title = create_title_field("Title")
+    summary = create_paragraph_field("Summary")
+    body = FormField(
+        MarkdownForm,
+        "Text",
+        description="Markdown. Link with [name](/pest/bed-bug), show a plate with "
+        "![caption](/plate/bed-bug). An e-book's PDF is typeset from this text.",
+    )
+    cover = FileField("Cover", description=COVER_HINT)
+    pest_ids = ChoicesField("Pests", choices=list_pest_choices)
+    published_on = DateField("Date", default=lambda: get_utc_now().date())
+    is_featured = BooleanField("Featured on Home")
+    is_published = BooleanField("Published", default=True)
+
+
+class NewGuideForm(GuideForm):
+    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+    cover = FileField("Cover", [FileRequired()], description=COVER_HINT)
+
+
+def save_guide(values: FormValues) -> None:
+    if cover := values.pop("cover"):
+        values["cover_asset_id"] = store_asset(normalize_photo(cover.read()), "image/jpeg")
+    save_article(ArticleDraft.model_validate(values))
+
+
+def create_guide(values: FormValues) -> None:
+    check_id_is_free(Article, values["id"])
+    save_guide(values)
+
+
+class GuideView(RecordListView):
+    add_label = "Add a guide"
+    column_list = ["cover", "title", "kind", "is_featured", "is_published", "published_at"]
+    column_labels = {"is_featured": "Featured", "is_published": "Published", "published_at": "Date"}
+    column_searchable_list = ["id"]
+    column_sortable_list = ["kind", "published_at"]
+    column_default_sort = ("published_at", True)
+    column_formatters = {
+        "cover": create_formatter(lambda guide: format_asset_thumbnail(guide.cover_asset_id)),
+        "title": create_formatter(
+            lambda guide: format_link(url_for(".edit", guide_id=guide.id), guide.title.en)
+        ),
+    }
+
+    @expose("/add", FORM_METHODS)
+    def add(self) -> ResponseReturnValue:
+        return serve_form(self, NewGuideForm, create_guide, action="Add guide")
+
+    @expose("/<slug:guide_id>/edit", FORM_METHODS)
+    def edit(self, guide_id: str) -> ResponseReturnValue:
+        guide = db.get_or_404(Article, guide_id)
+        stored = ArticleDraft.model_validate(guide, from_attributes=True).model_dump()
+        return serve_form(
+            self,
+            GuideForm,
+            lambda values: save_guide(stored | values),
+            action="Save guide",
+            record=guide_id,
+            stored_values=stored,
+        )

@@ -1,0 +1,120 @@
+from flask import url_for
+from flask.typing import ResponseReturnValue
+from flask_admin import expose
+from flask_wtf.file import MultipleFileField
+from wtforms import BooleanField, IntegerField, SelectField, StringField
+
+from cranny.admin.fields import (
+    ChoicesField,
+    LinesField,
+    ParagraphField,
+    create_paragraph_field,
+    create_title_field,
+    list_literal_choices,
+    list_pest_choices,
+    omit_blank,
+)
+from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
+from cranny.admin.formatting import format_asset_thumbnail, format_label, format_link
+from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
+from cranny.assets.service import store_asset
+from cranny.database import db
+from cranny.media.images import normalize_drawing
+from cranny.shop.drafts import ProductDraft
+from cranny.shop.editing import save_product
+from cranny.shop.models import Product, ProductMethod
+
+OPTIONAL_FIELDS = ("safety_notes", "registration_number", "manufacturer_contact")
+
+
+class ProductForm(BackOfficeForm):
+    name = create_title_field("Name")
+    description = create_paragraph_field("Description")
+    safety_notes = create_paragraph_field("Safety notes (optional)")
+    pictures = MultipleFileField("Pictures", description="Square. They replace the current ones.")
+    pest_ids = ChoicesField("Pests", choices=list_pest_choices)
+    method = SelectField(
+        "Method",
+        choices=list_literal_choices(ProductMethod),
+        description="Protected species get only exclusion, deterrents and repellents.",
+    )
+    is_biocide = BooleanField("Biocide")
+    requires_sales_consultation = BooleanField("Needs a sales consultation (cannot be ordered)")
+    active_substances = LinesField(
+        "Active substances, one a line", description="The household profile filters by these."
+    )
+    registration_number = StringField("Registration number (optional)")
+    manufacturer_contact = ParagraphField("Manufacturer's name, address and e-mail")
+    permitted_countries = LinesField(
+        "Permitted countries, one code a line", description="Leave empty to permit all."
+    )
+    position = IntegerField("Position in the shop", default=0)
+    is_published = BooleanField("Published", default=True)
+
+
+class NewProductForm(ProductForm):
+    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+
+
+def save_product_values(values: FormValues) -> None:
+    if pictures := values.pop("pictures"):
+        values["image_asset_ids"] = [
+            store_asset(normalize_drawing(picture.read()), "image/png") for picture in pictures
+        ]
+    save_product(ProductDraft.model_validate(omit_blank(values, *OPTIONAL_FIELDS)))
+
+
+def create_product(values: FormValues) -> None:
+    check_id_is_free(Product, values["id"])
+    save_product_values(values)
+
+
+class ProductView(RecordListView):
+    add_label = "Add a product"
+    column_list = ["image_asset_ids", "name", "method", "sizes", "new_size", "is_orderable"]
+    column_labels = {
+        "image_asset_ids": "Picture",
+        "sizes": "Variants",
+        "new_size": "",
+        "is_orderable": "Orderable",
+        "search_text": "Name",
+    }
+    column_searchable_list = ["id", "search_text"]
+    column_sortable_list = ["method", "is_orderable"]
+    column_default_sort = [("position", False), ("id", False)]
+    column_formatters = {
+        "image_asset_ids": create_formatter(
+            lambda product: next(map(format_asset_thumbnail, product.image_asset_ids), "")
+        ),
+        "name": create_formatter(
+            lambda product: format_link(url_for(".edit", product_id=product.id), product.name.en)
+        ),
+        "method": create_formatter(lambda product: format_label(product.method)),
+        "sizes": create_formatter(
+            lambda product: format_link(
+                url_for("office_variants.index_view", search=product.id), "Prices and stock"
+            )
+        ),
+        "new_size": create_formatter(
+            lambda product: format_link(
+                url_for("office_variants.add", product_id=product.id), "Add a variant"
+            )
+        ),
+    }
+
+    @expose("/add", FORM_METHODS)
+    def add(self) -> ResponseReturnValue:
+        return serve_form(self, NewProductForm, create_product, action="Add product")
+
+    @expose("/<slug:product_id>/edit", FORM_METHODS)
+    def edit(self, product_id: str) -> ResponseReturnValue:
+        product = db.get_or_404(Product, product_id)
+        stored = ProductDraft.model_validate(product, from_attributes=True).model_dump()
+        return serve_form(
+            self,
+            ProductForm,
+            lambda values: save_product_values(stored | values),
+            action="Save product",
+            record=product_id,
+            stored_values=stored,
+        )
