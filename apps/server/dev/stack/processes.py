@@ -48,11 +48,16 @@ class Process:
         log_path: Path,
         is_ready: Callable[["Process"], bool],
         environment: Mapping[str, str] | None = None,
+        *,
+        working_directory: Path = SERVER_DIRECTORY,
+        user: str | None = None,
     ) -> None:
         self._command = command
         self._log_path = log_path
         self._is_ready = is_ready
         self._environment = environment
+        self._working_directory = working_directory
+        self._user = user
 
     def __enter__(self) -> Self:
         self.start()
@@ -73,7 +78,8 @@ class Process:
         with self._log_path.open("wb") as log:
             self._popen = subprocess.Popen(
                 self._command,
-                cwd=SERVER_DIRECTORY,
+                cwd=self._working_directory,
+                user=self._user,
                 env=self._environment,
                 stdout=log,
                 stderr=subprocess.STDOUT,

@@ -81,8 +81,9 @@ class ProductionStack:
             raise RuntimeError(f"{' '.join(arguments)} failed:\n{result.stderr}")
         return result.stdout
 
-    def start_api(self, worker_count: int = 1) -> HttpProcess:
-        return self._start_gunicorn("api", "--workers", str(worker_count))
+    def start_api(self, worker_count: int = 1, *arguments: str) -> HttpProcess:
+        """`arguments` are passed to gunicorn."""
+        return self._start_gunicorn("api", "--workers", str(worker_count), *arguments)
 
     def start_sockets(self) -> HttpProcess:
         return self._start_gunicorn("sockets")

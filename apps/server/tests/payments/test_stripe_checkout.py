@@ -6,6 +6,7 @@ import pytest
 
 from cranny.orders.refunds import send_due_refunds
 from cranny.payments.stripe_checkout import StripeCheckout, StripeSettings
+from dev.stack.stripe_mock import SECRET_KEY, WEBHOOK_SECRET, build_webhook, serve_stripe_mock
 from tests.api_client import get_error_code
 from tests.concurrency import run_concurrently
 from tests.orders.checkout import (
@@ -15,7 +16,6 @@ from tests.orders.checkout import (
     run_expiry,
     start_payment,
 )
-from tests.payments.stripe_mock import SECRET_KEY, WEBHOOK_SECRET, build_webhook, serve_stripe_mock
 from tests.shop.factories import add_product, get_stock
 
 
