@@ -124,7 +124,7 @@ greeting:
   en: Hello! Tell me what you found and where, or send a photo.
   de: Hallo! Beschreiben Sie, was Sie wo gefunden haben, oder schicken Sie ein Foto.
 thanks:
-  en: You are welcome. Write again if you notice anything new.
+  en: Glad to help. Write again if you notice anything new.
   de: Gern. Schreiben Sie mir, wenn Ihnen etwas Neues auffällt.
 about-advisor:
   en: >-
@@ -136,11 +136,11 @@ about-advisor:
     hilft.
 off-topic:
   en: >-
-    I can only help with animals and pests in and around the home. What did you find, and where?
-    Size and colour help too.
+    I can only help with animals and pests in and around the home, in English or German. What did
+    you find, and where? Size and colour help too.
   de: >-
-    Ich kann nur bei Tieren und Schädlingen in Haus und Garten helfen. Was haben Sie gefunden, und
-    wo? Auch Größe und Farbe helfen.
+    Ich kann nur bei Tieren und Schädlingen in Haus und Garten helfen, auf Deutsch oder Englisch.
+    Was haben Sie gefunden, und wo? Auch Größe und Farbe helfen.
 unanswered:
   en: >-
     I have no reliable answer to that. You can ask about risks, causes, how long it takes or when to
@@ -262,3 +262,5 @@ topic-needs-result:
   de: >-
     Das hängt davon ab, welches Tier es ist. Beschreiben Sie, was Sie wo gefunden haben, oder
     schicken Sie ein Foto.
+risk-to-people: { en: "Risk to people: {risk}", de: "Risiko für Menschen: {risk}" }
+risk-to-pets: { en: "Risk to pets: {risk}", de: "Risiko für Haustiere: {risk}" }

@@ -20,7 +20,13 @@ en:
   - "Something stung me several times while weeding, and now I see them zipping in and out of a hole under the shrub"
   - "Yellow and black bees are entering at a corner of the soffit, and there's a soft spot and a crackling sound in the ceiling below"
   - "They swarm the hummingbird feeder, the trash and any meat we bring outside in September"
+  - "wasps have made a nest behind the cladding of our balcony"
+  - "a nest of wasps in the loft, we hear them through the ceiling"
+  - "wasps are building a nest in the shed"
+  - "wasps keep flying in and out under the roof tiles"
 de:
+  - "Wespen haben sich auf der Terrasse ein Nest gebaut"
+  - "Auf dem Dachboden nisten Wespen"
   - "Schwarz-gelbe Viecher fliegen ständig in den Rollladenkasten und es knistert darin"
   - "Wir können nicht mehr auf der Terrasse frühstücken, die gehen an Schinken und Marmelade"
   - "Beim Rasenmähen kamen aus einem Erdloch ganz viele gelb gestreifte raus und haben mich gestochen"

@@ -1,8 +1,8 @@
 prior: { europe: 62, north_america: 24 }
 peak_months: [5, 6, 7, 8, 9, 10]
 names:
-  en: [wasp nest, wasps nest, yellowjacket, yellow jacket]
-  de: [Wespennest, Erdwespe]
+  en: [yellowjacket, yellow jacket]
+  de: [Erdwespe]
 caption: { en: "Smooth, bright yellow and black", de: "Glatt, leuchtend gelb-schwarz" }
 typical_traits: [wasp, yellow-and-black, yellow, striped, winged, flying, nest, wall-cavity, ground,
   attic, balcony, comes-to-food, sting, garden, buzzing]

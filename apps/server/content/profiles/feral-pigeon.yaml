@@ -3,5 +3,5 @@ names:
   en: [pigeon]
   de: [Taube, Tauben]
 caption: { en: Nests on balconies and ledges, de: Brütet auf Balkonen und Simsen }
-typical_traits: [bird, balcony, nest, droppings, grey]
+typical_traits: [bird, birds-nearby, balcony, nest, droppings, grey]
 possible_traits: [attic, eaves, flying, window, facade, white, eggs]

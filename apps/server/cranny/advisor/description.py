@@ -39,19 +39,19 @@ def count_clues(description: Description) -> int:
     """Counts the statements that narrow down the species, which "a small bug" does not."""
     vague_ids = list_traits_in_groups(description, ["size", "context"])
     trait_count = len(set(description.asserted_traits).difference(vague_ids))
-    return trait_count + len(description.sizes_mm) + bool(description.names)
+    return trait_count + len(description.sizes_mm) + bool(description.asserted_names)
 
 
 def has_specific_clue(description: Description) -> bool:
     """False when only the size, colour and place of "a bug" are known."""
     groups: list[TraitGroup] = ["kind", "body", "behaviour", "sign"]
-    return bool(description.names or list_traits_in_groups(description, groups))
+    return bool(description.asserted_names or list_traits_in_groups(description, groups))
 
 
 def is_informative(description: Description) -> bool:
     """True when the text is worth acting on by itself."""
     has_symptom = bool(list_traits_in_groups(description, ["symptom"]))
-    has_kind = "kind" in map(get_trait_group, description.traits)
+    has_kind = bool(description.names) or "kind" in map(get_trait_group, description.traits)
     return (
         has_symptom or has_kind or has_specific_clue(description) or count_clues(description) >= 2
     )

@@ -9,7 +9,11 @@ from cranny.advisor.policy import Outcome, Policy
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.signals import load_signal_detector
 from cranny.advisor.state import FREE_TEXT, ConversationState, Description
-from cranny.advisor.subjects import compare_with_suspect, names_other_animal
+from cranny.advisor.subjects import (
+    answer_general_question,
+    compare_with_suspect,
+    names_other_animal,
+)
 from cranny.advisor.topics import answer_topics, build_unanswered_reply, has_specific_topic
 from cranny.advisor.types import Context, TextReply
 
@@ -49,6 +53,11 @@ class Dialogue:
             return self._identify(state, message, description)
         if small_talk_reply := _build_small_talk_reply(message):
             return state, [small_talk_reply]
+        if answer := answer_general_question(message, self._catalogue):
+            # In a new conversation, the next message may refer to the pest as "them".
+            if not has_evidence(state.description):
+                state = state.update(description=Description(names=description.names))
+            return state, [answer]
         if state.result:
             return self._continue_after_result(state, state.result.pest_id, message)
         if (

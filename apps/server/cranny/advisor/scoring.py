@@ -27,7 +27,6 @@ _TYPICAL_PSEUDO_COUNT = 3
 _BREVITY_FEATURES = (
     "log_prior",
     "asserted_name",
-    "suspected_name",
     "ngram_log_ratio",
     "concept_log_ratio",
 )
@@ -116,6 +115,8 @@ class DescriptionScorer:
         return {
             **features,
             **{f"{name}_when_brief": features[name] * brevity for name in _BREVITY_FEATURES},
+            # Users fear the well-known pests, so suspecting a rare one is stronger evidence.
+            "suspected_name_prior": features["suspected_name"] * features["log_prior"],
             "unlisted": is_unlisted,
             "other": is_other,
             "other_word_count": is_other * word_count,

@@ -1,4 +1,4 @@
-"""Handles messages that bring up an animal other than the current result."""
+"""Handles messages that bring up an animal by name, apart from identifying it."""
 
 import numpy as np
 
@@ -9,6 +9,8 @@ from cranny.advisor.hypotheses import Hypothesis
 from cranny.advisor.message import Message
 from cranny.advisor.results import describe_difference
 from cranny.advisor.state import Description
+from cranny.advisor.tokens import split_words
+from cranny.advisor.topics import answer_topics
 from cranny.advisor.types import TextReply
 
 
@@ -25,6 +27,17 @@ def names_other_animal(description: Description, result_id: str, catalogue: Cata
         for trait_id in list_traits_in_groups(description, ["kind"])
     ]
     return bool(name_fits or kind_fits) and not any(name_fits or kind_fits)
+
+
+def answer_general_question(message: Message, catalogue: Catalogue) -> TextReply | None:
+    """Answers "what do bed bugs look like?", which names a pest without reporting one."""
+    indices = catalogue.find_indices(message.description.asserted_names)
+    sheet = catalogue.hypotheses[indices[0]].sheet if indices else None
+    if not sheet or not message.is_topic_question or "topic-control" in message.signals:
+        return None
+    if split_words(message.join_clauses(is_question=False)):
+        return None
+    return answer_topics(sheet, message.signals, message.context)
 
 
 def compare_with_suspect(message: Message, pest: Hypothesis, belief: Belief) -> TextReply | None:

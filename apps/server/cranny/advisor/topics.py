@@ -15,6 +15,16 @@ def _list_steps(steps: list[Step], context: Context) -> str:
     return "\n".join(f"• {step.title.get(locale)}: {step.detail.get(locale)}" for step in steps)
 
 
+def _describe_risk_to_people(sheet: PestSheet, context: Context) -> str:
+    return format_text(
+        "risk-to-people", context.locale, risk=sheet.risk_to_people.get(context.locale)
+    )
+
+
+def _describe_risk_to_pets(sheet: PestSheet, context: Context) -> str:
+    return format_text("risk-to-pets", context.locale, risk=sheet.risk_to_pets.get(context.locale))
+
+
 def _describe_law(sheet: PestSheet, context: Context) -> str:
     text_id = "wasp-nest" if "wasp-nest" in sheet.legal_notice_ids else sheet.legal_status
     sentences = [format_text(f"legal-{text_id}", context.locale)]
@@ -44,8 +54,8 @@ _TOPICS: Mapping[str, Callable[[PestSheet, Context], str]] = {
     "topic-professional": lambda sheet, context: sheet.professional_help.get(context.locale),
     "topic-life-cycle": lambda sheet, context: sheet.life_cycle.get(context.locale),
     "topic-duration": lambda sheet, context: sheet.duration.get(context.locale),
-    "topic-pets": lambda sheet, context: sheet.risk_to_pets.get(context.locale),
-    "topic-people": lambda sheet, context: sheet.risk_to_people.get(context.locale),
+    "topic-pets": _describe_risk_to_pets,
+    "topic-people": _describe_risk_to_people,
     "topic-cause": lambda sheet, context: sheet.cause.get(context.locale),
     "topic-prevention": lambda sheet, context: _list_steps(sheet.prevention_steps, context),
     "topic-products": _describe_products,
@@ -55,7 +65,7 @@ _TOPICS: Mapping[str, Callable[[PestSheet, Context], str]] = {
 # These match broadly, so they apply only when no topic above does.
 _FALLBACK_TOPICS: Mapping[str, Callable[[PestSheet, Context], str]] = {
     "topic-danger": lambda sheet, context: (
-        f"{sheet.summary.get(context.locale)} {sheet.risk_to_people.get(context.locale)}"
+        f"{sheet.summary.get(context.locale)} {_describe_risk_to_people(sheet, context)}"
     ),
     "topic-control": lambda sheet, context: sheet.control.get(context.locale),
 }

@@ -15,6 +15,7 @@ from evaluation.text.cases import CASES_DIRECTORY, read_cases, read_species
 from evaluation.text.samples import Sample, generate_case_samples, generate_example_samples
 
 _L2_PENALTY = 1e-4
+_UNSCALED_PREFIXES = ("log_prior", "asserted_name")
 _HEADER = "# Feature weights, written by `python -m evaluation.text.calibrate`.\n"
 
 
@@ -49,11 +50,11 @@ class ConditionalLogit:
         return weights
 
     def fit_evidence_scale(self, weights: Vector) -> Vector:
-        """Returns `weights` with one fitted factor on every feature except the prior."""
-        is_prior = np.array([name.startswith("log_prior") for name in self.feature_names])
+        """Returns `weights` with one fitted factor on every feature except the prior and names."""
+        is_fixed = np.array([name.startswith(_UNSCALED_PREFIXES) for name in self.feature_names])
 
         def scale_weights(factor: float) -> Vector:
-            return np.where(is_prior, weights, weights * factor)
+            return np.where(is_fixed, weights, weights * factor)
 
         solution = minimize_scalar(
             lambda factor: self.calculate_loss(scale_weights(factor))[0],

@@ -18,6 +18,7 @@ from evaluation.text.cases import Case
 
 FOLD_COUNT = 6
 _FRAGMENT_WEIGHT = 0.5
+_NAMING_RATE = 0.25
 _WITHHELD_SPECIES_RATE = 0.25
 _WITHHELD_SPECIES_WEIGHT = 0.12
 
@@ -74,6 +75,12 @@ def _vary_example(
     fragment_features = scorer.calculate_features(scorer.describe_text(fragment, language), context)
     is_off_topic = np.arange(len(catalogue)) == catalogue.off_topic_index
     yield Sample(fragment_features, is_species, is_off_topic, weight * _FRAGMENT_WEIGHT)
+
+    # The examples avoid their own name, but users often give it.
+    if generator.random() < _NAMING_RATE:
+        name = generator.choice(catalogue.hypotheses[index].list_names(language)[:3])
+        named = scorer.describe_text(f"{name}. {fragment}", language)
+        yield Sample(scorer.calculate_features(named, context), is_species, nothing, weight)
 
     # With its species withheld, the example stands for an animal that the advisor does not know.
     if generator.random() < _WITHHELD_SPECIES_RATE:

@@ -21,7 +21,7 @@ SILVERFISH_TEXT = "small silver insects in the bathroom"
 )
 def test_question_is_answered_from_the_sheet(chat, sheets, text, field):
     (reply,) = chat.send(SILVERFISH_TEXT).send(text).replies
-    assert reply.text == getattr(sheets["silverfish"], field).en
+    assert reply.text.endswith(getattr(sheets["silverfish"], field).en)
 
 
 def test_question_adds_no_evidence(chat):
@@ -31,7 +31,13 @@ def test_question_adds_no_evidence(chat):
 
 def test_question_in_the_first_message_is_answered_after_the_result(chat, sheets):
     result, answer = chat.send("I have silverfish, are they dangerous for my dog?").replies[:2]
-    assert (result.pest_id, answer.text) == ("silverfish", sheets["silverfish"].risk_to_pets.en)
+    assert result.pest_id == "silverfish"
+    assert answer.text == f"Risk to pets: {sheets['silverfish'].risk_to_pets.en}"
+
+
+def test_general_question_about_a_pest_gets_an_answer_and_no_result(chat, sheets):
+    (reply,) = chat.send("What do bed bugs look like?").replies
+    assert reply.text == sheets["bed-bug"].appearance.en
 
 
 def test_question_before_a_result_is_postponed(chat):
@@ -128,7 +134,7 @@ def test_choosing_an_unknown_pest_fails(chat):
     ("text", "opening"),
     [
         ("Hello", "Hello!"),
-        ("thank you", "You are welcome"),
+        ("thank you", "Glad to help"),
         ("who won the cup final?", "I can only help"),
         ("Wie spät ist es in Tokio?", "I can only help"),
     ],

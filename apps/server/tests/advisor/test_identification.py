@@ -20,6 +20,7 @@ def test_band_boundaries(confidence, band):
         ("There is a wasp nest on my balcony", "common-wasp"),
         ("Auf meinem Balkon ist ein Wespennest", "common-wasp"),
         ("I have clothes moths", "webbing-clothes-moth"),
+        ("a bat is flying around the bedroom", "bat"),
     ],
 )
 def test_clear_description_gets_a_result_at_once(advisor, text, pest_id, country, month):
@@ -40,7 +41,14 @@ def test_wasp_nest_gets_a_result_with_the_nest_notice(chat, sheets, text):
 
 @pytest.mark.parametrize(
     "text",
-    ["a beetle", "a bug", "small brown bug in the kitchen", "Käfer in der Wohnung", "bed bugs?"],
+    [
+        "a beetle",
+        "a bug",
+        "something is in my flat",
+        "small brown bug in the kitchen",
+        "Käfer in der Wohnung",
+        "bed bugs?",
+    ],
 )
 def test_vague_description_gets_a_question_and_no_result(chat, text):
     assert chat.send(text).question.number == 1
@@ -50,6 +58,10 @@ def test_vague_description_gets_a_question_and_no_result(chat, text):
 def test_description_outweighs_a_feared_name(chat):
     chat.send("Is this a bed bug? It is a hairy, striped little larva and I found empty skins")
     assert chat.result.pest_id == "carpet-beetle-larva"
+
+
+def test_fear_alone_never_reaches_high_confidence(chat):
+    assert chat.send("Please tell me this isn't a bed bug").skip_questions().result.band != "high"
 
 
 def test_signs_alone_identify_a_pest(chat):

@@ -21,7 +21,7 @@ suspicion_prefixes: >-
   is it, is this, is that, are these, are they, are those, could it, could this, could they,
   could these, could be, might be, might have, may be, maybe, perhaps, possibly, do i have, do we have,
   afraid, worried, scared, terrified, fear, hope, hoping, praying, paranoid, panicking about,
-  please dont, please tell me, please say, tell me its not, tell me this isnt, say its not,
+  please dont, please tell me, please say, tell me its not, tell me this isnt, tell me these arent, say its not,
   dont let it be, thought, think, assume, assumed, suspect, wonder, wondering, not sure if,
   dont know if, mistook, says, said, told me, reckons, checked for, treated for, sprayed for
 suspicion_suffixes: bite bites trap traps spray bait poison powder treatment killer repellent balls paper

@@ -36,8 +36,8 @@ traces:
       plate: sign-molehill
 droppings:
   text:
-    en: What do the droppings look like? Please do not touch them.
-    de: Wie sieht der Kot aus? Bitte nicht anfassen.
+    en: Have you found droppings like these? Please do not touch them.
+    de: Haben Sie Kot gefunden, der so aussieht? Bitte nicht anfassen.
   answer_rate: 0.85
   size_subject: dropping
   requires_traits: [droppings, scratching, thumping, gnawing, insulation]

@@ -32,6 +32,8 @@ about-advisor:
 asks-for-help:
   patterns:
     - '< (?:please )?(?:help|hilfe)(?: me| please)?(?: [.!?])* >|what (?:is|are) (?:this|these|that|they|it)|whats (?:this|that)|identify'
+    - 'get rid of|something|(?:have|got) an? problem|(?:in|around) (?:my|our|the) (?:house|home|flat|apartment)'
+    - 'loswerden|werde ich ... los|irgendwas|irgendetwas|etwas (?:in|im|ist|gefunden)|da ist (?:et)?was|ein problem|in (?:der|meiner|unserer) wohnung'
     - 'was (?:ist|sind) das|was koennte das|bestimmen'
 mentions-photo:
   patterns:
@@ -47,7 +49,7 @@ correction:
     - 'eigentlich|ich meinte|korrektur|entschuldigung|doch|sondern|vertan|geirrt|genauer hingesehen|eher|< nein|< nicht'
 question:
   patterns:
-    - '\?'
+    - '\?|(?:is it|are they|do they|can they|does it) (?:dangerous|harmful|poisonous|venomous|bite|sting)'
     - '(?:<|[.,!]) (?:and |but |so |ok )?(?:how|what|whats|why|where|which|who|is|are|do|does|can|could|should|will|would|must|am|tell me)'
     - '(?:<|[.,!]) (?:und |aber )?(?:wie|was|warum|wieso|woher|wann|welche\w?|wer|ist (?:das|es)|sind (?:die|sie|das)|kann|koennen|muss|darf|soll|sollte|brauche|hilft)'
 back-reference:

@@ -16,8 +16,8 @@ topic-professional:
     - 'kammerjaeger|schaedlingsbekaempfer\w*|profi|fachmann|fachbetrieb|fachfirma|fachleute|experten?|(?:das|es) selbst'
 topic-life-cycle:
   patterns:
-    - 'life ?cycle|life ?span|how long (?:do|does|can) \w+ (?:live|survive)|eggs?|breed\w*|reproduc\w+|multiply|hatch\w*|hibernat\w+'
-    - 'lebenszyklus|lebensdauer|wie lange (?:leben|lebt|ueberleben)|wie alt|eier|vermehr\w+|schluepf\w+|ueberwinter\w+|entwickl\w+'
+    - 'life ?cycle|life ?span|how long (?:do|does|can) \w+ (?:live|survive)|eggs?|breed\w*|reproduc\w+|multiply|spread|hatch\w*|hibernat\w+'
+    - 'lebenszyklus|lebensdauer|wie lange (?:leben|lebt|ueberleben)|wie alt|eier|vermehr\w+|ausbreit\w+|breiten|schluepf\w+|ueberwinter\w+|entwickl\w+'
 topic-duration:
   patterns:
     - 'how long(?! (?:do|does|can) \w+ (?:live|survive))|how soon|when (?:will|are|do) (?:they|it)|go away|be gone|on (?:their|its) own'
@@ -48,7 +48,7 @@ topic-signs:
     - 'anzeichen|spuren|schaeden|schaden|was fressen|wo (?:verstecken|leben|sitzen|suche)|woran (?:erkenne|merke)'
 topic-appearance:
   patterns:
-    - 'what (?:do|does) \w+ look like|how (?:big|large)|(?:can|do|does) (?:they|it) (?:fly|jump)|recogni[sz]e'
+    - 'what (?:do|does) ... look like|how (?:big|large)|(?:can|do|does) (?:they|it) (?:fly|jump)|recogni[sz]e'
     - 'wie (?:sehen|sieht) ... aus|wie gross|(?:koennen|kann) \w+ (?:fliegen|springen)'
 topic-danger:
   patterns:
@@ -56,5 +56,5 @@ topic-danger:
     - 'gefaehrlich|gefahr|schaedlich|harmlos|giftig|schlimm|risiko|sorgen|dringend|bedenklich'
 topic-control:
   patterns:
-    - 'get rid|kill|remove|treat\w*|control|what (?:should|can|do) i do|what now|what next|stop them|remed(?:y|ies)|vinegar|baking (?:soda|powder)|lavender|freez\w+|wash\w*|throw \w+ (?:away|out)|what helps|what works|clean\w*'
-    - 'loswerden|los|bekaempf\w+|toeten|entfern\w+|vertreib\w+|was (?:soll|kann|muss) ich|was tun|was hilft|hausmittel|essig|backpulver|lavendel|einfrieren|waschen|wegwerfen|putzen'
+    - 'get rid|kill|remove|treat\w*|control|what (?:should|can|do) i do|need to do|have to do|should i|what now|what next|stop them|remed(?:y|ies)|vinegar|baking (?:soda|powder)|lavender|freez\w+|wash\w*|throw \w+ (?:away|out)|what helps|what works|clean\w*'
+    - 'loswerden|los|bekaempf\w+|toeten|entfern\w+|vertreib\w+|was (?:soll|kann|muss) ich|was tun|(?:et)?was (?:tun|machen|unternehmen)|soll(?:te)? ich|was hilft|hausmittel|essig|backpulver|lavendel|einfrieren|waschen|wegwerfen|putzen'

@@ -1,7 +1,7 @@
 beetle:
   label: { en: Beetle, de: Käfer }
-  en: beetle, beetles, beetle like
-  de: Käfer, Käferchen, Käferlein, käferartig
+  en: beetle, beetles, beetle like, weevil, weevils
+  de: Käfer, Rüsselkäfer, Käferchen, Käferlein, käferartig
 moth:
   label: { en: Moth, de: Motte }
   en: moth, moths, little butterfly, tiny butterfly, miller moth
@@ -106,8 +106,8 @@ mammal:
   de: Säugetier, Wiesel, Frettchen, katzengroß, Pfoten, Pelztier
 bird:
   label: { en: Bird, de: Vogel }
-  en: bird, birds, chicks, cooing
-  de: Vogel, Vögel, Küken, gurren
+  en: bird, birds, chicks, cooing, pigeon
+  de: Taube, Vogel, Vögel, Küken, gurren
 cricket:
   label: { en: Cricket, de: Grille }
   en: cricket, grasshopper, locust

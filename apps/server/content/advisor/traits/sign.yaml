@@ -244,12 +244,12 @@ insulation:
 scratching:
   label: { en: Scratching noises, de: Kratzgeräusche }
   en: >-
-    scratching noise, scratching sound, scratching in, hear scratching, scrabbling, rustling,
-    scurrying, pitter patter, pattering, scampering, noise, noises, sounds, squeaking, squeak, hear
-    it, hear something, hear them, scratching, scrabble, skittering, scuffling
+    scratching noise, scratching sound, hear scratching, scrabbling, rustling, scurrying, pitter
+    patter, pattering, scampering, noise, noises, sounds, squeaking, squeak, hear it, hear
+    something, hear them, scratching, scrabble, skittering, scuffling
   de: >-
-    Kratzgeräusche, Kratzen in, Rascheln, raschelt, Trippeln, trippelt, Geräusche, Scharren, Fiepen,
-    Piepsen, Getrappel, kratzt, kratzen, hören wir, hört man, rascheln
+    Kratzgeräusche, Rascheln, raschelt, Trippeln, trippelt, Geräusche, Scharren, Fiepen, Piepsen,
+    Getrappel, kratzt, kratzen, hören wir, hört man, rascheln
 thumping:
   label: { en: Loud thumping, de: Lautes Poltern }
   en: >-
@@ -261,7 +261,7 @@ thumping:
     Kreischen, rumoren, Gekreische, Gerumpel, toben, Getöse, laut
 wood-noise:
   label: { en: Sounds in the wood, de: Geräusche im Holz }
-  en: rasping, ticking, crunching, clicking, munching, tapping sound, tapping noise, tapping in
+  en: rasping, ticking, crunching, clicking, munching, tapping sound, tapping noise
   de: Raspeln, Ticken, Klopfen, Knabbergeräusche, Fraßgeräusche, Knistern, Schabegeräusche
 chirping:
   label: { en: Chirping, de: Zirpen }
@@ -298,8 +298,9 @@ eaten-plants:
     stripped, defoliated, skeletonized, ragged, devoured, munched, eaten, swiss cheese, chewed
     leaves, leaves chewed, eating my, eats my, eaten down, lace, bare stalks, shredded leaves
   de: >-
-    abgefressen, kahlgefressen, kahl, Fraß, angefressen, weggefressen, zerfressen, Kahlfraß,
-    Blattgerippe, löchrige Blätter, über Nacht weg, abgefressene
+    abgefressen, frisst meinen, frisst meine, frisst den, frisst die, kahlgefressen, kahl, Fraß,
+    angefressen, weggefressen, zerfressen, Kahlfraß, Blattgerippe, löchrige Blätter, über Nacht weg,
+    abgefressene
 notched-leaves:
   label: { en: Notched leaf edges, de: Buchtenfraß }
   en: >-
