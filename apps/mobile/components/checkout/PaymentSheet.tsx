@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { QuoteStatus } from '@/components/cart/QuoteStatus';
 import { Totals } from '@/components/cart/Totals';
 import { ItemRow } from '@/components/orders/ItemRow';
-import { Button, Icon, ListCard, ListRow, Notice, Sheet, Text, Touchable } from '@/components/ui';
+import { Button, ListCard, ListRow, Notice, Sheet, Text, Touchable } from '@/components/ui';
 import { formatAddress } from '@/lib/addresses/format';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { selectRequestLines, useQuote } from '@/lib/cart/quote';
@@ -63,6 +63,7 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
             <ListRow
               icon="cube-outline"
               title={t('sheet.delivery', { days: formatDeliveryDays(country) })}
+              subtitle={t('sheet.payment')}
             />
           )}
         </ListCard>
@@ -72,9 +73,15 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
           </Text>
           <View style={styles.links}>
             {LEGAL_PAGE_IDS.map((id) => (
-              <Touchable key={id} role="link" onPress={() => openLegalPage(id)} style={styles.link}>
+              <Touchable
+                key={id}
+                role="link"
+                aria-label={t(`legal:pages.${id}`)}
+                onPress={() => openLegalPage(id)}
+                style={styles.link}
+              >
                 <Text variant="captionStrong" color="link">
-                  {t(`legal:pages.${id}`)}
+                  {t(`legal:shortTitles.${id}`)}
                 </Text>
               </Touchable>
             ))}
@@ -108,12 +115,6 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
         ) : (
           <Button label={t('reviewCart')} onPress={() => router.dismissTo('/cart')} />
         )}
-        <View style={styles.security}>
-          <Icon name="lock-closed" size={14} color="textMuted" />
-          <Text variant="caption" color="textMuted" style={styles.securityText}>
-            {t('sheet.payment')}
-          </Text>
-        </View>
       </View>
     </Sheet>
   );
@@ -121,13 +122,11 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  link: { justifyContent: 'center' },
-  security: {
+  links: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    marginBottom: -spacing.sm,
   },
-  securityText: { flexShrink: 1 },
+  link: { justifyContent: 'center' },
 });

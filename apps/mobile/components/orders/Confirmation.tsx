@@ -2,6 +2,7 @@ import type { Order } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PushOffer } from '@/components/account/PushOffer';
 import { Totals } from '@/components/cart/Totals';
 import { ActionBar, Button, ScreenScroll } from '@/components/ui';
 import { dismissConfirmation } from '@/lib/orders/settlement';
@@ -20,6 +21,7 @@ export function Confirmation({ order }: { order: Order }) {
           message={t('confirmation.message', { email: order.email })}
           reference={t('number', { number: order.number })}
         />
+        <PushOffer />
         <OrderLines lines={order.lines} />
         <Totals totals={order} />
         {order.address && <AddressCard address={order.address} />}

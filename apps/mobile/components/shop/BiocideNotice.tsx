@@ -1,15 +1,22 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { createThemedStyles, spacing } from '@/lib/theme';
+import { createThemedStyles, radius, spacing } from '@/lib/theme';
+
+type BiocideNoticeProps = {
+  text: string | null;
+  /** Names the product where the notice stands beside several. */
+  productName?: string;
+};
 
 /** The sentences that Regulation (EU) 528/2012 requires, set apart, wherever a biocide is shown. */
-export function BiocideNotice({ text }: { text: string | null }) {
+export function BiocideNotice({ text, productName }: BiocideNoticeProps) {
   const styles = useStyles();
   if (!text) return null;
   return (
     <View style={styles.notice}>
       <Text variant="caption" android_hyphenationFrequency="normal">
+        {productName ? <Text variant="captionStrong">{productName}: </Text> : null}
         {text}
       </Text>
     </View>
@@ -17,5 +24,10 @@ export function BiocideNotice({ text }: { text: string | null }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  notice: { padding: spacing.sm, borderRadius: spacing.sm, backgroundColor: colors.warningFill },
+  notice: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.warningFill,
+  },
 }));

@@ -29,7 +29,6 @@ function ProductCard({ product }: { product: Product }) {
           </Text>
         </View>
         <Price variant={variant} />
-        <BiocideNotice text={product.biocideNotice} />
       </View>
       {isSoldOut && <Badge tone="neutral" label={t('soldOut')} style={styles.badge} />}
       {variant.isOnSale && !isSoldOut && (
@@ -39,13 +38,23 @@ function ProductCard({ product }: { product: Product }) {
   );
 }
 
+/** A biocide's notice spans the row, because inside a card it would take five lines. */
 export function ProductCardRow({ products }: { products: Product[] }) {
   return (
-    <GridRow
-      cells={products.map((product, index) => (
-        <ProductCard key={index} product={product} />
-      ))}
-    />
+    <View>
+      <GridRow
+        cells={products.map((product, index) => (
+          <ProductCard key={index} product={product} />
+        ))}
+      />
+      {products
+        .filter(({ biocideNotice }) => biocideNotice)
+        .map(({ id, name, biocideNotice }) => (
+          <View key={id} style={styles.notice}>
+            <BiocideNotice productName={name} text={biocideNotice} />
+          </View>
+        ))}
+    </View>
   );
 }
 
@@ -66,5 +75,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   picture: { height: PICTURE_HEIGHT },
   texts: { gap: spacing.sm, padding: spacing.md },
+  notice: { marginTop: -spacing.xs, marginBottom: spacing.md },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

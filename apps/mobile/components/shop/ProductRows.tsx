@@ -59,9 +59,9 @@ function ProductRow({ product }: { product: Product }) {
       <View style={styles.row}>
         <Thumbnail url={product.images[0]} size={72} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">
-            {product.name}
-            <Text color="textMuted"> · {variant.sizeLabel}</Text>
+          <Text variant="bodyStrong">{product.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {variant.sizeLabel}
           </Text>
           <Price variant={variant} />
           {variant.stock === 0 && <Badge label={t('soldOut')} style={styles.badge} />}

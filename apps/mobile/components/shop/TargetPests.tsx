@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Text, Thumbnail, Touchable } from '@/components/ui';
 import { usePests } from '@/lib/pests/queries';
@@ -9,11 +9,13 @@ import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
 
 const COLLAPSED_COUNT = 4;
+const MIN_COLUMN_WIDTH = 150;
 
 /** The pests that a product is meant for, as links to their sheets. */
 export function TargetPests({ pestIds }: { pestIds: string[] }) {
   const { t } = useTranslation('shop');
   const pests = usePests(pestIds);
+  const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   if (pests.length === 0) return null;
   const visiblePests = isExpanded ? pests : pests.slice(0, COLLAPSED_COUNT);
@@ -27,7 +29,7 @@ export function TargetPests({ pestIds }: { pestIds: string[] }) {
           <Touchable
             key={pest.id}
             onPress={() => router.push(`/pest/${pest.id}`)}
-            style={styles.pest}
+            style={[styles.pest, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
           >
             <Thumbnail
               url={pest.plateUrl}
@@ -38,15 +40,16 @@ export function TargetPests({ pestIds }: { pestIds: string[] }) {
             <Text style={styles.name}>{pest.name}</Text>
           </Touchable>
         ))}
-        {visiblePests.length < pests.length && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('product.allPests', { count: pests.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
       </View>
+      {visiblePests.length < pests.length && (
+        <Button
+          variant="link"
+          size="small"
+          label={t('product.allPests', { count: pests.length })}
+          onPress={() => setIsExpanded(true)}
+          style={styles.expandButton}
+        />
+      )}
     </View>
   );
 }
@@ -54,6 +57,7 @@ export function TargetPests({ pestIds }: { pestIds: string[] }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   pests: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
-  pest: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  pest: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  expandButton: { alignSelf: 'flex-start' },
+  name: { flex: 1 },
 });

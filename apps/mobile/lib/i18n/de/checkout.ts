@@ -13,7 +13,7 @@ export const checkout: typeof english = {
     email: 'E-Mail',
   },
   chooseCountry: 'Land wählen',
-  emailHint: 'Für Ihre Bestellbestätigung. Sie brauchen kein Konto.',
+  emailHint: 'Für Ihre Bestellbestätigung.',
   errors: {
     name: 'Geben Sie Ihren Namen ein.',
     street: 'Geben Sie Straße und Hausnummer ein.',
@@ -32,7 +32,7 @@ export const checkout: typeof english = {
     title: 'Prüfen und bezahlen',
     edit: 'Ändern',
     delivery: 'Lieferzeit: {{days}}',
-    payment: 'Ihre Karte geben Sie auf der sicheren Seite des Zahlungsanbieters ein.',
+    payment: 'Kartenzahlung auf der sicheren Seite des Anbieters.',
     terms:
       'Es gelten die AGB. Sie haben 14 Tage Widerrufsrecht und mindestens zwei Jahre gesetzliche Gewährleistung.',
     order: 'Zahlungspflichtig bestellen',

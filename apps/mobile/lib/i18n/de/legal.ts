@@ -7,6 +7,12 @@ export const legal: typeof english = {
     privacy: 'Datenschutz',
     imprint: 'Impressum',
   },
+  shortTitles: {
+    terms: 'AGB',
+    withdrawal: 'Widerruf',
+    privacy: 'Datenschutz',
+    imprint: 'Impressum',
+  },
   updated: 'Stand: {{date}}',
   share: 'Speichern oder teilen',
   missing: {

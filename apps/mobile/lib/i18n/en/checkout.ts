@@ -11,7 +11,7 @@ export const checkout = {
     email: 'E-mail',
   },
   chooseCountry: 'Choose a country',
-  emailHint: 'For your order confirmation. No account needed.',
+  emailHint: 'For your order confirmation.',
   errors: {
     name: 'Enter your name.',
     street: 'Enter your street and house number.',
@@ -30,7 +30,7 @@ export const checkout = {
     title: 'Review and pay',
     edit: 'Edit',
     delivery: 'Delivery in {{days}}',
-    payment: 'You enter your card on the payment provider’s secure page.',
+    payment: 'Pay by card on the provider’s secure page.',
     terms:
       'The terms and conditions apply. You have a 14-day right of withdrawal and a legal guarantee of at least two years.',
     order: 'Order with obligation to pay',

@@ -5,6 +5,7 @@ export const legal = {
     privacy: 'Privacy notice',
     imprint: 'Imprint',
   },
+  shortTitles: { terms: 'Terms', withdrawal: 'Withdrawal', privacy: 'Privacy', imprint: 'Imprint' },
   updated: 'Last updated: {{date}}',
   share: 'Save or share',
   missing: {
