@@ -13,3 +13,9 @@ export const SCHEDULED_NOTIFICATIONS_KEY = 'cranny.dev.scheduledNotifications';
 
 /** When `true`, no pictures are stored for offline use, which spares the server 150 requests. */
 export const SKIP_PICTURE_DOWNLOADS_KEY = 'cranny.dev.skipPictureDownloads';
+
+/** The preview's push token. `/dev/push.json?to=<token>` lists the messages sent to it. */
+export const PUSH_TOKEN_KEY = 'cranny.dev.pushToken';
+
+/** The path of a tapped notification. It opens at the next start or when the window gets focus. */
+export const TAPPED_PATH_KEY = 'cranny.dev.tappedPath';

@@ -33,6 +33,14 @@ export function formatDayAndMonth(isoDate: string): string {
   return new Date(isoDate).toLocaleDateString(getLocale(), { day: 'numeric', month: 'short' });
 }
 
+export function formatMonth(isoDate: string): string {
+  return new Date(isoDate).toLocaleDateString(getLocale(), { month: 'short' });
+}
+
+export function formatWeekday(isoDate: string): string {
+  return new Date(isoDate).toLocaleDateString(getLocale(), { weekday: 'long' });
+}
+
 export function formatTime(isoDate: string): string {
   return new Date(isoDate).toLocaleTimeString(getLocale(), { hour: 'numeric', minute: '2-digit' });
 }

@@ -8,6 +8,7 @@ export type Schemas = components['schemas'];
 export type Address = Schemas['AddressOut'];
 export type Alternative = Schemas['AlternativeOut'];
 export type AnswerOption = Schemas['AnswerOptionOut'];
+export type Appointment = Schemas['AppointmentOut'];
 export type Article = Schemas['ArticleOut'];
 export type Capabilities = Schemas['CapabilitiesOut'];
 export type Category = PestSummary['category'];

@@ -14,7 +14,7 @@ const MARKS = {
 type CheckRowProps = {
   kind: keyof typeof MARKS;
   title: string;
-  detail: string;
+  detail?: string;
   isChecked: boolean;
   /** A thumbnail, shown at the end of the row. */
   trailing?: ReactNode;
@@ -37,9 +37,11 @@ export function CheckRow({ kind, title, detail, isChecked, trailing, onPress }: 
       </LayoutAnimationConfig>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
+        {detail ? (
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </Touchable>

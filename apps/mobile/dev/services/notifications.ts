@@ -1,6 +1,8 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { LocalNotification, Notifications } from '@/lib/services/types';
 
-import { SCHEDULED_NOTIFICATIONS_KEY } from '../storageKeys';
+import { PUSH_TOKEN_KEY, SCHEDULED_NOTIFICATIONS_KEY, TAPPED_PATH_KEY } from '../storageKeys';
 import { createPermission } from './permission';
 
 type StoredNotification = Omit<LocalNotification, 'date'> & { date: string };
@@ -20,4 +22,22 @@ export const notifications: Notifications = {
   listScheduledIds: async () => loadScheduled().map(({ id }) => id),
   schedule: async (notification) => replaceScheduled(notification.id, [notification]),
   cancel: async (id) => replaceScheduled(id, []),
+  dismissAll: async () => {},
+  isPushSupported: true,
+  async getPushTarget() {
+    const pushToken = localStorage.getItem(PUSH_TOKEN_KEY) ?? `ExponentPushToken[${randomUUID()}]`;
+    localStorage.setItem(PUSH_TOKEN_KEY, pushToken);
+    return { pushToken, platform: 'android' };
+  },
+  subscribeToTaps(listener) {
+    function reportTap() {
+      const path = localStorage.getItem(TAPPED_PATH_KEY);
+      localStorage.removeItem(TAPPED_PATH_KEY);
+      if (path !== null) listener(path);
+    }
+
+    reportTap();
+    window.addEventListener('focus', reportTap);
+    return () => window.removeEventListener('focus', reportTap);
+  },
 };

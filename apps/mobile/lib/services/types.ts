@@ -99,12 +99,25 @@ export type LocalNotification = {
   path: string;
 };
 
+export type PushTarget = { pushToken: string; platform: 'ios' | 'android' };
+
 export interface Notifications {
   permission: Permission;
   listScheduledIds(): Promise<string[]>;
   /** Replaces a scheduled notification that has the same `id`. */
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes the app's delivered notifications from the notification centre. */
+  dismissAll(): Promise<void>;
+  /** False in Expo Go and in a build without an EAS project id. */
+  isPushSupported: boolean;
+  /** Needs the permission and a connection. */
+  getPushTarget(): Promise<PushTarget>;
+  /**
+   * Reports the unvalidated `path` of each tapped notification once, including the one that
+   * launched the app. Returns the function that unsubscribes.
+   */
+  subscribeToTaps(listener: (path: unknown) => void): () => void;
 }
 
 /** `exports` is temporary storage, which the system may empty. The others are durable. */

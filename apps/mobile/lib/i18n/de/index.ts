@@ -14,3 +14,5 @@ export { checkout } from './checkout';
 export { orders } from './orders';
 export { legal } from './legal';
 export { history } from './history';
+export { account } from './account';
+export { appointments } from './appointments';

@@ -1,13 +1,21 @@
+import { isRunningInExpoGo, PermissionStatus, type PermissionResponse } from 'expo';
+import Constants from 'expo-constants';
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
+  getExpoPushTokenAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  type NotificationResponse,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -17,6 +25,11 @@ import type { Notifications } from '../types';
 import { createPermission } from './permission';
 
 const REMINDER_CHANNEL_ID = 'reminders';
+/** The `defaultChannel` in app.json, which receives the server's push messages. */
+const PUSH_CHANNEL_ID = 'default';
+
+const projectId: string | undefined =
+  Constants.expoConfig?.extra?.eas?.projectId ?? Constants.easConfig?.projectId;
 
 // Without a handler, a notification that arrives while the app is open is discarded.
 setNotificationHandler({
@@ -35,10 +48,20 @@ async function updateChannels(): Promise<void> {
     name: i18n.t('notifications:channels.reminders'),
     importance: AndroidImportance.DEFAULT,
   });
+  await setNotificationChannelAsync(PUSH_CHANNEL_ID, {
+    name: i18n.t('notifications:channels.push'),
+    importance: AndroidImportance.DEFAULT,
+  });
+}
+
+/** Android 13 and later report `denied` even before the first prompt. */
+async function getPermission(): Promise<PermissionResponse> {
+  const response = await getPermissionsAsync();
+  return response.canAskAgain ? { ...response, status: PermissionStatus.UNDETERMINED } : response;
 }
 
 export const notifications: Notifications = {
-  permission: createPermission(getPermissionsAsync, async () => {
+  permission: createPermission(getPermission, async () => {
     // Android 13 and later show the prompt only once a channel exists.
     await updateChannels();
     return requestPermissionsAsync();
@@ -55,4 +78,23 @@ export const notifications: Notifications = {
     });
   },
   cancel: cancelScheduledNotificationAsync,
+  dismissAll: dismissAllNotificationsAsync,
+  isPushSupported: projectId !== undefined && !isRunningInExpoGo(),
+  async getPushTarget() {
+    await updateChannels();
+    const { data: pushToken } = await getExpoPushTokenAsync({ projectId });
+    return { pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+  },
+  subscribeToTaps(listener) {
+    function handleResponse({ notification }: NotificationResponse) {
+      // Otherwise the next subscription would report this tap again.
+      clearLastNotificationResponse();
+      listener(notification.request.content.data?.path);
+    }
+
+    const launchResponse = getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
 };

@@ -1,0 +1,88 @@
+export const account = {
+  guest: {
+    title: 'Keep your history',
+    message: 'Sign in to see your plans and orders on any phone. Everything here comes with you.',
+    action: 'Sign in or sign up',
+  },
+  sections: { preferences: 'Preferences', privacy: 'Your data', legal: 'Legal' },
+  profile: {
+    title: 'Profile',
+    unnamed: 'Your account',
+    name: 'Name',
+    nameHint: 'Optional. Only you and our service team see it.',
+    nameTooLong: 'Use up to {{count}} characters.',
+    email: 'You sign in with',
+  },
+  language: 'Language',
+  country: {
+    title: 'Country',
+    explanation: 'Your country decides which species, laws and emergency numbers apply.',
+    search: 'Search countries',
+    noMatch: { title: 'No country found', message: 'Check the spelling, or type fewer letters.' },
+  },
+  addresses: {
+    title: 'Saved addresses',
+    add: 'Add an address',
+    new: 'New address',
+    edit: 'Edit address',
+    delete: 'Delete address: {{street}}',
+    deleteTitle: 'Delete this address?',
+    empty: { title: 'No saved addresses', message: 'With a saved address, checkout is quicker.' },
+  },
+  form: {
+    saved: 'Saved',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you typed has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  consent: {
+    title: 'External AI service',
+    detail: 'Sends your messages, photos and recordings to that provider for harder cases.',
+  },
+  export: { title: 'Export my data', detail: 'A ZIP file with your history and photos' },
+  signIn: {
+    title: 'Sign in',
+    emailTitle: 'What’s your e-mail?',
+    emailMessage:
+      'We’ll send you a 6-digit code. No password needed. If you’re new, this creates your account.',
+    email: 'E-mail',
+    sendCode: 'Send code',
+    privacy: 'How we handle your data',
+    codeTitle: 'Check your inbox',
+    codeMessage: 'We sent a code to {{email}}. It’s valid for 10 minutes.',
+    code: '6-digit code',
+    codeIncomplete: 'Enter all 6 digits.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Use another e-mail',
+    done: 'You’re signed in',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your history stays in your account. This phone forgets it, along with your cart and reminders.',
+    unsentMessage:
+      'Some messages or changes haven’t been sent yet and will be lost. The rest of your history stays in your account.',
+    done: 'You’re signed out',
+  },
+  deletion: {
+    action: 'Delete my account and data',
+    title: 'Delete account',
+    deletedTitle: 'What is deleted',
+    deleted: {
+      history: 'Conversations, photos, identifications and plans',
+      profile: 'Your e-mail address, name and household',
+      records: 'Saved addresses and appointments',
+    },
+    keptTitle: 'What the law makes us keep',
+    kept: 'Orders stay in our books without your account or e-mail address. Invoices are kept for 8 years and order e-mails for 6.',
+    openOrders:
+      'Paid orders are still delivered, and their address is erased afterwards. Unpaid ones are cancelled.',
+    confirmTitle: 'Delete everything?',
+    confirmMessage: 'This happens at once, on all your phones, and can’t be undone.',
+    confirm: 'Delete for good',
+    done: 'Your account and data have been deleted',
+  },
+};
