@@ -104,6 +104,7 @@ def upgrade() -> None:
         op.f("ix_products_pest_ids"), "products", ["pest_ids"], unique=False, postgresql_using="gin"
     )
     op.create_index(op.f("ix_products_position_id"), "products", ["position", "id"], unique=False)
+    op.create_index(op.f("ix_products_updated_at"), "products", ["updated_at"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -337,6 +338,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
     )
     op.create_index(op.f("ix_variants_product_id"), "variants", ["product_id"], unique=False)
+    op.create_index(
+        "ix_variants_sold_out",
+        "variants",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("stock = 0"),
+    )
     op.create_table(
         "archived_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -702,6 +710,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_archived_mails_order_id"), table_name="archived_mails")
     op.drop_index(op.f("ix_archived_mails_delete_on"), table_name="archived_mails")
     op.drop_table("archived_mails")
+    op.drop_index(
+        "ix_variants_sold_out", table_name="variants", postgresql_where=sa.text("stock = 0")
+    )
     op.drop_index(op.f("ix_variants_product_id"), table_name="variants")
     op.drop_table("variants")
     op.drop_table("sign_plates")
@@ -731,6 +742,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_appointments_user_id_starts_at_id"), table_name="appointments")
     op.drop_table("appointments")
     op.drop_table("users")
+    op.drop_index(op.f("ix_products_updated_at"), table_name="products")
     op.drop_index(op.f("ix_products_position_id"), table_name="products")
     op.drop_index(op.f("ix_products_pest_ids"), table_name="products", postgresql_using="gin")
     op.drop_table("products")
