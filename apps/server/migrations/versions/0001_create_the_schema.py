@@ -446,6 +446,7 @@ def upgrade() -> None:
     op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("pest_id", sa.Text(), nullable=False),
         sa.Column("steps", postgresql.JSONB(), nullable=False),
@@ -458,11 +459,15 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(["pest_id"], ["pests.id"], name=op.f("fk_plans_pest_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
         sa.UniqueConstraint(
             "conversation_id", "pest_id", name=op.f("uq_plans_conversation_id_pest_id")
         ),
     )
+    op.create_index(op.f("ix_plans_user_id_is_open"), "plans", ["user_id", "is_open"], unique=False)
     op.create_table(
         "price_changes",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -697,6 +702,7 @@ def downgrade() -> None:
     op.drop_table("refunds")
     op.drop_index(op.f("ix_price_changes_variant_id"), table_name="price_changes")
     op.drop_table("price_changes")
+    op.drop_index(op.f("ix_plans_user_id_is_open"), table_name="plans")
     op.drop_table("plans")
     op.drop_index("uq_payments_open", table_name="payments", postgresql_where=sa.text("is_open"))
     op.drop_index(op.f("ix_payments_order_id"), table_name="payments")
