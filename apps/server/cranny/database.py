@@ -2,12 +2,25 @@
 
 from collections.abc import Hashable
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any, Literal
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from pydantic import TypeAdapter
-from sqlalchemy import URL, DateTime, Dialect, MetaData, Text, TypeDecorator, func, make_url, select
+from pydantic_core import from_json
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Dialect,
+    MetaData,
+    Select,
+    Text,
+    TypeDecorator,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
@@ -65,17 +78,24 @@ def init_database(app: Flask, database_url: str) -> None:
             "connect_args": {"connect_timeout": 5},
             # Parameters contain users' text, which must stay out of logged exceptions.
             "hide_parameters": True,
+            "json_deserializer": from_json,
         },
     )
     db.init_app(app)
 
 
-def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:
-    """Returns a value that changes whenever a row of the table is added, updated or deleted.
+@cache
+def select_table_version(updated_at: InstrumentedAttribute[datetime]) -> Select[Any]:
+    """Selects a value that changes whenever a row of the table is added, updated or deleted.
 
     It is a sum, not a maximum, because transactions can commit out of timestamp order.
     """
-    return db.session.scalar(select(func.sum(func.extract("epoch", updated_at))))
+    return select(func.sum(func.extract("epoch", updated_at)))
+
+
+def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:
+    version: Hashable = db.session.scalar(select_table_version(updated_at))
+    return version
 
 
 def lock_key(key: str) -> None:

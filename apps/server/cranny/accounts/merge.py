@@ -16,9 +16,9 @@ from cranny.live.events import publish_change
 from cranny.media.models import Media
 from cranny.notifications.service import reassign_device
 from cranny.orders.privacy import reassign_orders
-from cranny.plans.models import Correction, Identification
+from cranny.plans.models import Correction, Identification, Plan
 
-REASSIGNED_MODELS = [Conversation, Identification, Correction, Media, Appointment]
+REASSIGNED_MODELS = [Conversation, Plan, Identification, Correction, Media, Appointment]
 
 
 def merge_guest(account: User, auth_session_id: UUID, guest_token: str) -> None:

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from cranny.accounts.models import AuthSession, User
 from cranny.database import db
@@ -11,6 +11,10 @@ from cranny.services import get_settings
 
 ALGORITHM = "HS256"
 AUDIENCE = "cranny-app"
+
+# Built once, because every request runs one of them.
+USER_STATEMENT = select(User).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
+LOCKING_USER_STATEMENT = USER_STATEMENT.with_for_update(read=True, key_share=True, of=User)
 
 
 def get_signing_key() -> jwt.Key:
@@ -34,7 +38,5 @@ def decode_session_id(token: str) -> UUID | None:
 
 def find_token_user(token: str, *, lock: bool = False) -> User | None:
     """Returns the token's user. With `lock`, the user cannot be deleted until the commit."""
-    statement = select(User).join(AuthSession).where(AuthSession.id == decode_session_id(token))
-    if lock:
-        statement = statement.with_for_update(read=True, key_share=True, of=User)
-    return db.session.scalar(statement)
+    statement = LOCKING_USER_STATEMENT if lock else USER_STATEMENT
+    return db.session.scalar(statement, {"session_id": decode_session_id(token)})

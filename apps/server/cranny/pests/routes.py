@@ -13,4 +13,6 @@ blueprint = APIBlueprint("pests", __name__)
 @blueprint.auth_required(auth)
 @blueprint.output(PestListOut)
 def list_pests() -> Response:
-    return create_conditional_response(service.list_pests(get_current_user()))
+    user = get_current_user()
+    pests = service.list_pests(user.locale, is_in_germany=user.is_in_germany)
+    return create_conditional_response(pests)

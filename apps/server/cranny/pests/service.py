@@ -1,13 +1,10 @@
 """Presents pest sheets in a user's language."""
 
-from collections.abc import Hashable
 from functools import lru_cache
 
-from cranny.accounts.models import User
 from cranny.advisor.profile import SpeciesProfile
 from cranny.advisor.traits import load_traits
 from cranny.assets.service import get_asset_url
-from cranny.database import get_table_version
 from cranny.http_caching import TaggedJson, serialize_with_etag
 from cranny.localization import Locale
 from cranny.pests.catalogue import Catalogue, get_catalogue
@@ -20,26 +17,23 @@ from cranny.pests.schemas import (
     ReferencePhotoOut,
 )
 from cranny.pests.sheet import PestSheet
-from cranny.plans.product_rules import is_lawful_product, is_product_for_pest
-from cranny.shop.models import Product
-from cranny.shop.recommendations import list_products_for_pests
+from cranny.plans.product_rules import is_lawful_method, is_product_for_pest
+from cranny.shop.recommendations import ProductRange, get_listed_products, list_products_for_pests
 
 SEARCHABLE_TRAIT_GROUPS = ("place", "host", "sign")
 PHRASES_PER_TRAIT = 3
 
 
-def list_pests(user: User) -> TaggedJson:
-    product_version = get_table_version(Product.updated_at)
-    return serialize_pests(get_catalogue(), product_version, user.locale, user.is_in_germany)
+def list_pests(locale: Locale, *, is_in_germany: bool) -> TaggedJson:
+    return serialize_pests(get_catalogue(), get_listed_products(), locale, is_in_germany)
 
 
 @lru_cache(maxsize=4)
 def serialize_pests(
-    catalogue: Catalogue, product_version: Hashable, locale: Locale, is_in_germany: bool
+    catalogue: Catalogue, product_range: ProductRange, locale: Locale, is_in_germany: bool
 ) -> TaggedJson:
-    products = list_products_for_pests(catalogue.sheets.keys(), in_stock_only=False)
     pests = [
-        present_pest(catalogue, sheet, products, locale, is_in_germany=is_in_germany)
+        present_pest(catalogue, sheet, product_range, locale, is_in_germany=is_in_germany)
         for sheet in catalogue.sheets.values()
     ]
     return serialize_with_etag(PestListOut(items=pests, next_cursor=None))
@@ -73,7 +67,7 @@ def list_search_terms(sheet: PestSheet, profile: SpeciesProfile, locale: Locale)
 def present_pest(
     catalogue: Catalogue,
     sheet: PestSheet,
-    products: list[Product],
+    product_range: ProductRange,
     locale: Locale,
     *,
     is_in_germany: bool,
@@ -113,7 +107,7 @@ def present_pest(
         legal_text=notice.text if notice else None,
         product_ids=[
             product.id
-            for product in products
-            if is_product_for_pest(product, sheet) and is_lawful_product(product, sheet)
+            for product in list_products_for_pests(product_range, sheet.id, sheet.adult_id)
+            if is_product_for_pest(product, sheet) and is_lawful_method(product.method, sheet)
         ],
     )

@@ -31,9 +31,13 @@ class Plan(Base):
     """One pest's plan in one conversation. A refined identification keeps its progress."""
 
     __tablename__ = "plans"
-    __table_args__ = (UniqueConstraint("conversation_id", "pest_id"),)
+    __table_args__ = (
+        UniqueConstraint("conversation_id", "pest_id"),
+        Index(None, "user_id", "is_open"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     conversation_id: Mapped[UUID] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE")
     )

@@ -29,8 +29,7 @@ from cranny.plans.schemas import (
     StepOut,
     WarningOut,
 )
-from cranny.shop.models import Product
-from cranny.shop.recommendations import list_products_for_pests
+from cranny.shop.recommendations import ProductRange, get_products_in_stock, list_products_for_pests
 
 PLAUSIBLE_CONFIDENCE = 0.10
 
@@ -41,13 +40,11 @@ def present_results(
     """Presents each identification with its plan, using one product query for all of them."""
     if not identifications:
         return []
-    sheets = [catalogue.sheets[identification.pest_id] for identification in identifications]
-    pest_ids = {pest_id for sheet in sheets for pest_id in (sheet.id, sheet.adult_id) if pest_id}
-    products = list_products_for_pests(pest_ids, in_stock_only=True)
+    product_range = get_products_in_stock()
     return [
         ResultOut(
             **dict(present_identification(identification, user, catalogue)),
-            plan=present_plan(identification, user, catalogue, products),
+            plan=present_plan(identification, user, catalogue, product_range),
         )
         for identification in identifications
     ]
@@ -96,12 +93,13 @@ def build_diagnosis(identification: Identification, catalogue: Catalogue) -> Dia
 
 
 def present_plan(
-    identification: Identification, user: User, catalogue: Catalogue, products: Sequence[Product]
+    identification: Identification, user: User, catalogue: Catalogue, product_range: ProductRange
 ) -> PlanOut:
     plan, locale = identification.plan, user.locale
     diagnosis = build_diagnosis(identification, catalogue)
     sheet = diagnosis.sheet
     household = user.household or Household()
+    products = list_products_for_pests(product_range, sheet.id, sheet.adult_id)
     selection = select_products(diagnosis, products, household)
     notice = build_legal_notice(
         sheet,

@@ -8,7 +8,8 @@ from cranny.accounts.household import Household
 from cranny.localization import LocalizedText
 from cranny.pests.sheet import PestSheet
 from cranny.plans.rules import PLAN_RULES, ProductNoteId, WarningRule
-from cranny.shop.models import Product, ProductMethod
+from cranny.shop.models import ProductMethod
+from cranny.shop.recommendations import LinkedProduct
 
 MAX_PRODUCT_COUNT = 5
 METHOD_ORDER = get_args(ProductMethod)
@@ -29,32 +30,30 @@ class Diagnosis:
 
 @dataclass(frozen=True)
 class Selection:
-    products: list[Product]
-    exclusions: list[tuple[Product, LocalizedText]]
+    products: list[LinkedProduct]
+    exclusions: list[tuple[LinkedProduct, LocalizedText]]
     """Products that the household rules out, each with the reason."""
     note_id: ProductNoteId | None
 
 
-def is_product_for_pest(product: Product, sheet: PestSheet) -> bool:
+def is_product_for_pest(product: LinkedProduct, sheet: PestSheet) -> bool:
     is_linked = sheet.id in product.pest_ids or sheet.adult_id in product.pest_ids
     return is_linked and sheet.verdict != "harmless"
 
 
-def is_lawful_product(product: Product, sheet: PestSheet) -> bool:
-    return not sheet.is_protected or product.method in NON_LETHAL_METHODS
+def is_lawful_method(method: ProductMethod, sheet: PestSheet) -> bool:
+    return not sheet.is_protected or method in NON_LETHAL_METHODS
 
 
-def is_suitable_product(product: Product, diagnosis: Diagnosis) -> bool:
+def is_suitable_method(method: ProductMethod, diagnosis: Diagnosis) -> bool:
     may_scatter = any(sheet.id in PLAN_RULES.scattering_pest_ids for sheet in diagnosis.candidates)
-    return (
-        is_product_for_pest(product, diagnosis.sheet)
-        and all(is_lawful_product(product, sheet) for sheet in diagnosis.candidates)
-        and not (diagnosis.is_uncertain and product.is_biocide)
-        and not (may_scatter and product.method in CHEMICAL_METHODS)
-    )
+    is_lawful = all(is_lawful_method(method, sheet) for sheet in diagnosis.candidates)
+    return is_lawful and not (may_scatter and method in CHEMICAL_METHODS)
 
 
-def find_exclusion_reason(product: Product, household: Household) -> LocalizedText | None:
+def find_exclusion_reason(product: LinkedProduct, household: Household) -> LocalizedText | None:
+    if not product.active_substances:
+        return None
     substances = ", ".join(product.active_substances).lower()
     for rule in PLAN_RULES.exclusions:
         if getattr(household, rule.household) and rule.substance_pattern.search(substances):
@@ -63,11 +62,16 @@ def find_exclusion_reason(product: Product, household: Household) -> LocalizedTe
 
 
 def select_products(
-    diagnosis: Diagnosis, available_products: Sequence[Product], household: Household
+    diagnosis: Diagnosis, available_products: Sequence[LinkedProduct], household: Household
 ) -> Selection:
     """Returns the suitable products, non-chemical methods first."""
+    methods = {method for method in METHOD_ORDER if is_suitable_method(method, diagnosis)}
     suitable = [
-        product for product in available_products if is_suitable_product(product, diagnosis)
+        product
+        for product in available_products
+        if product.method in methods
+        and is_product_for_pest(product, diagnosis.sheet)
+        and not (diagnosis.is_uncertain and product.is_biocide)
     ]
     if any(product.method == "beneficial" for product in suitable):
         # Insecticides and repellent oils harm beneficial insects.
@@ -79,17 +83,19 @@ def select_products(
             exclusions.append((product, reason))
         else:
             products.append(product)
-    return Selection(limit_products(products), exclusions, choose_note(diagnosis, products))
+    note_id = choose_note(diagnosis, products)
+    return Selection(limit_products(products), exclusions[:MAX_PRODUCT_COUNT], note_id)
 
 
-def limit_products(products: list[Product]) -> list[Product]:
+def limit_products(products: list[LinkedProduct]) -> list[LinkedProduct]:
     """Shortens the list, keeping one product of each method before a second of any."""
     methods = [product.method for product in products]
-    indexes = sorted(range(len(products)), key=lambda index: index - methods.index(methods[index]))
+    first_indexes = {method: methods.index(method) for method in set(methods)}
+    indexes = sorted(range(len(products)), key=lambda index: index - first_indexes[methods[index]])
     return [products[index] for index in sorted(indexes[:MAX_PRODUCT_COUNT])]
 
 
-def choose_note(diagnosis: Diagnosis, products: Sequence[Product]) -> ProductNoteId | None:
+def choose_note(diagnosis: Diagnosis, products: Sequence[LinkedProduct]) -> ProductNoteId | None:
     if diagnosis.sheet.verdict == "harmless":
         return "harmless"
     if not products:
@@ -100,7 +106,7 @@ def choose_note(diagnosis: Diagnosis, products: Sequence[Product]) -> ProductNot
 
 
 def select_warnings(
-    sheet: PestSheet, products: Sequence[Product], household: Household
+    sheet: PestSheet, products: Sequence[LinkedProduct], household: Household
 ) -> list[WarningRule]:
     methods = {product.method for product in products}
     return [

@@ -40,7 +40,7 @@ def record_identification(
     identification = Identification(
         user_id=user.id,
         conversation_id=conversation_id,
-        plan=plan or create_plan(conversation_id, sheet),
+        plan=plan or create_plan(user, conversation_id, sheet),
         pest_id=sheet.id,
         confidence=reply.confidence,
         confidence_band=reply.band,
@@ -53,10 +53,11 @@ def record_identification(
     return identification
 
 
-def create_plan(conversation_id: UUID, sheet: PestSheet) -> Plan:
+def create_plan(user: User, conversation_id: UUID, sheet: PestSheet) -> Plan:
     steps = [PlanStep(section="now", **dict(step)) for step in sheet.immediate_steps]
     steps += [PlanStep(section="prevent", **dict(step)) for step in sheet.prevention_steps]
     return Plan(
+        user_id=user.id,
         conversation_id=conversation_id,
         pest_id=sheet.id,
         steps=steps,
@@ -90,7 +91,9 @@ def list_results(user: User, query: ResultQuery) -> ResultListOut:
         .where(Identification.user_id == user.id, ~has_later)
     )
     if query.open_only:
-        statement = statement.where(Identification.status == "current", Plan.is_open)
+        # The plan's own user_id lets PostgreSQL start from the few open plans of a long history.
+        is_open = (Plan.user_id == user.id) & Plan.is_open
+        statement = statement.where(Identification.status == "current", is_open)
     identifications, next_cursor = fetch_page(
         statement, Identification.created_at, Identification.id, query
     )

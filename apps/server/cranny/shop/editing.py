@@ -42,7 +42,7 @@ def save_variant(draft: VariantDraft, *, changed_at: datetime | None = None) -> 
         db.session.add(
             PriceChange(variant_id=variant.id, price_cents=price_cents, starts_at=changed_at)
         )
-    # Pest sheets cache their product links until a product's timestamp changes.
+    # Plans and pest sheets cache their product links until a product's timestamp changes.
     product.updated_at = get_utc_now()
     db.session.commit()
     return variant

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Literal
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, Text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -31,6 +31,7 @@ class Product(Base):
     __table_args__ = (
         Index(None, "pest_ids", postgresql_using="gin"),
         Index(None, "position", "id"),
+        Index(None, "updated_at"),
     )
     __mapper_args__ = {"eager_defaults": True}
 
@@ -66,7 +67,10 @@ class Variant(Base):
     """Never deleted, because orders refer to it. Unpublish it instead."""
 
     __tablename__ = "variants"
-    __table_args__ = (CheckConstraint("stock >= 0", name="stock_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("stock >= 0", name="stock_not_negative"),
+        Index("ix_variants_sold_out", "id", postgresql_where=text("stock = 0")),
+    )
     __mapper_args__ = {"eager_defaults": True}
 
     id: Mapped[str] = mapped_column(primary_key=True)
