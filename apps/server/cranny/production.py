@@ -3,9 +3,7 @@
 from collections.abc import Collection
 
 import socketio
-import structlog
 from apiflask import APIFlask
-from sqlalchemy.exc import DBAPIError
 
 import cranny.app
 from cranny.hosted.factory import create_hosted_advisor, create_hosted_transcriber
@@ -19,17 +17,15 @@ from cranny.native_limits import limit_native_libraries
 from cranny.notifications.expo import ExpoPushSender, ExpoSettings
 from cranny.notifications.smtp import SmtpMailSender, SmtpSettings
 from cranny.payments.stripe_checkout import StripeCheckout, StripeSettings
-from cranny.pests.catalogue import get_catalogue
 from cranny.production_settings import MediaDirectorySettings, ProductionSettings, read_settings
 from cranny.services import Services
 from cranny.speech.interface import TranscriberUnavailableError
 from cranny.speech.moonshine import MoonshineTranscriber
 from cranny.system.logs import configure_logging, register_request_logging
 from cranny.vision.classifier import UnavailablePhotoClassifier, load_photo_classifier
+from cranny.warm_up import warm_up_app
 
 PUBLISH_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1}
-
-logger = structlog.get_logger()
 
 
 class UnavailableTranscriber:
@@ -51,13 +47,9 @@ def create_app(*, load_models: bool = False) -> APIFlask:
 
 
 def create_api_app() -> APIFlask:
-    """What gunicorn serves. It builds the advisor now, so that no request waits for that."""
+    """What gunicorn serves."""
     app = create_app(load_models=True)
-    with app.app_context():
-        try:
-            get_catalogue()
-        except DBAPIError:
-            logger.exception("catalogue_unavailable")
+    warm_up_app(app)
     return app
 
 
