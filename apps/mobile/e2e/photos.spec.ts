@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 import { getComposer, openChat } from './support/chat';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 
-const { MODEL_DIRECTORY, PHOTO_DATA_DIRECTORY } = process.env;
+const MODEL_DIRECTORY = process.env.MODEL_DIRECTORY;
+const PHOTO_DATA_DIRECTORY = process.env.PHOTO_DATA_DIRECTORY;
 const ANY_IMAGE = path.join(__dirname, '../assets/icon.png');
 
 type Files = Parameters<Page['setInputFiles']>[1];

@@ -13,10 +13,12 @@ type ConversationRowProps = {
   conversation: Pick<Conversation, 'id' | 'title' | 'identification' | 'progress' | 'updatedAt'>;
   /** Replaces the progress in the subtitle. */
   status?: string;
+  /** Omits the badge and the chevron, which leaves room for a control beside the row. */
+  isCompact?: boolean;
 };
 
 /** A conversation in a list. It opens the chat. */
-export function ConversationRow({ conversation, status }: ConversationRowProps) {
+export function ConversationRow({ conversation, status, isCompact }: ConversationRowProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const { id, identification, progress, updatedAt } = conversation;
@@ -40,7 +42,9 @@ export function ConversationRow({ conversation, status }: ConversationRowProps) 
           </View>
         )
       }
-      trailing={identification && <ConfidenceBadge band={identification.confidenceBand} />}
+      trailing={
+        !isCompact && identification && <ConfidenceBadge band={identification.confidenceBand} />
+      }
       onPress={() => router.push(`/chat/${id}`)}
     />
   );

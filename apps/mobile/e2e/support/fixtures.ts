@@ -91,6 +91,13 @@ export async function expectNoSeriousAccessibilityViolations(page: Page): Promis
 /** Writes `<name>.png` to SCREENSHOT_DIRECTORY, or to `screenshots` in the run's directory. */
 export async function takeScreenshot(page: Page, name: string): Promise<void> {
   const directory = process.env.SCREENSHOT_DIRECTORY ?? path.join(runDirectory, 'screenshots');
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // Images load lazily, so one that is hidden or outside the viewport never completes.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      const isInViewport = bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
+      return image.complete || !isInViewport || !image.checkVisibility();
+    }),
+  );
   await page.screenshot({ path: path.join(directory, `${name}.png`), animations: 'disabled' });
 }

@@ -2,12 +2,12 @@ import type { Article } from '@cranny/api-client';
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchTaggedList, selectItems } from '@/lib/api/conditional';
-import { staleTimes } from '@/lib/query/client';
+import { contentKeys, staleTimes } from '@/lib/query/client';
 
 /** Every article and e-book with its text, newest first. */
 export function useArticlesQuery() {
   return useQuery({
-    queryKey: ['articles'],
+    queryKey: contentKeys.articles,
     queryFn: ({ client, queryKey }) =>
       fetchTaggedList<Article>(client.getQueryData(queryKey), (api, headers) =>
         api.GET('/articles', { headers }),

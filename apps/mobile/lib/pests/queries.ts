@@ -2,12 +2,12 @@ import type { Pest } from '@cranny/api-client';
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchTaggedList, selectItems } from '@/lib/api/conditional';
-import { staleTimes } from '@/lib/query/client';
+import { contentKeys, staleTimes } from '@/lib/query/client';
 
 /** The whole catalogue, with every sheet's text. */
 export function usePestsQuery() {
   return useQuery({
-    queryKey: ['pests'],
+    queryKey: contentKeys.pests,
     queryFn: ({ client, queryKey }) =>
       fetchTaggedList<Pest>(client.getQueryData(queryKey), (api, headers) =>
         api.GET('/pests', { headers }),

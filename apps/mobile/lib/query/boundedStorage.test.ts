@@ -3,7 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createBoundedStorage } from './boundedStorage';
 
 function createStorage() {
-  return createBoundedStorage({ keyPrefix: 'cache', maxValueBytes: 4, maxTotalBytes: 8 });
+  return createBoundedStorage({
+    keyPrefix: 'cache',
+    maxValueBytes: 4,
+    maxTotalBytes: 8,
+    pinnedKeys: ['cache-pinned'],
+  });
 }
 
 beforeEach(() => AsyncStorage.clear());
@@ -20,6 +25,12 @@ test('the oldest write is evicted when the total exceeds the limit', async () =>
   for (const key of ['cache-a', 'cache-b', 'cache-a', 'cache-c'])
     await storage.setItem(key, '1234');
   expect(await AsyncStorage.getAllKeys()).toEqual(['cache-a', 'cache-c']);
+});
+
+test('a pinned value stays although it is the oldest', async () => {
+  const storage = createStorage();
+  for (const key of ['cache-pinned', 'cache-a', 'cache-b']) await storage.setItem(key, '1234');
+  expect(await AsyncStorage.getAllKeys()).toEqual(['cache-pinned', 'cache-b']);
 });
 
 test('clearing leaves keys with another prefix', async () => {

@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-type BoundedStorageOptions = { keyPrefix: string; maxValueBytes: number; maxTotalBytes: number };
+type BoundedStorageOptions = {
+  keyPrefix: string;
+  maxValueBytes: number;
+  maxTotalBytes: number;
+  /** Keys that are never evicted. They count towards `maxTotalBytes`. */
+  pinnedKeys: string[];
+};
 
 const encoder = new TextEncoder();
 
@@ -9,6 +15,7 @@ export function createBoundedStorage({
   keyPrefix,
   maxValueBytes,
   maxTotalBytes,
+  pinnedKeys,
 }: BoundedStorageOptions) {
   // Iteration order is write order.
   const byteCountByKey = new Map<string, number>();
@@ -31,6 +38,7 @@ export function createBoundedStorage({
     const removals = [];
     for (const [key, byteCount] of byteCountByKey) {
       if (totalBytes <= maxTotalBytes) break;
+      if (pinnedKeys.includes(key)) continue;
       totalBytes -= byteCount;
       removals.push(removeItem(key));
     }

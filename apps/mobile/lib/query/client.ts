@@ -13,6 +13,9 @@ export const staleTimes = {
   content: 24 * 60 * MINUTE_MS,
 };
 
+/** The queries that must work offline. The persisted cache never evicts them. */
+export const contentKeys = { pests: ['pests'], articles: ['articles'] } as const;
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {

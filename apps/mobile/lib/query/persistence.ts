@@ -1,20 +1,26 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import { registerUserDataResetter } from '@/lib/session/resetters';
 
 import { createBoundedStorage } from './boundedStorage';
-import { queryClient } from './client';
+import { contentKeys, queryClient } from './client';
 
 const KEY_PREFIX = 'cranny.query';
 
 /** Increment it when a cached response changes incompatibly; older entries are then discarded. */
 const CACHE_VERSION = '1';
 
+function getStorageKey(queryKey: QueryKey): string {
+  return `${KEY_PREFIX}-${hashKey(queryKey)}`;
+}
+
 // Android cannot read a value above 2 MB, and limits the whole database to 6 MB.
 const storage = createBoundedStorage({
   keyPrefix: KEY_PREFIX,
   maxValueBytes: 1_500_000,
   maxTotalBytes: 4_000_000,
+  pinnedKeys: Object.values(contentKeys).map(getStorageKey),
 });
 
 const persister = experimental_createQueryPersister({
@@ -30,7 +36,7 @@ export async function startQueryPersistence(): Promise<void> {
   queryClient.getQueryCache().subscribe((event) => {
     const { query } = event;
     if (event.type === 'removed') {
-      void storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`);
+      void storage.removeItem(getStorageKey(query.queryKey));
     } else if (event.type === 'updated' && event.action.type === 'success') {
       if (query.meta?.persist !== false) void persister.persistQuery(query);
     }

@@ -18,6 +18,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { formatPercent } from '@/lib/format';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
 
@@ -74,7 +75,7 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
           style={styles.nameRow}
         >
           <View style={styles.names}>
-            <Text variant={hasLongWord(pest.name) ? 'heading' : 'title'}>{pest.name}</Text>
+            <Text variant="title">{hyphenateName(pest.name)}</Text>
             <Text variant="scientific" color="textMuted">
               {pest.scientificName}
             </Text>
@@ -116,11 +117,6 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
       )}
     </Card>
   );
-}
-
-/** Whether a word, such as a German compound, would break at title size on a narrow phone. */
-function hasLongWord(name: string): boolean {
-  return /[^\s-]{17}/.test(name);
 }
 
 function AlternativeRow({ alternative }: { alternative: Alternative }) {
