@@ -264,3 +264,19 @@ topic-needs-result:
     schicken Sie ein Foto.
 risk-to-people: { en: "Risk to people: {risk}", de: "Risiko für Menschen: {risk}" }
 risk-to-pets: { en: "Risk to pets: {risk}", de: "Risiko für Haustiere: {risk}" }
+bites-brief:
+  en: >-
+    Understood. The next steps stay the same: sticky traps and a visit to the doctor. Write to me as
+    soon as you find something.
+  de: >-
+    Verstanden. Die nächsten Schritte bleiben: Klebefallen und ein Arztbesuch. Schreiben Sie mir,
+    sobald Sie etwas finden.
+bites-no-product:
+  en: >-
+    Please do not buy a spray or any other insecticide for now. Without a known pest it is unlikely
+    to work, and it can make the itching worse. Plain sticky traps are all you need, and a doctor or
+    pharmacy can help with the itching.
+  de: >-
+    Bitte kaufen Sie vorerst kein Spray und kein anderes Insektizid. Ohne bekannten Schädling wirkt
+    es kaum und kann den Juckreiz verstärken. Einfache Klebefallen genügen, und gegen den Juckreiz
+    helfen Arztpraxis oder Apotheke.

@@ -19,6 +19,10 @@ en:
   - "Gray powdery clusters of bugs in the folds of the kale and brussels sprouts"
   - "Our tree drips sticky mist on the deck and the undersides of the leaves have little pale green bugs"
   - "Hibiscus buds are covered in small black or yellow insects that don't fly off"
+  - "Lots of ants on my cherry tree and the leaves at the ends are crumpled with black bugs inside"
+  - "My milkweed, lupines and roses have masses of soft little bugs sucking on the stems"
+  - "White cottony looking insects on the apple branches and tiny green ones on the leaves, ladybugs are eating them"
+  - "Indoor pepper plants have tiny green bugs and shed white specks on the shiny leaves"
 de:
   - "Kleine grüne Tierchen sitzen dicht an den Rosenknospen"
   - "Die Triebspitzen vom Holunder sind ganz schwarz vor Läusen und Ameisen laufen hoch"

@@ -15,6 +15,7 @@ en:
   - "small animals fly out from under the roof at dusk and leave droppings on the wall"
   - "Crumbly dark droppings with shiny flecks collect on the deck under the peak of the roof"
   - "Chirping and rustling behind the shutters before dusk, then things swoop out"
+  - "Droppings keep appearing on the front porch in the same corner, some stuck to the wall high up. Traps catch nothing."
 de:
   - "Nachts flattert etwas lautlos im Kreis durchs Wohnzimmer, kein Vogel"
   - "Jeden Morgen schwarze Krümel wie Mäusekot auf der Fensterbank außen, trocken und glitzernd, immer unter derselben Ritze"

@@ -18,6 +18,7 @@ en:
   - "Rust colored stains on the fitted sheet and a flat oval insect tucked in the tufts of the mattress"
   - "After a trip we found a wingless reddish insect in the suitcase and two more behind the headboard"
   - "My elderly mother's recliner has flat brown bugs and pale eggs in the folds and she has welts on her arms"
+  - "We have itchy bites on our arms and back, and found a small flat round brown bug and black dots on the box spring"
 de:
   - "Plattes rotbraunes Tier wie ein Apfelkern in der Matratzennaht"
   - "Morgens Stiche in einer Reihe und am Lattenrost lauter schwarze Pünktchen und helle Häute"

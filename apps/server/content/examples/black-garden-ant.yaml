@@ -14,6 +14,7 @@ en:
   - "ants in the kitchen"
   - "small black ants coming in under the back door"
   - "a trail of ants across the floor to the sugar"
+  - "Little ants show up on the counter every spring and go straight for anything sweet"
 de:
   - "Kleine schwarze Ameisen laufen von der Terrassentür in die Küche"
   - "Jedes Frühjahr eine Straße quer durchs Wohnzimmer bis zum Katzennapf, dunkel, so 4 mm"

@@ -17,6 +17,8 @@ en:
   - "Every fall and spring the west wall is covered with flat black insects with red-orange edging. There's a maple next door."
   - "Clumps of small scarlet bugs on the ground, on leaves and along the fence, with some larger dark ones mixed in"
   - "They come out of the window casings on warm winter days, half an inch, dark with red lines, and leave spots on the drapes"
+  - "Black bugs with red on their backs sun themselves by the hundreds on the garage door and the brick"
+  - "They fly, are often joined end to end, and are black and orange. They're in the house all winter but don't seem to eat anything."
 de:
   - "Hunderte schwarze Wanzen mit roten Linien an der Südwand, wir wohnen in Kanada"
   - "flache dunkle Insekten mit orangem X auf dem Rücken im Winter am Fenster in Chicago"

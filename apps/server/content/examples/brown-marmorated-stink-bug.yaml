@@ -15,6 +15,7 @@ en:
   - "brown shield shaped bugs on the windows and screens"
   - "flat gray-brown bugs that smell, they buzz around the lights in winter"
   - "Dime sized speckled brown bugs with striped edges and banded antennae hide in the drapes and coats"
+  - "Slow gray bugs shaped like a shield get in every fall and my cat won't touch them because of the smell"
 de:
   - "Braune schildförmige Wanze mit weißen Ringen an den Fühlern"
   - "Jeden Herbst sitzen Dutzende in den Vorhängen und stinken, wenn man sie anfasst"

@@ -17,6 +17,7 @@ en:
   - "fist sized hole in the ground next to the foundation with dirt kicked out"
   - "Baseball sized burrow openings along the slab and under the shed, droppings like black olives pits"
   - "Something chewed through the plastic garbage can and the crawlspace vent"
+  - "Droppings about three quarters of an inch long in the garage and a bag of grass seed torn open"
 de:
   - "Großes graubraunes Tier mit nacktem Schwanz unterm Vogelhaus"
   - "Am Hühnerstall faustgroße Löcher mit Trampelpfad, das Futter ist morgens weg"

@@ -15,6 +15,7 @@ en:
   - "fat furry black and yellow bees going into a hole in the ground"
   - "Large round fuzzy bees come and go from under the porch steps, maybe twenty in all"
   - "Disturbed the compost pile and several fat hairy black and yellow bees came out"
+  - "Bees the size of my thumb tip, furry with yellow shoulders, live under the deck or in old insulation"
 de:
   - "Dicke pelzige Brummer fliegen in ein Loch unter dem Gartenhaus"
   - "Rund und flauschig, schwarz mit gelben Streifen und weißem Po, wohnen im Meisenkasten"

@@ -19,6 +19,9 @@ en:
   - "Large ants wander the kitchen and bathroom after dark, one at a time. We had a roof leak last year."
   - "Split a log and it was full of smooth chambers and big black ants"
   - "Three quarter inch winged black ants in the sunroom in April"
+  - "We have ants, really big ones, mostly in the bathroom and near the back door, and I hear faint crackling in the wall"
+  - "My old maple has a pile of wood bits at its foot and large ants carrying more out of a cavity"
+  - "What is leaving this debris on the sill? It's bits of wood, foam and legs. I do see a big ant now and then."
 de:
   - "Riesige schwarze Ameisen, bestimmt 1,5 cm, kommen aus dem Holzbalken"
   - "Unter der Decke liegen grobe Späne mit toten Ameisenteilen"

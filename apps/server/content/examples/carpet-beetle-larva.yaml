@@ -18,6 +18,7 @@ en:
   - "Deep cleaning turned up these along the edge of the carpet with the pet hair. Oval, ridged, tan with darker bands and hairs sticking out the back."
   - "Found a few in a bin of stored blankets along with hollow brown shells. Do they bite? I have a rash."
   - "Furry grain of rice inching up the bathroom wall"
+  - "Tiny fuzzy striped bugs in the linen closet, kitchen drawers and on the bed. Some are just empty shells."
 de:
   - "Winzige haarige gestreifte Raupe im Bett gefunden"
   - "Im Bettkasten liegen lauter leere braune Hüllen mit Borsten, sind das Bettwanzen?"

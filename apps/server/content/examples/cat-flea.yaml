@@ -15,6 +15,7 @@ en:
   - "tiny black bugs that jump, and bites on my ankles"
   - "I think it's fleas, the cat scratches and there are black specks on her bed"
   - "Dark specks leap onto my legs from the carpet and are almost impossible to crush"
+  - "Tiny black bugs jump on us in the basement and bite our feet since a stray or raccoon lived under the house"
 de:
   - "Winzige dunkle Tierchen springen an die Socken und beißen in die Knöchel"
   - "Die Katze kratzt sich dauernd, im Fell schwarze Krümel, die auf nassem Küchenpapier rot werden"

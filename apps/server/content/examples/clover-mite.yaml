@@ -16,6 +16,7 @@ en:
   - "red specks crawling in around the windows in spring, they stain when crushed"
   - "Pinpoint reddish brown bugs with two long front legs stream in at the windows on the sunny side, the lawn comes right up to the house"
   - "Bright red dots race over the stone wall and the deck rail in May"
+  - "Teeny red bugs crawl all over the outside of the house and the window ledges, and leave a mark like blood when wiped"
 de:
   - "Winzige knallrote Punkte flitzen über die sonnige Terrassenmauer"
   - "Hunderte rote Pünktchen auf der Fensterbank, beim Wischen gibt es rote Striche"

@@ -14,6 +14,7 @@ en:
   - "lots of slow flies in the attic and upstairs windows in fall and early spring"
   - "big sleepy flies buzz on the sill and die, they come back every year"
   - "Our farmhouse gets hundreds of clumsy flies between the storm windows each October, they spin on their backs and buzz"
+  - "Flies appear inside the windows whenever the sun warms the house in winter. They are slow and a bit bigger than house flies."
 de:
   - "Jeden Herbst Hunderte träge Fliegen am Dachfenster"
   - "Fenster aufgemacht und im Rahmen saß alles voller schläfriger Fliegen"

@@ -24,6 +24,9 @@ en:
   - "a nest of wasps in the loft, we hear them through the ceiling"
   - "wasps are building a nest in the shed"
   - "wasps keep flying in and out under the roof tiles"
+  - "Ground bees have taken over the flower bed by the walk. They are aggressive and there's one entrance with constant traffic."
+  - "We find a few dead or dying yellow striped bees inside the basement window every day since August"
+  - "Bees are nesting in our retaining wall and chase anyone who gets near. Small, bright, no fuzz."
 de:
   - "Wespen haben sich auf der Terrasse ein Nest gebaut"
   - "Auf dem Dachboden nisten Wespen"

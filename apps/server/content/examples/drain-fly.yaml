@@ -16,6 +16,7 @@ en:
   - "thin dark wriggling larvae in the shower grout and the toilet bowl"
   - "Gray fuzzy flies shaped like little triangles rest on the basement wall near the floor drain and leave a powdery smudge"
   - "Quarter inch dark worms in the shower corners after we were away"
+  - "Small black flies sit on the walls of the bathroom and by the sump pump. They are easy to kill and look like tiny moths."
 de:
   - "Kleine pelzige Fliegen mit herzförmigen Flügeln im Bad"
   - "Sehen aus wie Minimotten, grau, sitzen reglos auf den Fliesen neben der Dusche"

@@ -16,6 +16,8 @@ en:
   - "long reddish bugs with pinchers hiding in the lettuce and the patio cushions"
   - "Dark flat bugs with a forked rear end fall out of the flowers and the umbrella"
   - "At night with a flashlight I found long brown insects with curved claws at the back chewing the basil"
+  - "My marigolds and zinnias are shredded and when I lift the mulch there are skinny brown bugs with pinchers"
+  - "We find these in the shower, the mailbox and the laundry. About 3/4 inch with a claw on the back end."
 de:
   - "Braunes Insekt mit Zange am Hinterteil im Bad"
   - "Aus den Dahlien fallen lauter längliche glänzende Tiere mit Kneifern hinten"

@@ -16,6 +16,8 @@ en:
   - "I think it's a hornet, twice the size of a wasp with a reddish head"
   - "They live in a hollow tree, are active all night and eat holes in the apples. Much bigger than a yellowjacket."
   - "Is this an Asian giant hornet? Reddish brown front, yellow abdomen with dark teardrops, Maryland."
+  - "Very large bees are chewing the bark on my lilac and birch"
+  - "They look like yellowjackets on steroids and keep flying after dark around the outside lights"
 de:
   - "Riesige Wespe mit rotbraunem Kopf fliegt nachts gegen die Scheibe"
   - "Bestimmt 3 cm, Hinterleib gelb mit dunklen Tropfen, Beine braun, brummt ganz tief"

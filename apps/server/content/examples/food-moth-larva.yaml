@@ -16,6 +16,7 @@ en:
   - "cream coloured worms crawling out of the pantry and spinning cocoons in the corners"
   - "Pale half inch worms with a dark tip appear where the kitchen wall meets the ceiling, a few each day"
   - "Something spun silk in the oatmeal and there are pinkish grubs under the jar lids"
+  - "I keep finding little white or yellow worms on the ceiling and cabinet doors. They have a brown head. Where do they come from?"
 de:
   - "Weiße Maden kriechen an der Küchendecke entlang"
   - "Im Müsli sind Gespinste und kleine cremefarbene Würmer mit braunem Kopf"

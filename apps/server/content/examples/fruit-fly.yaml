@@ -14,6 +14,8 @@ en:
   - "fruit flies in the kitchen"
   - "tiny flies around the fruit bowl"
   - "little gnats hovering over the bananas and the trash"
+  - "Tiny tan flies rise from the compost pail and the empty beer cans"
+  - "We have gnats in the kitchen since I brought home peaches"
 de:
   - "Winzige Fliegen mit roten Augen am Obstkorb"
   - "Wenn ich den Biomüll aufmache, kommt mir eine ganze Wolke entgegen"

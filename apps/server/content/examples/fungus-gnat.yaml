@@ -17,6 +17,8 @@ en:
   - "Tiny weak flying bugs like miniature mosquitoes run over the potting mix and get in my coffee"
   - "Since I bought a new bag of soil we have gnats in every room with plants"
   - "Clear worms with black heads in the top of the pot, seedlings keel over"
+  - "Little flying bugs live in the dirt of my house plants. Are they fruit flies? They don't go to fruit."
+  - "Our office has tiny black flies that hover at the monitors and there are several potted plants"
 de:
   - "Kleine schwarze Fliegen steigen beim Gießen aus der Blumenerde"
   - "Die fliegen mir dauernd ins Gesicht, dünn und dunkel wie Minimücken, ich habe viele Zimmerpflanzen"

@@ -16,6 +16,7 @@ en:
   - "baby roaches in the cabinets of my apartment"
   - "Small dark oval bugs with a tan patch on the back and long antennae scatter on the counter at night, and bigger tan ones in the dishwasher"
   - "Specks like pepper in the cabinet corners and a ribbed tan capsule"
+  - "We see small brown fast bugs with long antennae in the kitchen when we turn on the light, all sizes"
 de:
   - "Hellbraunes Insekt mit zwei dunklen Streifen hinterm Kopf unter dem Kühlschrank"
   - "Wenn ich nachts in der Küche Licht mache, rennen lauter flache braune Viecher weg"

@@ -14,6 +14,7 @@ en:
   - "hundreds of ladybugs in the house"
   - "orange ladybug looking beetles on the ceiling and sunny windows in the fall"
   - "On the first warm day after frost the siding swarms with yellow to red beetles that leave stains and smell"
+  - "Ladybugs gather in the corners of the ceiling all winter, more orange than red"
 de:
   - "Hunderte orange Marienkäfer im Oktober an der Hauswand"
   - "Im Fensterrahmen hockt ein ganzer Klumpen, manche rot mit vielen Punkten, manche schwarz mit roten"

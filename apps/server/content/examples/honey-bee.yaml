@@ -17,6 +17,8 @@ en:
   - "A brown buzzing mass the size of a basketball formed on our shrub today. They seem calm."
   - "Bees have been using a gap by the chimney for two years and now something sticky stains the ceiling"
   - "Lots of bees drink at the birdbath and pool edge"
+  - "A huge number of bees just arrived and formed a cone hanging from the eave. Who can take them away?"
+  - "There is a colony of bees in a hollow of our oak, golden brown, they've been there for years"
 de:
   - "Im Apfelbaum hängt eine riesige summende Traube"
   - "Mittags kam eine Wolke aus Tausenden Tieren und sitzt jetzt als brauner Klumpen am Zaun"

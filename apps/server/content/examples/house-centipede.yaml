@@ -16,6 +16,7 @@ en:
   - "is this a centipede? long legs all around and very quick, in the basement sink"
   - "Long striped bug with legs like hairs all the way round, lightning fast, legs keep twitching after you hit it"
   - "Can't tell which end is the head, it has long feelers at both ends and maybe fifteen legs a side"
+  - "What is the creepy thing with long legs all over that runs out of the drain and across the basement floor?"
 de:
   - "Ein Vieh mit unzähligen langen Beinen ist eben die Wand hochgerast"
   - "Sieht aus wie eine Mischung aus Spinne und Tausendfüßler, gelblich gestreift, irre schnell"

@@ -17,6 +17,8 @@ en:
   - "I think it's a mouse, something scratches in the wall at night and the cereal box is chewed"
   - "Dark pellets the size of rice on the counter and under the sink, and shredded paper towel in the back of a drawer"
   - "Dog food is being stashed in our shoes and the oven smells of urine"
+  - "We hear scurrying in the ceiling and found tiny black droppings in the pantry. What is it?"
+  - "Something small is getting into the bread and fruit on the counter at night and leaves little dark seeds behind"
 de:
   - "Kleine schwarze Köttel wie Reiskörner im Küchenschrank"
   - "Abends ist was kleines Graues mit langem Schwanz unter den Kühlschrank gehuscht"

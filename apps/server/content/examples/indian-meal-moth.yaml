@@ -17,6 +17,7 @@ en:
   - "little brown and tan moths came out of the bag of dog food or bird seed"
   - "Half inch moths, gray at the shoulders and rusty at the tips, keep appearing although I cleaned every cupboard"
   - "Moths fly in front of the TV at night, and the bag of bird seed in the garage is full of webs"
+  - "We have small moths all over the house, mostly near the kitchen, and cocoons in the corners of the cabinets"
 de:
   - "Kleine Falter in der Küche, vorne hell und hinten kupferrot"
   - "Beim Öffnen vom Vorratsschrank flattern mir jedes Mal zwei, drei Motten entgegen, im Müsli hängen Fäden."

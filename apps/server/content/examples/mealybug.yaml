@@ -19,6 +19,9 @@ en:
   - "White mold-like fuzz on the stems and undersides, and the table below is sticky"
   - "Looks like the plant was dusted with powdered sugar in clumps, some of the bits are oval and have legs"
   - "Branches of the magnolia and euonymus are crusted with small waxy bumps and turning black"
+  - "What are the white fuzzy patches on my orchid, cactus and ficus? They wipe off and come back in a week."
+  - "The leaves of my citrus are sticky and there are flat tan ovals stuck along the veins"
+  - "Little white bumps all over the needles and twigs that don't move"
 de:
   - "Weiße Watteflocken in den Blattachseln vom Geldbaum"
   - "Braune Höcker am Zitronenbaum, lassen sich abkratzen, alles klebt"

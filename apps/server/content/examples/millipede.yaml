@@ -17,6 +17,8 @@ en:
   - "Hundreds of inch long hard worms climb the outside walls at night and get in under the garage door"
   - "Brown, segmented, lots of short legs underneath, slow, they wind into a spiral and smell when swept up"
   - "Every fall the basement carpet is littered with dried up curled worms"
+  - "We are overrun with little brown worms with legs. They climb the foundation, cover the porch and die in the garage in a curl."
+  - "Thousands of legged worms cross the road and the lawn after heavy rains"
 de:
   - "Harte dunkle Würmer mit ganz vielen Beinchen, die sich zur Spirale einrollen"
   - "Nach Regen kriechen nachts Hunderte dünne schwarze Würmer die Hauswand hoch"

@@ -13,6 +13,7 @@ en:
   - "In September the dry slope is alive with stripy furry bees digging, when the ivy is in flower"
   - "Dozens of small dirt mounds with a pencil sized hole in each have appeared in the thin part of the lawn, with little bees low over them"
   - "Bees are coming out of many separate holes in the sandy bank. They aren't aggressive."
+  - "Every spring lots of small bees hover over a bare patch of the yard that is dotted with holes. They never sting."
 de:
   - "Lauter kleine Erdvulkane mit Loch im Rasen"
   - "Eine fuchsrote pelzige Biene verschwindet in einem bleistiftdicken Loch im Boden"

@@ -17,6 +17,8 @@ en:
   - "My yard feels soft underfoot, with winding humps where the sod is lifted"
   - "Volcano shaped piles of soil with no opening keep popping up overnight"
   - "Something is tunneling just below the surface and heaving the turf, the dog digs after it"
+  - "There are raised lines all over the yard as if a hose were buried under the sod, and a few piles of dirt"
+  - "What makes these tunnels in my lawn? The grass dies along them and my foot sinks in."
 de:
   - "Über Nacht lauter Erdhaufen auf dem Rasen"
   - "Hohe runde Hügel in einer Reihe, Loch mittig darunter, die Pflanzen sind heil"

@@ -15,6 +15,7 @@ en:
   - "slender wasps with long legs building a comb on the porch ceiling or in the mailbox"
   - "Brown wasps with thin waists rest on a gray comb hanging by a stalk from the door frame"
   - "Each spring sluggish long-legged wasps turn up inside by the skylight"
+  - "Wasps build little upside down nests under every eave and in the play set. You can see the cells."
 de:
   - "Kleine offene Wabe unterm Dachvorsprung, darauf sitzen ein paar Wespen"
   - "Schlanke schwarz-gelbe Tiere, die im Flug die langen Beine hängen lassen, ans Essen gehen sie nie"

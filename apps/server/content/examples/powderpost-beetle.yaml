@@ -12,6 +12,7 @@ en:
   - "The dining table is six months old, heated dry room, and something is boring out of it leaving cream coloured powder"
   - "new shovel handle riddled with pin holes and packed with floury dust"
   - "Fine powder sifts from tiny new holes in the cabinets and a bamboo chair we bought last year"
+  - "The joists and barn boards have lots of tiny round holes with light dust streaking down from them"
 de:
   - "Im neuen Eichenparkett sind kleine Löcher mit puderfeinem Mehl"
   - "Aus dem Bambusregal rieselt Staub wie Babypuder"

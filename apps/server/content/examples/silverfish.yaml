@@ -17,6 +17,7 @@ en:
   - "small grey wiggly insect in the sink that can't climb out"
   - "Teardrop shaped, shiny gray, wiggles like a fish and slips under the baseboard when the light comes on"
   - "Found in the light fixture and the tub, half an inch, soft, with two antennae and three bristles behind"
+  - "Silver bugs with no wings in the attic boxes, closets and bathtub"
 de:
   - "Kleine silbrig glänzende Tierchen flitzen nachts über den Badboden"
   - "Licht an und schon schlängelt sich was Tropfenförmiges in die Fuge"

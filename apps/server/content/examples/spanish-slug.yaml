@@ -18,6 +18,8 @@ en:
   - "Seedlings vanish overnight and the bigger leaves have ragged smooth edged holes. I never see anything in the day."
   - "Dried shiny streaks on the patio, the pots and the leaves"
   - "Strawberries are hollowed out where they touch the ground, and it's been a wet spring"
+  - "What is eating my hostas, basil and beans? Big holes appear overnight and the garden is shady and mulched."
+  - "Small gray soft slimy things in the lettuce heads and under boards"
 de:
   - "Dicke rotbraune Nacktschnecken fressen den ganzen Salat"
   - "Über Nacht sind alle Setzlinge weg, nur Schleimspuren im Beet"

@@ -15,6 +15,8 @@ en:
   - "leaves are speckled yellow and drying, with tiny mites underneath"
   - "Leaves look sandblasted and bronze, and when I shake a branch over white paper tiny dots crawl"
   - "Delicate webbing covers the tips of my tomato and rose plants in this hot dry weather"
+  - "My houseplant drops leaves and has cobwebs between the leaves but I don't see a spider"
+  - "Evergreen is browning from the inside and has tiny webs and speckled needles after the hot summer"
 de:
   - "Feine Gespinste an der Zimmerpflanze, darin laufen winzige Pünktchen"
   - "Blätter ganz hell gesprenkelt wie mit Nadeln gestochen, unten staubig"

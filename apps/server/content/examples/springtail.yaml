@@ -17,6 +17,8 @@ en:
   - "Thousands of tiny gray bugs on the foundation and the door threshold after we put down mulch. They spring when you blow on them."
   - "Purple-gray scum on the puddles and driveway turns out to be living, hopping specks"
   - "They show up in the tub and around the overflow hole, 1/16 inch, slender, and flip away like fleas but don't bite"
+  - "Tiny bugs cover the outside of the house and the patio and get in around the windows. You can barely see them and they jump. The pest company sprayed twice."
+  - "The soil of my potted plants shimmers with little white wrigglers that bounce when I water. The plants look fine."
 de:
   - "Beim Gießen hüpfen winzige weiße Tierchen auf der Blumenerde"
   - "Graue Pünktchen in der Dusche, die wegspringen, gestochen wird niemand"

@@ -18,6 +18,9 @@ en:
   - "Hundreds of thin black bugs with long milky wings poured from a crack by the door this morning and were dead by evening"
   - "Pulled up a landscape timber and it was full of creamy white ant-like insects, the wood eaten in layers and packed with dirt"
   - "Brown crusty veins running up the basement wall to the joists"
+  - "We saw a cloud of winged bugs come out of a stump and the ground next to the foundation in April. Straight antennae, all four wings the same."
+  - "Little specks of dirt poke out of pinholes in the sheetrock and the paper is eaten behind the paint"
+  - "The wood around the garage door is soft, layered and full of dried mud"
 de:
   - "Bleistiftdicke Lehmröhren laufen an der Kellerwand hoch"
   - "weiße Ameisen in einem Brett das auf der Erde lag"

@@ -11,6 +11,7 @@ en:
   - "Can't sit on the terrace any more, they pour out in seconds, far quicker and more numerous than normal ants"
   - "invasive black ants spreading from plot to plot"
   - "Broad dense columns of mixed size black ants all over the cemetery paths, slabs are sinking"
+  - "Small dark ants trail along the counter after rain and smell like rotten coconut when I squish them"
 de:
   - "Die ganze Straße ist voller schwarzer Ameisen, handbreite Straßen, alle Nachbarn betroffen"
   - "zerdrückt riechen sie nach ranziger Butter, tiefschwarz und unterschiedlich groß"

@@ -18,6 +18,7 @@ en:
   - "We keep finding these in the upstairs rooms, a few a day since March. Smaller than a sesame seed, oval, with tan and cream scales."
   - "Speckled gray and orange beetle, no bigger than a pinhead, crawling slowly on the wall by my daughter's crib"
   - "A dozen dead ones between the window and the screen. They look like miniature brown ladybugs."
+  - "Tiny round bugs, black with white and rusty specks, on the windowsills and in the bathtub every spring"
 de:
   - "Winzige runde gescheckte Käfer auf der Fensterbank"
   - "Sieht aus wie ein Mini-Marienkäfer, aber matt und braun-weiß-gelb gemustert, höchstens 3 mm"

@@ -16,6 +16,7 @@ en:
   - "When the snow left there were narrow trails chewed through the lawn leading to golf ball sized holes"
   - "Hostas wilt and lift right out with no roots left. Small round holes in the mulch nearby."
   - "Bark gnawed all around the base of young fruit trees over the winter"
+  - "Small dark mouse-like animals with short tails dart between holes in the flower bed and have eaten the tulips"
 de:
   - "Junger Apfelbaum umgekippt, die Wurzel ist wie angespitzt abgenagt"
   - "Flache Erdhaufen mit seitlichem Loch, Möhren von unten weggefressen"

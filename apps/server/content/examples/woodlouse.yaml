@@ -16,6 +16,8 @@ en:
   - "oval gray bugs with many legs that curl into a ball when touched"
   - "Little gray armored bugs like trilobites live in the mulch and nibble the strawberries and seedlings"
   - "They tuck into a perfect little ball when the kids poke them"
+  - "Potato bugs, the gray kind with lots of legs, are all over my raised beds and under the pots"
+  - "Flat gray bugs like little shrimp keep dying along the basement wall"
 de:
   - "Graue gepanzerte Tierchen mit vielen Beinen unter den Blumentöpfen"
   - "Sehen aus wie kleine Gürteltiere und liegen vertrocknet an der Terrassentür"

@@ -1,4 +1,4 @@
-prior: { europe: 22, north_america: 2 }
+prior: { europe: 22, north_america: 5 }
 peak_months: [6, 7, 8, 9]
 names:
   en: [wood roach, wood cockroach]

@@ -1,4 +1,4 @@
-prior: { europe: 6, north_america: 0.5 }
+prior: { europe: 6, north_america: 0.2 }
 peak_months: [2, 3, 4, 5, 6, 7]
 caption: { en: "Pale in front, dark behind", de: "Vorn hell, hinten dunkel" }
 typical_traits: [ant, brown, timber, shavings, insulation, skirting]

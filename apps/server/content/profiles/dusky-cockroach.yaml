@@ -1,4 +1,4 @@
-prior: { europe: 3, north_america: 2 }
+prior: { europe: 3, north_america: 0.7 }
 peak_months: [5, 6, 7, 8, 9]
 caption: { en: One dark patch behind the head, de: Ein dunkler Fleck hinter dem Kopf }
 typical_traits: [cockroach, woods, daytime, garden, brown]

@@ -1,4 +1,4 @@
-prior: { europe: 7, north_america: 0.2 }
+prior: { europe: 7, north_america: 0.05 }
 peak_months: [5, 6, 7, 8, 9, 10]
 names:
   en: [dormouse, dormice]

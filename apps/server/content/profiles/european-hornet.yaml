@@ -1,8 +1,8 @@
-prior: { europe: 17, north_america: 10 }
+prior: { europe: 17, north_america: 13 }
 peak_months: [5, 6, 7, 8, 9, 10]
 names:
   en: [hornet]
-  de: [Hornisse]
+  de: [Hornisse, Hornissennest]
 caption: { en: "Very large, red-brown and yellow", de: "Sehr groß, rotbraun und gelb" }
 typical_traits: [hornet, large, red-brown, yellow, flying, winged, buzzing, seeks-light, nest,
   night, paper-nest]

@@ -1,4 +1,4 @@
-prior: { europe: 9, north_america: 1.5 }
+prior: { europe: 9, north_america: 0.6 }
 peak_months: [3, 4, 5, 6, 7, 8, 9]
 names:
   de: [Feuerkäfer]

@@ -1,4 +1,4 @@
-prior: { europe: 2, north_america: 0.1 }
+prior: { europe: 2, north_america: 0.05 }
 peak_months: [4, 5, 6, 7, 8, 9, 10]
 caption: { en: "Black eye mask, tufted tail", de: "Schwarze Augenmaske, Schwanzquaste" }
 typical_traits: [mouse, mask, bushy-tail, night]

@@ -1,4 +1,4 @@
-prior: { europe: 3, north_america: 0.2 }
+prior: { europe: 3, north_america: 0.05 }
 peak_months: [4, 5, 6, 7, 8, 9, 10, 11]
 caption: { en: "Spines, snuffles at night", de: "Stacheln, schnauft nachts" }
 typical_traits: [mammal, spines, garden, night]

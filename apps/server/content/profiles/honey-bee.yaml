@@ -1,4 +1,4 @@
-prior: { europe: 10, north_america: 11 }
+prior: { europe: 10, north_america: 14 }
 peak_months: [4, 5, 6, 7, 8]
 names:
   en: [bee swarm, swarm of bees]

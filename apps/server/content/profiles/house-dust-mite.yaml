@@ -4,4 +4,4 @@ names:
   de: [Hausstaub, Hausstauballergie]
 caption: { en: Invisible; causes sneezing, de: "Unsichtbar, löst Niesen aus" }
 typical_traits: [mite, sneezing, bed]
-possible_traits: [bedroom, carpet, night, unseen, damp, living-room]
+possible_traits: [bedroom, carpet, night, unseen, damp, living-room, eight-legs]

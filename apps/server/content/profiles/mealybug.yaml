@@ -1,4 +1,4 @@
-prior: { europe: 7, north_america: 12 }
+prior: { europe: 7, north_america: 16 }
 names:
   en: [scale insect, mealy bug]
   de: [Wolllaus, Schildlaus, Schmierlaus, Schmierläuse]

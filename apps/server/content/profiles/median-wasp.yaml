@@ -1,4 +1,4 @@
-prior: { europe: 1.5, north_america: 3 }
+prior: { europe: 1.5, north_america: 2 }
 peak_months: [5, 6, 7, 8, 9]
 caption:
   en: Dark, lemon-shaped nest in a hedge

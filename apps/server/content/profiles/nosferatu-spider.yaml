@@ -1,4 +1,4 @@
-prior: { europe: 11, north_america: 1 }
+prior: { europe: 11, north_america: 0.5 }
 peak_months: [8, 9, 10, 11, 12]
 names:
   de: [Nosferatu]

@@ -1,4 +1,4 @@
-prior: { europe: 6, north_america: 0.3 }
+prior: { europe: 6, north_america: 0.05 }
 peak_months: [4, 5, 6, 7]
 caption: { en: "Long white hairs, on oak", de: "Lange weiße Haare, an Eichen" }
 typical_traits: [larva, furry, oak, trail, nest, silk, shrub]

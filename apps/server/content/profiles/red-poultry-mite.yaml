@@ -6,4 +6,4 @@ names:
 caption: { en: "Moving specks near a bird's nest", de: Wandernde Pünktchen nahe einem Vogelnest }
 typical_traits: [mite, birds-nearby, bites, night, itching]
 possible_traits: [grey, red, dark, black, window, bed, bedroom, many, skin, attic, eaves, blood,
-  bird, nest, bathroom, translucent, white, spotted]
+  bird, nest, bathroom, translucent, white, spotted, eight-legs]

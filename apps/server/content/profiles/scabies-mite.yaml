@@ -4,4 +4,4 @@ names:
   de: [Krätze]
 caption: { en: Invisible; needs a doctor, de: "Unsichtbar, ein Fall für die Arztpraxis" }
 typical_traits: [mite, itching, skin]
-possible_traits: [night, tunnels]
+possible_traits: [night, tunnels, eight-legs]

@@ -1,4 +1,4 @@
-prior: { europe: 13, north_america: 11 }
+prior: { europe: 13, north_america: 13 }
 peak_months: [4, 5, 6, 7, 8, 9, 10]
 names:
   en: [slug]

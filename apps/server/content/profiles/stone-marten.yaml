@@ -1,4 +1,4 @@
-prior: { europe: 21, north_america: 0.3 }
+prior: { europe: 21, north_america: 0.15 }
 names:
   en: [marten]
   de: [Marder]

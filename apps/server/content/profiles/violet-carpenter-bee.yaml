@@ -1,4 +1,4 @@
-prior: { europe: 3, north_america: 2 }
+prior: { europe: 3, north_america: 1 }
 peak_months: [3, 4, 5, 6, 7, 8, 9]
 names:
   de: [Holzbiene]

@@ -39,9 +39,11 @@ def may_have_seen_animal(description: Description) -> bool:
     return GENERIC_ANIMAL_TRAIT in traits and _DOUBT_TRAITS.isdisjoint(traits)
 
 
-def build_bites_reply(locale: Locale, *, includes_question: bool) -> TextReply:
-    if not includes_question:
-        return TextReply(format_text("bites-repeated", locale))
+def build_bites_reply(locale: Locale, earlier_reply_count: int) -> TextReply:
+    """The first reply asks about pets and travel. Later ones get shorter."""
+    if earlier_reply_count:
+        text_id = "bites-repeated" if earlier_reply_count == 1 else "bites-brief"
+        return TextReply(format_text(text_id, locale))
     quick_reply_ids = ("bites-found-animal", "bites-found-nothing", "not-sure")
     return TextReply(
         text=format_text("bites-unexplained", locale),

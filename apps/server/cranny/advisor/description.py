@@ -48,6 +48,10 @@ def has_specific_clue(description: Description) -> bool:
     return bool(description.asserted_names or list_traits_in_groups(description, groups))
 
 
+def has_shape_clue(description: Description) -> bool:
+    return bool(description.asserted_names or list_traits_in_groups(description, ["body"]))
+
+
 def is_informative(description: Description) -> bool:
     """True when the text is worth acting on by itself."""
     has_symptom = bool(list_traits_in_groups(description, ["symptom"]))

@@ -2,7 +2,13 @@
 
 from cranny.advisor.answers import match_choice
 from cranny.advisor.belief import apply_softmax
-from cranny.advisor.description import has_animal_evidence, has_evidence, is_informative
+from cranny.advisor.bites import has_unexplained_bites
+from cranny.advisor.description import (
+    has_animal_evidence,
+    has_evidence,
+    has_specific_clue,
+    is_informative,
+)
 from cranny.advisor.evidence import add_answer, add_description, add_model_evidence, add_rejection
 from cranny.advisor.message import Message
 from cranny.advisor.policy import Outcome, Policy
@@ -58,6 +64,13 @@ class Dialogue:
             if not has_evidence(state.description):
                 state = state.update(description=Description(names=description.names))
             return state, [answer]
+        is_treatment_request = not signals.isdisjoint({"topic-products", "topic-control"})
+        if (
+            is_treatment_request
+            and has_unexplained_bites(state)
+            and not has_specific_clue(description)
+        ):
+            return state, [message.build_reply("bites-no-product")]
         if state.result:
             return self._continue_after_result(state, state.result.pest_id, message)
         if (
@@ -135,7 +148,7 @@ class Dialogue:
 
     def _is_off_topic(self, state: ConversationState, message: Message) -> bool:
         description = message.description
-        if description.names or message.signals & _ON_TOPIC_SIGNALS or state.has_asked_about_bites:
+        if description.names or message.signals & _ON_TOPIC_SIGNALS or state.bites_reply_count:
             return False
         if has_evidence(description) and (
             has_evidence(state.description) or state.pending_question

@@ -89,12 +89,7 @@ class Lexicon:
         for phrase, meaning in _list_fixed_phrases(language):
             self._add_phrase(split_words(phrase), meaning)
         for name, hypothesis_id in names:
-            words, meaning = split_words(name), Meaning("name", hypothesis_id)
-            self._add_phrase(words, meaning)
-            if len(words) > 1:
-                # "bed bug" is also written as "bedbug" or "bedbugs".
-                for ending in self._rules.plural_endings | {""}:
-                    self._add_phrase(["".join(words) + ending], meaning, is_exact=True)
+            self._add_name(split_words(name), Meaning("name", hypothesis_id))
         self.words = {word for phrase in self._by_words for word in phrase}
 
     def find_matches(self, tokens: Sequence[str], stems: Sequence[str]) -> list[Match]:
@@ -131,6 +126,12 @@ class Lexicon:
             if modifier and index >= _MIN_SOLE_PART_LENGTH:
                 long_modifier = modifier
         return long_head or long_modifier
+
+    def _add_name(self, words: Sequence[str], meaning: Meaning) -> None:
+        self._add_phrase(words, meaning)
+        # "bed bug" is also written "bedbugs", and "fleas" is a name as well as an exact kind.
+        for ending in self._rules.plural_endings | {""} if words else ():
+            self._add_phrase(["".join(words) + ending], meaning, is_exact=True)
 
     def _add_phrase(
         self, words: Sequence[str], meaning: Meaning, *, is_exact: bool = False

@@ -1,5 +1,7 @@
 """Decides, from the evidence so far, whether to ask a question or to give a result."""
 
+import math
+
 import numpy as np
 
 from cranny.advisor.answers import build_question_reply
@@ -11,7 +13,7 @@ from cranny.advisor.belief import (
     get_band,
 )
 from cranny.advisor.bites import build_bites_reply, has_unexplained_bites, may_have_seen_animal
-from cranny.advisor.description import count_clues, has_specific_clue
+from cranny.advisor.description import count_clues, has_shape_clue, has_specific_clue
 from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.hypotheses import Hypothesis
 from cranny.advisor.questions import QuestionBank
@@ -24,7 +26,8 @@ Outcome = tuple[ConversationState, list[Reply]]
 
 MAX_QUESTION_COUNT = 3
 _MAX_OPTIONAL_QUESTION_COUNT = 2
-_MIN_CLUE_COUNT = 3
+_MIN_CONFIDENCE_BY_CLUE_COUNT = (math.inf, math.inf, 0.85, 0.7, MEDIUM_CONFIDENCE)
+"""What a first message needs for a result. A specific clue adds one to the count."""
 _MIN_UNLISTED_CONFIDENCE = 0.65
 _MIN_COSTLY_CONFIDENCE = 0.08
 
@@ -132,6 +135,9 @@ class Policy:
     ) -> bool:
         if self._catalogue.needs_caution[other] and is_photo_only(state):
             return True
+        is_costly = self._catalogue.hypotheses[index].profile.is_costly_to_miss
+        if is_costly and not state.answers and not has_shape_clue(state.description):
+            return True
         is_open = get_band(belief.get_confidence(index)) == "medium"
         return is_open and belief.get_confidence(other) >= _MIN_COSTLY_CONFIDENCE
 
@@ -161,9 +167,10 @@ def _is_conclusive(state: ConversationState, confidence: float) -> bool:
     # A vague first message gets a question even when one species happens to lead.
     is_specific = has_specific_clue(state.description)
     clue_count = count_clues(state.description) + is_specific
-    if clue_count >= _MIN_CLUE_COUNT:
-        return confidence >= MEDIUM_CONFIDENCE
-    return clue_count == _MIN_CLUE_COUNT - 1 and confidence >= HIGH_CONFIDENCE
+    return (
+        confidence
+        >= _MIN_CONFIDENCE_BY_CLUE_COUNT[min(clue_count, len(_MIN_CONFIDENCE_BY_CLUE_COUNT) - 1)]
+    )
 
 
 def _select_introduction(state: ConversationState) -> str:
@@ -184,8 +191,8 @@ def _select_introduction(state: ConversationState) -> str:
 
 
 def _decline_bites(state: ConversationState, context: Context) -> Outcome:
-    reply = build_bites_reply(context.locale, includes_question=not state.has_asked_about_bites)
-    return state.update(has_asked_about_bites=True, result=None), [reply]
+    reply = build_bites_reply(context.locale, state.bites_reply_count)
+    return state.update(bites_reply_count=state.bites_reply_count + 1, result=None), [reply]
 
 
 def _describe_unlisted(hypothesis: Hypothesis, context: Context) -> TextReply:

@@ -13,9 +13,11 @@ NORTH_AMERICAN_COUNTRIES = frozenset({"US", "CA", "MX"})
 _NORTH_AMERICA_TRAIT = "north-america"
 _SEASON_MONTHS = {"spring": 4, "summer": 7, "autumn": 10, "winter": 1}
 
-# The country is a device setting and pests travel, so the other region always keeps a share.
-_OTHER_REGION_SHARE = 0.06
-_MENTIONED_REGION_SHARE = 0.6
+# The share of the North American prior. The country is a device setting and pests travel, so the
+# other region always keeps some weight, and more so for a user who reads English.
+_SHARE_IN_NORTH_AMERICA = 0.98
+_SHARE_WHEN_MENTIONED = 0.7
+_SHARE_BY_LOCALE = {"en": 0.15, "de": 0.04}
 _OFF_SEASON_FACTOR = 0.6
 
 
@@ -38,11 +40,11 @@ class Priors:
         """A region or season in `description` takes precedence over `context`."""
         traits = description.asserted_traits
         if context.country in NORTH_AMERICAN_COUNTRIES:
-            american_share = 1 - _OTHER_REGION_SHARE
+            american_share = _SHARE_IN_NORTH_AMERICA
         elif _NORTH_AMERICA_TRAIT in traits:
-            american_share = _MENTIONED_REGION_SHARE
+            american_share = _SHARE_WHEN_MENTIONED
         else:
-            american_share = _OTHER_REGION_SHARE
+            american_share = _SHARE_BY_LOCALE[context.locale]
         months = [month for season, month in _SEASON_MONTHS.items() if season in traits]
         factors = np.max(
             [self._month_factors[month] for month in months or [context.month]], axis=0

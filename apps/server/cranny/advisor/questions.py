@@ -7,8 +7,8 @@ from functools import cache, cached_property
 import numpy as np
 from pydantic import Field, RootModel
 
-from cranny.advisor.catalogue import Catalogue, Vector
-from cranny.advisor.description import is_sign_only
+from cranny.advisor.catalogue import TYPICAL_STRENGTH, Catalogue, Vector
+from cranny.advisor.description import is_sign_only, list_traits_in_groups
 from cranny.advisor.hypotheses import Hypothesis
 from cranny.advisor.state import (
     NONE_OF_THESE,
@@ -30,6 +30,7 @@ _ANSWER_ERROR_RATE = 0.12
 _LOOK_ALIKE_STRENGTH = 0.12
 _NONE_STRENGTH = 0.04
 _MIN_OPTION_PROBABILITY = 0.015
+_OTHER_KIND_FACTOR = 0.2
 _MIN_INFORMATION_GAIN = 0.03
 _UNSEEN_ANSWER_RATE = 0.2
 
@@ -166,11 +167,21 @@ class QuestionBank:
             np.where(question.strengths > _LOOK_ALIKE_STRENGTH, question.strengths, 0)
             @ probabilities
         )
+        if question_id == SPECIES_QUESTION_ID:
+            masses *= self._weigh_by_kind(state.description)
         shown_ids = {option_id for answer in answers for option_id in answer.option_ids}
         masses[[row for id_, row in question.option_rows.items() if id_ in shown_ids]] = 0
         rows = np.argsort(-masses)[: definition.max_options]
         option_ids = list(question.options)
         return [option_ids[row] for row in sorted(rows) if masses[row] >= _MIN_OPTION_PROBABILITY]
+
+    def _weigh_by_kind(self, description: Description) -> Vector:
+        """Returns a factor per pest that demotes those of another kind than the stated one."""
+        catalogue = self._catalogue
+        kind_ids = list_traits_in_groups(description, ["kind"])
+        strengths = [catalogue.trait_strengths[id_][catalogue.is_pest] for id_ in kind_ids]
+        is_other_kind = np.max(strengths, axis=0) < TYPICAL_STRENGTH if strengths else False
+        return np.where(is_other_kind, _OTHER_KIND_FACTOR, 1.0)
 
     def _calculate_likelihoods(self, question: Question, option_ids: Sequence[str]) -> Vector:
         """Returns P(choice | hypothesis): a row per option and a last one for "None of these"."""

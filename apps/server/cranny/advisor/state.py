@@ -70,7 +70,7 @@ class ConversationState(StateModel):
     question_count: int = 0
     optional_question_count: int = 0
     result: Result | None = None
-    has_asked_about_bites: bool = False
+    bites_reply_count: int = 0
     has_reported_sting: bool = False
 
     def update(self, **changes: object) -> Self:

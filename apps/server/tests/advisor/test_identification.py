@@ -19,6 +19,8 @@ def test_band_boundaries(confidence, band):
         ("small silver insects in the bathroom", "silverfish"),
         ("There is a wasp nest on my balcony", "common-wasp"),
         ("Auf meinem Balkon ist ein Wespennest", "common-wasp"),
+        ("Hornissennest im Rollladenkasten", "european-hornet"),
+        ("I have fleas", "cat-flea"),
         ("I have clothes moths", "webbing-clothes-moth"),
         ("a bat is flying around the bedroom", "bat"),
     ],
@@ -62,6 +64,11 @@ def test_description_outweighs_a_feared_name(chat):
 
 def test_fear_alone_never_reaches_high_confidence(chat):
     assert chat.send("Please tell me this isn't a bed bug").skip_questions().result.band != "high"
+
+
+def test_eight_legs_count_against_a_bed_bug(chat):
+    chat.send("a flat reddish brown thing with eight legs").skip_questions()
+    assert chat.result.pest_id.endswith("tick")
 
 
 def test_signs_alone_identify_a_pest(chat):

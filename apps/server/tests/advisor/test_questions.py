@@ -79,3 +79,14 @@ def test_medium_result_comes_with_an_optional_question(chat):
 def test_not_sure_on_the_optional_question_repeats_no_result(chat):
     chat.send("", TWO_MOTHS_PHOTO).send("Not sure")
     assert chat.replies == [chat.text_reply]
+
+
+def test_pictures_are_of_the_stated_kind(chat):
+    plate_ids = {option.plate_id for option in chat.send("ants").question.options} - {None}
+    assert plate_ids
+    assert all(plate_id.endswith("-ant") for plate_id in plate_ids)
+
+
+def test_costly_result_without_a_shape_comes_with_an_optional_question(chat):
+    chat.send("woke up with bites and found a brown bug on the sheet at night")
+    assert (chat.result.pest_id, chat.question.number) == ("bed-bug", None)

@@ -41,7 +41,7 @@ neutral_phrases: >-
   small child, little ones, big city, big problem, big deal, in the dark, white wall, white walls,
   white sheets, brown sugar, brown rice, white rice, white flour, clear what, sounds like,
   it sounds, in case, thank you, good morning, good evening, last night, take photos, these photos,
-  it leaves, they leave, leave, leaving, tick off, spring cleaning, runs away, it runs, shed some,
+  it leaves, and leaves little, leaves a, they leave, leave, leaving, tick off, spring cleaning, runs away, it runs, shed some,
   quick question, baking soda, baking powder, sticky trap, sticky card, yellow sticky, sticky tape,
   vinegar trap, ground floor, a minute, minutes, turn up, a side, like this, would like, id like, for a while,
   for a week, for a month
@@ -78,6 +78,11 @@ misheard_phrases:
   in my flower pots: in my flower pots
   serial: cereal
   aunts: ants
+  biddle: beetle
+  biddles: beetles
+  beadles: beetles
+  beedles: beetles
+  betels: beetles
   beatle: beetle
   beatles: beetles
   flees on: fleas on

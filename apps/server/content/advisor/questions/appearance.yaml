@@ -7,6 +7,7 @@ kind:
   text: { en: "Which shape is closest?", de: "Welche Form passt am besten?" }
   answer_rate: 0.95
   requires_sighting: true
+  known_traits: [eight-legs]
   max_options: 8
   options:
     beetle:

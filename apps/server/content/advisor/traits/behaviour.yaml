@@ -4,7 +4,7 @@ flying:
     flying, flew, flown, can fly, they fly, it flies, to fly, that fly, and fly, fly around, fly
     about, fly up, fly out, fly in, fly off, fly away, fly at, flutter, fluttering, flit, flitting,
     airborne, circling, fly, flies, buzz around, buzzing around, glide, glided, swat, swatted, takes
-    off, took off, land on, landing on
+    off, took off, land on, landing on, swoop, swooping
   de: >-
     fliegt, fliegend, fliegende, flog, flogen, geflogen, sie fliegen, können fliegen, fliegen herum,
     fliegen rum, fliegen auf, fliegen um, fliegen in, fliegen ein, flattern, flattert, schwirren,
@@ -72,8 +72,8 @@ hovering:
   de: schweben, schwebt, in der Luft stehen, steht in der Luft, stehen in der Luft, Hubschrauber
 swarming:
   label: { en: Swarm, de: Schwarm }
-  en: swarm, swarms, swarming, swarmed, cloud, clouds, pouring out
-  de: Schwarm, schwärmen, Wolke, Schwärme, Hochzeitsflug
+  en: swarm, swarms, swarming, swarmed, cloud, clouds, pouring out, swarm of bees, bee swarm
+  de: Schwarm, schwärmen, Wolke, Schwärme, Hochzeitsflug, Bienenschwarm
 clustered:
   label: { en: Gathers in clusters, de: Sammelt sich in Gruppen }
   en: >-
@@ -101,7 +101,7 @@ rolls-up:
   en: >-
     rolls up, roll up, rolled up, into a ball, in a ball, rolls itself, curl up, curls up, curled
     up, curls into, coil, coils, coiled, spiral, roll into, rolled into, ball up, balls up, curl
-    into, curled into, curls itself
+    into, curled into, curls itself, little ball, tight ball, tiny ball, in a curl
   de: >-
     rollt sich, rollen sich, zusammenrollen, einrollen, zusammengerollt, Spirale, zur Kugel,
     kringeln, aufrollen, kugeln sich, rollt sich ein, eingerollt

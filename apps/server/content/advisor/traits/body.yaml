@@ -1,7 +1,9 @@
 winged:
   label: { en: Wings, de: Flügel }
-  en: clear wings, wings, wing, winged
-  de: Flügel, Flügeln, geflügelt
+  en: >-
+    clear wings, wings, wing, winged, winged ant, ants with wings, flying ant, fuzzy wings, furry
+    wings
+  de: Flügel, Flügeln, geflügelt, geflügelte Ameise, Ameisen mit Flügeln
   absent:
     en: wingless
     de: flügellos, ungeflügelt
@@ -9,7 +11,8 @@ furry:
   label: { en: Hairy, de: Behaart }
   en: >-
     hairy, furry, fuzzy, fluffy, bristly, bristles, hairs, woolly, spiky, prickly, tufts, velvety,
-    fuzz, fur, hairy legged, peach fuzz, shaggy, spiny
+    fuzz, fur, hairy legged, peach fuzz, shaggy, spiny, long hairy legs, fuzzy wings, furry wings,
+    hairy wings, hairy tail
   de: >-
     haarig, behaart, pelzig, flauschig, borstig, Borsten, Härchen, wuschelig, plüschig, stachelig,
     Haarbüschel, flaumig, struppig, Plüsch, Flausch, Pelzchen, fusselig
@@ -140,15 +143,12 @@ many-legs:
     of tiny legs, lots of long legs, dozens of legs, 14 legs, 30 legs, multiple legs, pairs of legs,
     legs everywhere, twenty legs, thirty legs, 20 legs, 100 legs, dozen legs, numerous legs, several
     legs, countless legs, seven pairs, all legs, many feet, feathery legs, eyelash, eyelashes,
-    moustache, mustache, many short legs, many thin legs, bunch of legs
+    moustache, mustache, many short legs, many thin legs, bunch of legs, worms with legs, legged
+    worms, worm with legs
   de: >-
     viele Beine, vielen Beinen, viele Beinchen, viele lange Beine, unzählige Beine, tausend Beine,
     14 Beine, Beinpaare, vielbeinig, viele Füße, lauter Beine, zig Beine, Vielfüßer, dreißig Beine,
-    Wimper, Wimpern, viele kurze Beine
-eight-legs:
-  label: { en: Eight legs, de: Acht Beine }
-  en: eight legs, 8 legs, eight legged, 8 legged
-  de: acht Beine, 8 Beine, achtbeinig
+    Wimper, Wimpern, viele kurze Beine, Wurm mit Beinen, Würmer mit Beinen
 legless:
   label: { en: No legs, de: Keine Beine }
   en: no legs, legless, without legs, no head, headless, no visible head

@@ -1,14 +1,16 @@
 black:
   label: { en: Black, de: Schwarz }
-  en: black, blackish, jet black
-  de: schwarz, schwärzlich, pechschwarz, tiefschwarz
+  en: >-
+    black, blackish, jet black, tiny black flies, little black flies, small black flies, black
+    things, big black ant, large black ant, huge black ant, little black ant
+  de: schwarz, schwärzlich, pechschwarz, tiefschwarz, kleine schwarze Fliegen
 dark:
   label: { en: Dark, de: Dunkel }
   en: dark, darkish, dark brown
   de: dunkel, dunkle, dunkelbraun, schwarzbraun
 brown:
   label: { en: Brown, de: Braun }
-  en: brown, brownish, browny, dark brown, chocolate, bronze
+  en: brown, brownish, browny, dark brown, chocolate, bronze, brown things
   de: braun, bräunlich, dunkelbraun, bronze
 red-brown:
   label: { en: Red-brown, de: Rotbraun }

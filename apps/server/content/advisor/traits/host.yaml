@@ -79,12 +79,13 @@ wool:
     wool, woollen, woolen, cashmere, merino, sweater, jumper, jumpers, cardigan, clothes, clothing,
     coat, suit, scarf, yarn, knitwear, fur coat, felt hat, blanket, garments, fabric, socks, shirt,
     laundry, towel, sheepskin, tweed, woollens, woolens, knits, alpaca, angora, mohair, silk dress,
-    feathers, down jacket, pullover, trousers, pants, jacket
+    feathers, down jacket, pullover, trousers, pants, jacket, holes in my clothes, holes in clothes,
+    holes in my sweater, holes in my jumper, holes in wool
   de: >-
     Wolle, Kaschmir, Merino, Pullover, Pulli, Kleidung, Klamotten, Mantel, Anzug, Schal,
     Strickjacke, Pelz, Filz, Stoff, Textilien, Wolldecke, Socken, Wäsche, Lammfell, Wollpullover,
     Wollsachen, Woll, Wollmantel, Wollteppich, Wollschal, Wollsocken, Strick, Jacke, Sakko, Kleid,
-    Federn, Daunen
+    Federn, Daunen, Löcher im Pullover, Löcher in der Kleidung, Löcher im Pulli
 carpet:
   label: { en: Carpet, de: Teppich }
   en: carpet, carpets, rug, rugs, carpeting, upholstery
@@ -101,7 +102,7 @@ timber:
   label: { en: Wood, de: Holz }
   en: >-
     wood, wooden, timber, beam, beams, joist, joists, stud, lumber, woodwork, door frame, trim,
-    plywood, stump, fence, drywall, sheetrock
+    plywood, stump, fence, drywall, sheetrock, boards, board, sill plate, studs
   de: Holz, Balken, Dachbalken, Gebälk, Sparren, Dielen, Bretter, Baumstumpf, Zaun
 furniture:
   label: { en: Wooden furniture, de: Holzmöbel }
@@ -144,7 +145,11 @@ potting-soil:
   de: Blumenerde, Erde, Blumentopf, Topf, Töpfe, Substrat, gießen, Kübel, Blumenkasten, Untersetzer
 leaves:
   label: { en: Leaves and shoots, de: Blätter und Triebe }
-  en: leaf, leaves, foliage, stems, stem, shoots, buds, new growth, underside, undersides, stalks
+  en: >-
+    leaf, leaves, foliage, stems, stem, shoots, buds, new growth, underside, undersides, stalks,
+    holes in the leaves, holes in leaves, leaves eaten, eating the leaves, curled leaves, leaves
+    curl, leaves curling, speckled leaves, chewed leaves, leaves chewed, edges of the leaves, leaf
+    edges
   de: Blatt, Blätter, Triebe, Stängel, Stiele, Knospen, Blattunterseite, Triebspitzen, Blattachseln
 flowers:
   label: { en: Flowers, de: Blüten }

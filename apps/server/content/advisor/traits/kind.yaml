@@ -32,12 +32,16 @@ hornet:
   de: Hornisse, Hornissen, Hornissennest, Hornissenstich, Riesenwespe, riesige Wespe
 bee:
   label: { en: Bee, de: Biene }
-  en: bee, bees, wild bee, solitary bee
-  de: Biene, Bienen, Bienenstich, Wildbiene, Bienchen
+  en: bee, bees, wild bee, solitary bee, clump of bees, swarm of bees, bee swarm
+  de: Biene, Bienen, Bienenstich, Wildbiene, Bienchen, Bienenschwarm
 ant:
   label: { en: Ant, de: Ameise }
-  en: ant, ants
-  de: Ameise, Ameisen
+  en: >-
+    ant, ants, ant trail, ant hills, anthills, big black ant, large black ant, huge black ant,
+    winged ant, ants with wings, flying ant, little black ant
+  de: >-
+    Ameise, Ameisen, Ameisenstraße, Ameisenhaufen, Ameisenhügel, geflügelte Ameise, Ameisen mit
+    Flügeln
 termite:
   label: { en: Termite, de: Termite }
   en: termite, termites, white ants, swarmers
@@ -58,10 +62,10 @@ larva:
   label: { en: Larva, de: Larve }
   en: >-
     larva, larvae, wigglers, wrigglers, larvas, worm, worms, wormy, wormlike, maggot, maggots, grub,
-    grubs, caterpillar, caterpillars, inchworm
+    grubs, caterpillar, caterpillars, inchworm, worms with legs, legged worms, worm with legs
   de: >-
     Larve, Larven, Wurm, Würmer, Würmchen, Made, Maden, Raupe, Raupen, Räupchen, Engerling,
-    wurmartig
+    wurmartig, Wurm mit Beinen, Würmer mit Beinen
 spider:
   label: { en: Spider, de: Spinne }
   en: spider, spiders, spidery, tarantula
@@ -93,7 +97,7 @@ slug:
 mouse:
   label: { en: Mouse, de: Maus }
   en: mouse, mice, mousey, rodent
-  de: Maus, Mäuse, Mäuschen, Nager, Nagetier
+  de: Maus, Mäuse, Mäuschen, Nager, Nagetier, Mäusekot, Mäuseköttel
 rat:
   label: { en: Rat, de: Ratte }
   en: rat, rats, rodent
@@ -112,3 +116,7 @@ cricket:
   label: { en: Cricket, de: Grille }
   en: cricket, grasshopper, locust
   de: Grille, Heuschrecke, Grashüpfer
+eight-legs:
+  label: { en: Eight legs, de: Acht Beine }
+  en: eight legs, 8 legs, eight legged, 8 legged
+  de: acht Beine, 8 Beine, achtbeinig

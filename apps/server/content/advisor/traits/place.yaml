@@ -2,8 +2,8 @@ kitchen:
   label: { en: Kitchen, de: Küche }
   en: >-
     kitchen, counter, countertop, worktop, stove, cooker, microwave, toaster, dishes, silverware,
-    cutlery
-  de: Küche, Arbeitsplatte, Herd, Küchenzeile, Besteck, Geschirr, Teller
+    cutlery, kitchen wall, kitchen cupboard, kitchen cabinet
+  de: Küche, Arbeitsplatte, Herd, Küchenzeile, Besteck, Geschirr, Teller, Küchenschrank
 pantry:
   label: { en: Food cupboard, de: Vorratsschrank }
   en: >-
@@ -11,7 +11,7 @@ pantry:
     groceries
   de: Speisekammer, Vorratsschrank, Vorrat, Vorräte, Küchenschrank, Vorratskammer, Speis
 appliance:
-  label: { en: Behind appliances, de: Hinter Geräten }
+  label: { en: Appliances or sink, de: Geräte oder Spüle }
   en: >-
     fridge, refrigerator, dishwasher, coffee maker, coffee machine, appliance, router, electronics,
     console, under the sink
@@ -20,7 +20,7 @@ bathroom:
   label: { en: Bathroom, de: Bad }
   en: >-
     bathroom, bath, bathtub, tub, shower, toilet, loo, washroom, restroom, ensuite, grout, tiles,
-    basin, laundry room
+    basin, laundry room, bathroom wall
   de: >-
     Bad, Badezimmer, Dusche, Badewanne, Wanne, Toilette, Klo, WC, Fliesen, Fugen, Waschbecken,
     Waschküche
@@ -41,7 +41,7 @@ bed:
     Bettkasten, Kopfteil, Bettgestell, Bettbezug, Schlafsofa
 bedroom:
   label: { en: Bedroom, de: Schlafzimmer }
-  en: bedroom, nursery, nightstand, bedside
+  en: bedroom, nursery, nightstand, bedside, bedroom wall
   de: Schlafzimmer, Kinderzimmer, Nachttisch
 wardrobe:
   label: { en: Wardrobe, de: Kleiderschrank }
@@ -117,8 +117,8 @@ garden:
   de: Garten, draußen, Beet, Hochbeet, Schrebergarten, Vorgarten, Hof
 lawn:
   label: { en: Lawn, de: Rasen }
-  en: lawn, grass, turf, sod, meadow, mowing, mowed
-  de: Rasen, Wiese, Gras, Grasnarbe, Rasenmähen
+  en: lawn, grass, turf, sod, meadow, mowing, mowed, hole in the lawn, hole in the yard
+  de: Rasen, Wiese, Gras, Grasnarbe, Rasenmähen, Loch im Rasen
 ground:
   label: { en: In the ground, de: Im Boden }
   en: >-

@@ -2,10 +2,11 @@ droppings:
   label: { en: Droppings, de: Kot }
   en: >-
     droppings, dropping, poop, poo, poos, poops, feces, faeces, scat, turds, excrement, dung, guano,
-    crap
+    crap, small droppings, tiny droppings, little droppings, small black droppings, little black
+    droppings, large droppings, big droppings, like dog poop, like cat poop
   de: >-
     Kot, Köttel, Kötel, Kacke, Losung, Kotspuren, Hinterlassenschaften, Würste, Würstchen, Häufchen,
-    Mäusekot, Exkremente
+    Mäusekot, Exkremente, kleine Köttel, Mäuseköttel, kleine schwarze Köttel, große Köttel
 small-droppings:
   label: { en: Small pointed droppings, de: Kleiner spitzer Kot }
   en: >-
@@ -78,7 +79,7 @@ silk:
   label: { en: Silk or webbing, de: Gespinst }
   en: >-
     webbing, webbed, silk, silky, silken, threads, stringy, strands, webby, cobwebby, web, webs,
-    cobweb, cobwebs
+    cobweb, cobwebs, fine webs, fine webbing, tiny webs
   de: Gespinst, Gespinste, Fäden, Spinnweben, versponnen, eingesponnen, Spinnfäden, Weben
 clumps:
   label: { en: Clumped food, de: Verklumpte Lebensmittel }
@@ -94,8 +95,13 @@ orb-web:
   de: Radnetz, rundes Netz
 holes:
   label: { en: Holes, de: Löcher }
-  en: hole, holes, holey, riddled, hole in the ground
-  de: Loch, Löcher, durchlöchert, löchrig
+  en: >-
+    hole, holes, holey, riddled, hole in the ground, tiny holes, small holes, little holes, round
+    holes, tiny round holes, small round holes, hole in the lawn, hole in the yard, hole in the
+    wall, open holes
+  de: >-
+    Loch, Löcher, durchlöchert, löchrig, kleine Löcher, winzige Löcher, runde Löcher, kleine runde
+    Löcher, Loch im Rasen
 fabric-damage:
   label: { en: Damaged fabric, de: Fraß an Textilien }
   en: >-
@@ -121,7 +127,8 @@ wood-dust:
   label: { en: Wood dust, de: Bohrmehl }
   en: >-
     sawdust, saw dust, wood dust, frass, bore dust, piles of dust, fine dust, wood powder, dust
-    underneath, fresh dust, powder
+    underneath, fresh dust, powder, light dust, dust streaking, dust coming out, dust below, little
+    piles of dust
   de: Bohrmehl, Holzmehl, Sägemehl, Holzstaub, Mehlhäufchen, rieselt, Pulver
 talc-dust:
   label: { en: Dust as fine as talc, de: Puderfeines Mehl }
@@ -142,7 +149,8 @@ mud-tubes:
   label: { en: Mud tubes, de: Lehmröhren }
   en: >-
     mud tubes, mud tube, mud tunnels, dirt tubes, dirt tunnels, shelter tubes, tubes of dirt, tubes
-    of mud, mud trails, mud lines, dirt trails
+    of mud, mud trails, mud lines, dirt trails, veins of dirt, dirt lines, lines of dirt, lines of
+    mud, dried dirt, dried mud, mud streaks, tubes
   de: Lehmröhren, Erdröhren, Lehmgänge, Schlammröhren
 hollow-wood:
   label: { en: Hollowed wood, de: Ausgehöhltes Holz }
@@ -163,10 +171,11 @@ nest:
   label: { en: Nest, de: Nest }
   en: >-
     nest, wasp nest, wasps nest, nests, nesting, hive, in and out, coming and going, entrance, going
-    in and out, going into, moved into, flying in and out, fly in and out
+    in and out, going into, moved into, flying in and out, fly in and out, paper nest, round nest,
+    hanging nest, gray nest, grey nest, big nest, open nest, flat nest, ground nest, mud nest
   de: >-
     Nest, Wespennest, Hornissennest, Hummelnest, Nester, nisten, Einflugloch, ein und aus, rein und
-    raus, Stock, Volk, Nestern, eingenistet, fliegen ein und aus
+    raus, Stock, Volk, Nestern, eingenistet, fliegen ein und aus, Papiernest, Erdnest, Kugelnest
 paper-nest:
   label: { en: Closed paper nest, de: Geschlossenes Papiernest }
   en: >-

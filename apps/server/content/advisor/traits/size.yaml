@@ -11,7 +11,9 @@ speck:
   size_mm: [0.2, 1.8]
 tiny:
   label: { en: Tiny, de: Winzig }
-  en: tiny, very small, really small, itty bitty, mini, very little
+  en: >-
+    tiny, very small, really small, itty bitty, mini, very little, tiny things, tiny flies, tiny
+    black flies
   de: winzig, sehr klein, ganz klein, mini, Winzling
   size_mm: [0.3, 5]
 small:
@@ -21,10 +23,12 @@ small:
   size_mm: [1.2, 14]
 large:
   label: { en: Large, de: Groß }
-  en: big, large, huge, giant, massive, enormous, gigantic, biggish, monster, whopping, hefty
+  en: >-
+    big, large, huge, giant, massive, enormous, gigantic, biggish, monster, whopping, hefty, big
+    black ant, large black ant, huge black ant, giant wasp, huge wasp, massive wasp, enormous wasp
   de: >-
     groß, riesig, riesen, gigantisch, gewaltig, monströs, große, großer, großes, großen, großem,
-    größer, größere, daumengroß
+    größer, größere, daumengroß, Riesenwespe, riesige Wespe
   size_mm: [11, 900]
 under-2-mm:
   label: { en: Under 2 mm, de: Unter 2 mm }
