@@ -11,6 +11,8 @@ from cranny.guides.service import list_articles
 from cranny.localization import Locale
 from cranny.pests.service import list_pests
 
+YOUNG_COLLECTION_THRESHOLD = 20_000
+
 logger = structlog.get_logger()
 
 
@@ -23,6 +25,8 @@ def warm_up_app(app: Flask) -> None:
     # Otherwise each full collection traverses the modules and the advisor, and stalls all requests.
     gc.collect()
     gc.freeze()
+    # At the default of 700, one list response triggers dozens of collections.
+    gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)
 
 
 def fill_caches() -> None:

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import BaseModel
 from sqlalchemy import ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, MappedAsDataclass, mapped_column, relationship
 
 from cranny.advisor.state import ConversationState
 from cranny.advisor.types import PhoneNumber, QuestionReply
@@ -42,7 +42,9 @@ class Conversation(Base):
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 
-class Message(Base):
+class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
+    """Default factories give each new message every column, so that a turn is one INSERT."""
+
     __tablename__ = "messages"
     __table_args__ = (
         Index(None, "conversation_id", "created_at", "id"),
@@ -52,24 +54,26 @@ class Message(Base):
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
-        ForeignKey("conversations.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey("conversations.id", ondelete="CASCADE"), primary_key=True, init=False
     )
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    turn_id: Mapped[UUID] = mapped_column(doc="The id of the user's message that began the turn.")
+    id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=uuid4)
+    turn_id: Mapped[UUID] = mapped_column(
+        init=False, doc="The id of the user's message that began the turn."
+    )
     role: Mapped[MessageRole]
     kind: Mapped[MessageKind]
     text: Mapped[str]
-    media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
-    audio_transcript: Mapped[bool] = mapped_column(default=False)
+    media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default_factory=list)
+    audio_transcript: Mapped[bool] = mapped_column(default_factory=bool)
     details: Mapped[MessageDetails] = mapped_column(
-        PydanticJson(MessageDetails), default=lambda: MessageDetails()
+        PydanticJson(MessageDetails), default_factory=MessageDetails
     )
     is_unanswered: Mapped[bool] = mapped_column(
-        default=False, doc="A user's question that the content does not answer."
+        default_factory=bool, doc="A user's question that the content does not answer."
     )
     identification_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("identifications.id", ondelete="CASCADE")
+        ForeignKey("identifications.id", ondelete="CASCADE"), init=False
     )
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(init=False)
 
-    identification: Mapped[Identification | None] = relationship(lazy="selectin")
+    identification: Mapped[Identification | None] = relationship(lazy="selectin", default=None)

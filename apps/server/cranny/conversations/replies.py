@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from cranny.accounts.models import User
 from cranny.advisor.types import IdentificationReply, QuestionReply, Reply, TextReply
-from cranny.conversations.models import Conversation, Message, MessageDetails
+from cranny.conversations.models import Conversation, Message, MessageDetails, MessageKind
 from cranny.conversations.presenter import present_messages
 from cranny.conversations.schemas import TurnOut
 from cranny.database import db, get_utc_now
@@ -19,18 +19,21 @@ from cranny.plans.service import record_identification
 
 RESULT_PHOTO_COUNT = 3
 PLAN_TEXT = LocalizedText(en="Your plan", de="Ihr Plan")
+# Built once, because every turn runs it.
+TURN_ID_STATEMENT = select(Message.turn_id).filter_by(
+    conversation_id=bindparam("conversation_id"), id=bindparam("id")
+)
 
 
 def find_stored_turn(
     user: User, conversation: Conversation, turn_id: UUID, catalogue: Catalogue
 ) -> TurnOut | None:
     """Returns the turn that contains the message `turn_id`, if a request has stored it."""
-    stored_message = db.session.get(Message, (conversation.id, turn_id))
-    if stored_message is None:
+    message_key = {"conversation_id": conversation.id, "id": turn_id}
+    stored_turn_id = db.session.scalar(TURN_ID_STATEMENT, message_key)
+    if stored_turn_id is None:
         return None
-    statement = select(Message).filter_by(
-        conversation_id=conversation.id, turn_id=stored_message.turn_id
-    )
+    statement = select(Message).filter_by(conversation_id=conversation.id, turn_id=stored_turn_id)
     messages = db.session.scalars(statement.order_by(Message.created_at)).all()
     return present_turn(messages, user, catalogue)
 
@@ -79,7 +82,10 @@ def build_result_messages(
         is_first=not conversation.has_identification,
     )
     conversation.has_identification = True
-    texts = {"identification": reply.text, "plan": PLAN_TEXT.get(user.locale)}
+    texts: dict[MessageKind, str] = {
+        "identification": reply.text,
+        "plan": PLAN_TEXT.get(user.locale),
+    }
     return [
         Message(role="advisor", kind=kind, text=text, identification=identification)
         for kind, text in texts.items()

@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import defer
+from sqlalchemy.orm import defer, joinedload
 
 from cranny.accounts.models import User
 from cranny.conversations.models import Conversation, Message
@@ -17,14 +17,20 @@ from cranny.live.events import publish_change
 from cranny.media.service import purge_photos, release_photos
 from cranny.pagination import PageQuery, fetch_page
 from cranny.pests.catalogue import get_catalogue
-from cranny.plans.models import Identification
+from cranny.plans.models import Identification, Plan
+
+# Built once, because every turn runs one of them.
+CONVERSATION_STATEMENT = select(Conversation).filter_by(
+    id=bindparam("id"), user_id=bindparam("user_id")
+)
+LOCKING_CONVERSATION_STATEMENT = CONVERSATION_STATEMENT.with_for_update().execution_options(
+    populate_existing=True
+)
 
 
 def get_conversation(user: User, conversation_id: UUID, *, lock: bool = False) -> Conversation:
-    statement = select(Conversation).filter_by(id=conversation_id, user_id=user.id)
-    if lock:
-        statement = statement.with_for_update().execution_options(populate_existing=True)
-    conversation = db.session.scalar(statement)
+    statement = LOCKING_CONVERSATION_STATEMENT if lock else CONVERSATION_STATEMENT
+    conversation = db.session.scalar(statement, {"id": conversation_id, "user_id": user.id})
     if conversation is None:
         raise NotFoundError("conversation", conversation_id)
     return conversation
@@ -45,16 +51,27 @@ def describe_conversation(user: User, conversation_id: UUID) -> ConversationOut:
 def describe_conversations(
     user: User, conversations: Sequence[Conversation]
 ) -> list[ConversationOut]:
-    statement = select(Identification).where(
-        Identification.conversation_id.in_([conversation.id for conversation in conversations]),
-        Identification.status == "current",
-    )
-    current = {row.conversation_id: row for row in db.session.scalars(statement)}
+    current = fetch_current_identifications(conversations)
     catalogue = get_catalogue()
     return [
         present_conversation(conversation, current.get(conversation.id), user, catalogue)
         for conversation in conversations
     ]
+
+
+def fetch_current_identifications(
+    conversations: Sequence[Conversation],
+) -> dict[UUID, Identification]:
+    """Returns them by conversation id."""
+    ids = [conversation.id for conversation in conversations if conversation.has_identification]
+    if not ids:
+        return {}
+    statement = (
+        select(Identification)
+        .where(Identification.conversation_id.in_(ids), Identification.status == "current")
+        .options(joinedload(Identification.plan).lazyload(Plan.counts))
+    )
+    return {row.conversation_id: row for row in db.session.scalars(statement)}
 
 
 def list_conversations(user: User, query: PageQuery) -> ConversationListOut:

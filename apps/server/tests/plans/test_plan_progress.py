@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import timedelta, timezone
 
 import pytest
 import time_machine
@@ -101,3 +101,12 @@ def test_household_profile_changes_an_existing_plan(guest, plan):
 
     assert (plan["needsHousehold"], updated_plan["needsHousehold"]) == (True, False)
     assert [warning["id"] for warning in updated_plan["warnings"]] == ["cats-insecticides"]
+
+
+def test_count_with_an_offset_beyond_the_range_of_postgresql_is_stored(guest, plan):
+    counted_at = get_utc_now().astimezone(timezone(timedelta(hours=23)))
+    body = {"count": 4, "countedAt": counted_at.isoformat()}
+
+    response = guest.put(f"/plans/{plan['id']}/counts/{create_id()}", json=body)
+
+    assert [count["count"] for count in response.json["followUp"]["counts"]] == [4]

@@ -98,6 +98,12 @@ def test_household_excludes_a_dangerous_substance(flag, substance):
     assert (selection.products, selection.exclusions[0][0]) == ([], product)
 
 
+def test_at_most_five_excluded_products_are_named():
+    products = [create_product("silverfish", "insecticide", "permethrin") for _ in range(6)]
+
+    assert len(select("silverfish", products, has_cats=True).exclusions) == 5
+
+
 def test_stinging_insect_always_carries_the_emergency_advice():
     warnings = select_warnings(read_sheet("common-wasp"), [], Household())
 
