@@ -22,7 +22,7 @@ appearance:
   de: Glänzend rotbraun, 30–45 mm, voll geflügelt, mit gelblichem Rand hinter dem Kopf.
 life_cycle:
   en: Each egg case holds about 16 eggs and hatches in 6–8 weeks. The young take 6–12 months to mature.
-  de: Ein Eipaket enthält etwa 16 Eier, die nach 6–8 Wochen schlüpfen. Die Jungen brauchen 6–12 Monate.
+  de: Ein Eipaket enthält etwa 16 Eier. Die Jungen schlüpfen nach 6–8 Wochen und wachsen 6–12 Monate.
 signs:
   en: Blunt, ridged droppings, dark 8 mm egg cases and a musty smell near drains.
   de: Stumpfer, gerillter Kot, dunkle Eipakete von 8 mm und muffiger Geruch an Abflüssen.
@@ -34,7 +34,7 @@ risk_to_people:
   de: Sie kann Salmonellen verschleppen und Asthma auslösen.
 risk_to_pets:
   en: It fouls bowls and can pass on parasites if eaten.
-  de: Sie verschmutzt Näpfe und kann beim Fressen Parasiten übertragen.
+  de: Sie verschmutzt Näpfe und kann Parasiten übertragen, wenn sie gefressen wird.
 cause:
   en: Dry drain traps, broken pipes or warm ducts. In Europe it also arrives in luggage and freight.
   de: Trockene Siphons, defekte Rohre oder warme Schächte. Nach Europa kommt sie auch mit Gepäck und Fracht.

@@ -13,7 +13,7 @@ aliases:
 search_terms:
   en: [striped legs, water butt, cellar, winter bites]
   de: [geringelte Beine, Regentonne, Keller, Winter]
-tagline: { en: No tiger mosquito, de: Keine Tigermücke }
+tagline: { en: Not a tiger mosquito, de: Keine Tigermücke }
 summary:
   en: A large native mosquito, often mistaken for the tiger mosquito.
   de: Eine große heimische Mücke, die oft für die Tigermücke gehalten wird.

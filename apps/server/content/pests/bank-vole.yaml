@@ -48,7 +48,7 @@ professional_help:
   de: Rufen Sie bei starker Verschmutzung oder Tieren in Wohnräumen einen Schädlingsbekämpfer.
 look_alikes:
   - pest_id: wood-mouse
-    difference: { en: Protected; large ears and a long tail, de: Geschützt; große Ohren und langer Schwanz }
+    difference: { en: Protected in Germany; large ears and a long tail, de: In Deutschland geschützt; große Ohren und langer Schwanz }
   - pest_id: house-mouse
     difference: { en: "Grey-brown, pointed face, long tail", de: "Graubraun, spitze Schnauze, langer Schwanz" }
   - pest_id: water-vole

@@ -17,8 +17,8 @@ search_terms:
   de: [Dämmerung, Kot, Dach, Rollladenkasten, Quartier]
 tagline: { en: Do not touch, de: Nicht anfassen }
 summary:
-  en: A strictly protected guest. Never touch it with bare hands.
-  de: Ein streng geschützter Gast. Nie mit bloßen Händen anfassen.
+  en: Strictly protected in Germany. Never touch it with bare hands.
+  de: In Deutschland streng geschützt. Nie mit bloßen Händen anfassen.
 appearance:
   en: A furry body of 35–80 mm with wings of dark skin. Folded up, the smallest would fit in a matchbox.
   de: Pelziger Körper von 35–80 mm mit dunklen Flughäuten. Zusammengefaltet passen die kleinsten in eine Streichholzschachtel.
@@ -29,10 +29,10 @@ signs:
   en: Dry, glittering droppings heaped under one gap, and animals flying out at dusk.
   de: Trockener, glitzernder Kot gehäuft unter einem Spalt und ausfliegende Tiere in der Dämmerung.
 control:
-  en: No treatment is needed or allowed. Bats do not gnaw or build nests. Never seal, light or disturb a roost.
-  de: Eine Bekämpfung ist weder nötig noch erlaubt. Fledermäuse nagen nicht und bauen keine Nester. Quartiere nie verschließen, beleuchten oder stören.
+  en: No treatment is needed, and in Germany none is allowed. Bats do not gnaw or build nests. Never seal, light or disturb a roost.
+  de: Eine Bekämpfung ist unnötig und in Deutschland verboten. Fledermäuse nagen nicht und bauen keine Nester. Quartiere nie verschließen, beleuchten oder stören.
 risk_to_people:
-  en: A few carry rabies. After a bite or scratch, wash with soap for 15 minutes and see a doctor the same day. Go too if you wake with a bat in the room.
+  en: A few carry rabies. Even a tiny bite or scratch needs 15 minutes of soap and water, then a doctor that day. See one as well if you wake with a bat in the room.
   de: Einzelne tragen Tollwut. Waschen Sie Biss oder Kratzer 15 Minuten mit Seife und gehen Sie am selben Tag zum Arzt. Das gilt auch, wenn Sie mit einer Fledermaus im Zimmer aufwachen.
 risk_to_pets:
   en: If a pet has caught one, call the vet that day and check its rabies vaccination.

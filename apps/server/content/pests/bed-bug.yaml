@@ -43,7 +43,7 @@ duration:
   de: Zwei bis vier Termine in 6–10 Wochen sind normal.
 professional_help:
   en: Always. If you rent, tell your landlord in writing first. Choose a local certified firm and agree the price.
-  de: Immer. Informieren Sie zur Miete zuerst schriftlich den Vermieter. Wählen Sie einen örtlichen Fachbetrieb und vereinbaren Sie den Preis.
+  de: Immer. Informieren Sie als Mieter zuerst schriftlich den Vermieter. Wählen Sie einen örtlichen Fachbetrieb und vereinbaren Sie den Preis.
 look_alikes:
   - pest_id: varied-carpet-beetle
     difference: { en: "Domed, hard and speckled", de: "Gewölbt, hart und gescheckt" }

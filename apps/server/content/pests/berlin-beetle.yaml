@@ -72,8 +72,8 @@ follow_up:
   clear_after_days: 56
   escalate_after_days: 84
   instruction:
-    en: Count the beetles on all the window sills, then clear them away.
-    de: Zählen Sie die Käfer auf allen Fensterbänken und entfernen Sie sie.
+    en: Count beetles on the window sills and live larvae in drawers and cracks, then clear them away.
+    de: Zählen Sie Käfer auf den Fensterbänken und lebende Larven in Schubladen und Ritzen und entfernen Sie sie.
   next_step:
     en: Search the room with the most beetles, including bed drawers and shutter boxes.
     de: Durchsuchen Sie den Raum mit den meisten Käfern, auch Bettkästen und Rollladenkästen.

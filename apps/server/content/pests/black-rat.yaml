@@ -50,7 +50,7 @@ look_alikes:
   - pest_id: brown-rat
     difference: { en: "Heavier, small ears, shorter tail", de: "Massiger, kleine Ohren, kürzerer Schwanz" }
   - pest_id: edible-dormouse
-    difference: { en: "Protected; bushy tail, silent in winter", de: "Geschützt; buschiger Schwanz, im Winter still" }
+    difference: { en: "Protected in Germany; bushy tail, silent in winter", de: "In Deutschland geschützt; buschiger Schwanz, im Winter still" }
 immediate_steps:
   - id: report-it-today
     title: { en: Report it today, de: Heute melden }
@@ -60,7 +60,7 @@ immediate_steps:
     detail: { en: Discard gnawed food and store the rest in metal or glass., de: Werfen Sie Angenagtes weg und lagern Sie den Rest in Metall oder Glas. }
   - id: clean-up-wet
     title: { en: Clean up wet, de: Feucht reinigen }
-    detail: { en: "Air for 30 minutes. With gloves and a mask, wet and bag the droppings. Never vacuum or sweep.", de: Lüften Sie 30 Minuten. Kot mit Handschuhen und Maske anfeuchten und eintüten. Nie saugen oder fegen. }
+    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak the droppings with cleaner and bag them. Never vacuum or sweep.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und FFP3-Maske, tränken Sie den Kot mit Reiniger und tüten Sie ihn ein. Nie saugen oder fegen." }
 prevention_steps:
   - id: cut-back-branches
     title: { en: Cut back branches, de: Äste zurückschneiden }

@@ -31,8 +31,8 @@ control:
   en: Remove spider, web and egg sacs without contact, and clear the clutter. Broad spraying does little.
   de: Entfernen Sie Spinne, Netz und Kokons ohne Berührung und räumen Sie auf. Flächiges Sprühen bringt wenig.
 risk_to_people:
-  en: A bite causes severe pain and cramps. Call the emergency number for cramps, chest pain or breathlessness, or if a child or pregnant person is bitten.
-  de: Ein Biss verursacht starke Schmerzen und Krämpfe. Wählen Sie bei Krämpfen, Brustschmerz, Atemnot sowie bei Kindern und Schwangeren den Notruf.
+  en: A bite causes severe pain and cramps. Call 112 (911 in North America) for cramps, chest pain or breathlessness, or if a child or pregnant person is bitten.
+  de: Ein Biss verursacht starke Schmerzen und Krämpfe. Wählen Sie bei Krämpfen, Brustschmerz, Atemnot sowie bei Kindern und Schwangeren die 112 (in Nordamerika 911).
 risk_to_pets:
   en: A bite can kill a cat or small dog. Go to a vet at once.
   de: Ein Biss kann Katzen und kleine Hunde töten. Fahren Sie sofort zum Tierarzt.
@@ -57,7 +57,7 @@ immediate_steps:
     detail: { en: Shut children and pets out of the area., de: Halten Sie Kinder und Haustiere vom Fundort fern. }
   - id: remove-it-at-distance
     title: { en: Remove it at a distance, de: Mit Abstand entfernen }
-    detail: { en: "Wear thick gloves, use a long vacuum tube and bin the sealed bag outside.", de: "Tragen Sie dicke Handschuhe, nutzen Sie ein langes Saugrohr und entsorgen Sie den Beutel verschlossen draußen." }
+    detail: { en: "Wear thick gloves, use a long vacuum tube and bin the sealed bag outside. Never vacuum near mouse droppings.", de: "Tragen Sie dicke Handschuhe, nutzen Sie ein langes Saugrohr und entsorgen Sie den Beutel verschlossen draußen. Saugen Sie nie, wo Mäusekot liegt." }
 prevention_steps:
   - id: wear-gloves
     title: { en: Wear gloves, de: Handschuhe tragen }

@@ -42,8 +42,8 @@ duration:
   en: They leave by themselves in spring.
   de: Im Frühjahr ziehen sie von selbst ab.
 professional_help:
-  en: If hundreds get in every year, have the cladding and roof edge sealed.
-  de: Kommen jedes Jahr Hunderte herein, lassen Sie Fassade und Dachrand abdichten.
+  en: If hundreds get in every year, have the cladding and roof edge sealed, after a check for bats and birds.
+  de: Kommen jedes Jahr Hunderte herein, lassen Sie Fassade und Dachrand auf Fledermäuse und Vögel prüfen und dann abdichten.
 look_alikes:
   - pest_id: firebug
     difference: { en: "Mostly red, with two round black dots", de: "Überwiegend rot, mit zwei runden schwarzen Punkten" }

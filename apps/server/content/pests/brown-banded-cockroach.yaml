@@ -40,7 +40,7 @@ cause:
   de: Sie kommen mit gebrauchten Möbeln, Geräten oder Gepäck.
 duration:
   en: Allow 3–4 months, because the eggs hatch slowly.
-  de: Rechnen Sie mit 3–4 Monaten, weil die Eier spät schlüpfen.
+  de: Rechnen Sie mit 3–4 Monaten, weil die Jungen spät schlüpfen.
 professional_help:
   en: Call a certified pest controller now, through your landlord if you rent.
   de: Rufen Sie jetzt einen geprüften Schädlingsbekämpfer, als Mieter über den Vermieter.

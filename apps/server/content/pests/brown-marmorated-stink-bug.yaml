@@ -34,7 +34,7 @@ risk_to_people:
   de: Sie stechen nicht. Ihr stinkendes Sekret kann die Augen reizen.
 risk_to_pets:
   en: A pet that chews one may drool or vomit briefly.
-  de: Wer eine zerkaut, speichelt oder erbricht manchmal kurz.
+  de: Ein Haustier, das eine zerkaut, speichelt oder erbricht manchmal kurz.
 cause:
   en: Cool nights send them looking for dry gaps in warm walls.
   de: Kühle Nächte treiben sie in trockene Spalten warmer Fassaden.
@@ -42,8 +42,8 @@ duration:
   en: They arrive from September to November and leave in spring.
   de: Sie kommen von September bis November und gehen im Frühjahr.
 professional_help:
-  en: If hundreds get in each year, have the window frames and cladding sealed.
-  de: Kommen jedes Jahr Hunderte, lassen Sie Fensterrahmen und Verkleidung abdichten.
+  en: If hundreds get in each year, have the window frames and cladding sealed, after a check for bats and birds.
+  de: Kommen jedes Jahr Hunderte, lassen Sie Fensterrahmen und Verkleidung auf Fledermäuse und Vögel prüfen und dann abdichten.
 look_alikes:
   - pest_id: mottled-shieldbug
     difference: { en: "Belly spine and a dotted wing tip", de: "Dorn am Bauch, gepunktete Flügelspitze" }

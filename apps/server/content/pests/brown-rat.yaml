@@ -54,7 +54,7 @@ look_alikes:
   - pest_id: water-vole
     difference: { en: "Round face and a short, hairy tail", de: "Rundes Gesicht, kurzer behaarter Schwanz" }
   - pest_id: edible-dormouse
-    difference: { en: "Bushy tail; protected", de: "Buschiger Schwanz; geschützt" }
+    difference: { en: "Bushy tail; protected in Germany", de: "Buschiger Schwanz; in Deutschland geschützt" }
 immediate_steps:
   - id: report-rats
     title: { en: Report the rats, de: Ratten melden }
@@ -64,7 +64,7 @@ immediate_steps:
     detail: { en: "Stop feeding birds, lock up pet food and shut the bins.", de: "Füttern Sie keine Vögel, schließen Sie Tierfutter weg und halten Sie Tonnen zu." }
   - id: wet-clean
     title: { en: Never sweep or vacuum, de: Nie fegen oder saugen }
-    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak droppings with cleaner, bag them and wash your hands.", de: "Lüften Sie 30 Minuten. Tränken Sie Kot mit Reiniger, verpacken Sie ihn mit Handschuhen und FFP3-Maske und waschen Sie die Hände." }
+    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak droppings with cleaner, bag them and wash your hands.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und FFP3-Maske, tränken Sie den Kot mit Reiniger und tüten Sie ihn ein. Waschen Sie danach die Hände." }
 prevention_steps:
   - id: seal-gaps
     title: { en: Close gaps with metal, de: Lücken mit Metall schließen }

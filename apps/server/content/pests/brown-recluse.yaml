@@ -31,8 +31,8 @@ control:
   en: Cut down its hiding places and use sticky traps indoors. Foggers do not work.
   de: Verringern Sie Verstecke und stellen Sie im Haus Klebefallen auf. Vernebler wirken nicht.
 risk_to_people:
-  en: Most bites heal, but some form a deep wound. Call the emergency number for fever, dark urine or a widespread rash, above all in a child.
-  de: Die meisten Bisse heilen, manche werden zu tiefen Wunden. Wählen Sie bei Fieber, dunklem Urin oder großflächigem Ausschlag den Notruf, besonders bei Kindern.
+  en: Most bites heal, but some form a deep wound. Call 112 (911 in North America) for fever, dark urine or a widespread rash, above all in a child.
+  de: Die meisten Bisse heilen, manche werden zu tiefen Wunden. Wählen Sie bei Fieber, dunklem Urin oder großflächigem Ausschlag die 112 (in Nordamerika 911), besonders bei Kindern.
 risk_to_pets:
   en: A suspected bite needs a vet the same day.
   de: Bei Bissverdacht am selben Tag zum Tierarzt.

@@ -17,8 +17,8 @@ search_terms:
   de: [pelzig, Nistkasten, Mauseloch, Kompost, Brummen]
 tagline: { en: Furry and peaceable, de: Pelzig und friedlich }
 summary:
-  en: A protected pollinator that stays for one summer.
-  de: Eine geschützte Bestäuberin, die nur einen Sommer bleibt.
+  en: Protected in Germany. It stays for one summer and rarely stings.
+  de: In Deutschland geschützt. Sie bleibt einen Sommer und sticht selten.
 appearance:
   en: Round and densely furry, 10–25 mm long. Most are black with yellow bands and a white or red tail.
   de: Rundlich und dicht behaart, 10–25 mm lang. Die meisten sind schwarz mit gelben Binden und weißem oder rotem Hinterende.

@@ -46,7 +46,7 @@ professional_help:
   de: Rufen Sie bei Ameisen in Balken zuerst einen unabhängigen Holzsachverständigen, dann den Schädlingsbekämpfer.
 look_alikes:
   - pest_id: wood-ant
-    difference: { en: "Protected; dipped back, mound of needles", de: "Geschützt; eingesattelter Rücken, Nadelhügel" }
+    difference: { en: "Protected in Germany; dipped back, mound of needles", de: "In Deutschland geschützt; eingesattelter Rücken, Nadelhügel" }
   - pest_id: subterranean-termite
     difference: { en: "No waist, straight antennae, mud tubes", de: "Keine Taille, gerade Fühler, Erdröhren" }
   - pest_id: brown-tree-ant
@@ -70,8 +70,8 @@ prevention_steps:
     detail: { en: Move log piles and cut back branches., de: Versetzen Sie Holzstapel und kürzen Sie Äste. }
 follow_up:
   count_method: sighting
-  check_days: [7, 14, 28, 56]
-  clear_after_days: 42
+  check_days: [7, 14, 28, 56, 120, 365]
+  clear_after_days: 365
   escalate_after_days: 28
   instruction:
     en: Count the ants at one spot for five minutes after dusk.

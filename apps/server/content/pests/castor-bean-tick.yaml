@@ -57,7 +57,7 @@ look_alikes:
 immediate_steps:
   - id: remove-tick
     title: { en: Remove the tick now, de: Zecke sofort entfernen }
-    detail: { en: "Grip it at the skin with fine tweezers or a tick card. Pull slowly, without twisting or squeezing.", de: "Fassen Sie sie hautnah mit feiner Pinzette oder Zeckenkarte. Ziehen Sie langsam, ohne Drehen und Quetschen." }
+    detail: { en: "Take hold of it as close to the skin as you can, with pointed tweezers or a tick card. Draw it out slowly. Do not twist or crush it.", de: "Fassen Sie sie hautnah mit feiner Pinzette oder Zeckenkarte. Ziehen Sie langsam, ohne Drehen und Quetschen." }
   - id: disinfect-bite
     title: { en: Disinfect and note the date, de: "Desinfizieren, Datum notieren" }
     detail: { en: "Photograph the spot so that you can compare it later.", de: "Fotografieren Sie die Stelle zum späteren Vergleich." }

@@ -22,8 +22,8 @@ appearance:
   en: Dark, hard and wingless, 1.5–3 mm long and flattened from the sides. It slips through fur and jumps about 20 cm.
   de: Dunkel, hart und flügellos, 1,5–3 mm lang und seitlich abgeflacht. Er schlüpft durchs Fell und springt etwa 20 cm hoch.
 life_cycle:
-  en: Eggs fall off the pet and become fleas in 3–8 weeks. Cocoons can wait for months, so most of the population is in the floor.
-  de: Die Eier fallen vom Tier und werden in 3–8 Wochen zu Flöhen. Kokons können monatelang ruhen. Der größte Teil des Befalls steckt daher im Boden.
+  en: Eggs fall off the pet and become fleas in 3–8 weeks. Cocoons can wait for months, and most of the population is in carpets and floor gaps.
+  de: Die Eier fallen vom Tier und werden in 3–8 Wochen zu Flöhen. Kokons können monatelang ruhen. Der größte Teil des Befalls steckt in Teppichen und Bodenritzen.
 signs:
   en: A scratching pet, itchy ankles and black crumbs in the fur that turn red on wet paper.
   de: Ein Tier, das sich kratzt, juckende Knöchel und schwarze Krümel im Fell, die auf nassem Papier rot werden.
@@ -34,14 +34,14 @@ risk_to_people:
   en: Bites itch and can become infected if scratched. Fleas do not stay on people.
   de: Die Stiche jucken und können sich durch Kratzen entzünden. Auf Menschen bleiben die Flöhe nicht.
 risk_to_pets:
-  en: They cause skin allergy, tapeworm and anaemia in young animals. Permethrin for dogs can kill a cat, even through contact with a treated dog.
-  de: Sie verursachen Hautallergien, Bandwürmer und bei Jungtieren Blutarmut. Permethrin für Hunde kann Katzen töten, schon durch Kontakt mit einem behandelten Hund.
+  en: They pass on tapeworms, cause skin allergies and can make young animals anaemic. Permethrin for dogs can kill a cat, even through contact with a treated dog.
+  de: Sie übertragen Bandwürmer und verursachen Hautallergien, bei Jungtieren auch Blutarmut. Permethrin für Hunde kann Katzen töten, schon durch Kontakt mit einem behandelten Hund.
 cause:
   en: Pets pick them up outside. Cocoons left by a previous owner's pet hatch when someone moves in.
-  de: Haustiere bringen sie von draußen mit. Kokons vom Tier des Vormieters schlüpfen, sobald jemand einzieht.
+  de: Haustiere bringen sie von draußen mit. Aus Kokons vom Tier des Vormieters schlüpfen Flöhe, sobald jemand einzieht.
 duration:
   en: Up to 3 months, until the last cocoons have hatched.
-  de: Bis zu 3 Monate, bis die letzten Kokons geschlüpft sind.
+  de: Bis zu 3 Monate, bis die letzten Flöhe geschlüpft sind.
 professional_help:
   en: See a vet now. Call a pest controller if there is no improvement in 8 weeks.
   de: Gehen Sie jetzt zum Tierarzt. Rufen Sie einen Schädlingsbekämpfer, wenn es in 8 Wochen nicht besser wird.
@@ -72,7 +72,7 @@ prevention_steps:
 follow_up:
   count_method: sighting
   check_days: [7, 14, 28, 42, 56, 84]
-  clear_after_days: 28
+  clear_after_days: 56
   escalate_after_days: 56
   instruction:
     en: Comb your pet, walk through the rooms in white socks and count the fleas.

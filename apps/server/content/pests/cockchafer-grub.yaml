@@ -46,7 +46,7 @@ professional_help:
   de: Sterben zwei Jahre in Folge große Flächen ab, lassen Sie die Art von einer Gartenberatung bestimmen.
 look_alikes:
   - pest_id: rose-chafer-grub
-    difference: { en: "Protected; short legs, crawls on its back", de: "Geschützt; kurze Beine, kriecht auf dem Rücken" }
+    difference: { en: "Protected in Germany; short legs, crawls on its back", de: "In Deutschland geschützt; kurze Beine, kriecht auf dem Rücken" }
   - pest_id: vine-weevil
     difference: { en: "Its grub is small and legless, mostly in pots", de: "Die Larve ist klein und beinlos, meist in Töpfen" }
 immediate_steps:
@@ -68,8 +68,8 @@ prevention_steps:
     detail: { en: Dense turf copes with some root loss., de: Dichter Rasen verkraftet etwas Wurzelfraß. }
 follow_up:
   count_method: sighting
-  check_days: [21, 42, 63]
-  clear_after_days: 42
+  check_days: [21, 42, 63, 270, 365]
+  clear_after_days: 270
   escalate_after_days: 365
   instruction:
     en: Lift a spade's width of turf and count the grubs.

@@ -17,8 +17,8 @@ search_terms:
   de: [Dachboden, Lärm, nachts, buschiger Schwanz, Sommer]
 tagline: { en: Noisy in summer, de: Im Sommer laut }
 summary:
-  en: Noisy, but protected. Keep it out only once it has left.
-  de: Laut, aber geschützt. Aussperren dürfen Sie ihn erst nach dem Auszug.
+  en: Noisy, but protected in Germany. Shut it out only once it has left.
+  de: Laut, aber in Deutschland geschützt. Erst nach dem Auszug aussperren.
 appearance:
   en: Like a small grey squirrel, 13–18 cm long plus a bushy tail, with a white belly and large black eyes.
   de: Wie ein kleines graues Eichhörnchen, 13–18 cm plus buschiger Schwanz, mit weißem Bauch und großen schwarzen Augen.
@@ -72,8 +72,8 @@ prevention_steps:
     detail: { en: "In winter, clear about 2 m between trees and the roof.", de: "Schaffen Sie im Winter etwa 2 m Abstand zwischen Bäumen und Dach." }
 follow_up:
   count_method: sighting
-  check_days: [14, 28, 56, 112]
-  clear_after_days: 28
+  check_days: [14, 28, 56, 112, 240]
+  clear_after_days: 240
   escalate_after_days: 56
   instruction:
     en: From your living space, count the nights with noise in the past week. Stay away from the nest.

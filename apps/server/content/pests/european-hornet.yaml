@@ -17,8 +17,8 @@ search_terms:
   de: [große Wespe, nachts, Lampe, Baumhöhle, Nest, rotbraun]
 tagline: { en: Large but peaceable, de: "Groß, aber friedlich" }
 summary:
-  en: Protected, and peaceable away from its nest.
-  de: Geschützt und abseits des Nestes friedlich.
+  en: Protected in Germany. Peaceable, but it stings to defend its nest.
+  de: In Deutschland geschützt. Friedlich, sticht aber am Nest.
 appearance:
   en: A very large wasp, 18–35 mm long. Head, thorax and legs are marked red-brown, and the abdomen is mostly yellow.
   de: Eine sehr große Wespe von 18–35 mm. Kopf, Brust und Beine sind rotbraun gezeichnet, der Hinterleib ist überwiegend gelb.

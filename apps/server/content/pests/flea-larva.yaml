@@ -35,14 +35,14 @@ risk_to_people:
   en: Larvae do not bite, but the adult fleas will.
   de: Larven stechen nicht, die erwachsenen Flöhe schon.
 risk_to_pets:
-  en: "Fleas cause itching and pass on tapeworms. Never use a dog's permethrin product on a cat: it can kill."
+  en: "Fleas cause itching and pass on tapeworms. Permethrin meant for dogs can kill a cat, so never share products."
   de: "Flöhe verursachen Juckreiz und übertragen Bandwürmer. Permethrin-Mittel für Hunde nie bei Katzen anwenden: Sie können tödlich sein."
 cause:
   en: Eggs fall from a pet's coat wherever it rests.
   de: Die Eier fallen aus dem Fell, wo immer das Tier ruht.
 duration:
   en: Allow up to three months for all cocoons to hatch.
-  de: Bis alle Kokons geschlüpft sind, vergehen bis zu drei Monate.
+  de: Bis alle Flöhe geschlüpft sind, vergehen bis zu drei Monate.
 professional_help:
   en: See a vet now. Call a pest controller if numbers have not fallen after eight weeks.
   de: Gehen Sie jetzt zum Tierarzt. Sinkt die Zahl nach acht Wochen nicht, rufen Sie einen Schädlingsbekämpfer.
@@ -73,7 +73,7 @@ prevention_steps:
 follow_up:
   count_method: sighting
   check_days: [7, 14, 28, 56, 90]
-  clear_after_days: 28
+  clear_after_days: 56
   escalate_after_days: 56
   instruction:
     en: Count larvae in the bedding and fleas in the comb.

@@ -61,7 +61,7 @@ prevention_steps:
     title: { en: Keep stores dry, de: Trocken lagern }
     detail: { en: "Use sealed jars, away from steam and cold walls.", de: "Nutzen Sie dichte Gläser, fern von Dampf und kalten Wänden." }
   - id: buy-smaller-bags
-    title: { en: Buy smaller bags, de: Kleiner einkaufen }
+    title: { en: Buy smaller bags, de: Kleinere Packungen kaufen }
     detail: { en: Use up pet food within about a month., de: Verbrauchen Sie Tierfutter in etwa einem Monat. }
 follow_up:
   count_method: sighting

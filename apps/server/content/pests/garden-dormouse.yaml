@@ -15,10 +15,10 @@ aliases:
 search_terms:
   en: [eye mask, shutter box, nest box, squeaking]
   de: [Augenmaske, Rollladenkasten, Nistkasten, Quieken]
-tagline: { en: Rare masked guest, de: Seltener Maskengast }
+tagline: { en: Rare masked guest, de: Gast mit Augenmaske }
 summary:
-  en: A rare, protected neighbour that sleeps for half the year.
-  de: Ein seltener, geschützter Nachbar, der das halbe Jahr schläft.
+  en: Rare, and protected in Germany. Do not handle or wake it.
+  de: Selten und in Deutschland geschützt. Nicht anfassen oder wecken.
 appearance:
   en: Red-brown above and white below, 100–150 mm, with a black eye mask and a black and white tail tuft.
   de: Oben rotbraun, unten weiß, 100–150 mm, mit schwarzer Augenmaske und schwarz-weißer Schwanzquaste.

@@ -15,8 +15,8 @@ search_terms:
   de: [Badewanne, lange Beine, schnell, Herbst, Trichternetz]
 tagline: { en: Fast but harmless, de: "Flink, aber harmlos" }
 summary:
-  en: Startling, but harmless. It eats insects in the house.
-  de: Erschreckt, ist aber harmlos. Sie frisst Insekten im Haus.
+  en: Startling, but not dangerous. It eats insects and very rarely bites.
+  de: Groß, aber ungefährlich. Sie frisst Insekten und beißt sehr selten.
 appearance:
   en: A brown body of 10–18 mm with pale chevrons on the abdomen. The hairy legs span up to 10 cm.
   de: Brauner Körper von 10–18 mm mit hellen Winkelflecken auf dem Hinterleib. Die behaarten Beine spannen bis zu 10 cm.

@@ -28,8 +28,8 @@ signs:
   en: Single beetles running across a ground floor or cellar, often after rain or harvest.
   de: Einzelne Käfer laufen durch Erdgeschoss oder Keller, oft nach Regen oder zur Erntezeit.
 control:
-  en: No treatment is needed. The large Carabus species are protected, so do not harm any of them.
-  de: Eine Bekämpfung ist nicht nötig. Die großen Carabus-Arten sind geschützt, schonen Sie deshalb alle.
+  en: No treatment is needed. The large Carabus species are protected in Germany, so do not harm any of them.
+  de: Eine Bekämpfung ist nicht nötig. Die großen Carabus-Arten sind in Deutschland geschützt, schonen Sie deshalb alle.
 risk_to_people:
   en: A large one can pinch or release a sharp-smelling fluid if held.
   de: Große Arten können zwicken oder ein scharf riechendes Sekret abgeben, wenn man sie festhält.

@@ -28,7 +28,7 @@ signs:
   en: Itching behind the ears and at the nape. Eggs are glued near the roots and, unlike dandruff, will not brush off.
   de: Jucken hinter den Ohren und im Nacken. Die Eier kleben nah am Ansatz und lassen sich anders als Schuppen nicht abstreifen.
 control:
-  en: Use a lice treatment from the pharmacy twice, with wet combing. Never put household insecticide, pet products or fuel on a person. Your home needs no spraying.
+  en: Use a lice treatment from the pharmacy twice, with wet combing. Insect spray, pet treatments and petrol must never go on hair or skin. Your home needs no spraying.
   de: Wenden Sie ein Läusemittel aus der Apotheke zweimal an und kämmen Sie nass aus. Insektenspray, Tiermittel oder Benzin gehören nie auf Menschen. Die Wohnung braucht kein Spray.
 risk_to_people:
   en: They itch but spread no disease in Europe or North America. Scratched skin can become infected.
@@ -75,7 +75,7 @@ prevention_steps:
 follow_up:
   count_method: sighting
   check_days: [4, 8, 12, 16, 21]
-  clear_after_days: 12
+  clear_after_days: 14
   escalate_after_days: 16
   instruction:
     en: Wet-comb the whole head and count the live lice.

@@ -16,8 +16,8 @@ search_terms:
   de: [Stacheln, Schnaufen, Laubhaufen, schwarzer Kot]
 tagline: { en: Welcome night guest, de: Nächtlicher Gast }
 summary:
-  en: A protected garden visitor that eats beetles and caterpillars.
-  de: Ein geschützter Gartengast, der Käfer und Raupen frisst.
+  en: Protected in Germany. Leave it be, and wear gloves if it needs help.
+  de: In Deutschland geschützt. Fassen Sie ihn nur im Notfall an, mit Handschuhen.
 appearance:
   en: Round and 200–300 mm long, with brown, pale-tipped spines and a pointed face.
   de: Rundlich, 200–300 mm lang, mit braunen, hell gespitzten Stacheln und spitzem Gesicht.

@@ -17,8 +17,8 @@ search_terms:
   de: [Schwarm, Traube, Pollen, Schornstein, Imker]
 tagline: { en: A beekeeper can help, de: Ein Fall für Imker }
 summary:
-  en: Leave them be. A beekeeper will collect a swarm.
-  de: Lassen Sie sie in Ruhe. Einen Schwarm holt ein Imker ab.
+  en: They can sting, so leave them be. A beekeeper will collect a swarm.
+  de: Sie können stechen, lassen Sie sie in Ruhe. Einen Schwarm holt ein Imker ab.
 appearance:
   en: Brown to amber, 11–15 mm long, with a furry thorax and no bright yellow. It often carries pollen on its hind legs.
   de: Braun bis bernsteinfarben, 11–15 mm lang, mit pelziger Brust und ohne grelles Gelb. An den Hinterbeinen trägt sie oft Pollen.
@@ -39,7 +39,7 @@ risk_to_pets:
   de: Halten Sie Tiere vom Schwarm fern. Bei einem Stich im Maul müssen sie sofort zum Tierarzt.
 cause:
   en: A swarm rests while scouts look for a home. Single bees come for flowers and water.
-  de: Ein Schwarm rastet, während Kundschafterinnen eine Wohnung suchen. Einzelne Bienen kommen wegen Blüten und Wasser.
+  de: Ein Schwarm rastet, während Kundschafterinnen eine Bleibe suchen. Einzelne Bienen kommen wegen Blüten und Wasser.
 duration:
   en: A swarm usually moves on within 1–3 days.
   de: Ein Schwarm zieht meist nach 1–3 Tagen weiter.

@@ -15,8 +15,8 @@ search_terms:
   de: [viele Beine, schnell, Wand, Keller, Bad]
 tagline: { en: Hunts insects, de: Jagt Insekten }
 summary:
-  en: Startling, but harmless. It eats other insects.
-  de: Erschreckend flink, aber harmlos. Er frisst Insekten.
+  en: Startling, but it eats insects and nips only if squeezed.
+  de: Erschreckend flink. Er frisst Insekten und zwickt nur, wenn man ihn drückt.
 appearance:
   en: A yellowish-grey body of 25–30 mm with three dark stripes. Fifteen pairs of very long, banded legs make it look much bigger.
   de: Gelblich grauer Körper von 25–30 mm mit drei dunklen Streifen. Fünfzehn sehr lange, geringelte Beinpaare lassen ihn viel größer wirken.

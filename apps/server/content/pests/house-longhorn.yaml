@@ -46,7 +46,7 @@ professional_help:
   de: Immer. Beginnen Sie mit einem unabhängigen Holzsachverständigen, der die Bekämpfung nicht selbst verkauft.
 look_alikes:
   - pest_id: firewood-longhorn
-    difference: { en: Comes from logs with bark; protected, de: Kommt aus Brennholz mit Rinde; geschützt }
+    difference: { en: Comes from logs with bark; protected in Germany, de: Kommt aus Brennholz mit Rinde; in Deutschland geschützt }
   - pest_id: common-furniture-beetle
     difference: { en: Round holes of only 1–2 mm, de: Runde Löcher von nur 1–2 mm }
   - pest_id: deathwatch-beetle

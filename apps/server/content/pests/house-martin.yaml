@@ -16,8 +16,8 @@ search_terms:
   de: [Lehmnest, Dachvorsprung, Stall, Gabelschwanz, Kot]
 tagline: { en: Nests under eaves, de: Nistet unterm Dach }
 summary:
-  en: The nests are protected all year, even when empty.
-  de: Die Nester sind ganzjährig geschützt, auch wenn sie leer sind.
+  en: In Germany the nests are protected all year, even when empty.
+  de: In Deutschland sind die Nester ganzjährig geschützt, auch leere.
 appearance:
   en: House martins are blue-black with a white belly and rump. Barn swallows have a red throat and long tail streamers.
   de: Mehlschwalben sind blauschwarz mit weißem Bauch und Bürzel. Rauchschwalben haben eine rote Kehle und lange Schwanzspieße.

@@ -29,8 +29,8 @@ signs:
   en: Scattered, pointed droppings of 3–7 mm, gnawed packets, a musty smell and rustling at night.
   de: Verstreuter, spitzer Kot von 3–7 mm, angenagte Packungen, muffiger Geruch und nächtliches Rascheln.
 control:
-  en: Remove food, close gaps and use snap traps in closed boxes. Use no glue boards or poison. A brown mouse with a white belly is probably a protected wood mouse, which you must not trap.
-  de: Entfernen Sie Futter, schließen Sie Lücken und nutzen Sie Schlagfallen in geschlossenen Boxen. Keine Klebefallen, kein Gift. Eine braune Maus mit weißem Bauch ist wohl eine geschützte Waldmaus und darf nicht gefangen werden.
+  en: Remove food, close gaps and use snap traps in closed boxes. Use no glue boards or poison. A brown mouse with a white belly may be a wood mouse, which is protected in Germany and must not be trapped there.
+  de: Entfernen Sie Futter, schließen Sie Lücken und nutzen Sie Schlagfallen in geschlossenen Boxen. Keine Klebefallen, kein Gift. Eine braune Maus mit weißem Bauch ist wohl eine Waldmaus. Sie ist in Deutschland geschützt und darf nicht gefangen werden.
 risk_to_people:
   en: Droppings and urine can carry germs. See a doctor for fever in the weeks after cleaning up, and mention the mice.
   de: Kot und Urin können Erreger enthalten. Gehen Sie bei Fieber in den Wochen nach dem Reinigen zum Arzt und erwähnen Sie die Mäuse.
@@ -48,9 +48,9 @@ professional_help:
   de: Holen Sie Hilfe, wenn Spuren 4 Wochen anhalten, mehrere Wohnungen betroffen sind oder Sie sich tierschutzgerechte Fallen nicht zutrauen.
 look_alikes:
   - pest_id: wood-mouse
-    difference: { en: "White belly and large eyes; protected", de: "Weißer Bauch, große Augen; geschützt" }
+    difference: { en: "White belly and large eyes; protected in Germany", de: "Weißer Bauch, große Augen; in Deutschland geschützt" }
   - pest_id: shrew
-    difference: { en: "Long pointed snout; protected", de: "Lange spitze Schnauze; geschützt" }
+    difference: { en: "Long pointed snout; protected in Germany", de: "Lange spitze Schnauze; in Deutschland geschützt" }
   - pest_id: brown-rat
     difference: { en: "Far larger, with droppings of 15–20 mm", de: "Viel größer, Kot 15–20 mm lang" }
   - pest_id: bank-vole
@@ -61,7 +61,7 @@ immediate_steps:
     detail: { en: "Use glass or metal, and discard anything gnawed.", de: "Nehmen Sie Glas oder Metall und entsorgen Sie Angenagtes." }
   - id: wet-clean
     title: { en: Wipe up droppings wet, de: Kot feucht entfernen }
-    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak them with cleaner, bag them and wash your hands.", de: "Lüften Sie 30 Minuten. Tränken Sie den Kot mit Reiniger, verpacken Sie ihn mit Handschuhen und FFP3-Maske und waschen Sie die Hände." }
+    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak them with cleaner, bag them and wash your hands.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und FFP3-Maske, tränken Sie den Kot mit Reiniger und tüten Sie ihn ein. Waschen Sie danach die Hände." }
   - id: set-traps
     title: { en: Set boxed snap traps, de: Schlagfallen in Boxen stellen }
     detail: { en: "Once you are sure of the species, place them along indoor walls and check them daily.", de: "Wenn die Art sicher ist, stellen Sie sie innen an die Wände und prüfen Sie sie täglich." }

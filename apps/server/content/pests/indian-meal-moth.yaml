@@ -21,8 +21,8 @@ appearance:
   en: A narrow moth, 6–10 mm long. The wings are pale near the head and coppery towards the tips. It rests on kitchen walls and flutters about at dusk.
   de: Eine schmale Motte, 6–10 mm lang. Die Flügel sind vorn hell und hinten kupferrot. Sie sitzt an Küchenwänden und fliegt in der Dämmerung.
 life_cycle:
-  en: Eggs are laid on food, and only the caterpillars feed. A generation takes about 30 days at 30 °C and 74 days at 20 °C.
-  de: Die Eier liegen an Lebensmitteln, nur die Raupen fressen. Eine Generation dauert bei 30 °C etwa 30 Tage, bei 20 °C etwa 74.
+  en: Eggs are laid on food, and only the caterpillars feed. A generation takes about 10 weeks at 20 °C, but only a month at 30 °C.
+  de: Die Eier liegen an Lebensmitteln, nur die Raupen fressen. Eine Generation dauert bei 20 °C etwa 10 Wochen, bei 30 °C nur einen Monat.
 signs:
   en: Silk threads and clumps in muesli or nuts, holes in bags and cocoons in cupboard corners.
   de: Fäden und Klumpen in Müsli oder Nüssen, Löcher in Tüten und Kokons in Schrankecken.

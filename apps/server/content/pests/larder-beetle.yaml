@@ -58,7 +58,7 @@ immediate_steps:
     detail: { en: "Wash off grease and vacuum crumbs, unless there are mouse droppings.", de: "Waschen Sie Fett ab und saugen Sie Krümel, sofern dort kein Mäusekot liegt." }
   - id: remove-carcass
     title: { en: Remove any dead animal, de: Totes Tier entfernen }
-    detail: { en: "Air the room. In gloves and a mask, soak it with cleaner and bag it.", de: "Lüften Sie. Tränken Sie es mit Reiniger und verpacken Sie es mit Handschuhen und Maske." }
+    detail: { en: "Air the room for 30 minutes. In gloves and a mask, soak it with cleaner and bag it.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und Maske, tränken Sie es mit Reiniger und tüten Sie es ein." }
 prevention_steps:
   - id: seal-pet-food
     title: { en: Seal pet food, de: Tierfutter verschließen }

@@ -15,8 +15,8 @@ search_terms:
   de: [laufender Staub, Fussel, Dachboden, schwarze Wanze]
 tagline: { en: Disguised as dust, de: Als Staub getarnt }
 summary:
-  en: It hunts household insects. Just do not pick it up.
-  de: Sie jagt Insekten im Haus. Fassen Sie sie nur nicht an.
+  en: It hunts household insects. Do not pick it up, as its bite hurts.
+  de: Sie jagt Insekten im Haus. Nicht anfassen, ihr Stich schmerzt.
 appearance:
   en: Adults are brown-black, 15–18 mm, with a short curved beak. The smaller young coat themselves in dust.
   de: Erwachsene sind braunschwarz, 15–18 mm, mit kurzem gebogenem Rüssel. Die kleineren Larven tarnen sich mit Staub.

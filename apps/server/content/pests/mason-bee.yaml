@@ -17,8 +17,8 @@ search_terms:
   de: [Fensterrahmen, Lehm, Löcher, Frühling, Insektenhotel]
 tagline: { en: A gentle pollinator, de: Sanfte Bestäuberin }
 summary:
-  en: A protected wild bee that does no damage.
-  de: Eine geschützte Wildbiene, die keinen Schaden anrichtet.
+  en: Protected in Germany. It does no damage and stings only if squeezed.
+  de: In Deutschland geschützt. Sie schadet nicht und sticht nur, wenn man sie drückt.
 appearance:
   en: A compact, furry bee of 8–16 mm with a rust-red abdomen. Males have a white face, and females carry pollen under the belly.
   de: Eine gedrungene, pelzige Biene von 8–16 mm mit rostrotem Hinterleib. Männchen haben ein weißes Gesicht, Weibchen tragen Pollen am Bauch.

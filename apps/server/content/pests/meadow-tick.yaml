@@ -34,7 +34,7 @@ risk_to_people:
   en: It can carry spotted fevers and, rarely, tick-borne encephalitis. See a doctor for fever or a rash within six weeks.
   de: Sie kann Rickettsien und selten FSME übertragen. Gehen Sie bei Fieber oder Ausschlag binnen sechs Wochen zum Arzt.
 risk_to_pets:
-  en: It can give dogs babesiosis, which kills if untreated.
+  en: It can give dogs babesiosis, which can be fatal if untreated.
   de: Sie kann Babesiose auf Hunde übertragen, die unbehandelt tödlich sein kann.
 cause:
   en: Tall grass on fallow land, riverbanks and woodland edges.
@@ -67,7 +67,7 @@ prevention_steps:
 follow_up:
   count_method: sighting
   check_days: [3, 7, 21, 42]
-  clear_after_days: 21
+  clear_after_days: 42
   escalate_after_days: 42
   instruction:
     en: Count new ticks, and check for fever or a rash.

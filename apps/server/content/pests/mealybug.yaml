@@ -19,7 +19,7 @@ summary:
   de: Sie schwächen Pflanzen schleichend. Wischen Sie sie wöchentlich ab.
 appearance:
   en: Mealybugs are soft ovals of 1–5 mm in white wax. Scale insects look like brown bumps that you can lift with a fingernail.
-  de: Wollläuse sind weich, oval, 1–5 mm lang und weiß bewachst. Schildläuse wirken wie braune Höcker, die sich mit dem Fingernagel abheben lassen.
+  de: Wollläuse sind weich, oval, 1–5 mm lang und mit weißem Wachs bedeckt. Schildläuse wirken wie braune Höcker, die sich mit dem Fingernagel abheben lassen.
 life_cycle:
   en: Hundreds of eggs lie under wax or a shield. Only the tiny young travel far. A generation takes 1–3 months.
   de: Hunderte Eier liegen unter Wachs oder Schild. Nur die winzigen Jungtiere wandern weit. Eine Generation dauert 1–3 Monate.

@@ -17,8 +17,8 @@ search_terms:
   de: [Hecke, hängendes Nest, graues Nest, Strauch]
 tagline: { en: Nests in hedges, de: Nistet in Hecken }
 summary:
-  en: It ignores your food and is gone by September.
-  de: Sie geht nicht an Ihr Essen und ist im September fort.
+  en: It ignores your food, but stings to defend its nest.
+  de: Sie geht nicht an Ihr Essen, sticht aber am Nest.
 appearance:
   en: A large, dark wasp of 15–22 mm with thin yellow bands and 7-shaped shoulder marks. Queens resemble small hornets.
   de: Eine große, dunkle Wespe von 15–22 mm mit schmalen gelben Binden und 7-förmigen Schulterflecken. Königinnen ähneln kleinen Hornissen.
@@ -32,11 +32,11 @@ control:
   en: No treatment is needed. Never shake, hose, burn or block the nest.
   de: Eine Bekämpfung ist nicht nötig. Das Nest nie erschüttern, abspritzen, anzünden oder verschließen.
 risk_to_people:
-  en: It stings to defend its nest. Call the emergency number for breathlessness, faintness or a sting in the mouth.
-  de: Sie sticht zur Verteidigung des Nests. Wählen Sie bei Atemnot, Schwindel oder einem Stich im Mund den Notruf.
+  en: It stings to defend its nest. Call 112 (911 in North America) for breathlessness, faintness, a swollen face or a sting in the mouth.
+  de: Sie sticht zur Verteidigung des Nests. Wählen Sie bei Atemnot, Schwindel, geschwollenem Gesicht oder einem Stich im Mund die 112.
 risk_to_pets:
-  en: Keep dogs away from the shrub. Several stings, or one in the mouth, need a vet.
-  de: Halten Sie Hunde vom Strauch fern. Bei mehreren Stichen oder einem im Maul zum Tierarzt.
+  en: Keep dogs away from the shrub. Several stings, or one in the mouth, need a vet at once.
+  de: Halten Sie Hunde vom Strauch fern. Bei mehreren Stichen oder einem im Maul sofort zum Tierarzt.
 cause:
   en: Dense hedges give shelter and flies to hunt.
   de: Dichte Hecken bieten Schutz und Fliegen als Beute.
@@ -48,7 +48,7 @@ professional_help:
   de: Fragen Sie einen Wespenberater, wenn jemand allergisch ist oder kleine Kinder in der Nähe spielen.
 look_alikes:
   - pest_id: european-hornet
-    difference: { en: "Protected; larger, nests in cavities", de: "Geschützt; größer, nistet in Hohlräumen" }
+    difference: { en: "Protected in Germany; larger, nests in cavities", de: "In Deutschland geschützt; größer, nistet in Hohlräumen" }
   - pest_id: asian-hornet
     difference: { en: "Black chest, yellow feet, one orange band", de: "Schwarze Brust, gelbe Füße, eine orange Binde" }
   - pest_id: saxon-wasp

@@ -5,6 +5,7 @@ category: protected
 verdict: harmless
 legal_status: special
 legal_notice_ids: [special]
+hazards: [sting]
 min_size_mm: 7
 max_size_mm: 16
 name: { en: Mining bee, de: Sandbiene }
@@ -16,8 +17,8 @@ search_terms:
   de: [Erdhügelchen, Rasen, Löcher, Frühling, Pflasterfugen]
 tagline: { en: Gone in weeks, de: Nur für Wochen da }
 summary:
-  en: A peaceful, protected pollinator. It will be gone in a few weeks.
-  de: Eine friedliche, geschützte Bestäuberin. In einigen Wochen ist sie fort.
+  en: Protected in Germany. It rarely stings and is gone in a few weeks.
+  de: In Deutschland geschützt. Sie sticht selten und ist in einigen Wochen fort.
 appearance:
   en: A furry bee of 7–16 mm in brown, fox red or grey and black, often with pollen on its hind legs.
   de: Pelzige Biene von 7–16 mm, braun, fuchsrot oder grau-schwarz, oft mit Pollen an den Hinterbeinen.
@@ -28,8 +29,8 @@ signs:
   en: Many small soil cones with one bee each, and males cruising low over the ground.
   de: Viele kleine Erdkegel mit je einer Biene, darüber niedrig kreisende Männchen.
 control:
-  en: No treatment is needed or allowed. Do not dig, flood or cover the nests.
-  de: Eine Bekämpfung ist weder nötig noch erlaubt. Nester nicht umgraben, fluten oder abdecken.
+  en: No treatment is needed, and in Germany none is allowed. Do not dig, flood or cover the nests.
+  de: Eine Bekämpfung ist unnötig und in Deutschland verboten. Nester nicht umgraben, fluten oder abdecken.
 risk_to_people:
   en: They do not defend their nests, and stings are rare and mild. Call 112 (911 in North America) for breathlessness or faintness after any sting.
   de: Sie verteidigen ihre Nester nicht, Stiche sind selten und schwach. Rufen Sie bei Atemnot oder Schwindel nach einem Stich die 112.

@@ -16,8 +16,8 @@ search_terms:
   de: [Maulwurfshügel, Rasen, Erdhaufen, Gänge]
 tagline: { en: Heaps up the lawn, de: Wirft Hügel auf }
 summary:
-  en: Protected, and it does not eat your plants.
-  de: Geschützt, und Ihre Pflanzen frisst er nicht.
+  en: Protected in Germany, and it does not eat your plants.
+  de: In Deutschland geschützt. Ihre Pflanzen frisst er nicht.
 appearance:
   en: A velvety black body of 11–16 cm with a pink snout, tiny eyes and front feet like shovels. It is rarely seen.
   de: Samtschwarzer Körper von 11–16 cm mit rosa Rüssel, winzigen Augen und schaufelartigen Vorderfüßen. Man sieht ihn selten.
@@ -29,7 +29,7 @@ signs:
   de: Hohe, runde Haufen aus lockerer Erde mit dem Loch in der Mitte. Die Wurzeln sind nicht angenagt.
 control:
   en: Level the heaps and leave the tunnels. Do not trap, poison, gas or flood it, even with a live trap. Sonic spikes have no good evidence.
-  de: Ebnen Sie die Hügel ein und lassen Sie die Gänge. Fallen, auch Lebendfallen, Gift, Gas und Fluten sind nicht erlaubt. Für Schallstäbe gibt es keine guten Belege.
+  de: Ebnen Sie die Hügel ein und lassen Sie die Gänge. Fallen, auch Lebendfallen, Gift, Gas und Fluten sind in Deutschland verboten. Für Schallstäbe gibt es keine guten Belege.
 risk_to_people:
   en: None, apart from uneven ground. Do not pick one up, as it can bite.
   de: Keine, abgesehen von Stolperstellen. Heben Sie ihn nicht auf, er kann beißen.

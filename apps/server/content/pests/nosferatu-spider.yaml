@@ -15,8 +15,8 @@ search_terms:
   de: [große Spinne, Gesicht, klettert an Glas, Wand, ohne Netz]
 tagline: { en: Hunts without a web, de: Jagt ohne Netz }
 summary:
-  en: Not dangerous. Move it with a glass, not your hands.
-  de: Nicht gefährlich. Nehmen Sie ein Glas, nicht die Hände.
+  en: Not dangerous, but it can bite. Move it with a glass.
+  de: Nicht gefährlich, kann aber beißen. Setzen Sie sie mit einem Glas um.
 appearance:
   en: Stout and yellow-brown, 10–19 mm long, with speckled legs spanning about 5 cm. The mark on the front body resembles a face.
   de: Kräftig und gelbbraun, 10–19 mm lang, mit gefleckten Beinen von etwa 5 cm Spannweite. Die Zeichnung des Vorderkörpers erinnert an ein Gesicht.
@@ -33,8 +33,8 @@ risk_to_people:
   en: It may bite if squeezed, about like a mild wasp sting. Cool the spot, and see a doctor if swelling spreads.
   de: Bedrängt kann sie beißen, etwa wie ein leichter Wespenstich. Kühlen Sie die Stelle und gehen Sie bei wachsender Schwellung zum Arzt.
 risk_to_pets:
-  en: A bite may sting a curious nose briefly.
-  de: Ein Biss kann eine neugierige Nase kurz schmerzen.
+  en: A bite on a curious nose may hurt briefly.
+  de: Ein Biss in die neugierige Nase kann kurz wehtun.
 cause:
   en: This Mediterranean species has spread north and shelters in buildings.
   de: Die Art aus dem Mittelmeerraum breitet sich nach Norden aus und sucht in Gebäuden Schutz.

@@ -28,7 +28,7 @@ signs:
   en: Dense white to brown silk nests on the trunk or under limbs, and stripped oak leaves.
   de: Dichte weiße bis braune Gespinste am Stamm oder unter Ästen und kahl gefressene Eichenzweige.
 control:
-  en: Only a specialist may remove a nest. Never touch, sweep, hose, burn or vacuum one, as that spreads the hairs.
+  en: Leave the nest to a specialist. Never touch, sweep, hose, burn or vacuum one, as that spreads the hairs.
   de: Nur ein Fachbetrieb sollte Nester entfernen. Nie anfassen, abkehren, abspritzen, abbrennen oder absaugen, denn das verteilt die Haare.
 risk_to_people:
   en: Wind-borne hairs cause a rash and coughing. See a doctor for a reaction, at once for the eyes. Call 112 for breathlessness.

@@ -56,7 +56,7 @@ look_alikes:
 immediate_steps:
   - id: report-it-today
     title: { en: Report it today, de: Heute melden }
-    detail: { en: "Keep a specimen. Write to your landlord, or book a pest controller if you own the home.", de: "Heben Sie ein Tier auf. Schreiben Sie dem Vermieter oder beauftragen Sie im Eigentum einen Fachbetrieb." }
+    detail: { en: "Keep a specimen. Write to your landlord, or book a pest controller if you own the home.", de: "Heben Sie ein Tier auf. Schreiben Sie dem Vermieter oder beauftragen Sie als Eigentümer einen Fachbetrieb." }
   - id: set-sticky-traps
     title: { en: Set sticky traps, de: Klebefallen aufstellen }
     detail: { en: "Place them indoors on the floor by drains, pipes and the boiler.", de: "Stellen Sie sie drinnen am Boden neben Abläufe, Rohre und Heizung." }

@@ -17,8 +17,8 @@ search_terms:
   de: [offene Wabe, hängende Beine, Dachvorsprung, Dachziegel, orange Fühler]
 tagline: { en: Ignores your food, de: Meidet Ihr Essen }
 summary:
-  en: A placid wasp with a small nest that you can leave.
-  de: Eine friedliche Wespe, deren kleines Nest bleiben kann.
+  en: Its small nest can stay. It stings only when disturbed.
+  de: Ihr kleines Nest kann bleiben. Sie sticht nur, wenn man sie stört.
 appearance:
   en: Slender, black and yellow, 12–18 mm long, with orange antennae. Its long hind legs dangle in flight.
   de: Schlank, schwarz-gelb, 12–18 mm lang, mit orangen Fühlern. Im Flug hängen die langen Hinterbeine herab.

@@ -60,7 +60,7 @@ immediate_steps:
     detail: { en: "Pick them up with clear tape so the species can be confirmed.", de: "Nehmen Sie sie mit Klebefilm auf, damit die Art bestätigt werden kann." }
   - id: call-in-professional
     title: { en: Call in a professional, de: Fachbetrieb einschalten }
-    detail: { en: "Tell your landlord in writing today. If you own the home, book a pest controller.", de: "Informieren Sie heute schriftlich den Vermieter. Im Eigentum beauftragen Sie selbst einen Schädlingsbekämpfer." }
+    detail: { en: "Tell your landlord in writing today. If you own the home, book a pest controller.", de: "Informieren Sie heute schriftlich den Vermieter. Als Eigentümer beauftragen Sie selbst einen Schädlingsbekämpfer." }
 prevention_steps:
   - id: seal-food-away
     title: { en: Seal food away, de: Lebensmittel verschließen }

@@ -30,8 +30,8 @@ control:
   en: A specialist must treat the cracks and clear the roost. Shutting out pigeons alone drives the ticks to people.
   de: Ein Fachbetrieb muss Ritzen behandeln und den Nistplatz räumen. Wer nur die Tauben aussperrt, treibt die Zecken zum Menschen.
 risk_to_people:
-  en: Call the emergency number for breathlessness, faintness or a rash all over after a bite.
-  de: Wählen Sie bei Atemnot, Schwindel oder Ausschlag am ganzen Körper nach einem Stich den Notruf.
+  en: Call 112 (911 in North America) for breathlessness, faintness or a rash all over after a bite.
+  de: Wählen Sie bei Atemnot, Schwindel oder Ausschlag am ganzen Körper nach einem Stich die 112.
 risk_to_pets:
   en: Cage birds can lose a dangerous amount of blood.
   de: Ziervögel können gefährlich viel Blut verlieren.

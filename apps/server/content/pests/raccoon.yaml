@@ -58,7 +58,7 @@ immediate_steps:
     detail: { en: "Never feed or corner it, and leave young where they are.", de: "Nie füttern oder in die Enge treiben. Lassen Sie Jungtiere, wo sie sind." }
   - id: bag-droppings-safely
     title: { en: Bag droppings safely, de: Kot sicher entfernen }
-    detail: { en: "Keep children away. Wear gloves and an FFP3 mask, dampen and bag them, then scald the spot. Never vacuum.", de: "Halten Sie Kinder fern. Tragen Sie Handschuhe und FFP3-Maske, tüten Sie den Kot feucht ein und überbrühen Sie die Stelle. Nie saugen." }
+    detail: { en: "Outdoors only, with children kept away. Wear gloves and an FFP3 mask, dampen and bag them, then scald the spot. Never vacuum.", de: "Nur im Freien und ohne Kinder in der Nähe. Tragen Sie Handschuhe und FFP3-Maske, tüten Sie den Kot feucht ein und überbrühen Sie die Stelle. Nie saugen." }
 prevention_steps:
   - id: block-climb
     title: { en: Block the climb, de: Aufstieg versperren }

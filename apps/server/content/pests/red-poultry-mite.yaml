@@ -29,8 +29,8 @@ signs:
   en: Specks around a window and itchy bites soon after chicks fledge, or grey crusts under hen perches.
   de: Pünktchen am Fenster und juckende Stiche kurz nach dem Ausfliegen der Jungvögel oder graue Beläge unter Hühnerstangen.
 control:
-  en: Remove the abandoned nest or clean the coop, then vacuum and wash. Never disturb a nest with eggs or chicks.
-  de: Entfernen Sie das verlassene Nest oder reinigen Sie den Stall, dann saugen und waschen Sie. Nester mit Eiern oder Küken nie stören.
+  en: Remove the abandoned nest if that is allowed, or clean the coop, then vacuum and wash. Never disturb a nest with eggs or chicks.
+  de: Entfernen Sie das verlassene Nest, sofern erlaubt, oder reinigen Sie den Stall, dann saugen und waschen Sie. Nester mit Eiern oder Küken nie stören.
 risk_to_people:
   en: The bites itch for days, but the mites do not live on you. Show a doctor the rash and a specimen. Never put insecticide on skin.
   de: Die Stiche jucken tagelang, doch die Milben leben nicht auf Ihnen. Zeigen Sie dem Arzt Ausschlag und Probe. Nie Insektizid auf die Haut geben.
@@ -44,7 +44,7 @@ duration:
   en: Bites usually stop 2–4 weeks after the source has been cleared.
   de: Die Stiche enden meist 2–4 Wochen nach dem Beseitigen der Quelle.
 professional_help:
-  en: If the nest is out of reach or bites last four weeks. Swallow, martin and swift nests stay protected when empty, so ask the conservation authority.
+  en: If the nest is out of reach or bites last four weeks. In Germany, swallow, martin and swift nests stay protected when empty, so ask the conservation authority.
   de: Wenn das Nest unerreichbar ist oder die Stiche vier Wochen anhalten. Schwalben- und Seglernester bleiben auch leer geschützt, fragen Sie die Naturschutzbehörde.
 look_alikes:
   - pest_id: clover-mite

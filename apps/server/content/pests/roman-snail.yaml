@@ -14,10 +14,10 @@ aliases:
 search_terms:
   en: [large shell, chalk, rain, hedge]
   de: [großes Gehäuse, Kalk, Regen, Hecke]
-tagline: { en: Slow and protected, de: "Langsam, geschützt" }
+tagline: { en: Slow and long-lived, de: "Wird viele Jahre alt" }
 summary:
-  en: A protected snail that does little damage.
-  de: Eine geschützte Schnecke, die kaum Schaden macht.
+  en: Protected in Germany, and it does little damage.
+  de: In Deutschland geschützt. Sie richtet kaum Schaden an.
 appearance:
   en: A cream to light brown shell of 30–50 mm on a pale, wrinkled body.
   de: Ein cremefarbenes bis hellbraunes Gehäuse von 30–50 mm auf hellem, runzligem Körper.

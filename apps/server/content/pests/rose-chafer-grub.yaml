@@ -16,8 +16,8 @@ search_terms:
   de: [Kompost, Blumentopf, Hochbeet, Engerling]
 tagline: { en: Makes compost, de: Macht Humus }
 summary:
-  en: A protected helper that eats dead plant matter.
-  de: Ein geschützter Helfer, der tote Pflanzenteile frisst.
+  en: Protected in Germany. It eats dead plant matter.
+  de: In Deutschland geschützt. Er frisst tote Pflanzenteile.
 appearance:
   en: A plump, greyish-white grub of up to 40 mm with a small head and stubby legs. On a flat surface it crawls on its back.
   de: Eine dicke, grauweiße Larve bis 40 mm mit kleinem Kopf und Stummelbeinen. Auf glattem Grund kriecht sie auf dem Rücken.

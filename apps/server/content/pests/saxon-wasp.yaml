@@ -17,8 +17,8 @@ search_terms:
   de: [graues Nest, Papierkugel, Gartenhaus, Dachboden, Carport]
 tagline: { en: Ignores your food, de: Meidet Ihr Essen }
 summary:
-  en: A peaceful wasp whose nest is empty by early September.
-  de: Eine friedliche Wespe, deren Nest Anfang September leer ist.
+  en: It stings only in defence. The nest is empty by early September.
+  de: Sie sticht nur zur Verteidigung. Anfang September ist das Nest leer.
 appearance:
   en: Yellow and black, 11–18 mm long and much like a common wasp. The grey nest hanging in full view is the best clue.
   de: Gelb-schwarz, 11–18 mm lang und der Gemeinen Wespe sehr ähnlich. Das frei hängende graue Nest ist das beste Merkmal.

@@ -13,7 +13,7 @@ aliases:
 search_terms:
   en: [runs, drain, broken pipe, rotting, terrarium]
   de: [rennt, Abfluss, Rohrbruch, Fäulnis, Terrarium]
-tagline: { en: Runs before flying, de: Rennt statt fliegt }
+tagline: { en: Runs before flying, de: Läuft ruckartig }
 summary:
   en: Something is rotting nearby, possibly at a broken drain.
   de: In der Nähe fault etwas, womöglich an einem defekten Abfluss.
@@ -40,7 +40,7 @@ cause:
   de: Abflussschlamm, vergessenes Essen, ein Kadaver oder Abwasser unter dem Boden.
 duration:
   en: They vanish 2–3 weeks after the source is gone.
-  de: Sie verschwinden 2–3 Wochen nach der Quelle.
+  de: Sie verschwinden 2–3 Wochen, nachdem die Quelle beseitigt ist.
 professional_help:
   en: If flies still come after four weeks, ask for a camera survey of the drains.
   de: Kommen nach vier Wochen noch Fliegen, lassen Sie die Leitungen mit einer Kamera prüfen.

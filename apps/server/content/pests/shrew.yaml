@@ -17,8 +17,8 @@ search_terms:
   de: [spitze Nase, Katze, Kompost, Keller, Moschus]
 tagline: { en: Hunts insects, de: Jagt Insekten }
 summary:
-  en: A protected insect eater that does not gnaw your things.
-  de: Ein geschützter Insektenfresser, der nichts annagt.
+  en: Protected in Germany. It gnaws nothing. Never touch it with bare hands.
+  de: In Deutschland geschützt. Sie nagt nichts an. Nie mit bloßen Händen anfassen.
 appearance:
   en: Velvety grey-brown and 50–90 mm long plus tail, with a long, twitching snout and tiny eyes.
   de: Samtig graubraun, 50–90 mm plus Schwanz, mit langer, beweglicher Schnauze und winzigen Augen.
@@ -57,7 +57,7 @@ immediate_steps:
     detail: { en: Open the outside door and keep pets away., de: Öffnen Sie die Außentür und halten Sie Haustiere fern. }
   - id: clean-up-wet
     title: { en: Clean up wet, de: Feucht reinigen }
-    detail: { en: "Air for 30 minutes. With gloves and a mask, wet and bag droppings or a dead animal. Never vacuum or sweep.", de: Lüften Sie 30 Minuten. Kot oder tote Tiere mit Handschuhen und Maske anfeuchten und eintüten. Nie saugen oder fegen. }
+    detail: { en: "Air for 30 minutes. In gloves and a mask, wet and bag droppings or a dead animal. Never vacuum or sweep.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und Maske, befeuchten Sie Kot oder tote Tiere und tüten Sie alles ein. Nie saugen oder fegen." }
 prevention_steps:
   - id: fit-door-brush
     title: { en: Fit a door brush, de: Türbürste anbringen }

@@ -48,14 +48,14 @@ look_alikes:
   - pest_id: leopard-slug
     difference: { en: "Grey with black spots; leave it be", de: "Grau mit schwarzen Flecken; bitte schonen" }
   - pest_id: roman-snail
-    difference: { en: "Has a large shell; protected", de: "Mit großem Gehäuse; geschützt" }
+    difference: { en: "Has a large shell; protected in Germany", de: "Mit großem Gehäuse; in Deutschland geschützt" }
 immediate_steps:
   - id: fit-collars
     title: { en: Collar young plants, de: Schneckenkragen setzen }
     detail: { en: "Press them into the soil and let no leaf hang over the rim.", de: "Drücken Sie sie in die Erde. Kein Blatt darf über den Rand hängen." }
   - id: collect-slugs
     title: { en: Collect at dusk, de: In der Dämmerung absammeln }
-    detail: { en: "Wear gloves and leave spotted slugs and snails. Do not release them in the wild.", de: "Tragen Sie Handschuhe und schonen Sie gefleckte Tiere und Gehäuseschnecken. Setzen Sie keine in der Natur aus." }
+    detail: { en: "Wear gloves and leave spotted slugs and snails. Freeze the catch in a closed tub, and do not release it in the wild.", de: "Tragen Sie Handschuhe und schonen Sie gefleckte Tiere und Gehäuseschnecken. Frieren Sie den Fang in einer dichten Dose ein, statt ihn auszusetzen." }
   - id: lay-boards
     title: { en: Lay out boards, de: Bretter auslegen }
     detail: { en: "Slugs shelter underneath, where you can gather them by day.", de: "Darunter verkriechen sich die Tiere, und Sie können sie tagsüber einsammeln." }

@@ -77,5 +77,5 @@ follow_up:
     en: Tap three leaves over white paper and count the moving specks.
     de: Klopfen Sie drei Blätter über weißem Papier ab und zählen Sie die laufenden Pünktchen.
   next_step:
-    en: Release Phytoseiulus predatory mites at 20 °C or more, or part with the worst plant.
-    de: Setzen Sie ab 20 °C Phytoseiulus-Raubmilben aus oder trennen Sie sich von der schlimmsten Pflanze.
+    en: Release predatory mites at 20 °C or more, or part with the worst plant.
+    de: Setzen Sie ab 20 °C Raubmilben aus oder trennen Sie sich von der schlimmsten Pflanze.

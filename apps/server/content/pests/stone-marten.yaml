@@ -17,8 +17,8 @@ search_terms:
   de: [Dachboden, Poltern, Autokabel, Dämmung, nachts]
 tagline: { en: Noisy in the roof, de: Poltert im Dach }
 summary:
-  en: You may shut it out, but not trap or harm it.
-  de: Sie dürfen ihn aussperren, aber nicht fangen oder verletzen.
+  en: Do not trap it. Shut it out only from September to February.
+  de: Nicht fangen. Sperren Sie ihn nur von September bis Februar aus.
 appearance:
   en: Slim and grey-brown, 40–54 cm long plus a bushy tail. The white bib forks onto the front legs.
   de: Schlank und graubraun, 40–54 cm lang, dazu ein buschiger Schwanz. Der weiße Kehlfleck gabelt sich zu den Vorderbeinen.

@@ -69,8 +69,8 @@ prevention_steps:
     detail: { en: Leave electrical boxes to an electrician., de: Überlassen Sie Verteilerkästen einer Elektrofachkraft. }
 follow_up:
   count_method: sighting
-  check_days: [14, 28, 56, 90]
-  clear_after_days: 90
+  check_days: [14, 28, 56, 90, 180, 365]
+  clear_after_days: 365
   escalate_after_days: 14
   instruction:
     en: Count the busy nest entrances along the same path.

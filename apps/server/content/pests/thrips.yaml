@@ -60,7 +60,7 @@ immediate_steps:
     detail: { en: "Cover the pot and wash both sides of every leaf.", de: "Decken Sie den Topf ab und waschen Sie jedes Blatt von beiden Seiten." }
   - id: put-up-blue-sticky-cards
     title: { en: Put up blue sticky cards, de: Blautafeln aufstellen }
-    detail: { en: "Use them indoors only, to see how many adults remain.", de: "Nutzen Sie sie nur drinnen, um die Zahl der Tiere zu verfolgen." }
+    detail: { en: "Use them indoors only, to see how many adults remain. Yellow cards work too.", de: "Nutzen Sie sie nur drinnen, um die Zahl der Tiere zu verfolgen. Gelbtafeln gehen auch." }
 prevention_steps:
   - id: quarantine-new-plants
     title: { en: Quarantine new plants, de: Neue Pflanzen separat stellen }
@@ -74,8 +74,8 @@ follow_up:
   clear_after_days: 35
   escalate_after_days: 56
   instruction:
-    en: Count the new thrips on the blue cards.
-    de: Zählen Sie die neuen Thripse auf den Blautafeln.
+    en: Count the new thrips on the sticky cards.
+    de: Zählen Sie die neuen Thripse auf den Klebetafeln.
   next_step:
     en: Replace the top layer of soil and release predatory mites or lacewing larvae on all plants.
     de: Tauschen Sie die obere Erdschicht und setzen Sie auf allen Pflanzen Raubmilben oder Florfliegenlarven aus.

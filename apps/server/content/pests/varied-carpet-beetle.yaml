@@ -25,10 +25,10 @@ life_cycle:
   de: Die Larven brauchen etwa ein Jahr. Die Käfer schlüpfen im Frühjahr, streben zum Licht und leben wenige Wochen.
 signs:
   en: Beetles on windowsills, with bristly larval skins in dark corners nearby.
-  de: Käfer auf der Fensterbank und borstige Larvenhäute in dunklen Ecken der Nähe.
+  de: Käfer auf der Fensterbank und borstige Larvenhäute in dunklen Ecken in der Nähe.
 control:
   en: One beetle may have flown in. If there are more, find the larvae, vacuum and freeze what they feed on. Moth products do not help.
-  de: Ein einzelner Käfer kann zugeflogen sein. Bei mehreren suchen Sie die Larven, saugen und frieren Befallenes ein. Mottenfallen helfen nicht.
+  de: Ein einzelner Käfer kann zugeflogen sein. Bei mehreren suchen Sie die Larven, saugen gründlich und frieren Befallenes ein. Mottenfallen helfen nicht.
 risk_to_people:
   en: The beetles do not bite. Larval bristles sometimes irritate skin.
   de: Die Käfer beißen nicht. Die Borsten der Larven reizen manchmal die Haut.
@@ -74,8 +74,8 @@ follow_up:
   clear_after_days: 56
   escalate_after_days: 56
   instruction:
-    en: Count the beetles on the windowsills, then remove them.
-    de: Zählen Sie die Käfer auf den Fensterbänken und entfernen Sie sie.
+    en: Count beetles on the windowsills and live larvae in dark corners, then remove them.
+    de: Zählen Sie Käfer auf den Fensterbänken und lebende Larven in dunklen Ecken und entfernen Sie sie.
   next_step:
     en: Search the room with the most beetles, including floor gaps and the shutter box.
     de: Durchsuchen Sie den Raum mit den meisten Käfern, auch Bodenritzen und Rollladenkasten.

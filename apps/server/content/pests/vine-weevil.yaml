@@ -48,7 +48,7 @@ look_alikes:
   - pest_id: grain-weevil
     difference: { en: "Under 5 mm, thin snout, in rice or grain", de: "Unter 5 mm, dünner Rüssel, in Reis oder Getreide" }
   - pest_id: rose-chafer-grub
-    difference: { en: Protected; much larger grub with six legs, de: Geschützt; viel größere Larve mit sechs Beinen }
+    difference: { en: Protected in Germany; much larger grub with six legs, de: In Deutschland geschützt; viel größere Larve mit sechs Beinen }
 immediate_steps:
   - id: collect-after-dark
     title: { en: Collect after dark, de: Nachts absammeln }
@@ -68,8 +68,8 @@ prevention_steps:
     detail: { en: "From May, beetles hide beneath them by day and are easy to collect.", de: Ab Mai sitzen die Käfer tagsüber darunter und lassen sich absammeln. }
 follow_up:
   count_method: sighting
-  check_days: [14, 28, 56, 84]
-  clear_after_days: 42
+  check_days: [14, 28, 56, 84, 270, 365]
+  clear_after_days: 270
   escalate_after_days: 365
   instruction:
     en: Count the beetles on the same plants after dark.

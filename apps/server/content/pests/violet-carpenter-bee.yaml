@@ -10,15 +10,15 @@ min_size_mm: 20
 max_size_mm: 28
 name: { en: Carpenter bee, de: Blaue Holzbiene }
 aliases:
-  en: [violet carpenter bee, eastern carpenter bee, wood bee]
+  en: [violet carpenter bee, wood bee]
   de: [Holzbiene, Blauschwarze Holzbiene, schwarze Hummel]
 search_terms:
   en: [black bee, blue wings, dead wood, wisteria, round hole]
   de: [schwarze Biene, blaue Flügel, Totholz, Blauregen]
 tagline: { en: Big and peaceful, de: Groß und friedlich }
 summary:
-  en: A loud but peaceful wild bee, and protected.
-  de: Eine laute, aber friedliche und geschützte Wildbiene.
+  en: Protected in Germany. It is loud, but stings only if squeezed.
+  de: In Deutschland geschützt. Sie ist laut, sticht aber nur, wenn man sie drückt.
 appearance:
   en: Glossy black, 20–28 mm, with blue-violet wings. Its eastern American relative has a yellow, furry chest.
   de: Glänzend schwarz, 20–28 mm, mit blauvioletten Flügeln. Die ostamerikanische Verwandte hat eine gelb behaarte Brust.
@@ -32,8 +32,8 @@ control:
   en: No treatment is needed. Do not plug the holes or burn the wood.
   de: Eine Bekämpfung ist nicht nötig. Verschließen Sie die Löcher nicht und verbrennen Sie das Holz nicht.
 risk_to_people:
-  en: Females sting only if squeezed. Call the emergency number for breathlessness, faintness or a sting in the mouth.
-  de: Weibchen stechen nur, wenn man sie drückt. Wählen Sie bei Atemnot, Schwindel oder einem Stich im Mund den Notruf.
+  en: Females sting only if squeezed. Call 112 (911 in North America) for breathlessness, faintness, a swollen face or a sting in the mouth.
+  de: Weibchen stechen nur, wenn man sie drückt. Wählen Sie bei Atemnot, Schwindel, geschwollenem Gesicht oder einem Stich im Mund die 112.
 risk_to_pets:
   en: A pet that snaps at one may be stung. Swelling in the mouth needs a vet at once.
   de: Schnappt ein Tier danach, kann es gestochen werden. Bei Schwellung im Maul sofort zum Tierarzt.

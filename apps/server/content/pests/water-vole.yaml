@@ -17,7 +17,7 @@ search_terms:
   de: [Wurzeln, Gänge, Erdhaufen, Blumenzwiebeln, Obstbaum]
 tagline: { en: Eats roots, de: Frisst Wurzeln }
 summary:
-  en: It eats roots and bulbs. Rule out the protected mole first.
+  en: It eats roots and bulbs. First rule out the mole, protected in Germany.
   de: Sie frisst Wurzeln und Zwiebeln. Schließen Sie zuerst den geschützten Maulwurf aus.
 appearance:
   en: Plump and brown, 13–20 cm long, with a blunt head, ears hidden in the fur and a short, hairy tail.
@@ -48,7 +48,7 @@ professional_help:
   de: Sterben weiter Bäume ab, überlassen Sie den Fang einer sachkundigen Person, die Maulwürfe ausschließen kann.
 look_alikes:
   - pest_id: mole
-    difference: { en: "Tall round heaps, roots untouched; protected", de: "Hohe runde Haufen, Wurzeln heil; geschützt" }
+    difference: { en: "Tall round heaps, roots untouched; protected in Germany", de: "Hohe runde Haufen, Wurzeln heil; in Deutschland geschützt" }
   - pest_id: brown-rat
     difference: { en: "Longer face, visible ears, long bare tail", de: "Spitzeres Gesicht, sichtbare Ohren, langer Schwanz" }
   - pest_id: bank-vole

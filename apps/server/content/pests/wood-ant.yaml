@@ -16,8 +16,8 @@ search_terms:
   de: [Ameisenhaufen, Nadeln, Waldrand, Hügel]
 tagline: { en: Builds mounds, de: Baut Hügel }
 summary:
-  en: Protected and useful. The mound must stay as it is.
-  de: Geschützt und nützlich. Der Hügel muss bleiben, wie er ist.
+  en: Protected in Germany. Leave the mound alone, as the ants nip.
+  de: In Deutschland geschützt. Lassen Sie den Hügel in Ruhe, die Ameisen zwicken.
 appearance:
   en: An ant of 4–11 mm with a rust-red middle and a dark rear. Its back has a dip in side view.
   de: Eine Ameise von 4–11 mm mit rostroter Brust und dunklem Hinterleib. Der Rücken ist von der Seite eingesattelt.

@@ -15,10 +15,10 @@ aliases:
 search_terms:
   en: [white belly, shed, cellar, nut store, autumn]
   de: [weißer Bauch, Schuppen, Keller, Nussvorrat, Herbst]
-tagline: { en: Protected visitor, de: Geschützter Gast }
+tagline: { en: Visits in autumn, de: Kommt im Herbst }
 summary:
-  en: A protected mouse. Remove its food and do not set traps.
-  de: Eine geschützte Maus. Entziehen Sie ihr das Futter, stellen Sie keine Fallen.
+  en: Protected in Germany. Remove its food and do not set traps.
+  de: In Deutschland geschützt. Entziehen Sie ihr das Futter, stellen Sie keine Fallen.
 appearance:
   en: Warm brown above and white below, 8–12 cm plus a long tail, with large eyes and ears. It jumps and climbs well.
   de: Oben warm braun, unten weiß, 8–12 cm plus langer Schwanz, mit großen Augen und Ohren. Sie springt und klettert gut.
@@ -29,8 +29,8 @@ signs:
   en: Hoards of seeds or cherry stones, nuts with a round hole, and small droppings without a strong smell.
   de: Lager aus Samen oder Kirschkernen, Nüsse mit rundem Loch und kleiner Kot ohne starken Geruch.
 control:
-  en: Take away food and close gaps once it has left. Poison and all traps, including live ones, need a permit.
-  de: Entziehen Sie Futter und schließen Sie Lücken nach dem Auszug. Gift und alle Fallen, auch Lebendfallen, sind ohne Genehmigung verboten.
+  en: Take away food and close gaps once it has left. In Germany, poison and all traps, including live ones, are banned without a permit.
+  de: Entziehen Sie Futter und schließen Sie Lücken nach dem Auszug. Gift und alle Fallen, auch Lebendfallen, sind in Deutschland ohne Genehmigung verboten.
 risk_to_people:
   en: Dust from droppings can carry hantavirus. See a doctor for fever and aches in the following weeks, and mention the mice.
   de: Kotstaub kann Hantaviren enthalten. Gehen Sie bei Fieber und Gliederschmerzen in den Folgewochen zum Arzt und erwähnen Sie die Mäuse.

@@ -21,8 +21,8 @@ appearance:
   en: Oval and slate grey, 10–18 mm long, with overlapping plates and seven pairs of legs. Some kinds roll into a ball.
   de: Oval und schiefergrau, 10–18 mm lang, mit überlappenden Platten und sieben Beinpaaren. Manche Arten rollen sich zur Kugel.
 life_cycle:
-  en: The female carries her eggs in a moist pouch. The young are pale copies and live about 2 years.
-  de: Das Weibchen trägt die Eier in einer feuchten Bruttasche. Die Jungen sind blasse Abbilder und leben etwa 2 Jahre.
+  en: The female carries her eggs in a moist pouch. The young look like small, pale adults. Woodlice live about 2 years.
+  de: Das Weibchen trägt die Eier in einer feuchten Bruttasche. Die Jungen sehen aus wie kleine, blasse Erwachsene. Asseln leben etwa 2 Jahre.
 signs:
   en: Groups under pots and mats, and dried-out ones by the garden door.
   de: Gruppen unter Töpfen und Matten und vertrocknete Tiere an der Terrassentür.
