@@ -18,7 +18,7 @@ notices:
       en: This species is protected in Germany. Check your local rules before you catch it or touch its nest.
       de: Diese Art ist in Deutschland geschützt. Prüfen Sie die Regeln vor Ort, bevor Sie ein Tier fangen oder an sein Nest gehen.
   partly-special:
-    title: { en: Some species are protected, de: Einige Arten sind geschützt }
+    title: { en: Some species are protected in Germany, de: Einige Arten sind in Deutschland geschützt }
     germany:
       en: Several species of this group are specially protected (§ 44 BNatSchG) and hard to tell from the rest. Do not kill or keep it; let it find its way outside.
       de: Mehrere Arten dieser Gruppe sind besonders geschützt (§ 44 BNatSchG) und schwer von den übrigen zu unterscheiden. Töten oder behalten Sie das Tier nicht, sondern lassen Sie es ins Freie.
@@ -28,13 +28,13 @@ notices:
   game:
     title: { en: Covered by hunting law in Germany, de: In Deutschland gilt das Jagdrecht }
     germany:
-      en: You may deter it and shut it out once it has left with its young. Trapping or killing it is a matter for the local hunting authority, never for you.
-      de: Sie dürfen das Tier vertreiben und aussperren, sobald es mit seinen Jungen fort ist. Über Fang oder Tötung entscheidet die Untere Jagdbehörde, nicht Sie selbst.
+      en: You may deter it and shut it out once it has left with its young, but seal nothing from March to August. Trapping or killing it is a matter for the local hunting authority, never for you.
+      de: Sie dürfen das Tier vertreiben und aussperren, sobald es mit seinen Jungen fort ist. Verschließen Sie von März bis August nichts. Über Fang oder Tötung entscheidet die Untere Jagdbehörde, nicht Sie selbst.
     elsewhere:
       en: Hunting law protects this animal in Germany. Check your local wildlife rules before anyone traps or moves it.
       de: In Deutschland schützt das Jagdrecht dieses Tier. Prüfen Sie die Regeln vor Ort, bevor jemand es fängt oder umsetzt.
   protected-host:
-    title: { en: Its hosts are protected, de: Die Wirtstiere sind geschützt }
+    title: { en: Its hosts are protected in Germany, de: Die Wirtstiere sind in Deutschland geschützt }
     germany:
       en: You may control the parasite indoors, but wild birds, bats and their nests and roosts are protected (§ 44 BNatSchG). Ask your nature conservation authority before you remove or treat one.
       de: Den Parasiten dürfen Sie in der Wohnung bekämpfen. Wildvögel, Fledermäuse und ihre Nester und Quartiere sind aber geschützt (§ 44 BNatSchG). Fragen Sie vor jedem Eingriff die Untere Naturschutzbehörde.
@@ -42,7 +42,7 @@ notices:
       en: Wild birds and bats are protected in Germany and many other countries. Check your local rules before you remove or treat a nest or roost.
       de: Wildvögel und Fledermäuse sind in Deutschland und vielen anderen Ländern geschützt. Prüfen Sie die Regeln vor Ort, bevor Sie ein Nest oder Quartier entfernen oder behandeln.
   wasp-nest:
-    title: { en: Nests have legal protection, de: Nester stehen unter Schutz }
+    title: { en: Nests are protected in Germany, de: Nester sind in Deutschland geschützt }
     germany:
       en: Destroying a wasp nest needs a reasonable cause, for instance a sting allergy (§ 39 BNatSchG). The rules for hornets, bumblebees and wild bees are stricter, so get the species confirmed before anyone acts.
       de: Ein Wespennest darf nur mit vernünftigem Grund entfernt werden, zum Beispiel bei einer Stichallergie (§ 39 BNatSchG). Für Hornissen, Hummeln und Wildbienen gelten strengere Regeln. Lassen Sie die Art vorher bestätigen.
@@ -106,5 +106,5 @@ notices:
       en: This species is spreading. Check whether your local authority collects sightings.
       de: Diese Art breitet sich aus. Fragen Sie nach, ob Ihre Gemeinde Sichtungen sammelt.
 look_alike_introduction:
-  en: "It could also be this protected species: {name}. Until that is ruled out, its rules apply."
-  de: "Es könnte auch diese geschützte Art sein: {name}. Solange das nicht ausgeschlossen ist, gelten deren Regeln."
+  en: "It could also be this species, which is protected in Germany: {name}. Until that is ruled out, its rules apply."
+  de: "Es könnte auch diese in Deutschland geschützte Art sein: {name}. Solange das nicht ausgeschlossen ist, gelten deren Regeln."

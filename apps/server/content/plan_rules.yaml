@@ -12,15 +12,15 @@ warnings:
     hazards: [sting]
     title: { en: If someone is stung, de: Wenn jemand gestochen wird }
     text:
-      en: Call 112 (911 in North America) for trouble breathing, faintness, a swollen face, or a sting in the mouth.
-      de: Rufen Sie die 112 (in Nordamerika 911) bei Atemnot, Schwindel, geschwollenem Gesicht oder einem Stich im Mund.
+      en: Call 112 (911 in North America) for trouble breathing, faintness, vomiting, a swollen face, a rash away from the sting, or a sting in the mouth. Use an adrenaline pen if you have one on prescription.
+      de: Rufen Sie die 112 (in Nordamerika 911) bei Atemnot, Schwindel, Erbrechen, geschwollenem Gesicht, Ausschlag fern der Stichstelle oder einem Stich im Mund. Verwenden Sie einen verordneten Adrenalin-Pen.
   - id: children-distance
     household: has_small_children
     hazards: [sting, venomous-bite, droppings, irritant-hairs]
     title: { en: Keep children away, de: Kinder fernhalten }
     text:
-      en: Close off the spot until it is dealt with, and do the work while they are elsewhere.
-      de: Sperren Sie die Stelle ab, bis alles erledigt ist, und arbeiten Sie, wenn die Kinder woanders sind.
+      en: Do not let them play at that spot, and do any cleaning or other work while they are elsewhere.
+      de: Lassen Sie Kinder dort nicht spielen. Reinigen und arbeiten Sie nur, wenn sie woanders sind.
   - id: dogs-distance
     household: has_dogs
     hazards: [sting, droppings, irritant-hairs]
@@ -102,8 +102,8 @@ product_notes:
     en: No treatment needed, so there is nothing to buy.
     de: Keine Bekämpfung nötig. Sie müssen nichts kaufen.
   protected:
-    en: Only deterrents and barriers are allowed, and never at an occupied nest or roost.
-    de: Erlaubt sind nur Abwehr und Barrieren, und nie an einem bewohnten Nest oder Quartier.
+    en: Use only deterrents and barriers, and never at an occupied nest or roost.
+    de: Verwenden Sie nur Abwehr und Barrieren, und nie an einem bewohnten Nest oder Quartier.
   uncertain:
     en: The result is not certain, so start by monitoring and leave biocides aside.
     de: Das Ergebnis ist unsicher. Beobachten Sie zunächst und verzichten Sie auf Biozide.
