@@ -7,8 +7,10 @@ name:
 description:
   en: A scent barrier for thresholds and window sills. Wash off the trail first, then apply a thin
     line where the ants come in. It diverts them and leaves the nest as it is.
+    Do not use it on tiny amber ants, which may be pharaoh ants and would spread.
   de: Eine Duftbarriere für Schwellen und Fensterbänke. Erst die Spur abwaschen, dann an der Eintrittsstelle
     dünn auftragen. Sie lenkt die Ameisen um und lässt das Nest bestehen.
+    Nicht bei winzigen gelben Ameisen anwenden, denn Pharaoameisen breiten sich dadurch aus.
 safety_notes:
   en: Not for homes with cats. Keep out of reach of children, and away from eyes, food and flames.
     May cause an allergic skin reaction.

@@ -9,7 +9,7 @@ description:
     and beetles, which chew through bags, use jars.
   de: Ein 11-cm-Clip, der angebrochene Tüten mit Zucker, Müsli und Tierfutter vor Ameisen verschließt.
     Gegen Motten und Käfer, die sich durch Tüten fressen, helfen Gläser.
-pest_ids: [black-garden-ant, pavement-ant, pharaoh-ant]
+pest_ids: [black-garden-ant, pavement-ant]
 variants:
   - id: bag-clip-1
     product_id: bag-clip

@@ -5,10 +5,10 @@ name:
   en: Cedar repellent
   de: Zedernöl-Spray
 description:
-  en: For wardrobes and drawers. The scent discourages egg-laying on clean textiles, but does not
-    kill larvae. Spray the wood, not the clothes, and renew monthly.
-  de: Für Schränke und Schubladen. Der Duft hält von der Eiablage auf sauberen Textilien ab, tötet
-    aber keine Larven. Auf das Holz sprühen, nicht auf die Kleidung, und monatlich erneuern.
+  en: For wardrobes and drawers. The scent may discourage egg-laying on clean textiles, but it
+    fades and will not end an infestation. Spray the wood, not the clothes, and renew monthly.
+  de: Für Schränke und Schubladen. Der Duft kann von der Eiablage auf sauberen Textilien abhalten,
+    verfliegt aber und beendet keinen Befall. Auf das Holz sprühen, nicht auf die Kleidung, und monatlich erneuern.
 safety_notes:
   en: Not for homes with cats. Keep out of reach of children, and away from eyes, food and flames.
     May cause an allergic skin reaction.
@@ -16,7 +16,7 @@ safety_notes:
     und Flammen fernhalten. Kann allergische Hautreaktionen verursachen.
 is_biocide: true
 active_substances: [cedarwood oil]
-pest_ids: [webbing-clothes-moth, case-bearing-clothes-moth, varied-carpet-beetle, fur-beetle, berlin-beetle]
+pest_ids: [webbing-clothes-moth, case-bearing-clothes-moth, varied-carpet-beetle]
 variants:
   - id: cedar-repellent-100
     product_id: cedar-repellent

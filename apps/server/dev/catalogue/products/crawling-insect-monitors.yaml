@@ -12,9 +12,10 @@ description:
 safety_notes:
   en: For indoor use only. Place where children and pets cannot touch the glue.
   de: Nur für Innenräume. So platzieren, dass Kinder und Haustiere den Leim nicht berühren.
-pest_ids: [varied-carpet-beetle, fur-beetle, berlin-beetle, bean-weevil, biscuit-beetle, cigarette-beetle,
-  flour-beetle, grain-weevil, larder-beetle, mealworm-beetle, saw-toothed-grain-beetle, spider-beetle,
-  pharaoh-ant, brown-recluse, cat-flea, case-bearing-clothes-moth, brown-house-moth]
+pest_ids: [varied-carpet-beetle, fur-beetle, berlin-beetle, bean-weevil, biscuit-beetle,
+  cigarette-beetle, flour-beetle, grain-weevil, larder-beetle, mealworm-beetle,
+  saw-toothed-grain-beetle, spider-beetle, pharaoh-ant, brown-recluse, case-bearing-clothes-moth,
+  brown-house-moth]
 variants:
   - id: crawling-insect-monitors-6
     product_id: crawling-insect-monitors

@@ -13,8 +13,7 @@ safety_notes:
   en: Contains a button cell. Keep it away from children, and see a doctor at once if it is swallowed.
   de: Enthält eine Knopfzelle. Von Kindern fernhalten und bei Verschlucken sofort ärztliche Hilfe
     holen.
-pest_ids: [silverfish, long-tailed-silverfish, ghost-silverfish, firebrat, booklouse, flour-mite,
-  house-dust-mite, brown-house-moth]
+pest_ids: [silverfish, ghost-silverfish, booklouse, flour-mite, house-dust-mite, brown-house-moth]
 variants:
   - id: hygrometer-1
     product_id: hygrometer

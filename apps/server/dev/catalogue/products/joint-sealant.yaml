@@ -7,8 +7,10 @@ name:
 description:
   en: White, paintable acrylic for cracks along skirting boards, pipes and window frames. It closes
     hiding places and ways in. The cartridge fits any standard gun.
+    Joints that get wet, such as around a bath, need silicone instead.
   de: Weißes, überstreichbares Acryl für Ritzen an Sockelleisten, Rohren und Fensterrahmen. Es verschließt
     Verstecke und Zugänge. Die Kartusche passt in jede übliche Presse.
+    Für nasse Fugen, etwa an der Wanne, brauchen Sie stattdessen Silikon.
 safety_notes:
   en: Before closing an opening, make sure that no animal is inside. Never block an occupied nest
     or roost.

@@ -10,8 +10,10 @@ description:
   de: Eine Schlagfalle in einer abschließbaren Box, die Finger und Pfoten fernhält. Im Haus an einer
     Wand aufstellen und täglich kontrollieren. Nur für Hausmäuse.
 safety_notes:
-  en: Strong spring. Wear gloves. Do not use against wood mice, shrews or dormice, which are protected.
-  de: Starke Feder. Handschuhe tragen. Nicht gegen die geschützten Waldmäuse, Spitzmäuse oder Bilche
+  en: Strong spring. Wear gloves. Do not use against wood mice, shrews or dormice, which are protected
+    in Germany.
+  de: Starke Feder. Handschuhe tragen. Nicht gegen die in Deutschland geschützten
+    Waldmäuse, Spitzmäuse oder Bilche
     einsetzen.
 pest_ids: [house-mouse]
 variants:

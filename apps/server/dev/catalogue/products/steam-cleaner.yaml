@@ -10,8 +10,10 @@ description:
   de: Heißer Dampf tötet Eier und Larven in Nähten, Ritzen und Polstern. Die Düse langsam führen und
     danach alles trocknen lassen. Mit Fugendüse und Tuchaufsatz.
 safety_notes:
-  en: Risk of scalding. Never point it at people, animals or sockets.
-  de: Verbrühungsgefahr. Nie auf Menschen, Tiere oder Steckdosen richten.
+  en: Risk of scalding. Never point it at people, animals or sockets, or into a
+    bat roost or a bird's nest.
+  de: Verbrühungsgefahr. Nie auf Menschen, Tiere, Steckdosen,
+    Fledermausquartiere oder Vogelnester richten.
 pest_ids: [bed-bug, bat-bug, cat-flea, red-poultry-mite, brown-dog-tick, varied-carpet-beetle, fur-beetle]
 variants:
   - id: steam-cleaner-1

@@ -11,9 +11,9 @@ description:
     durch Stahl. Fest stopfen und mit Dichtstoff abdecken.
 safety_notes:
   en: Before closing an opening, make sure that no animal is inside. Never block an occupied nest
-    or roost.
+    or roost. Keep it away from electrical contacts.
   de: Prüfen Sie vor dem Verschließen, dass kein Tier dahinter ist. Bewohnte Nester und Quartiere
-    nie verschließen.
+    nie verschließen. Von elektrischen Kontakten fernhalten.
 pest_ids: [house-mouse, wood-mouse, bank-vole]
 variants:
   - id: steel-wool-100

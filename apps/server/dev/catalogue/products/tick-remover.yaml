@@ -9,7 +9,7 @@ description:
     and straight. Suitable for people and pets.
   de: Edelstahl mit feinen, gebogenen Spitzen, die selbst Nymphen hautnah fassen. Langsam und gerade
     herausziehen. Für Menschen und Haustiere geeignet.
-pest_ids: [castor-bean-tick, meadow-tick, brown-dog-tick]
+pest_ids: [castor-bean-tick, meadow-tick, brown-dog-tick, pigeon-tick]
 variants:
   - id: tick-remover-1
     product_id: tick-remover

@@ -9,9 +9,9 @@ description:
     out while the window is open and comes off for washing.
   de: Feines Gewebe zum Zuschneiden, das ohne Bohren mit Klettband hält. Es hält fliegende Insekten
     bei offenem Fenster draußen und lässt sich zum Waschen abnehmen.
-pest_ids: [house-mosquito, tiger-mosquito, banded-mosquito, house-fly, blow-fly, fruit-fly, common-wasp,
-  asian-hornet, boxelder-bug, brown-marmorated-stink-bug, harlequin-ladybird, cluster-fly, green-shieldbug,
-  varied-carpet-beetle, fur-beetle, berlin-beetle, larder-beetle]
+pest_ids: [house-mosquito, tiger-mosquito, banded-mosquito, house-fly, blow-fly, common-wasp,
+  asian-hornet, boxelder-bug, brown-marmorated-stink-bug, harlequin-ladybird, cluster-fly,
+  green-shieldbug, varied-carpet-beetle, fur-beetle, berlin-beetle, larder-beetle]
 variants:
   - id: window-screen-100
     product_id: window-screen

@@ -7,8 +7,10 @@ name:
 description:
   en: Galvanised 5 mm mesh, 50 cm wide, for vents, light wells and holes under the eaves. Fit it only
     once the animal has left, and not while it may have young inside.
+    For martens and raccoons, that rules out March to August.
   de: Verzinktes 5-mm-Gitter, 50 cm breit, für Lüftungen, Lichtschächte und Löcher an der Traufe.
     Erst anbringen, wenn das Tier fort ist, und nicht, solange Junge im Versteck sein können.
+    Bei Marder und Waschbär gilt das von März bis August.
 safety_notes:
   en: Before closing an opening, make sure that no animal is inside. Never block an occupied nest
     or roost.

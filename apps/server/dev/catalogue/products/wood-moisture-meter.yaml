@@ -12,7 +12,7 @@ description:
 safety_notes:
   en: Sharp pins. Refit the cap after use.
   de: Scharfe Spitzen. Nach Gebrauch die Kappe aufsetzen.
-pest_ids: [common-furniture-beetle, deathwatch-beetle, house-longhorn, powderpost-beetle, carpenter-ant,
+pest_ids: [common-furniture-beetle, deathwatch-beetle, house-longhorn, carpenter-ant,
   brown-tree-ant, subterranean-termite]
 variants:
   - id: wood-moisture-meter-1

@@ -5,14 +5,14 @@ name:
   en: Yellow sticky cards
   de: Gelbtafeln
 description:
-  en: Push them into the soil of house plants. The colour attracts fungus gnats and winged aphids,
+  en: Push them into the soil of house plants. The colour attracts fungus gnats, thrips and winged aphids,
     and the catch shows which pot needs attention.
-  de: Zum Einstecken in die Erde von Zimmerpflanzen. Die Farbe lockt Trauermücken und geflügelte Blattläuse
+  de: Zum Einstecken in die Erde von Zimmerpflanzen. Die Farbe lockt Trauermücken, Thripse und geflügelte Blattläuse
     an, und der Fang zeigt, welcher Topf betroffen ist.
 safety_notes:
   en: For indoor use only. Place where children and pets cannot touch the glue.
   de: Nur für Innenräume. So platzieren, dass Kinder und Haustiere den Leim nicht berühren.
-pest_ids: [fungus-gnat, aphid]
+pest_ids: [fungus-gnat, aphid, thrips]
 variants:
   - id: yellow-sticky-cards-10
     product_id: yellow-sticky-cards
