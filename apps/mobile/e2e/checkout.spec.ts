@@ -1,3 +1,4 @@
+import { apiUrl } from './support/environment';
 import { expect, expectNoSeriousAccessibilityViolations, test } from './support/fixtures';
 import {
   ACCEPTED_CARD,
@@ -95,6 +96,32 @@ test('a cold start from the return link shows the confirmation', async ({ page }
   await expect(page.getByRole('heading', CONFIRMATION)).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Cart')).toBeVisible();
+});
+
+test('a price that changed before ordering is shown, and nothing is ordered', async ({ page }) => {
+  await openPaymentSheet(page);
+  // The app then holds a total that differs from the server's.
+  await page.route(`${apiUrl}/orders`, (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), expectedTotalCents: 1394 } }),
+  );
+  await getButton(page, 'Order with obligation to pay').click();
+  await expect(page.getByRole('alert')).toContainText('A price has changed');
+  await expect(getButton(page, 'Order with obligation to pay')).toBeEnabled();
+  expect(await fetchOrders(page)).toEqual([]);
+});
+
+test('a changed cart replaces the refused order', async ({ page }) => {
+  await openPaymentSheet(page);
+  await payWithCard(await openProviderPage(page), DECLINED_CARD);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Increase quantity/).click();
+  await openPaymentSheet(page);
+  await payWithCard(await openProviderPage(page), ACCEPTED_CARD);
+  await expect(page.getByRole('heading', CONFIRMATION)).toBeVisible();
+  expect(await fetchOrders(page)).toMatchObject([
+    { status: 'paid', lines: [{ quantity: 2 }] },
+    { status: 'cancelled' },
+  ]);
 });
 
 test('each invalid field shows its error', async ({ page }) => {

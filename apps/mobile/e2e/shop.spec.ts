@@ -1,3 +1,4 @@
+import { apiUrl } from './support/environment';
 import {
   expect,
   expectNoSeriousAccessibilityViolations,
@@ -75,6 +76,25 @@ test('scrolling loads every page, and ends at the legal pages', async ({ page })
   }).toPass();
   await getButton(page, 'Imprint').click();
   await expect(page.getByRole('heading', { name: 'Not published yet' })).toBeVisible();
+});
+
+test('a legal page shows the text that the operator supplied', async ({ page }) => {
+  const content = { markdown: 'Clause', html: '<p>Clause</p>', updatedAt: '2026-05-04T10:00:00Z' };
+  await page.route(`${apiUrl}/legal-pages*`, (route) =>
+    route.fulfill({ json: { items: [{ id: 'terms', title: 'Terms', content }] } }),
+  );
+  await page.goto('/legal/terms');
+  const body = page.frameLocator('iframe').locator('body');
+  await expect(body).toContainText(/Clause\s*Last updated: 4 May 2026/);
+});
+
+test('the grid offers Retry after a server error', async ({ page }) => {
+  await page.route(`${apiUrl}/products*`, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.goto('/shop');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await page.unroute(`${apiUrl}/products*`);
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, /^Silverfish traps/)).toBeVisible();
 });
 
 test('an offer on Home states its 30-day lowest price and opens the product', async ({ page }) => {

@@ -9,6 +9,7 @@ import { Button, Notice, Text, Thumbnail, Touchable } from '@/components/ui';
 import { getMaxQuantity, restoreLine, setQuantity } from '@/lib/cart/actions';
 import type { CartLine } from '@/lib/cart/store';
 import { formatMoney } from '@/lib/format';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { formatVariantSummary } from '@/lib/shop/labels';
 import { spacing } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
@@ -32,7 +33,7 @@ export function CartLineRow({ line, quoteLine }: CartLineRowProps) {
       <Touchable onPress={() => router.push(`/product/${variant.productId}`)} style={styles.item}>
         <Thumbnail url={imageUrl} size={64} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="bodyStrong">{hyphenateName(name)}</Text>
           <Text variant="caption" color="textMuted">
             {formatVariantSummary(variant)}
           </Text>

@@ -125,7 +125,8 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     marginBottom: -spacing.sm,
   },
   link: { justifyContent: 'center' },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BiocideNotice } from '@/components/shop/BiocideNotice';
 import { Text, Thumbnail } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { spacing } from '@/lib/theme';
 
 type ItemRowProps = {
@@ -21,7 +22,7 @@ export function ItemRow({ item, detail, totalCents, children }: ItemRowProps) {
       <View accessible style={styles.row}>
         <Thumbnail url={item.imageUrl} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{item.name}</Text>
+          <Text variant="bodyStrong">{hyphenateName(item.name)}</Text>
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>

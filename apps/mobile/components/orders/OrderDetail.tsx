@@ -33,7 +33,6 @@ export function OrderDetail({ order, refetch }: { order: Order; refetch: () => P
         {trackingNo ? (
           <Card>
             <ListRow
-              icon="barcode-outline"
               title={trackingNo}
               subtitle={t('trackingNumber')}
               trailing={

@@ -18,7 +18,6 @@ export function OrderScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const orderQuery = useOrderQuery(id);
   const paidOrder = useConfirmationStore(({ order }) => (order?.id === id ? order : null));
-  const number = orderQuery.data?.number;
 
   useEffect(() => dismissConfirmation, []);
 
@@ -33,7 +32,7 @@ export function OrderScreen() {
   if (hasErrorCode(orderQuery.error, 'not_found')) return <NotFoundScreen />;
   return (
     <Screen>
-      <StackHeader title={number ? t('number', { number }) : t('title')} />
+      <StackHeader title={t('title')} />
       <QueryState query={orderQuery} skeleton={<OrderSkeleton />}>
         {(order) => <OrderDetail order={order} refetch={orderQuery.refetch} />}
       </QueryState>

@@ -13,6 +13,9 @@ export function OrderSummary({ order }: { order: Order }) {
   return (
     <>
       <View style={styles.status} aria-live="polite">
+        <Text variant="captionStrong" color="textMuted" selectable>
+          {order.number}
+        </Text>
         <Text
           variant="title"
           role="heading"

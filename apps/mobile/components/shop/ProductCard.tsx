@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, GridRow, Picture, Skeleton, Text } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { selectVariant } from '@/lib/shop/variants';
 import { spacing } from '@/lib/theme';
 
@@ -22,7 +23,7 @@ function ProductCard({ product }: { product: Product }) {
       <View style={styles.texts}>
         <View>
           <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-            {product.name}
+            {hyphenateName(product.name)}
           </Text>
           <Text variant="caption" color="textMuted">
             {variant.sizeLabel}

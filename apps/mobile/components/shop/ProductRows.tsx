@@ -15,6 +15,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessage';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { useProductsByIdQuery } from '@/lib/shop/queries';
 import { selectVariant } from '@/lib/shop/variants';
@@ -59,7 +60,7 @@ function ProductRow({ product }: { product: Product }) {
       <View style={styles.row}>
         <Thumbnail url={product.images[0]} size={72} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{product.name}</Text>
+          <Text variant="bodyStrong">{hyphenateName(product.name)}</Text>
           <Text variant="caption" color="textMuted">
             {variant.sizeLabel}
           </Text>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ResultHeader } from '@/components/plan/ResultHeader';
 import { CartButton, Screen, ScreenScroll, Section, Text } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { selectVariant } from '@/lib/shop/variants';
 import { spacing } from '@/lib/theme';
 
@@ -37,7 +38,7 @@ export function ProductView({ product }: { product: Product }) {
         <View style={styles.content} testID="product">
           <View style={styles.title}>
             <Text variant="title" role="heading" android_hyphenationFrequency="normal">
-              {product.name}
+              {hyphenateName(product.name)}
             </Text>
             <Text color="textMuted">{t(`methods.${product.method}`)}</Text>
           </View>

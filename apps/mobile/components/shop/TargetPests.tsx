@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Text, Thumbnail, Touchable } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { usePests } from '@/lib/pests/queries';
 import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
@@ -37,7 +38,7 @@ export function TargetPests({ pestIds }: { pestIds: string[] }) {
               tilt={getPlateTilt(pest)}
               size={44}
             />
-            <Text style={styles.name}>{pest.name}</Text>
+            <Text style={styles.name}>{hyphenateName(pest.name)}</Text>
           </Touchable>
         ))}
       </View>

@@ -7,3 +7,7 @@ test('marks the parts of a long compound', () => {
 test('leaves short words whole', () => {
   expect(hyphenateName('Schwarze Wegameise')).toBe('Schwarze Wegameise');
 });
+
+test('marks the parts of a product name', () => {
+  expect(hyphenateName('Silberfischfallen')).toBe('Silberfisch\u00adfallen');
+});

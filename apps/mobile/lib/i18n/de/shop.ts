@@ -3,7 +3,7 @@ import type { shop as english } from '../en/shop';
 export const shop: typeof english = {
   search: { label: 'Im Shop suchen', placeholder: 'Fallen, Gitter, Gläser' },
   filters: { label: 'Produkte filtern', all: 'Alle', offers: 'Angebote', pest: 'Nach Schädling' },
-  pestSheetTitle: 'Um welches Tier geht es?',
+  pestSheetTitle: 'Welches Tier ist es?',
   noResults: {
     title: 'Keine Produkte gefunden',
     message: 'Versuchen Sie ein anderes Wort oder sehen Sie sich im ganzen Shop um.',
@@ -19,7 +19,7 @@ export const shop: typeof english = {
   soldOut: 'Ausverkauft',
   lowStock: 'Nur noch {{count}} auf Lager',
   lowestPrice: 'Niedrigster Preis der letzten 30 Tage:',
-  lowestPriceShort: '30-Tage-Bestpreis:',
+  lowestPriceShort: '30-Tage-Tiefstpreis:',
   units: {
     '1l': 'l',
     '1kg': 'kg',
