@@ -17,6 +17,16 @@ async function openHistoryWith(page: Page, texts: string[]) {
   for (const text of texts) await createConversation(page, text);
 }
 
+async function swipeLeft(page: Page, rowName: RegExp) {
+  const row = getButton(page, rowName);
+  await row.hover({ position: { x: 300, y: 30 } });
+  const box = await row.boundingBox();
+  if (!box) throw new Error(`The row ${rowName} has no bounding box.`);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 100, box.y + 30, { steps: 10 });
+  await page.mouse.up();
+}
+
 test('the empty history leads to the advisor', async ({ page }) => {
   await page.goto('/history');
   await getButton(page, 'Ask the advisor').click();
@@ -43,17 +53,19 @@ test('scrolling loads older conversations', async ({ page }) => {
   }).toPass();
 });
 
+test('a row opens normally after a cancelled swipe', async ({ page }) => {
+  await openHistoryWith(page, [SILVERFISH_TEXT]);
+  await swipeLeft(page, /^Silverfish/);
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Silverfish/).click();
+  await expect(page).toHaveURL(/\/chat\//);
+});
+
 test('a swipe deletes a conversation and its identification after a confirmation', async ({
   page,
 }) => {
   await openHistoryWith(page, [SILVERFISH_TEXT]);
-  const row = getButton(page, /^Silverfish/);
-  await row.hover({ position: { x: 300, y: 30 } });
-  const box = await row.boundingBox();
-  if (!box) throw new Error('The conversation row has no bounding box.');
-  await page.mouse.down();
-  await page.mouse.move(box.x + 100, box.y + 30, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page, /^Silverfish/);
   await expect(page.getByRole('dialog')).toContainText('“Silverfish” will be deleted');
   await getButton(page, 'Delete').click();
   await expect(page.getByText('No conversations yet')).toBeVisible();

@@ -31,7 +31,8 @@ export function ExportRow() {
           <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
         ) : undefined
       }
-      onPress={isPending ? undefined : () => shareDocument(DATA_EXPORT)}
+      disabled={isPending}
+      onPress={() => shareDocument(DATA_EXPORT)}
     />
   );
 }

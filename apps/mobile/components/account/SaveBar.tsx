@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { ActionBar, Button, ConfirmDialog, Notice } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { goBack } from '@/lib/navigation';
-import { showToast } from '@/lib/toast';
 
 type SaveBarProps = {
   isDirty: boolean;
@@ -24,7 +24,7 @@ export function SaveBar({ isDirty, mutation, onSave }: SaveBarProps) {
 
   useEffect(() => {
     if (!isSuccess) return;
-    showToast(t('form.saved'));
+    AccessibilityInfo.announceForAccessibility(t('form.saved'));
     goBack();
   }, [isSuccess, t]);
 

@@ -15,10 +15,16 @@ type ConversationRowProps = {
   status?: string;
   /** Omits the badge and the chevron, which leaves room for a control beside the row. */
   isCompact?: boolean;
+  disabled?: boolean;
 };
 
 /** A conversation in a list. It opens the chat. */
-export function ConversationRow({ conversation, status, isCompact }: ConversationRowProps) {
+export function ConversationRow({
+  conversation,
+  status,
+  isCompact,
+  disabled,
+}: ConversationRowProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const { id, identification, progress, updatedAt } = conversation;
@@ -45,6 +51,7 @@ export function ConversationRow({ conversation, status, isCompact }: Conversatio
       trailing={
         !isCompact && identification && <ConfidenceBadge band={identification.confidenceBand} />
       }
+      disabled={disabled}
       onPress={() => router.push(`/chat/${id}`)}
     />
   );

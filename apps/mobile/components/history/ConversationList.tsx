@@ -43,7 +43,7 @@ export function ConversationList() {
       )}
       <PagedList<UnsentConversation>
         query={query}
-        items={conversations.length > 0 ? conversations : undefined}
+        items={conversations}
         renderItem={(conversation) => (
           <DeletableRow
             id={conversation.id}
@@ -51,14 +51,18 @@ export function ConversationList() {
             isEditing={isEditing}
             onDelete={() => setConversationToDelete(conversation)}
           >
-            <ConversationRow
-              conversation={conversation}
-              status={
-                unsentConversations.includes(conversation)
-                  ? t('home:conversation.unsent')
-                  : undefined
-              }
-            />
+            {(isSwiping) => (
+              <ConversationRow
+                conversation={conversation}
+                isCompact={isEditing}
+                disabled={isSwiping}
+                status={
+                  unsentConversations.includes(conversation)
+                    ? t('home:conversation.unsent')
+                    : undefined
+                }
+              />
+            )}
           </DeletableRow>
         )}
         emptyState={

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -17,7 +17,8 @@ type DeletableRowProps = {
   /** Shows the delete button, the alternative to the swipe. */
   isEditing: boolean;
   onDelete: () => void;
-  children: ReactNode;
+  /** The content must ignore presses while `isSwiping` is true. */
+  children: (isSwiping: boolean) => ReactNode;
 };
 
 /** A card that calls `onDelete` when it is swiped to the left. */
@@ -31,6 +32,7 @@ export function DeletableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedId, setSwipedId] = useState<string>();
   useEffect(() => swipeableRef.current?.reset(), [id]);
 
   function completeSwipe() {
@@ -46,7 +48,9 @@ export function DeletableRow({
         enabled={!isEditing}
         overshootRight={false}
         rightThreshold={ACTION_WIDTH * 0.75}
+        onSwipeableOpenStartDrag={() => setSwipedId(id)}
         onSwipeableOpen={completeSwipe}
+        onSwipeableClose={() => setSwipedId(undefined)}
         childrenContainerStyle={styles.row}
         renderRightActions={() => (
           <View aria-hidden style={styles.action}>
@@ -57,7 +61,7 @@ export function DeletableRow({
           </View>
         )}
       >
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>{children(swipedId === id)}</View>
         {isEditing && (
           <Touchable aria-label={deleteLabel} onPress={onDelete} style={styles.button}>
             <Icon name="trash-outline" color="danger" />

@@ -25,7 +25,12 @@ type CheckRowProps = {
 export function CheckRow({ kind, title, detail, isChecked, trailing, onPress }: CheckRowProps) {
   const { role, checked, unchecked } = MARKS[kind];
   return (
-    <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={styles.row}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.row, !detail && styles.singleLine]}
+    >
       <LayoutAnimationConfig skipEntering>
         {isChecked ? (
           <Animated.View entering={ZoomIn.duration(160)}>
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  singleLine: { alignItems: 'center' },
   texts: { flex: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
 });

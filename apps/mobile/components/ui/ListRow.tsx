@@ -18,6 +18,7 @@ type ListRowProps = {
   /** Truncates the title and the subtitle, for text that a user wrote. */
   numberOfLines?: number;
   isDestructive?: boolean;
+  disabled?: boolean;
   onPress?: () => void;
 };
 
@@ -29,6 +30,7 @@ export function ListRow({
   trailing,
   numberOfLines,
   isDestructive = false,
+  disabled,
   onPress,
 }: ListRowProps) {
   const rowStyle = [styles.row, Boolean(leading) && styles.rowWithThumbnail];
@@ -55,7 +57,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={rowStyle}>
+    <Touchable disabled={disabled} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );

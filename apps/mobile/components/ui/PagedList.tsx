@@ -10,6 +10,7 @@ import { spacing } from '@/lib/theme';
 
 import { NextPageStatus } from './NextPageStatus';
 import { QueryState } from './QueryState';
+import { ScreenScroll } from './Screen';
 import { ListSkeleton } from './Skeleton';
 
 type PagedListProps<Item> = {
@@ -29,29 +30,27 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const refresh = usePullToRefresh(query.refetch);
-  const { error, isFetching, refetch } = query;
-  const skeleton = (
-    <View style={styles.content}>
-      <ListSkeleton />
-    </View>
-  );
+  if (!items?.length) {
+    return (
+      <ScreenScroll refresh={refresh} contentStyle={styles.content}>
+        <QueryState query={query} skeleton={<ListSkeleton />}>
+          {() => emptyState}
+        </QueryState>
+      </ScreenScroll>
+    );
+  }
   return (
-    <QueryState query={{ data: items, error, isFetching, refetch }} skeleton={skeleton}>
-      {(data) => (
-        <FlashList
-          data={data}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-          onEndReached={() => loadNextPage(query)}
-          // A new item at the top must scroll into view.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListFooterComponent={<NextPageStatus query={query} />}
-          ListEmptyComponent={emptyState}
-          contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom }}
-          {...refresh}
-        />
-      )}
-    </QueryState>
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      onEndReached={() => loadNextPage(query)}
+      // A new item at the top must scroll into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom }}
+      {...refresh}
+    />
   );
 }
 

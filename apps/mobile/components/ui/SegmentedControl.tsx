@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
   },
   selected: { backgroundColor: colors.primary },

@@ -41,7 +41,9 @@ export async function receiveCode(
   const mailCount = (await fetchCodes(page, email)).length;
   await getButton(page, buttonName).click();
   await expect.poll(() => fetchCodes(page, email)).toHaveLength(mailCount + 1);
-  return (await fetchCodes(page, email))[0];
+  const [code] = await fetchCodes(page, email);
+  if (!code) throw new Error(`The newest mail to ${email} has no code.`);
+  return code;
 }
 
 export async function openSignIn(page: Page, email: string): Promise<void> {

@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { ActionBar, Button, FormTextField, ScreenScroll } from '@/components/ui';
 import { requestCode, signIn } from '@/lib/account/authentication';
 import { CODE_LENGTH, createCodeSchema, extractCode } from '@/lib/account/schemas';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { spacing, typography } from '@/lib/theme';
-import { showToast } from '@/lib/toast';
 
 import { StepHeading } from './StepHeading';
 
@@ -24,7 +23,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const showError = (error: Error) => setError('code', { message: getErrorMessage(error) });
   const verification = useMutation({
     mutationFn: signIn,
-    onSuccess: () => showToast(t('signIn.done')),
+    onSuccess: () => AccessibilityInfo.announceForAccessibility(t('signIn.done')),
     onError: showError,
   });
   const resend = useMutation({

@@ -4,7 +4,7 @@ export const account: typeof english = {
   guest: {
     title: 'Verlauf sichern',
     message:
-      'Angemeldet sehen Sie Ihre Pläne und Bestellungen auf jedem Telefon. Alles Bisherige bleibt erhalten.',
+      'Angemeldet sehen Sie Ihre Pläne und Bestellungen auf jedem Handy. Alles Bisherige bleibt erhalten.',
     action: 'Anmelden oder registrieren',
   },
   sections: { preferences: 'Einstellungen', privacy: 'Ihre Daten', legal: 'Rechtliches' },
@@ -12,7 +12,7 @@ export const account: typeof english = {
     title: 'Profil',
     unnamed: 'Ihr Konto',
     name: 'Name',
-    nameHint: 'Freiwillig. Nur Sie und unser Serviceteam sehen ihn.',
+    nameHint: 'Freiwillig',
     nameTooLong: 'Bitte höchstens {{count}} Zeichen.',
     email: 'Ihre Anmeldeadresse',
   },
@@ -27,7 +27,7 @@ export const account: typeof english = {
     },
   },
   addresses: {
-    title: 'Gespeicherte Adressen',
+    title: 'Adressen',
     add: 'Adresse hinzufügen',
     new: 'Neue Adresse',
     edit: 'Adresse bearbeiten',
@@ -72,7 +72,7 @@ export const account: typeof english = {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Ihr Verlauf bleibt in Ihrem Konto. Von diesem Telefon wird er entfernt, ebenso Warenkorb und Erinnerungen.',
+      'Ihr Verlauf bleibt in Ihrem Konto. Von diesem Handy wird er entfernt, ebenso Warenkorb und Erinnerungen.',
     unsentMessage:
       'Einige Nachrichten oder Änderungen wurden noch nicht gesendet und gehen verloren. Der übrige Verlauf bleibt in Ihrem Konto.',
     done: 'Sie sind abgemeldet',
@@ -86,13 +86,13 @@ export const account: typeof english = {
       profile: 'Ihre E-Mail-Adresse, Ihr Name und Ihr Haushalt',
       records: 'Gespeicherte Adressen und Termine',
     },
-    keptTitle: 'Was wir aufbewahren müssen',
+    keptTitle: 'Was bleiben muss',
     kept: 'Bestellungen bleiben ohne Ihr Konto und Ihre E-Mail-Adresse in unserer Buchhaltung. Rechnungen bewahren wir 8 Jahre auf, E-Mails zu Bestellungen 6 Jahre.',
     openOrders:
       'Bezahlte Bestellungen werden noch geliefert, danach löschen wir die Anschrift. Unbezahlte werden storniert.',
     confirmTitle: 'Alles löschen?',
     confirmMessage:
-      'Das geschieht sofort, auf all Ihren Telefonen, und lässt sich nicht rückgängig machen.',
+      'Das geschieht sofort, auf all Ihren Handys, und lässt sich nicht rückgängig machen.',
     confirm: 'Endgültig löschen',
     done: 'Ihr Konto und Ihre Daten wurden gelöscht',
   },

@@ -6,9 +6,9 @@ export const notifications: typeof english = {
     push: 'Bestellungen und Termine',
   },
   title: 'Mitteilungen',
-  notifyOrders: { title: 'Zu Bestellungen', detail: 'Bei Zahlung, Versand und Zustellung' },
-  notifyAppointments: { title: 'Zu Terminen', detail: 'Bei neuen und geänderten Terminen' },
-  denied: 'Mitteilungen von Cranny sind in den Einstellungen Ihres Telefons ausgeschaltet.',
+  notifyOrders: { title: 'Zu Bestellungen', detail: 'Bezahlt, versandt, zugestellt' },
+  notifyAppointments: { title: 'Zu Terminen', detail: 'Neu, geändert, abgesagt' },
+  denied: 'Mitteilungen von Cranny sind in den Einstellungen Ihres Handys ausgeschaltet.',
   unsupported: 'Diese Version von Cranny kann keine Mitteilungen empfangen.',
   unsaved: 'Ihre Auswahl gilt, sobald Cranny erreichbar ist.',
   offer: {

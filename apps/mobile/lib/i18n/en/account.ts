@@ -9,7 +9,7 @@ export const account = {
     title: 'Profile',
     unnamed: 'Your account',
     name: 'Name',
-    nameHint: 'Optional. Only you and our service team see it.',
+    nameHint: 'Optional',
     nameTooLong: 'Use up to {{count}} characters.',
     email: 'You sign in with',
   },
@@ -62,7 +62,7 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your history stays in your account. This phone forgets it, along with your cart and reminders.',
+      'Your history stays in your account. It is removed from this phone, along with your cart and reminders.',
     unsentMessage:
       'Some messages or changes haven’t been sent yet and will be lost. The rest of your history stays in your account.',
     done: 'You’re signed out',

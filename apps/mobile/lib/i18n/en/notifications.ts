@@ -4,10 +4,10 @@ export const notifications = {
     push: 'Orders and appointments',
   },
   title: 'Notifications',
-  notifyOrders: { title: 'Order updates', detail: 'When an order is paid, shipped or delivered' },
+  notifyOrders: { title: 'Order updates', detail: 'Paid, shipped, delivered' },
   notifyAppointments: {
     title: 'Appointment updates',
-    detail: 'When an appointment is made or changed',
+    detail: 'New, changed, cancelled',
   },
   denied: 'Notifications for Cranny are turned off in your phone’s settings.',
   unsupported: 'This version of Cranny can’t receive notifications.',
