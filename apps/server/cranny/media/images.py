@@ -2,12 +2,15 @@
 
 import io
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 from cranny.errors import ApiError, ErrorCode
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_PIXEL_COUNT = 52_000_000
+# Pillow decodes a JPEG at a reduced scale, but holds the other formats in memory at full size.
+MAX_JPEG_PIXEL_COUNT = 52_000_000
+MAX_OTHER_PIXEL_COUNT = 17_000_000
 MAX_EDGE_PIXELS = 1600
 
 
@@ -31,14 +34,24 @@ def normalize_drawing(content: bytes) -> bytes:
 def decode_picture(content: bytes) -> Image.Image:
     try:
         picture: Image.Image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
-        if picture.width * picture.height > MAX_PIXEL_COUNT:
-            raise Image.DecompressionBombError(f"size {picture.size} is too large")
+        check_pixel_count(picture)
         picture.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-        picture = ImageOps.exif_transpose(picture)
+        orientation = picture.getexif().get(ExifTags.Base.Orientation, 1)
         picture = picture.convert("RGBA" if picture.has_transparency_data else "RGB")
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
-        message = f"file must be a complete JPEG, PNG or WebP of at most {MAX_PIXEL_COUNT} pixels."
+        message = (
+            f"file must be a complete JPEG of at most {MAX_JPEG_PIXEL_COUNT} pixels, "
+            f"or a PNG or WebP of at most {MAX_OTHER_PIXEL_COUNT}."
+        )
         raise ApiError(422, ErrorCode.INVALID_IMAGE, message) from error
-    # Pillow copies comments and colour profiles from `info` unless they are removed.
+    # Pillow would copy comments and colour profiles from `info`, and fail on its damaged EXIF tags.
     picture.info.clear()
-    return picture
+    picture.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(picture)
+
+
+def check_pixel_count(picture: Image.Image) -> None:
+    is_jpeg = isinstance(picture, JpegImageFile)
+    max_pixel_count = MAX_JPEG_PIXEL_COUNT if is_jpeg else MAX_OTHER_PIXEL_COUNT
+    if picture.width * picture.height > max_pixel_count:
+        raise Image.DecompressionBombError(f"size {picture.size} is too large")

@@ -14,9 +14,9 @@ def upload_and_download(user, content):
     return user.get(user.upload(content).json["url"]).data
 
 
-def encode_oversized_png():
+def encode_blank_png(edge_pixels):
     output = io.BytesIO()
-    Image.new("1", (9000, 9000)).save(output, "PNG")
+    Image.new("1", (edge_pixels, edge_pixels)).save(output, "PNG")
     return output.getvalue()
 
 
@@ -32,6 +32,20 @@ def test_orientation_is_applied(guest, orientation, marker):
     stored = Image.open(io.BytesIO(upload_and_download(guest, content.getvalue())))
 
     assert stored.convert("L").getpixel(marker) < 50
+
+
+def test_orientation_is_applied_when_another_exif_tag_is_damaged(guest):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.XResolution] = 72.0
+    rational_tag, ascii_tag = bytes.fromhex("011a0005"), bytes.fromhex("011a0002")
+    content = encode_image((40, 20), exif=exif.tobytes().replace(rational_tag, ascii_tag))
+
+    assert Image.open(io.BytesIO(upload_and_download(guest, content))).size == (20, 40)
+
+
+def test_jpeg_of_25_megapixels_is_accepted(guest):
+    assert guest.upload(encode_image((5000, 5000))).status_code == 200
 
 
 def test_metadata_is_removed(guest):
@@ -52,8 +66,8 @@ def test_large_png_becomes_a_jpeg_of_1600_pixels(guest):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"<svg/>", encode_image()[:-2000], encode_oversized_png()],
-    ids=["empty", "not_an_image", "truncated", "decompression_bomb"],
+    [b"", b"<svg/>", encode_image()[:-2000], encode_blank_png(9000), encode_blank_png(5000)],
+    ids=["empty", "not_an_image", "truncated", "decompression_bomb", "png_of_25_megapixels"],
 )
 def test_undecodable_file_is_rejected(guest, content):
     response = guest.upload(content)
