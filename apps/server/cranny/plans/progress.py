@@ -1,6 +1,6 @@
 """Records what the user did and found. Every change can be repeated, as offline phones do."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -70,7 +70,7 @@ def lock_plan(user: User, plan_id: UUID) -> Identification:
 
 def clamp_device_time(device_time: datetime, plan: Plan) -> datetime:
     """Limits a time from a phone, whose clock may be wrong, to the plan's lifetime."""
-    return min(max(device_time, plan.created_at), get_utc_now())
+    return min(max(device_time, plan.created_at), get_utc_now()).astimezone(UTC)
 
 
 def save_progress(user: User, identification: Identification) -> PlanOut:
