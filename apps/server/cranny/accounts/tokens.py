@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select
 
 from cranny.accounts.models import AuthSession, User
 from cranny.database import db
+from cranny.errors import ApiError, ErrorCode
 from cranny.services import get_settings
 
 ALGORITHM = "HS256"
@@ -40,3 +41,10 @@ def find_token_user(token: str, *, lock: bool = False) -> User | None:
     """Returns the token's user. With `lock`, the user cannot be deleted until the commit."""
     statement = LOCKING_USER_STATEMENT if lock else USER_STATEMENT
     return db.session.scalar(statement, {"session_id": decode_session_id(token)})
+
+
+def renew_user_lock(user: User) -> None:
+    """Takes authentication's lock again after a commit. Fails after a merge or a deletion."""
+    statement = select(User.id).filter_by(id=user.id).with_for_update(read=True, key_share=True)
+    if db.session.scalar(statement) is None:
+        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The token was revoked during the request.")

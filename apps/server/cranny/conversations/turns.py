@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from cranny.accounts.models import User
+from cranny.accounts.tokens import renew_user_lock
 from cranny.advisor.types import Context, TextReply, Turn
 from cranny.conversations.evidence import collect_evidence, get_hosted_advisor
 from cranny.conversations.models import Message
@@ -16,7 +17,7 @@ from cranny.localization import LocalizedText
 from cranny.media.service import attach_photos, parse_media_url, record_training_consent
 from cranny.pests.catalogue import get_catalogue
 from cranny.plans.models import Correction
-from cranny.plans.service import get_identification
+from cranny.plans.service import get_identification, reject_identification
 
 MAX_TITLE_LENGTH = 80
 PHOTO_TITLE = LocalizedText(en="Photo", de="Foto")
@@ -40,23 +41,24 @@ def send_message(user: User, conversation_id: UUID, message: MessageIn) -> TurnO
     turn = Turn(message.text)
     is_refused = False
     if media_ids or get_hosted_advisor(user):
-        conversation = get_conversation(user, conversation_id)
+        conversation = get_conversation(user, conversation_id, lock=True)
         if stored_turn := find_stored_turn(user, conversation, message.id, catalogue):
             return stored_turn
         attach_photos(user, media_ids)
+        conversation.media_ids = list(dict.fromkeys([*conversation.media_ids, *media_ids]))
         # Models take up to seconds, during which the request holds no lock and no connection.
         db.session.commit()
         try:
             turn = collect_evidence(user, message.text, media_ids, catalogue)
         except HostedRefusalError:
             is_refused = True
+        renew_user_lock(user)
 
     conversation = get_conversation(user, conversation_id, lock=True)
     if stored_turn := find_stored_turn(user, conversation, message.id, catalogue):
         return stored_turn
     title = " ".join(message.text.split())[:MAX_TITLE_LENGTH] or PHOTO_TITLE.get(user.locale)
     conversation.title = conversation.title or title
-    conversation.media_ids = list(dict.fromkeys([*conversation.media_ids, *media_ids]))
     state, replies = catalogue.advisor.respond(
         conversation.advisor_state, turn, build_context(user)
     )
@@ -93,7 +95,7 @@ def correct_identification(
 
     training_media_ids = identification.media_ids if correction.allows_photo_training else []
     record_training_consent(training_media_ids)
-    identification.status = "rejected"
+    reject_identification(identification)
     db.session.add(
         Correction(
             user_id=user.id,

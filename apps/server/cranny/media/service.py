@@ -8,6 +8,7 @@ import structlog
 from sqlalchemy import or_, select, update
 
 from cranny.accounts.models import User
+from cranny.accounts.tokens import renew_user_lock
 from cranny.database import db, get_utc_now
 from cranny.errors import ApiError, ErrorCode, NotFoundError
 from cranny.media.images import normalize_photo
@@ -40,9 +41,7 @@ def upload_photo(user: User, content: bytes) -> str:
     db.session.add(media)
     db.session.commit()
     # The lock makes an account deletion wait for the file, which it would otherwise miss.
-    statement = select(Media.id).filter_by(id=media.id, user_id=user.id).with_for_update()
-    if db.session.scalar(statement) is None:
-        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The token was revoked during the upload.")
+    renew_user_lock(user)
     get_services().media_storage.save(get_storage_key(media.id), photo)
     db.session.commit()
     return get_media_url(media.id)

@@ -53,6 +53,12 @@ def record_identification(
     return identification
 
 
+def reject_identification(identification: Identification) -> None:
+    """Rejects every result for that pest in the conversation, whose lock the caller holds."""
+    statement = update(Identification).filter_by(plan_id=identification.plan_id)
+    db.session.execute(statement.values(status="rejected"))
+
+
 def create_plan(user: User, conversation_id: UUID, sheet: PestSheet) -> Plan:
     steps = [PlanStep(section="now", **dict(step)) for step in sheet.immediate_steps]
     steps += [PlanStep(section="prevent", **dict(step)) for step in sheet.prevention_steps]

@@ -32,6 +32,16 @@ def test_rejected_result_leaves_the_open_plans(guest):
     assert "silverfish" not in [item["pestId"] for item in open_results]
 
 
+def test_rejecting_an_earlier_result_also_rejects_later_results_for_its_pest(guest):
+    earlier = guest.identify()
+    replies = send_correction(guest, earlier, chosenPestId="silverfish").json["messages"]
+    later_id = replies[0]["identification"]["id"]
+
+    send_correction(guest, earlier)
+
+    assert guest.get(f"/identifications/{later_id}").json["status"] == "rejected"
+
+
 def test_repeated_correction_is_stored_once(app, guest):
     result, correction_id = guest.identify(), create_id()
 
