@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from cranny.accounts.models import User
 from cranny.database import db
@@ -23,7 +24,11 @@ def get_own_order(user: User, order_id: UUID) -> Order:
 def lock_order(order_id: UUID) -> Order:
     """Locks the order until the transaction ends, and reloads it with its dependent rows."""
     order = db.session.get(
-        Order, order_id, with_for_update={"key_share": True}, populate_existing=True
+        Order,
+        order_id,
+        options=[selectinload(Order.payments)],
+        with_for_update={"key_share": True},
+        populate_existing=True,
     )
     if order is None:
         raise NotFoundError("order", order_id)

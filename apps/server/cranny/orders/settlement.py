@@ -45,9 +45,7 @@ def refresh_payment(payment_id: UUID) -> None:
     payment = db.session.get(Payment, payment_id)
     if payment is None:
         return
-    order = lock_order(payment.order_id)
-    db.session.refresh(payment)
-    sync_payment(order, payment)
+    sync_payment(lock_order(payment.order_id), payment)
     db.session.commit()
 
 
