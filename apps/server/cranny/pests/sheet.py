@@ -2,7 +2,7 @@
 
 from typing import Literal, Self
 
-from pydantic import Field, PositiveFloat, PositiveInt, model_validator
+from pydantic import Field, PositiveFloat, PositiveInt, field_validator, model_validator
 
 from cranny.content_files import ContentModel, Slug
 from cranny.localization import LocalizedTerms, LocalizedText, NonEmptyText
@@ -50,6 +50,13 @@ class FollowUp(ContentModel):
     escalate_after_days: PositiveInt = Field(description="Days after which to call a professional.")
     instruction: LocalizedText = Field(description="What to count, and where.")
     next_step: LocalizedText = Field(description="What to try when the counts do not fall.")
+
+    @field_validator("check_days")
+    @classmethod
+    def check_ascending(cls, check_days: list[int]) -> list[int]:
+        if check_days != sorted(set(check_days)):
+            raise ValueError(f"check_days must be ascending and distinct, got {check_days}")
+        return check_days
 
 
 class PestSheet(ContentModel):

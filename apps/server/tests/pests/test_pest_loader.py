@@ -43,3 +43,8 @@ def test_invalid_value_is_reported_with_file_and_field(load_changed_sheet):
 def test_unknown_look_alike_is_reported_with_file_and_field(load_changed_sheet):
     with pytest.raises(ContentError, match=r"silverfish\.yaml: look_alikes: .*'dragon'"):
         load_changed_sheet("pest_id: firebrat", "pest_id: dragon")
+
+
+def test_check_days_out_of_order_are_reported(load_changed_sheet):
+    with pytest.raises(ContentError, match=r"follow_up\.check_days: .*ascending"):
+        load_changed_sheet("check_days: [", "check_days: [900, ")
