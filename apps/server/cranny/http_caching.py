@@ -1,11 +1,14 @@
-"""Conditional responses for content lists."""
+"""Responses that clients may cache: content lists and immutable files."""
 
 import hashlib
+import io
 from dataclasses import dataclass
 
-from flask import Response, request
+from flask import Response, request, send_file
 
 from cranny.schemas import ApiModel
+
+ONE_YEAR_SECONDS = 365 * 24 * 60 * 60
 
 
 @dataclass(frozen=True)
@@ -26,4 +29,11 @@ def create_conditional_response(content: TaggedJson) -> Response:
     response.cache_control.private = True
     response.cache_control.no_cache = True
     response.make_conditional(request)
+    return response
+
+
+def create_immutable_response(content: bytes, content_type: str) -> Response:
+    """Returns a public file whose URL changes with its content."""
+    response = send_file(io.BytesIO(content), content_type, max_age=ONE_YEAR_SECONDS)
+    response.cache_control.immutable = True
     return response

@@ -1,16 +1,15 @@
 """The fake provider's hosted card page, and routes that stand in for the warehouse."""
 
 import re
-from decimal import Decimal
 from typing import cast
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from babel.numbers import format_currency
 from flask import redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from cranny.errors import NotFoundError
+from cranny.localization import format_price
 from cranny.orders.fulfilment import deliver_order, ship_order
 from cranny.orders.settlement import refresh_payment
 from cranny.services import get_services
@@ -43,7 +42,7 @@ def show_card_page(session_id: str) -> ResponseReturnValue:
     page = render_template(
         "card_page.html",
         payment=payment,
-        amount=format_currency(Decimal(payment.amount_cents) / 100, "EUR", locale=payment.locale),
+        amount=format_price(payment.amount_cents, payment.locale),
         card_number=card_number,
         has_error=has_error,
         accepted_card=ACCEPTED_CARD,

@@ -72,6 +72,10 @@ class TermsForm(Form):
     de = LinesField("German, one a line", render_kw={"rows": 4})
 
 
+def create_id_field() -> Any:
+    return StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+
+
 def create_title_field(label: str) -> Any:
     return FormField(TitleForm, label)
 

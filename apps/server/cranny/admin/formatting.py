@@ -2,10 +2,10 @@
 
 from datetime import datetime
 
-from babel.numbers import format_currency
 from markupsafe import Markup
 
 from cranny.assets.service import get_asset_url
+from cranny.localization import format_price
 from cranny.services import get_settings
 
 
@@ -18,7 +18,7 @@ def format_label(identifier: str) -> str:
 
 
 def format_euros(cents: int | None) -> str:
-    return "" if cents is None else format_currency(cents / 100, "EUR", locale="en")
+    return "" if cents is None else format_price(cents, "en")
 
 
 def format_link(url: str, text: str) -> Markup:

@@ -1,14 +1,11 @@
-import io
-
 from apiflask import APIBlueprint, FileSchema
-from flask import Response, send_file
+from flask import Response
 from pydantic import Field
 
 from cranny.assets.service import PICTURE_WIDTHS, render_asset
+from cranny.http_caching import create_immutable_response
 from cranny.rate_limits import limiter
 from cranny.schemas import ApiModel
-
-ONE_YEAR_SECONDS = 365 * 24 * 60 * 60
 
 blueprint = APIBlueprint("assets", __name__)
 
@@ -23,6 +20,4 @@ class AssetQuery(ApiModel):
 @limiter.exempt
 def get_asset(asset_id: str, query_data: AssetQuery) -> Response:
     content, content_type = render_asset(asset_id, query_data.width)
-    response = send_file(io.BytesIO(content), content_type, max_age=ONE_YEAR_SECONDS)
-    response.cache_control.immutable = True
-    return response
+    return create_immutable_response(content, content_type)

@@ -1,13 +1,10 @@
-import io
-
 from apiflask import APIBlueprint, FileSchema
-from flask import Response, send_file
+from flask import Response
 
 from cranny.accounts.authentication import auth, get_current_user
-from cranny.assets.routes import ONE_YEAR_SECONDS
 from cranny.guides import ebooks, service
 from cranny.guides.schemas import ArticleListOut
-from cranny.http_caching import create_conditional_response
+from cranny.http_caching import create_conditional_response, create_immutable_response
 
 blueprint = APIBlueprint("guides", __name__)
 
@@ -23,6 +20,4 @@ def list_articles() -> Response:
 @blueprint.output(FileSchema(), content_type="application/pdf")
 def download_ebook(file_id: str) -> Response:
     content = ebooks.get_pdf(file_id)
-    response = send_file(io.BytesIO(content), "application/pdf", max_age=ONE_YEAR_SECONDS)
-    response.cache_control.immutable = True
-    return response
+    return create_immutable_response(content, "application/pdf")

@@ -1,17 +1,16 @@
 """Queues order mail in the caller's transaction. A template's first line is the subject."""
 
-from decimal import Decimal
 from functools import partial
 from pathlib import Path
 from typing import Any
 
 from babel.dates import format_datetime, get_timezone
-from babel.numbers import format_currency, format_decimal
+from babel.numbers import format_decimal
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from cranny.database import db, get_utc_now
 from cranny.legal.service import list_legal_pages
-from cranny.localization import Locale
+from cranny.localization import BABEL_LOCALES, format_price
 from cranny.notifications.outbox import queue_mail
 from cranny.orders.archive import calculate_deletion_date
 from cranny.orders.models import ArchivedMail, ArchivedMailKind, Order, Withdrawal
@@ -20,7 +19,6 @@ from cranny.shop.presenter import get_country_name
 from cranny.shop.shipping import SHIPPING_COUNTRIES
 
 SHOP_TIME_ZONE = get_timezone("Europe/Berlin")
-BABEL_LOCALES: dict[Locale, str] = {"en": "en_GB", "de": "de_DE"}
 TEMPLATES = Environment(
     loader=FileSystemLoader(Path(__file__).parent / "templates" / "mail"),
     undefined=StrictUndefined,
@@ -33,7 +31,7 @@ def render_mail(template_name: str, order: Order, **values: Any) -> tuple[str, s
     locale = BABEL_LOCALES[order.locale]
     text = TEMPLATES.get_template(f"{order.locale}/{template_name}.txt").render(
         order=present_order(order, order.locale),
-        format_price=lambda cents: format_currency(Decimal(cents) / 100, "EUR", locale=locale),
+        format_price=partial(format_price, locale=order.locale),
         format_time=partial(format_datetime, format="long", tzinfo=SHOP_TIME_ZONE, locale=locale),
         format_number=partial(format_decimal, locale=locale),
         get_country_name=partial(get_country_name, locale=order.locale),

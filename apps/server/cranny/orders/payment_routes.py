@@ -12,7 +12,7 @@ from cranny.payments.interface import InvalidWebhookError
 from cranny.rate_limits import limiter
 from cranny.services import get_services
 
-PAGE_HEADERS = {"Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'"}
+PAGE_HEADERS = {"Content-Security-Policy": "default-src 'none'; style-src 'self' 'unsafe-inline'"}
 
 blueprint = APIBlueprint("payments", __name__, enable_openapi=False, template_folder="templates")
 

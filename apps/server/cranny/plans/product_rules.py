@@ -8,13 +8,11 @@ from cranny.accounts.household import Household
 from cranny.localization import LocalizedText
 from cranny.pests.sheet import PestSheet
 from cranny.plans.rules import PLAN_RULES, ProductNoteId, WarningRule
-from cranny.shop.models import ProductMethod
+from cranny.shop.models import CHEMICAL_METHODS, NON_LETHAL_METHODS, ProductMethod
 from cranny.shop.recommendations import LinkedProduct
 
 MAX_PRODUCT_COUNT = 5
 METHOD_ORDER = get_args(ProductMethod)
-NON_LETHAL_METHODS = {"exclusion", "deterrent", "repellent"}
-CHEMICAL_METHODS = {"repellent", "insecticide"}
 
 
 @dataclass(frozen=True)

@@ -15,7 +15,7 @@ from cranny.assets.service import render_picture
 from cranny.content_files import CONTENT_DIRECTORY, read_content_file
 from cranny.conversations.models import Message
 from cranny.database import db, get_utc_now
-from cranny.localization import Locale, LocalizedText
+from cranny.localization import BABEL_LOCALES, Locale, LocalizedText
 from cranny.media.service import load_photo, parse_media_url
 from cranny.pests.models import Pest
 from cranny.plans.schemas import ResultOut
@@ -27,7 +27,6 @@ PLATE_WIDTH = 512
 LABELS = read_content_file(
     CONTENT_DIRECTORY / "report_labels.yaml", RootModel[dict[str, LocalizedText]]
 ).root
-BABEL_LOCALES: dict[Locale, str] = {"en": "en_GB", "de": "de_DE"}
 
 
 def render_report(user: User, identification_id: UUID, time_zone: tzinfo) -> bytes:

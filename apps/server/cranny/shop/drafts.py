@@ -9,7 +9,7 @@ from cranny.content_files import ContentModel, Slug
 from cranny.localization import LocalizedText, NonEmptyText
 from cranny.schemas import CountryCode
 from cranny.shop.biocides import find_banned_claims
-from cranny.shop.models import ProductMethod
+from cranny.shop.models import CHEMICAL_METHODS, ProductMethod
 from cranny.shop.pricing import BASE_PRICE_QUANTITIES, BasePriceUnit, ContentUnit
 
 PriceCents = Annotated[int, Field(ge=1, le=1_000_000)]
@@ -34,7 +34,7 @@ class ProductDraft(ContentModel):
 
     @model_validator(mode="after")
     def check_biocide_rules(self) -> Self:
-        if self.method in {"repellent", "insecticide"} and not self.is_biocide:
+        if self.method in CHEMICAL_METHODS and not self.is_biocide:
             raise ValueError(f"is_biocide must be true for method {self.method}")
         if self.method == "insecticide" and not self.requires_sales_consultation:
             raise ValueError("requires_sales_consultation must be true for method insecticide")

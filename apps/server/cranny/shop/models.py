@@ -22,6 +22,8 @@ ProductMethod = Literal[
     "repellent",
     "insecticide",
 ]
+NON_LETHAL_METHODS: set[ProductMethod] = {"exclusion", "deterrent", "repellent"}
+CHEMICAL_METHODS: set[ProductMethod] = {"repellent", "insecticide"}
 
 
 class Product(Base):

@@ -11,8 +11,7 @@ from cranny.errors import NotFoundError
 from cranny.http_caching import TaggedJson, serialize_with_etag
 from cranny.localization import Locale
 from cranny.pests.catalogue import get_catalogue
-from cranny.plans.product_rules import NON_LETHAL_METHODS
-from cranny.shop.models import Product, Variant
+from cranny.shop.models import NON_LETHAL_METHODS, Product, Variant
 from cranny.shop.presenter import present_product
 from cranny.shop.schemas import ProductListOut, ProductOut, ProductQuery
 from cranny.shop.search import build_search_conditions

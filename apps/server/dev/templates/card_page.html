@@ -23,15 +23,15 @@
   .summary strong { display: block; margin: 4px 0 20px; color: #cdee6e; font-size: 40px; line-height: 48px; }
   .summary span { display: block; font-size: 15px; overflow-wrap: anywhere; }
   label, h2 { display: block; margin: 0 0 8px; font-size: 15px; font-weight: 600; }
-  h2 { margin-top: 28px; color: var(--muted); }
+  h2 { margin-top: 28px; color: var(--text-muted); }
   input, .card { width: 100%; padding: 14px 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--surface); color: inherit; font: inherit; }
-  input { border-color: var(--muted); }
+  input { border-color: var(--text-muted); }
   input[aria-invalid] { border-color: var(--danger); }
   #error { color: var(--danger); font-size: 15px; }
   form .button { margin-top: 16px; }
   .card { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 12px; margin-bottom: 8px; font-size: 15px; cursor: pointer; }
   .card:active { opacity: 0.7; }
-  .back { display: block; padding: 12px; color: var(--muted); text-align: center; }
+  .back { display: block; padding: 12px; color: var(--text-muted); text-align: center; }
 </style>
 {% endblock %}
 {% block content %}

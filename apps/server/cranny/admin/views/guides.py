@@ -2,11 +2,12 @@ from flask import url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from flask_wtf.file import FileField, FileRequired
-from wtforms import BooleanField, DateField, FormField, SelectChoice, SelectField, StringField
+from wtforms import BooleanField, DateField, FormField, SelectChoice, SelectField
 
 from cranny.admin.fields import (
     ChoicesField,
     MarkdownForm,
+    create_id_field,
     create_paragraph_field,
     create_title_field,
     list_pest_choices,
@@ -44,7 +45,7 @@ class GuideForm(BackOfficeForm):
 
 
 class NewGuideForm(GuideForm):
-    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+    id = create_id_field()
     cover = FileField("Cover", [FileRequired()], description=COVER_HINT)
 
 

@@ -1,9 +1,8 @@
 from flask import url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
-from wtforms import StringField
 
-from cranny.admin.fields import is_blank, omit_blank
+from cranny.admin.fields import create_id_field, is_blank, omit_blank
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
 from cranny.admin.formatting import format_asset_thumbnail, format_label, format_link
 from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
@@ -20,7 +19,7 @@ ROW_FIELDS = ("immediate_steps", "prevention_steps", "look_alikes")
 
 
 class NewPestForm(PestForm):
-    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+    id = create_id_field()
 
 
 def save_pest(values: FormValues, stored_profile: SpeciesProfile) -> None:

@@ -8,6 +8,7 @@ from cranny.admin.fields import (
     ChoicesField,
     LinesField,
     ParagraphField,
+    create_id_field,
     create_paragraph_field,
     create_title_field,
     list_literal_choices,
@@ -53,7 +54,7 @@ class ProductForm(BackOfficeForm):
 
 
 class NewProductForm(ProductForm):
-    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+    id = create_id_field()
 
 
 def save_product_values(values: FormValues) -> None:

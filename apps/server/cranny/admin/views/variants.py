@@ -1,10 +1,10 @@
 from flask import url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
-from wtforms import BooleanField, DecimalField, IntegerField, SelectField, StringField
+from wtforms import BooleanField, DecimalField, IntegerField, SelectField
 from wtforms.validators import InputRequired
 
-from cranny.admin.fields import EuroField, create_title_field, list_literal_choices
+from cranny.admin.fields import EuroField, create_id_field, create_title_field, list_literal_choices
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
 from cranny.admin.formatting import format_euros, format_link
 from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
@@ -29,7 +29,7 @@ class VariantForm(BackOfficeForm):
 
 
 class NewVariantForm(VariantForm):
-    id = StringField("Id", description="Lower case with hyphens. It cannot be changed later.")
+    id = create_id_field()
 
 
 class StockForm(BackOfficeForm):

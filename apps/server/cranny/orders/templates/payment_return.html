@@ -5,7 +5,7 @@
 <meta http-equiv="refresh" content="0; url={{ page.app_url }}" />
 <style>
   main { padding-top: 22vh; text-align: center; }
-  svg { width: 72px; margin-bottom: 16px; fill: none; stroke: var(--muted); stroke-width: 3; stroke-linecap: round; stroke-linejoin: round; }
+  svg { width: 72px; margin-bottom: 16px; fill: none; stroke: var(--text-muted); stroke-width: 3; stroke-linecap: round; stroke-linejoin: round; }
   .paid { stroke: var(--success); }
   .payment_failed { stroke: var(--danger); }
 </style>
