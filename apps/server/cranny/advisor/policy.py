@@ -13,7 +13,7 @@ from cranny.advisor.belief import (
     get_band,
 )
 from cranny.advisor.bites import build_bites_reply, has_unexplained_bites, may_have_seen_animal
-from cranny.advisor.description import count_clues, has_shape_clue, has_specific_clue
+from cranny.advisor.description import count_clues, has_shape_clue, list_traits_in_groups
 from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.hypotheses import Hypothesis
 from cranny.advisor.questions import QuestionBank
@@ -26,8 +26,8 @@ Outcome = tuple[ConversationState, list[Reply]]
 
 MAX_QUESTION_COUNT = 3
 _MAX_OPTIONAL_QUESTION_COUNT = 2
-_MIN_CONFIDENCE_BY_CLUE_COUNT = (math.inf, math.inf, 0.85, 0.7, MEDIUM_CONFIDENCE)
-"""What a first message needs for a result. A specific clue adds one to the count."""
+_MIN_CONFIDENCE_BY_CLUE_COUNT = (math.inf, math.inf, 0.85, 0.65, MEDIUM_CONFIDENCE)
+"""What a first message needs for a result. An animal in a setting counts one clue more."""
 _MIN_UNLISTED_CONFIDENCE = 0.65
 _MIN_COSTLY_CONFIDENCE = 0.08
 
@@ -165,12 +165,12 @@ def _is_conclusive(state: ConversationState, confidence: float) -> bool:
     if state.photo_log_ratios or state.description.asserted_names:
         return confidence >= MEDIUM_CONFIDENCE
     # A vague first message gets a question even when one species happens to lead.
-    is_specific = has_specific_clue(state.description)
-    clue_count = count_clues(state.description) + is_specific
-    return (
-        confidence
-        >= _MIN_CONFIDENCE_BY_CLUE_COUNT[min(clue_count, len(_MIN_CONFIDENCE_BY_CLUE_COUNT) - 1)]
-    )
+    description = state.description
+    has_animal = list_traits_in_groups(description, ["kind", "body", "behaviour"])
+    has_setting = list_traits_in_groups(description, ["place", "host", "sign"])
+    clue_count = count_clues(description) + bool(has_animal and has_setting)
+    thresholds = _MIN_CONFIDENCE_BY_CLUE_COUNT
+    return confidence >= thresholds[min(clue_count, len(thresholds) - 1)]
 
 
 def _select_introduction(state: ConversationState) -> str:

@@ -136,6 +136,7 @@ def test_choosing_an_unknown_pest_fails(chat):
         ("Hello", "Hello!"),
         ("thank you", "Glad to help"),
         ("who won the cup final?", "I can only help"),
+        ("is there a flea market on Sunday?", "I can only help"),
         ("Wie spät ist es in Tokio?", "I can only help"),
     ],
 )

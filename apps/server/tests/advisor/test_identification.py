@@ -46,6 +46,8 @@ def test_wasp_nest_gets_a_result_with_the_nest_notice(chat, sheets, text):
     [
         "a beetle",
         "a bug",
+        "tiny black flying bugs",
+        "my sweater has a hole",
         "something is in my flat",
         "small brown bug in the kitchen",
         "Käfer in der Wohnung",

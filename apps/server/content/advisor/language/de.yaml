@@ -31,6 +31,7 @@ neutral_phrases: >-
   guten Abend, guten Morgen, gute Nacht, rund um, so groß, Wohnung, Wohnzimmertisch, Erdgeschoss,
   Stockwerk, im ersten Stock, im zweiten Stock, im dritten Stock, Fußboden, Hausflur, schnelle Hilfe,
   Tierarzt, Steuererklärung, Flugzeug, Flug nach, eingebaut,
+  Flohmarkt, Maulwurfkuchen, Ohrwurm von, Sendung mit der Maus, Mauspad, Laus über die Leber,
   Klebefalle, Essigfalle, Backpulver, Kammerjäger, Oberfläche, Gelbtafel, Gelbsticker, Wintergarten
 exact_endings: ""
 exact_words: >-

@@ -42,6 +42,9 @@ neutral_phrases: >-
   white sheets, brown sugar, brown rice, white rice, white flour, clear what, sounds like,
   it sounds, in case, thank you, good morning, good evening, last night, take photos, these photos,
   it leaves, and leaves little, leaves a, they leave, leave, leaving, tick off, spring cleaning, runs away, it runs, shed some,
+  flea market, baseball bat, cricket bat, cricket match, cricket score, won the cricket, play cricket,
+  tick the box, tick box, mole on my arm, mole on my back, mole on my face, mole on my skin,
+  sonic the hedgehog, spider man, mouse pad, mickey mouse, as a pet,
   quick question, baking soda, baking powder, sticky trap, sticky card, yellow sticky, sticky tape,
   vinegar trap, ground floor, a minute, minutes, turn up, a side, like this, would like, id like, for a while,
   for a week, for a month
