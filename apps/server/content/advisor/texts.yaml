@@ -84,17 +84,18 @@ unlisted-unknown:
 bites-unexplained:
   en: >-
     That sounds wearing. Bites and itching alone cannot tell anyone which animal it is, or whether
-    it is one, so an insecticide is unlikely to help and may irritate your skin. Put sticky traps by
-    the bed for two weeks, check the mattress seams for black dots, and send me a photo of anything
-    you find. Please see a doctor as well: many causes can be treated. Do you have pets or a bird's
-    nest nearby, have you travelled lately, and is anyone else affected?
+    it is one, so an insecticide is unlikely to help and may make the itching worse. Leave a few
+    sticky traps around the bed for a fortnight, check the mattress seams for black dots, and
+    photograph whatever turns up. A doctor should look at your skin too, because most causes are
+    treatable. Do you have pets or a bird's nest nearby, have you travelled lately, and is anyone
+    else affected?
   de: >-
     Das klingt belastend. An Stichen und Juckreiz allein kann niemand erkennen, ob und welches Tier
-    dahintersteckt. Ein Insektizid hilft deshalb kaum und kann die Haut reizen. Stellen Sie zwei
-    Wochen Klebefallen ans Bett, suchen Sie die Matratzennähte nach schwarzen Punkten ab und
-    schicken Sie mir ein Foto von jedem Fund. Bitte lassen Sie sich auch ärztlich untersuchen: Viele
-    Ursachen sind gut behandelbar. Haben Sie Haustiere oder ein Vogelnest in der Nähe, waren Sie
-    verreist, und ist noch jemand betroffen?
+    dahintersteckt. Ein Insektizid hilft deshalb kaum und kann die Haut reizen. Lassen Sie 14 Tage
+    einige Klebefallen ums Bett stehen, suchen Sie die Matratzennähte nach schwarzen Punkten ab und
+    fotografieren Sie alles, was auftaucht. Zeigen Sie die Haut außerdem in einer Arztpraxis, denn
+    die meisten Ursachen sind behandelbar. Haben Sie Haustiere oder ein Vogelnest in der Nähe, waren
+    Sie verreist, und ist noch jemand betroffen?
 bites-repeated:
   en: >-
     Without a find I cannot name an animal or recommend an insecticide. Keep the sticky traps out

@@ -28,8 +28,9 @@ rules:
     services: [emergency]
     text: &sting-reaction
       en: >-
-        This could be an emergency. Call {emergency_number} now. Use the adrenaline pen if one was
-        prescribed. Sit up if breathing is hard; lie down with raised legs if faint. Do not walk or
+        This could be an emergency. Call {emergency_number} now. If there is an adrenaline pen, use it.
+        Someone who is short of breath should sit up; someone who feels faint should lie with legs raised.
+        Do not walk or
         drive. If the person is unconscious, use the recovery position, and start chest compressions
         if they are not breathing normally.
       de: >-
@@ -145,8 +146,9 @@ rules:
     is_emergency: false
     text:
       en: >-
-        If the tick is attached, remove it first. Grip it right at the skin with fine tweezers or a
-        tick card, pull slowly without twisting or squeezing, then disinfect. Use no oil, glue or nail
+        If the tick is attached, remove it first. Take pointed tweezers or a tick card, catch it as
+        close to the skin as you can, and draw it straight out. Do not turn or crush it. Disinfect the spot.
+        Use no oil, glue or nail
         varnish. See a doctor for a red ring or a fever in the next six weeks.
       de: >-
         Wenn die Zecke festsitzt, entfernen Sie sie zuerst. Mit einer feinen Pinzette oder Zeckenkarte
