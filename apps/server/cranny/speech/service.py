@@ -3,6 +3,7 @@
 import structlog
 
 from cranny.accounts.models import User
+from cranny.database import db
 from cranny.errors import ApiError, ErrorCode
 from cranny.services import get_services
 from cranny.speech.interface import (
@@ -24,6 +25,8 @@ def transcribe_recording(user: User, audio: bytes) -> str:
             ErrorCode.UNSUPPORTED_LANGUAGE,
             f"No speech model that this user may use covers the locale {user.locale!r}.",
         )
+    # Models take up to seconds, during which the request holds no lock and no connection.
+    db.session.commit()
     for transcriber in transcribers:
         try:
             return transcriber.transcribe(audio, user.locale)

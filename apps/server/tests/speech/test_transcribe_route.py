@@ -1,5 +1,6 @@
 import pytest
 
+from cranny.database import db
 from cranny.speech.interface import TranscriberUnavailableError
 from tests.api_client import get_error_code
 from tests.speech.recordings import DICTATION, encode_audio, generate_silence, generate_tone
@@ -21,6 +22,14 @@ class UnavailableHostedTranscriber:
         raise TranscriberUnavailableError("hosted transcription failed with TimeoutError")
 
 
+class ConnectionCountingTranscriber:
+    languages = ("en",)
+
+    def transcribe(self, audio, locale):
+        self.connection_count = db.engine.pool.checkedout()
+        return "a beetle"
+
+
 def upload_recording(guest, audio=DICTATION):
     return guest.upload(audio, "/transcribe")
 
@@ -32,6 +41,15 @@ def give_consent(guest):
 
 def test_returns_the_transcript(guest):
     assert "silver insects in the bathroom" in upload_recording(guest).json["text"]
+
+
+def test_holds_no_database_connection_while_transcribing(guest, replace_services):
+    transcriber = ConnectionCountingTranscriber()
+    replace_services(transcriber=transcriber)
+
+    upload_recording(guest)
+
+    assert transcriber.connection_count == 0
 
 
 def test_requires_a_token(client):
