@@ -1,6 +1,7 @@
 /** A stand-in for expo-file-system. `fileSizes` maps the URI of each existing file to its size. */
 export const fileSizes = new Map<string, number>();
 export const upload = jest.fn();
+export const downloadFileAsync = jest.fn();
 export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 export const UploadType = { MULTIPART: 1 };
 
@@ -19,6 +20,8 @@ export class Directory {
 }
 
 export class File {
+  static downloadFileAsync = downloadFileAsync;
+
   readonly uri: string;
 
   constructor(...parts: (string | { uri: string })[]) {
@@ -27,6 +30,10 @@ export class File {
 
   get exists() {
     return fileSizes.has(this.uri);
+  }
+
+  get contentUri() {
+    return this.uri.replace('file://', 'content://');
   }
 
   get size() {

@@ -1,10 +1,12 @@
-import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { DocumentDirectory, Documents } from '../types';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function getDirectory(name: DocumentDirectory): Directory {
   return new Directory(name === 'exports' ? Paths.cache : Paths.document, name);
@@ -12,6 +14,21 @@ function getDirectory(name: DocumentDirectory): Directory {
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+async function openInAndroidViewer(uri: string, mimeType: string): Promise<void> {
+  try {
+    await startActivityAsync('android.intent.action.VIEW', {
+      // Another app can read the file only through a content URI.
+      data: new File(uri).contentUri,
+      type: mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } catch (error) {
+    // The launcher rejects a second tap with this code, and a phone without a viewer with another.
+    const isAlreadyOpen = (error as { code?: string }).code === 'E_ACTIVITY_ALREADY_STARTED';
+    if (!isAlreadyOpen) await shareAsync(uri, { mimeType });
+  }
 }
 
 export const documents: Documents = {
@@ -36,17 +53,8 @@ export const documents: Documents = {
   remove: async (directory, name) => deleteIfExists(new File(getDirectory(directory), name)),
   clear: async (directory) => deleteIfExists(getDirectory(directory)),
   readBase64: (uri) => new File(uri).base64(),
-  async open(uri, mimeType) {
-    // Another Android app can read the file only through a content URI.
-    const viewerUri = Platform.OS === 'android' ? new File(uri).contentUri : uri;
-    try {
-      await viewDocument({ uri: viewerUri, mimeType, grantPermissions: 'read' });
-    } catch (error) {
-      const hasNoViewer =
-        isErrorWithCode(error) && error.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE;
-      if (!hasNoViewer) throw error;
-      await shareAsync(uri, { mimeType });
-    }
-  },
+  // On iOS, the share sheet previews the file and offers Books and the other viewers.
+  open: (uri, mimeType) =>
+    Platform.OS === 'android' ? openInAndroidViewer(uri, mimeType) : shareAsync(uri, { mimeType }),
   share: (uri, mimeType) => shareAsync(uri, { mimeType }),
 };
