@@ -9,6 +9,8 @@ from typing import Any
 import typst
 from font_hanken_grotesk import font_directory
 
+from cranny.native_limits import release_freed_memory
+
 FONTS = typst.Fonts(include_system_fonts=False, font_paths=[font_directory])
 ONE_INCH_SVG_TEMPLATE = b"""
 #set page(width: auto, height: auto, margin: 0pt, fill: none)
@@ -16,6 +18,7 @@ ONE_INCH_SVG_TEMPLATE = b"""
 """
 
 
+@release_freed_memory()
 def render_pdf(template_path: Path, data: Mapping[str, Any], files: Mapping[str, bytes]) -> bytes:
     """Renders a template that reads `json(bytes(sys.inputs.data))` and the named `files`.
 

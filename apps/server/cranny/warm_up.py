@@ -9,6 +9,7 @@ from sqlalchemy.exc import DBAPIError
 
 from cranny.guides.service import list_articles
 from cranny.localization import Locale
+from cranny.native_limits import release_freed_memory
 from cranny.pests.service import list_pests
 
 YOUNG_COLLECTION_THRESHOLD = 20_000
@@ -16,6 +17,7 @@ YOUNG_COLLECTION_THRESHOLD = 20_000
 logger = structlog.get_logger()
 
 
+@release_freed_memory()
 def warm_up_app(app: Flask) -> None:
     with app.app_context():
         try:

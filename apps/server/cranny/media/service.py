@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import timedelta
+from threading import Lock
 from uuid import UUID, uuid4
 
 import structlog
@@ -13,6 +14,7 @@ from cranny.database import db, get_utc_now
 from cranny.errors import ApiError, ErrorCode, NotFoundError
 from cranny.media.images import normalize_photo
 from cranny.media.models import Media
+from cranny.native_limits import release_freed_memory
 from cranny.services import get_services
 
 URL_PREFIX = "/media/"
@@ -20,6 +22,8 @@ URL_PATTERN = rf"^{URL_PREFIX}[0-9a-f]{{8}}(-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}}$
 UNATTACHED_LIFETIME = timedelta(days=30)
 
 logger = structlog.get_logger()
+# A decoded upload can take hundreds of megabytes, so a process decodes one at a time.
+decoding_lock = Lock()
 
 
 def get_media_url(media_id: UUID) -> str:
@@ -35,7 +39,8 @@ def get_storage_key(media_id: UUID) -> str:
 
 
 def upload_photo(user: User, content: bytes) -> str:
-    photo = normalize_photo(content)
+    with decoding_lock, release_freed_memory():
+        photo = normalize_photo(content)
     media = Media(id=uuid4(), user_id=user.id)
     # The row is committed first, so a crash cannot leave a file that no deletion would find.
     db.session.add(media)

@@ -10,6 +10,7 @@ from moonshine_voice.transcriber import Transcriber as MoonshineModel
 from numpy.typing import NDArray
 
 from cranny.localization import Locale
+from cranny.native_limits import release_freed_memory
 from cranny.speech.audio import SAMPLE_RATE, decode_recording
 from cranny.speech.interface import NoSpeechError
 from cranny.speech.segments import split_at_pauses
@@ -36,6 +37,7 @@ class MoonshineTranscriber:
     def languages(self) -> Collection[Locale]:
         return LANGUAGES
 
+    @release_freed_memory()
     def transcribe(self, audio: bytes, locale: Locale) -> str:
         if locale not in self.languages:
             raise ValueError(f"locale must be one of {self.languages}, got {locale!r}")

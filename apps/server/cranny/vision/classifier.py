@@ -1,11 +1,13 @@
 """The photo classifier: a frozen backbone and the trained head."""
 
+import threading
 from collections.abc import Sequence
 from pathlib import Path
 
 import structlog
 
 from cranny.advisor.types import PhotoEvidence
+from cranny.native_limits import release_freed_memory
 from cranny.vision.backbone import Backbone
 from cranny.vision.download import is_backbone_valid
 from cranny.vision.evidence import PhotoScores, build_evidence
@@ -18,15 +20,20 @@ logger = structlog.get_logger()
 
 
 class OnnxPhotoClassifier:
+    """Analyses one message at a time, which bounds memory and leaves CPU for other requests."""
+
     def __init__(self, backbone: Backbone, head: Head) -> None:
         self._backbone = backbone
         self._head = head
         self._groups = load_photo_groups()
+        self._lock = threading.Lock()
 
     def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
         # A repeated photo is no further evidence.
         distinct_photos = dict.fromkeys(photos)
-        return build_evidence([self.score_photo(photo) for photo in distinct_photos], self._groups)
+        with self._lock, release_freed_memory():
+            scores = [self.score_photo(photo) for photo in distinct_photos]
+        return build_evidence(scores, self._groups)
 
     def score_photo(self, photo: bytes) -> PhotoScores:
         features = extract_features(self._backbone, decode_photo(photo))
