@@ -67,6 +67,7 @@ export function createResult(overrides: Partial<Result> = {}): Result {
       scientificName: 'Tineola bisselliella',
       category: 'textile',
       verdict: 'act_soon',
+      needsDistance: false,
       summary: 'Its larvae eat wool.',
       plateUrl: '/assets/moth',
       minSizeMm: 6,

@@ -82,7 +82,7 @@ function Specimen({ pest }: { pest: Pest }) {
           {formatSizeRange(pest)}
         </Text>
       </View>
-      <VerdictBadge verdict={pest.verdict} />
+      <VerdictBadge pest={pest} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Picture, Skeleton, Text } from '@/components/ui';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { formatSizeRange } from '@/lib/pests/size';
+import { getDisplayedVerdict } from '@/lib/pests/verdict';
 import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
 
@@ -14,7 +15,9 @@ const PLATE_HEIGHT = 144;
 
 export const PestCard = memo(function PestCard({ pest }: { pest: Pest }) {
   const { t } = useTranslation(['pests', 'common']);
-  const status = pest.protected ? t('common:categories.protected') : t(`verdicts.${pest.verdict}`);
+  const status = pest.protected
+    ? t('common:categories.protected')
+    : t(`verdicts.${getDisplayedVerdict(pest)}`);
   const size = formatSizeRange(pest);
   return (
     <Card

@@ -47,7 +47,7 @@ export function PestSheet({ pest }: { pest: Pest }) {
                   {pest.scientificName}
                 </Text>
               </View>
-              <VerdictBadge verdict={pest.verdict} />
+              <VerdictBadge pest={pest} />
             </View>
             <Text variant="bodyLarge">{pest.summary}</Text>
           </View>

@@ -29,7 +29,7 @@ export function ResultSummary({ result, onCorrect }: ResultSummaryProps) {
         <View style={styles.badges}>
           {isMostLikely && <Badge tone="neutral" label={t('common:mostLikely')} />}
           <ConfidenceBadge band={confidenceBand} confidence={confidence} />
-          {!isGone && <VerdictBadge verdict={pest.verdict} />}
+          {!isGone && <VerdictBadge pest={pest} />}
         </View>
       ) : (
         <View style={styles.badges}>

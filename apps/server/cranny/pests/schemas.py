@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from cranny.pests.sheet import Category, LegalStatus, Verdict
 from cranny.schemas import ApiModel
 
@@ -8,6 +10,7 @@ class PestSummaryOut(ApiModel):
     scientific_name: str
     category: Category
     verdict: Verdict
+    needs_distance: bool = Field(description="It is protected or has a hazard, such as a sting.")
     summary: str
     plate_url: str
     min_size_mm: float

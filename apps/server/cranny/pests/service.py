@@ -47,6 +47,7 @@ def present_pest_summary(catalogue: Catalogue, pest_id: str, locale: Locale) -> 
         scientific_name=sheet.scientific_name,
         category=sheet.category,
         verdict=sheet.verdict,
+        needs_distance=sheet.is_protected or bool(sheet.hazards),
         summary=sheet.summary.get(locale),
         plate_url=catalogue.plate_urls[sheet.id],
         min_size_mm=sheet.min_size_mm,

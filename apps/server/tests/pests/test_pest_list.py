@@ -17,6 +17,12 @@ def test_sheets_use_the_users_language(create_guest):
     assert find_pest(create_guest(locale="de"), "silverfish")["name"] == "Silberfischchen"
 
 
+def test_stinging_and_protected_animals_need_distance(guest):
+    assert find_pest(guest, "honey-bee")["needsDistance"]
+    assert find_pest(guest, "hedgehog")["needsDistance"]
+    assert not find_pest(guest, "woodlouse")["needsDistance"]
+
+
 def test_unchanged_list_is_not_sent_again(guest):
     etag = guest.get("/pests").headers["ETag"]
 

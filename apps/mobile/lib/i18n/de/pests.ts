@@ -23,6 +23,7 @@ export const pests: typeof english = {
   },
   verdicts: {
     harmless: 'Harmlos',
+    leave_alone: 'In Ruhe lassen',
     nuisance: 'Lästig',
     act_soon: 'Bald handeln',
     act_today: 'Heute handeln',

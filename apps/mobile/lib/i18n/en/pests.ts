@@ -21,6 +21,7 @@ export const pests = {
   },
   verdicts: {
     harmless: 'Harmless',
+    leave_alone: 'Leave it be',
     nuisance: 'Nuisance',
     act_soon: 'Act soon',
     act_today: 'Act today',
