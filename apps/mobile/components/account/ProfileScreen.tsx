@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  FormSkeleton,
   FormTextField,
   ListRow,
   QueryState,
@@ -15,7 +16,6 @@ import {
 import { useAccountQuery, useUpdateAccountMutation } from '@/lib/account/queries';
 import { createProfileSchema } from '@/lib/account/schemas';
 
-import { FormSkeleton } from './FormSkeleton';
 import { SaveBar } from './SaveBar';
 
 export function ProfileScreen() {

@@ -2,7 +2,7 @@ import type { Order, QuotedItem, Variant } from '@cranny/api-client';
 
 import { useCartStore, type CartLine } from './store';
 
-export const MAX_QUANTITY = 20;
+const MAX_QUANTITY = 20;
 export const MAX_LINE_COUNT = 50;
 
 export function getMaxQuantity(variant: Variant): number {

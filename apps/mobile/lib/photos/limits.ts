@@ -1,5 +1,5 @@
 export const MAX_PHOTO_COUNT = 3;
-export const MAX_PHOTO_EDGE_PX = 1600;
+const MAX_PHOTO_EDGE_PX = 1600;
 export const MAX_PHOTO_BYTES = 1_500_000;
 
 /** Tried in order until the file is under `MAX_PHOTO_BYTES`. */

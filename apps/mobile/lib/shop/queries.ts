@@ -16,7 +16,7 @@ const MAX_OFFER_COUNT = 6;
 
 export type ProductFilter = { search?: string; pestId?: string; onSale?: boolean };
 
-export const productKeys = {
+const productKeys = {
   all: ['products'] as const,
   pages: ['products', 'pages'] as const,
   selections: ['products', 'selection'] as const,

@@ -6,12 +6,11 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/checkout/AddressFields';
-import { QueryState, Screen, ScreenScroll, StackHeader } from '@/components/ui';
+import { FormSkeleton, QueryState, Screen, ScreenScroll, StackHeader } from '@/components/ui';
 import { useAddressesQuery, useSaveAddressMutation } from '@/lib/addresses/queries';
 import { createAddressSchema, createEmptyAddress } from '@/lib/addresses/schema';
 import { useShippingQuery } from '@/lib/shop/queries';
 
-import { FormSkeleton } from '../FormSkeleton';
 import { SaveBar } from '../SaveBar';
 
 /** Edits the address `id`, or creates it when the user has none with that id. */

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/ui';
 import { radius, spacing } from '@/lib/theme';
+
+import { Skeleton } from './Skeleton';
 
 export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
   return (
