@@ -37,8 +37,8 @@ export function RootLayout() {
             <BottomSheetModalProvider>
               <Stack screenOptions={{ headerShown: false }} />
               <EmergencySheetHost />
+              <BackgroundTasks />
             </BottomSheetModalProvider>
-            <BackgroundTasks />
             <ToastHost />
             <StatusBar style="auto" />
           </ThemeProvider>

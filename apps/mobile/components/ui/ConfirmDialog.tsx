@@ -42,7 +42,7 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={() => !isLoading && onCancel()}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>

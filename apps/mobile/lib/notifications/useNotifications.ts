@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -10,12 +11,18 @@ import { isRecordPath } from './paths';
 
 registerUserDataResetter(() => getServices().notifications.dismissAll());
 
-function openRecord(path: unknown): void {
-  if (isRecordPath(path)) router.navigate(path);
-}
-
 /** Keeps the push registration current, and opens the record of a tapped notification. */
 export function useNotifications(): void {
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   useBackgroundRetry(syncDevice);
-  useEffect(() => getServices().notifications.subscribeToTaps(openRecord), []);
+  useEffect(
+    () =>
+      getServices().notifications.subscribeToTaps((path) => {
+        if (!isRecordPath(path)) return;
+        // An open sheet would cover the record's screen.
+        dismissSheets();
+        router.navigate(path);
+      }),
+    [dismissSheets],
+  );
 }
