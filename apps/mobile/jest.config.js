@@ -18,7 +18,7 @@ module.exports = {
       ],
     },
     setupFiles: ['<rootDir>/tests/setup.js'],
-    testPathIgnorePatterns: ['/e2e/'],
+    testPathIgnorePatterns: ['/benchmark/', '/e2e/'],
     // @gorhom needs the worklets Babel plugin.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@gorhom|'),

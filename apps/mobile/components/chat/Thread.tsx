@@ -85,7 +85,7 @@ function getItemType(item: ThreadItem): string {
 
 function renderItem({ item }: ListRenderItemInfo<ThreadItem>) {
   return (
-    <View style={styles.item}>
+    <View testID="thread-item" style={styles.item}>
       {item.type === 'message' ? (
         <StoredMessage message={item.message} prompt={item.prompt} isCurrent={item.isCurrent} />
       ) : (
