@@ -18,7 +18,7 @@ const reuse = process.env.E2E_REUSE;
 
 const exportDirectory = path.join(runDirectory, 'web');
 const exportCommand = `npx expo export --platform web --output-dir "${exportDirectory}" dev`;
-const serveCommand = `npx sirv "${exportDirectory}" --single --quiet --dev --port ${previewPort}`;
+const serveCommand = `npx sirv "${exportDirectory}" --single --quiet --dev --etag --port ${previewPort}`;
 
 /** CHROMIUM_PATH, else a Chromium on PATH, else undefined for Playwright's own download. */
 function findChromium(): string | undefined {

@@ -1,7 +1,5 @@
-import path from 'node:path';
-
 import AxeBuilder from '@axe-core/playwright';
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Frame, type Page } from '@playwright/test';
 
 import {
   API_URL_KEY,
@@ -9,7 +7,7 @@ import {
   SKIP_PICTURE_DOWNLOADS_KEY,
   type PermissionName,
 } from '../../dev/storageKeys';
-import { apiUrl, runDirectory } from './environment';
+import { apiUrl } from './environment';
 
 export { expect };
 
@@ -78,6 +76,9 @@ export async function callApiAsUser<Body>(
 
 export async function expectNoSeriousAccessibilityViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
+    // Legacy mode evaluates the results in this page instead of opening a second one.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // The first rule concerns keyboard scrolling, which a phone's screen reader does itself.
     // The second expects HTML's autofill tokens, and the app uses those of Android and iOS.
     .disableRules(['scrollable-region-focusable', 'autocomplete-valid'])
@@ -88,16 +89,13 @@ export async function expectNoSeriousAccessibilityViolations(page: Page): Promis
   expect(seriousViolations).toEqual([]);
 }
 
-/** Writes `<name>.png` to SCREENSHOT_DIRECTORY, or to `screenshots` in the run's directory. */
-export async function takeScreenshot(page: Page, name: string): Promise<void> {
-  const directory = process.env.SCREENSHOT_DIRECTORY ?? path.join(runDirectory, 'screenshots');
+export async function waitForImages(frame: Frame): Promise<void> {
   // Images load lazily, so one that is hidden or outside the viewport never completes.
-  await page.waitForFunction(() =>
+  await frame.waitForFunction(() =>
     [...document.images].every((image) => {
       const { top, bottom, left, right } = image.getBoundingClientRect();
       const isInViewport = bottom > 0 && top < innerHeight && right > 0 && left < innerWidth;
       return image.complete || !isInViewport || !image.checkVisibility();
     }),
   );
-  await page.screenshot({ path: path.join(directory, `${name}.png`), animations: 'disabled' });
 }

@@ -1,0 +1,87 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type * as english from '../../lib/i18n/en';
+import { ADDRESS } from '../../tests/shop';
+import { createEmail } from '../support/account';
+import { getComposer } from '../support/chat';
+import { goOffline } from '../support/fixtures';
+import { BUYER_EMAIL } from '../support/shop';
+
+export type Strings = typeof english;
+export type Step = (page: Page, strings: Strings) => Promise<unknown>;
+type SelectString = (strings: Strings) => string;
+
+const PHOTO_PATH = path.join(__dirname, '../../assets/icon.png');
+
+/** The part of a translation before its first interpolation. */
+function getPrefix(translation: string): string {
+  return translation.replace(/\s*{{.*/, '');
+}
+
+export function press(
+  selectLabel: SelectString,
+  role: 'button' | 'tab' | 'radio' = 'button',
+): Step {
+  return (page, strings) =>
+    page
+      .getByRole(role, { name: getPrefix(selectLabel(strings)) })
+      .last()
+      .click();
+}
+
+export function fill(selectLabel: SelectString, text: string): Step {
+  return (page, strings) =>
+    page.getByLabel(selectLabel(strings), { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export function waitForText(selectText: SelectString): Step {
+  return (page, strings) =>
+    page
+      .getByText(getPrefix(selectText(strings)))
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+}
+
+export const disconnect: Step = goOffline;
+
+export const openChat = press((strings) => strings.home.identify.text);
+
+export function sendMessage(text: string): Step[] {
+  return [(page) => getComposer(page).fill(text), press((strings) => strings.chat.composer.send)];
+}
+
+export const failNextMessage: Step = (page) =>
+  page.route('**/messages', (route) => route.abort('failed'));
+
+export const attachPhoto: Step = async (page, strings) => {
+  await page.getByRole('button', { name: strings.chat.photos.add }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: strings.chat.photos.gallery }).click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByText(strings.chat.welcome.photoTitle).waitFor();
+};
+
+export const addToCart = press((strings) => strings.shop.product.addOne);
+
+export const openCart = [addToCart, press((strings) => strings.shop.product.viewCart)];
+
+export const openCheckout = [...openCart, press((strings) => strings.cart.checkOut)];
+
+export const submitCheckout = press((strings) => strings.checkout.continue);
+
+export const fillCheckout = [
+  fill((strings) => strings.checkout.fields.name, ADDRESS.name),
+  fill((strings) => strings.checkout.fields.street, ADDRESS.street),
+  fill((strings) => strings.checkout.fields.postcode, ADDRESS.postcode),
+  fill((strings) => strings.checkout.fields.city, ADDRESS.city),
+  fill((strings) => strings.checkout.fields.email, BUYER_EMAIL),
+];
+
+export const requestCode: Step = async (page, strings) => {
+  await page.getByRole('textbox', { name: strings.account.signIn.email }).fill(createEmail());
+  await page.getByRole('button', { name: strings.account.signIn.sendCode }).click();
+  await page.getByText(strings.account.signIn.codeTitle).waitFor();
+};
