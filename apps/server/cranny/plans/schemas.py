@@ -112,6 +112,8 @@ class ResultListOut(ApiModel):
 
 
 class ResultQuery(PageQuery):
+    # Smaller than other pages, because each result holds its whole plan.
+    limit: int = Field(default=10, ge=1, le=100)
     open_only: bool = Field(default=False, description="Only current results with work left.")
 
 

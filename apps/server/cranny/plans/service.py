@@ -1,8 +1,9 @@
 """Records identifications with their plans, and reads them back."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select, tuple_, update
+from sqlalchemy import Select, Uuid, bindparam, exists, select, tuple_, update
 from sqlalchemy.orm import aliased, contains_eager
 
 from cranny.accounts.models import User
@@ -84,24 +85,31 @@ def get_result(user: User, identification_id: UUID) -> ResultOut:
 
 
 def list_results(user: User, query: ResultQuery) -> ResultListOut:
-    """Lists the latest identification of each plan."""
-    later = aliased(Identification)
-    has_later = exists().where(
-        later.plan_id == Identification.plan_id,
-        tuple_(later.created_at, later.id) > tuple_(Identification.created_at, Identification.id),
-    )
-    statement = (
-        select(Identification)
-        .join(Identification.plan)
-        .options(contains_eager(Identification.plan))
-        .where(Identification.user_id == user.id, ~has_later)
-    )
-    if query.open_only:
-        # The plan's own user_id lets PostgreSQL start from the few open plans of a long history.
-        is_open = (Plan.user_id == user.id) & Plan.is_open
-        statement = statement.where(Identification.status == "current", is_open)
+    statement = select_results(open_only=query.open_only).params(user_id=user.id)
     identifications, next_cursor = fetch_page(
         statement, Identification.created_at, Identification.id, query
     )
     results = present_results(identifications, user, get_catalogue())
     return ResultListOut(items=results, next_cursor=next_cursor)
+
+
+@cache
+def select_results(*, open_only: bool) -> Select[Identification]:
+    """Selects the latest identification of each plan of the parameter `user_id`."""
+    user_id = bindparam("user_id", type_=Uuid)
+    statement = (
+        select(Identification)
+        .join(Identification.plan)
+        .options(contains_eager(Identification.plan))
+        .where(Identification.user_id == user_id)
+    )
+    if open_only:
+        # The plan's own user_id lets PostgreSQL start from the few open plans of a long history.
+        is_open = (Plan.user_id == user_id) & Plan.is_open
+        return statement.where(Identification.status == "current", is_open)
+    later = aliased(Identification)
+    has_later = exists().where(
+        later.plan_id == Identification.plan_id,
+        tuple_(later.created_at, later.id) > tuple_(Identification.created_at, Identification.id),
+    )
+    return statement.where(~has_later)

@@ -1,7 +1,8 @@
 """Lists and finds the products that customers can order."""
 
+from collections import defaultdict
 from decimal import Decimal
-from functools import lru_cache
+from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, false, func, literal, select, tuple_
 from sqlalchemy.orm import joinedload
@@ -23,6 +24,14 @@ PRODUCT_VERSION = func.extract("epoch", Product.updated_at) + (
     .where(Variant.product_id == Product.id)
     .scalar_subquery()
 )
+
+
+class CachedProduct(NamedTuple):
+    version: Decimal
+    product: ProductOut
+
+
+product_caches: defaultdict[Locale, dict[str, CachedProduct]] = defaultdict(dict)
 
 
 def present_listed_products(product_ids: list[str], locale: Locale) -> list[ProductOut]:
@@ -52,16 +61,18 @@ def list_products(query: ProductQuery, locale: Locale) -> TaggedJson:
     rows = db.session.execute(statement).all()
     page = rows[: query.limit]
     next_cursor = f"{page[-1].position}_{page[-1].id}" if len(rows) > len(page) else None
-    return serialize_page(tuple((row.id, row.version) for row in page), next_cursor, locale)
-
-
-@lru_cache(maxsize=128)
-def serialize_page(
-    versions: tuple[tuple[str, Decimal], ...], next_cursor: str | None, locale: Locale
-) -> TaggedJson:
-    """Is cached until the text, a price or the stock of one of the page's products changes."""
-    products = present_listed_products([product_id for product_id, _ in versions], locale)
+    products = present_cached_products({row.id: row.version for row in page}, locale)
     return serialize_with_etag(ProductListOut(items=products, next_cursor=next_cursor))
+
+
+def present_cached_products(versions: dict[str, Decimal], locale: Locale) -> list[ProductOut]:
+    """Loads only the products whose text, price or stock has changed since their last page."""
+    cache = product_caches[locale]
+    stale_ids = [key for key in versions if key not in cache or cache[key].version != versions[key]]
+    if stale_ids:
+        for product in present_listed_products(stale_ids, locale):
+            cache[product.id] = CachedProduct(versions[product.id], product)
+    return [cache[key].product for key in versions if key in cache]
 
 
 def build_conditions(query: ProductQuery) -> list[ColumnElement[bool]]:
