@@ -34,7 +34,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: path.join(runDirectory, 'results'),
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  workers: '50%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
