@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useWindowDimensions } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
@@ -10,12 +11,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_HEIGHT = 68;
+/** Clears an ActionBar, the composer and the tab bar at the default font scale. */
+const BOTTOM_OFFSET = 88;
 
-/** Shows the message of `showToast` below the header, clear of the keyboard and the main action. */
+/** Shows the message of `showToast` in thumb reach, above the main action and the keyboard. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -27,8 +30,11 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
-      <Animated.View role="status" entering={FadeInUp.duration(180)} style={styles.toast}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(fontScale, 1) }]}
+    >
+      <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
         <Text variant="bodyStrong" color="onHero" style={styles.message}>
           {message}
         </Text>
@@ -46,7 +52,7 @@ export function ToastHost() {
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -28,16 +28,24 @@ rules:
     services: [emergency]
     text: &sting-reaction
       en: >-
-        This could be an emergency. Call {emergency_number} now. If there is an adrenaline pen, use it.
-        Someone who is short of breath should sit up; someone who feels faint should lie with legs raised.
-        Do not walk or
-        drive. If the person is unconscious, use the recovery position, and start chest compressions
+        This could be an emergency. Call {emergency_number} now.
+
+        If there is an adrenaline pen, use it.
+
+        Someone who is short of breath should sit up; someone who feels faint should lie with legs
+        raised. Do not walk or drive.
+
+        If the person is unconscious, use the recovery position, and start chest compressions
         if they are not breathing normally.
       de: >-
-        Das kann ein Notfall sein. Rufen Sie jetzt die {emergency_number} an. Benutzen Sie den
-        Adrenalin-Pen, falls einer verschrieben wurde. Bei Atemnot aufrecht sitzen, bei Schwäche
-        hinlegen und die Beine hochlagern. Nicht gehen oder selbst fahren. Bei Bewusstlosigkeit:
-        stabile Seitenlage, ohne normale Atmung sofort Herzdruckmassage.
+        Das kann ein Notfall sein. Rufen Sie jetzt die {emergency_number} an.
+
+        Benutzen Sie den Adrenalin-Pen, falls einer verschrieben wurde.
+
+        Bei Atemnot aufrecht sitzen, bei Schwäche hinlegen und die Beine hochlagern. Nicht gehen
+        oder selbst fahren.
+
+        Bei Bewusstlosigkeit: stabile Seitenlage, ohne normale Atmung sofort Herzdruckmassage.
   sting-risk:
     when: [[sting, general-reaction], [many-stings], [allergic-and-stung]]
     unless: [long-ago]

@@ -24,7 +24,11 @@ export function EmergencyCard({
         </Text>
       </View>
       <CallButtons phoneNumbers={phoneNumbers.slice(0, 1)} variant="danger" />
-      <Text variant="bodyLarge">{text}</Text>
+      {text.split(/\n+/).map((paragraph) => (
+        <Text key={paragraph} variant="bodyLarge">
+          {paragraph}
+        </Text>
+      ))}
       <CallButtons phoneNumbers={phoneNumbers.slice(1)} />
     </View>
   );

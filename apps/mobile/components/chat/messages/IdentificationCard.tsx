@@ -106,12 +106,20 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
         </Fragment>
       ))}
       <Divider />
-      <Button
-        variant="link"
-        size="small"
-        label={t('plan:correction.open')}
-        onPress={() => setIsCorrecting(true)}
-      />
+      <View style={styles.actions}>
+        <Button
+          variant="link"
+          size="small"
+          label={t('plan:correction.open')}
+          onPress={() => setIsCorrecting(true)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('identification.showPlan')}
+          onPress={() => router.push(`/result/${identification.id}`)}
+        />
+      </View>
       {isCorrecting && (
         <CorrectionSheet identification={identification} onClose={() => setIsCorrecting(false)} />
       )}
@@ -152,6 +160,14 @@ const styles = StyleSheet.create({
   },
   body: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   names: { flex: 1 },
   traits: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -7,8 +7,9 @@ import { spacing } from '@/lib/theme';
 
 import { QuickReplies } from './QuickReplies';
 
-// Below this window width, divided by the font scale, captions do not fit in three columns.
+// Below these window widths, divided by the font scale, captions do not fit in that many columns.
 const MIN_THREE_COLUMN_WIDTH = 375;
+const MIN_TWO_COLUMN_WIDTH = 250;
 
 type QuestionMessageProps = {
   question: Question;
@@ -45,6 +46,7 @@ type PictureOptionsProps = { options: AnswerOption[]; onReply: (text: string) =>
 function PictureOptions({ options, onReply }: PictureOptionsProps) {
   const { width, fontScale } = useWindowDimensions();
   const isDense = options.length > 4 && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
+  const wideStyle = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? styles.half : styles.full;
   return (
     <View style={styles.grid}>
       {options.map(({ text, plateUrl, category }) => (
@@ -52,7 +54,7 @@ function PictureOptions({ options, onReply }: PictureOptionsProps) {
           key={text}
           label={text}
           onPress={() => onReply(text)}
-          style={isDense ? styles.third : styles.half}
+          style={isDense ? styles.third : wideStyle}
         >
           <Picture
             url={plateUrl}
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
   message: { gap: spacing.md },
   texts: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  full: { flexBasis: '100%' },
   half: { flexBasis: '40%', flexGrow: 1, maxWidth: '49%' },
   third: { flexBasis: '30%', flexGrow: 1, maxWidth: '32%' },
   caption: {

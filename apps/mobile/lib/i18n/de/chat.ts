@@ -26,7 +26,7 @@ export const chat: typeof english = {
   },
   delivery: {
     thinking: 'Die Antwort wird erstellt',
-    waiting: 'Wartet auf Versand',
+    waiting: 'Noch nicht gesendet',
     uploading: 'Foto wird hochgeladen',
     failedTitle: 'Noch keine Antwort',
     kept: 'Ihre Nachricht bleibt erhalten.',
@@ -42,6 +42,7 @@ export const chat: typeof english = {
     openSheet: '{{name}}, Steckbrief öffnen',
     matches: 'Passt: {{trait}}',
     alternative: 'Oder: {{name}}',
+    showPlan: 'Was tun?',
     revised: 'Früheres Ergebnis, inzwischen überholt',
     rejected: 'Von Ihnen ausgeschlossen',
   },

@@ -40,6 +40,7 @@ export const chat = {
     openSheet: '{{name}}, open fact sheet',
     matches: 'Matches: {{trait}}',
     alternative: 'Or: {{name}}',
+    showPlan: 'What to do',
     revised: 'Earlier result, since revised',
     rejected: 'Ruled out by you',
   },
