@@ -48,9 +48,12 @@ export function ConversationRow({
           </View>
         )
       }
-      trailing={
-        !isCompact && identification && <ConfidenceBadge band={identification.confidenceBand} />
+      badge={
+        identification && !isCompact ? (
+          <ConfidenceBadge band={identification.confidenceBand} />
+        ) : undefined
       }
+      trailing={isCompact ? false : undefined}
       disabled={disabled}
       onPress={() => router.push(`/chat/${id}`)}
     />

@@ -45,7 +45,7 @@ function ArticleReader({ article }: { article: Article }) {
       <HtmlReader label={title} html={buildArticleHtml(article, pests)} />
       {pdfUrl ? (
         <ActionBar isStacked>
-          <EbookActions ebook={{ id, pdfUrl }} />
+          <EbookActions ebook={{ id, pdfUrl }} downloadVariant="primary" />
         </ActionBar>
       ) : null}
     </>

@@ -17,7 +17,9 @@ import { createThemedStyles, radius, spacing } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 /** Download, progress, Open and Remove. An older version stays readable while a new one loads. */
-export function EbookActions({ ebook }: { ebook: Ebook }) {
+type EbookActionsProps = { ebook: Ebook; downloadVariant?: 'primary' | 'secondary' };
+
+export function EbookActions({ ebook, downloadVariant = 'secondary' }: EbookActionsProps) {
   const { t } = useTranslation(['guides', 'common']);
   const styles = useStyles();
   const storedVersion = useEbookStore((state) => getStoredVersion(state, ebook));
@@ -39,7 +41,7 @@ export function EbookActions({ ebook }: { ebook: Ebook }) {
       ) : (
         storedVersion !== 'current' && (
           <Button
-            variant="secondary"
+            variant={downloadVariant}
             size="small"
             icon={hasFailed ? 'refresh' : 'download-outline'}
             label={hasFailed ? t('common:retry') : downloadLabel}

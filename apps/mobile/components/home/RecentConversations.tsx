@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Suggestions } from '@/components/chat/Suggestions';
@@ -36,7 +37,15 @@ export function RecentConversations() {
       </Section>
     );
   }
-  if (isLoading) return <ListSkeleton rowCount={2} />;
+  if (isLoading) {
+    return (
+      <Section title={t('recent')}>
+        <View accessible role="progressbar" aria-label={t('common:loading')}>
+          <ListSkeleton rowCount={RECENT_COUNT} />
+        </View>
+      </Section>
+    );
+  }
   return (
     <>
       {error && (

@@ -31,13 +31,26 @@ export function OrderList() {
 
 function OrderRow({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
+  const itemNames = order.lines.map(({ name }) => name).join(', ');
+  const summary = `${formatRelativeDay(order.createdAt)} · ${formatMoney(order.totalCents)}`;
+  const label = [
+    t('number', { number: order.number }),
+    itemNames,
+    summary,
+    t(`statuses.${order.status}`),
+  ].join(', ');
   return (
-    <Card onPress={() => router.push(`/order/${order.id}`)} style={styles.row}>
-      <Thumbnail url={order.lines[0]?.imageUrl} size={72} />
+    <Card label={label} onPress={() => router.push(`/order/${order.id}`)} style={styles.row}>
+      <Thumbnail url={order.lines[0]?.imageUrl} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{t('number', { number: order.number })}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {itemNames}
+        </Text>
         <Text variant="caption" color="textMuted">
-          {formatRelativeDay(order.createdAt)} · {formatMoney(order.totalCents)}
+          {order.number}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {summary}
         </Text>
         <StatusBadge status={order.status} />
       </View>

@@ -25,7 +25,7 @@ export function ResultRow({ result }: { result: Result }) {
       title={pest.name}
       subtitle={`${formatRelativeDay(createdAt)} · ${describeState()}`}
       leading={<Thumbnail url={pest.plateUrl} tint={pest.category} tilt={getPlateTilt(pest)} />}
-      trailing={status === 'current' ? <ConfidenceBadge band={confidenceBand} /> : undefined}
+      badge={status === 'current' ? <ConfidenceBadge band={confidenceBand} /> : undefined}
       onPress={() => router.push(`/result/${id}`)}
     />
   );

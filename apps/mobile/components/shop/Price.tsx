@@ -12,7 +12,8 @@ type PriceProps = { variant: Variant; isLarge?: boolean };
 /** A price with what the law requires beside it: the base price, and a sale's reference price. */
 export function Price({ variant, isLarge = false }: PriceProps) {
   const { t } = useTranslation('shop');
-  const { isOnSale, discountPercent, referencePriceCents, basePrices } = variant;
+  const { isOnSale, discountPercent, referencePriceCents } = variant;
+  const basePriceLines = listBasePriceLines(variant, isLarge);
   return (
     <View style={isLarge && styles.large}>
       <View style={styles.row}>
@@ -26,11 +27,11 @@ export function Price({ variant, isLarge = false }: PriceProps) {
           </Text>
         ) : null}
       </View>
-      {basePrices.length > 0 && (
-        <Text variant="caption" color="textMuted">
-          {formatBasePrices(basePrices)}
+      {basePriceLines.map((line) => (
+        <Text key={line} variant="caption" color="textMuted">
+          {line}
         </Text>
-      )}
+      ))}
       {isOnSale && referencePriceCents !== null && (
         <Text variant="caption" color="textMuted">
           {t(isLarge ? 'lowestPrice' : 'lowestPriceShort')}{' '}
@@ -41,6 +42,15 @@ export function Price({ variant, isLarge = false }: PriceProps) {
       )}
     </View>
   );
+}
+
+function listBasePriceLines({ basePrices, effectivePriceCents }: Variant, isLarge: boolean) {
+  // A single piece's base price would repeat its price.
+  const distinctPrices = basePrices.filter(
+    ({ unit, priceCents }) => unit !== 'piece' || priceCents !== effectivePriceCents,
+  );
+  if (isLarge && distinctPrices.length > 0) return [formatBasePrices(distinctPrices)];
+  return distinctPrices.map((basePrice) => formatBasePrices([basePrice]));
 }
 
 const styles = StyleSheet.create({

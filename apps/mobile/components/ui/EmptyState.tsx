@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { spacing } from '@/lib/theme';
@@ -7,6 +7,9 @@ import { spacing } from '@/lib/theme';
 import { Button } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+
+// Below this window height, divided by the font scale, the illustration displaces the action.
+const MIN_ILLUSTRATED_HEIGHT = 540;
 
 type EmptyStateProps = {
   illustration: IllustrationName;
@@ -16,9 +19,10 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={illustration} />}
       <View style={styles.texts}>
         <Text variant="heading" role="heading" align="center">
           {title}

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Below this window width, divided by the font scale, a badge at the end squeezes the title.
+const MIN_TRAILING_BADGE_WIDTH = 360;
 
 type ListRowProps = {
   title: string;
@@ -15,6 +18,8 @@ type ListRowProps = {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Shown in place of the chevron, or below the subtitle in a narrow row. */
+  badge?: ReactNode;
   /** Truncates the title and the subtitle, for text that a user wrote. */
   numberOfLines?: number;
   isDestructive?: boolean;
@@ -28,11 +33,15 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  badge,
   numberOfLines,
   isDestructive = false,
   disabled,
   onPress,
 }: ListRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TRAILING_BADGE_WIDTH;
+  const trailingBadge = isNarrow ? undefined : badge;
   const rowStyle = [styles.row, Boolean(leading) && styles.rowWithThumbnail];
   const content = (
     <>
@@ -51,8 +60,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isNarrow && badge ? <View style={styles.badgeLine}>{badge}</View> : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ??
+        trailingBadge ??
+        (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;
@@ -73,5 +85,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   rowWithThumbnail: { paddingHorizontal: spacing.md },
+  badgeLine: { flexDirection: 'row', marginTop: spacing.xxs },
   texts: { flex: 1, gap: spacing.xxs },
 });

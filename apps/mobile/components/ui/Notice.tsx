@@ -39,10 +39,15 @@ export function Notice({ tone = 'info', icon, title, message, children, testID }
           {title || message}
         </Text>
       </View>
-      {title && message ? <Text>{message}</Text> : null}
+      {title && message ? <Text>{bindSectionSigns(message)}</Text> : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
+}
+
+/** Prevents a line break between "§" and its number. */
+function bindSectionSigns(text: string): string {
+  return text.replaceAll('§ ', '§\u00a0');
 }
 
 const styles = StyleSheet.create({

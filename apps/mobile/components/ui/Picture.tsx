@@ -68,7 +68,7 @@ export function Picture({
       {source ? (
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={url}
           cachePolicy="memory-disk"
           contentFit={fit}

@@ -82,7 +82,7 @@ export function WithdrawalForm({ order, reference, name, email }: WithdrawalForm
   return (
     <>
       <ScreenScroll>
-        <Section title={t('number', { number: order.number })}>
+        <Section title={order.number}>
           <Text color="textMuted">{t('withdrawal.formMessage')}</Text>
           <ListCard>
             {order.lines.map(
