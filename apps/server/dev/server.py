@@ -1,5 +1,6 @@
 """`python -m dev.server`: prepares the database and serves the development app."""
 
+import logging
 from threading import Thread
 
 import click
@@ -62,6 +63,8 @@ def run_server(reset: bool, download_model: bool, prerender: bool) -> None:
     click.echo(f"API:         http://localhost:{settings.port}")
     click.echo(f"Back office: http://localhost:{settings.port}/admin (sign in as {EDITOR_EMAIL})")
     click.echo(f"Mail:        http://localhost:{settings.port}/dev/mail")
+    # A line for each request would scroll Expo's QR code out of the shared terminal.
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     # Listens on every interface, so that a phone on the same network can connect.
     app.run(host="0.0.0.0", port=settings.port)
 
