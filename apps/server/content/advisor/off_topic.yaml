@@ -1,4 +1,8 @@
 en:
+  - when does the world cup start
+  - our team won the semi-final on penalties
+  - how many ounces are in a cup
+  - which actor won the award this year
   - will it rain tomorrow
   - what's the weather forecast for the weekend
   - tell me a joke

@@ -12,6 +12,9 @@ en:
   - "a cockroach looking thing landed on my book outside, pale ginger, about 12mm"
   - "All the neighbours have these flying light brown roaches on their sunny walls since the heatwave."
   - "A light brown roach with pale edges on its wings came in with the firewood, it was out in broad daylight and we live among trees"
+  - "We live in the woods and every June tan roaches come to the porch light and a few end up inside. They fly well, don't hide, and are dead in a day or two. Do I have an infestation?"
+  - "Found one light brown roach on the living room wall in broad daylight. The edges of its wings and shield are clear and there are no stripes. Traps in the kitchen are empty."
+  - "Small straw colored cockroaches are all over the garden plants and the deck, and now and then one wanders in through the screen. I've never seen babies in the house."
 de:
   - "Hellbraune Schabe ist durchs Fenster reingeflogen, ohne Streifen am Nacken"
   - "Sieht aus wie eine Kakerlake, läuft aber am helllichten Tag über den Balkon und kann fliegen"
@@ -23,3 +26,6 @@ de:
   - "Klebefallen unter der Spüle sind leer, aber an der Terrassentür sitzen bernsteinfarbene Krabbler"
   - "Beim Blumengießen flattern gelbbraune Küchenschaben aus dem Balkonkasten, keine dunkle Zeichnung"
   - "Im Sommer verirren sich hellbraune Schaben vom Balkon herein, laufen tagsüber herum und können fliegen"
+  - "Bitte sagt mir, dass das keine Kakerlake ist! Hellbraun, lange Fühler, saß mittags seelenruhig an der Wohnzimmerdecke und ist dann geflogen. Die Balkontür war offen, davor wächst Efeu."
+  - "Seit Juli haben wir fast jeden Abend ein, zwei honigfarbene Schaben in der Wohnung, nie in den Schränken. Nackenschild einfarbig, Rand durchsichtig. Die Nachbarn haben sie auch."
+  - "Auf der Terrasse flitzen beim Gießen lauter beige schlanke Tiere aus den Kübeln. Drinnen liegen sie nach zwei Tagen tot herum."

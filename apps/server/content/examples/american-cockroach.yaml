@@ -13,6 +13,11 @@ en:
   - "Big dark flying roaches come from the live oaks and sewer on hot nights"
   - "huge reddish cockroach in the bathroom"
   - "big roaches come in from outside or up the drain, and they fly"
+  - "A huge reddish brown bug, close to two inches, was on the shower curtain this morning. It has a yellowish ring behind the head. We get one every time it rains hard. Palmetto bug?"
+  - "In the basement of our office building we find big brown bugs dead on their backs near the floor drain and the boiler. Long whiskers, spiky legs."
+  - "Large shiny chestnut colored insects come out of the sewer cover and the woodpile at night and some fly to the porch. Two have gotten in the kitchen. We're in Georgia."
+  - "Found a wingless reddish bug about 3/4 inch with very long antennae and segments in the tub. It was extremely fast. Last week the cat killed a much bigger one with wings."
+  - "There are dark brown capsules like little purses glued in the garage boxes, and ridged droppings I took for mouse. Then a giant bug ran over my foot."
 de:
   - "Riesige rotbraune Kakerlake, bestimmt 4 cm, kam aus dem Duschabfluss"
   - "daumenlange Schabe mit gelbem Rand am Halsschild im Heizungskeller"

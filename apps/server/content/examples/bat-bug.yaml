@@ -11,6 +11,8 @@ en:
   - "bugs under the bat box look like bedbugs"
   - "Cabin rafters have a bat colony and oval rusty insects walk down the walls in autumn"
   - "Mud nests on the school wall are crawling with flat brown biting bugs"
+  - "We had bats sealed out of the attic in August and now bugs that look just like bed bugs are on the upstairs ceiling and in the bathroom. Nothing in the mattresses."
+  - "Flat brown oval bugs are coming from around the light fixture and chimney at our cabin. Under a lens they have longish hairs. Swallows nest right outside."
 de:
   - "Sehen aus wie Bettwanzen, sitzen aber an der Decke, im Dach wohnen Fledermäuse"
   - "Seit die Schwalben weg sind kommen kleine flache braune Wanzen durchs Fenster"

@@ -16,6 +16,11 @@ en:
   - "Crumbly dark droppings with shiny flecks collect on the deck under the peak of the roof"
   - "Chirping and rustling behind the shutters before dusk, then things swoop out"
   - "Droppings keep appearing on the front porch in the same corner, some stuck to the wall high up. Traps catch nothing."
+  - "There's a pile of dark droppings on the deck beneath the gable vent, fresh each day. They crush to a shiny powder. We hear squeaks around sunset."
+  - "Something was flying circles in our bedroom at 2 am and then vanished behind the curtain. The cat went wild."
+  - "A small brown furry lump is hanging inside our patio umbrella in the daytime. It looks like a mouse with folded leathery arms."
+  - "In the attic there's a mound of what looks like mouse poop under the ridge only, and a brown oily stain by a gap at the chimney."
+  - "Small pellets keep collecting on the same spot of the porch floor and wall overnight. They have bits of insect wings in them."
 de:
   - "Nachts flattert etwas lautlos im Kreis durchs Wohnzimmer, kein Vogel"
   - "Jeden Morgen schwarze Krümel wie Mäusekot auf der Fensterbank außen, trocken und glitzernd, immer unter derselben Ritze"
@@ -29,3 +34,4 @@ de:
   - "Fledermäuse unter dem Dach"
   - "sieht aus wie Mäusekot, liegt aber jeden Morgen unter derselben Spalte"
   - "Auf der Fensterbank liegen jeden Morgen trockene schwarze Krümel, abends flattert etwas ums Haus"
+  - "Auf der Fensterbank liegt jeden Morgen Mäusekot, aber wir wohnen im dritten Stock. Er zerbröselt und glitzert. Darüber ist ein Spalt in der Verkleidung."

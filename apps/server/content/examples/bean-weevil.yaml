@@ -11,6 +11,7 @@ en:
   - "Kid's bean bag toy has tiny beetles coming out and the beans inside are drilled"
   - "Eighth inch fuzzy olive brown bugs only in the dry legumes, flour untouched"
   - "weevils without a long nose in my navy beans"
+  - "A bag of black-eyed peas is full of neat round holes and chunky little speckled bugs that fly to the kitchen window."
 de:
   - "Getrocknete Bohnen haben kreisrunde Löcher und kleine graubraune Käfer"
   - "Im Glas Kichererbsen krabbelt es, auf den Erbsen kleben weiße Pünktchen"

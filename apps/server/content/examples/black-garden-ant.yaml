@@ -15,6 +15,8 @@ en:
   - "small black ants coming in under the back door"
   - "a trail of ants across the floor to the sugar"
   - "Little ants show up on the counter every spring and go straight for anything sweet"
+  - "A line of little black ants comes in under the back door every spring and goes straight to the honey and the recycling. Vinegar stops them for a day."
+  - "Small dark ants make lots of little craters in the lawn and between the patio stones, and they're all over the peony buds."
 de:
   - "Kleine schwarze Ameisen laufen von der Terrassentür in die Küche"
   - "Jedes Frühjahr eine Straße quer durchs Wohnzimmer bis zum Katzennapf, dunkel, so 4 mm"
@@ -27,3 +29,4 @@ de:
   - "Erdhäufchen im Rasen voller kleiner dunkler Ameisen, stechen tun sie nicht"
   - "Ameisen in der Küche"
   - "kleine schwarze Ameisen kommen unter der Terrassentür durch"
+  - "Jedes Frühjahr läuft eine Straße kleiner schwarzer Ameisen von der Terrassentür zum Mülleimer. Zimt und Backpulver haben wir schon durch."

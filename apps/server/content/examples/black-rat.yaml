@@ -11,6 +11,8 @@ en:
   - "rats that live upstairs and never in the drains"
   - "Holiday house in Majorca has slender long tailed rats jumping from branches onto the tiles"
   - "Camera in the hayloft shows a lean rat with large eyes and thin hairless ears climbing a rope"
+  - "We hear running in the attic after dark and see something with a very long tail traveling the power line and the top of the fence. Lemons have the peel eaten off."
+  - "There are half inch pointed droppings on the garage rafters and in the barbecue, and empty snail shells under the ivy. We're in Phoenix."
 de:
   - "Schlanke dunkle Ratte mit großen Ohren und sehr langem Schwanz auf dem Dachbalken"
   - "Im Getreidespeicher klettern schwarze Ratten ganz oben, Schwanz länger als der Körper"

@@ -13,6 +13,9 @@ en:
   - "Cat was pawing at an inky round spider with a scarlet bow tie mark in the shed"
   - "I think it's a black widow, shiny black with a red mark on the belly"
   - "black spider with a round body and red spots in a messy web in the garage"
+  - "There's a glossy jet black spider with a marble-like belly hanging upside down in a strong messy web in the meter box. I glimpsed red on it."
+  - "A small dark spider with white streaks and a row of orange spots down its back was under the patio chair, with round tan egg sacs."
+  - "Found a shiny dark spider with long front legs and a round abdomen with red and white markings in my grapes. Is it venomous?"
 de:
   - "Glänzend schwarze Spinne mit roter Sanduhr am Bauch in der Garage"
   - "kugelrunde lackschwarze Spinne hängt kopfüber unterm Gartenstuhl, unten ein roter Fleck"

@@ -13,6 +13,9 @@ en:
   - "Goldy green shimmering flies swarm out of the food waste bin whenever I lift the lid"
   - "sudden invasion of big shiny flies in the house"
   - "large noisy blue flies at the window and a bad smell"
+  - "Overnight about fifty large flies appeared at the living room window, shiny blue and green. There was a bad smell near the fireplace ten days ago."
+  - "Big loud metallic flies are suddenly in the basement, and I found brown capsules like mouse droppings, but hollow, along the wall."
+  - "Green flies swarm the dog's area and our trash cans and come in whenever the door opens."
 de:
   - "Plötzlich zwanzig dicke blau schillernde Fliegen im Wohnzimmer"
   - "Grün glänzende Fliegen an der Biotonne und am Hundehaufen"
@@ -24,3 +27,4 @@ de:
   - "Letzten Monat Mäusegift ausgelegt, nun eine Invasion von riesigen borstigen Fliegen"
   - "Schillernde Fliegen schwirren um den Kaninchenstall, nicht träge, sondern schnell und laut"
   - "plötzlich viele dicke glänzende Fliegen in der Wohnung"
+  - "Von heute auf morgen dreißig dicke blau schillernde Brummer im Wohnzimmer. Die Katze bringt manchmal Mäuse rein, vor zwei Wochen roch es komisch."

@@ -11,6 +11,7 @@ en:
   - "caterpillars dangling on threads from the little round shrubs with small glossy leaves, green and black, shiny head"
   - "The parterre has turned beige and even the bark is being eaten, green frass all over the ground"
   - "Sparrows keep diving into my dying box bush and pulling out green caterpillars"
+  - "Our boxwoods went brown in two weeks. Inside there's webbing, green crumbs and green caterpillars with black stripes."
 de:
   - "Grüne Raupen mit schwarzem Kopf fressen meinen Buchs kahl"
   - "Die Buchshecke ist in einer Woche braun geworden, innen Gespinste und grüne Krümel"

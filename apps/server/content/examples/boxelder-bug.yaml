@@ -19,6 +19,13 @@ en:
   - "They come out of the window casings on warm winter days, half an inch, dark with red lines, and leave spots on the drapes"
   - "Black bugs with red on their backs sun themselves by the hundreds on the garage door and the brick"
   - "They fly, are often joined end to end, and are black and orange. They're in the house all winter but don't seem to eat anything."
+  - "The south side of our house is covered with black bugs with orange-red lines, about half an inch. They get in the windows all winter. Soapy water kills some."
+  - "Masses of small bright red bugs are piled at the base of a tree and along the fence, with some larger dark ones with wings. They're on the fallen helicopter seeds."
+  - "Flat gray-black beetles with red eyes and a red V on the back wander around my office in February. They don't bite, but they spot the blinds."
+  - "What are these? They're joined tail to tail all over the deck this spring, black with red underneath when they fly. The neighbor has a big maple."
+  - "Is this a kissing bug? Black and oval with thin red edges and three red stripes behind the head. We have hundreds on the garage."
+  - "Tons of little red bugs with black legs in the leaf litter and rocks by the house, in bunches. Bigger ones have gray wing pads. Are they hurting my plants?"
+  - "Black and red beetles sun themselves on our stucco every fall and spring. What are they and how do I keep them out?"
 de:
   - "Hunderte schwarze Wanzen mit roten Linien an der Südwand, wir wohnen in Kanada"
   - "flache dunkle Insekten mit orangem X auf dem Rücken im Winter am Fenster in Chicago"

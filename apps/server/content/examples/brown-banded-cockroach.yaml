@@ -11,6 +11,8 @@ en:
   - "Short winged chubby roach with pale belts over the abdomen behind the clock"
   - "Bought a used sofa and now small striped across cockroaches are in every room"
   - "little roach with light bands hiding in the upper shelves and alarm clock"
+  - "Small roach type bugs in the bedroom and behind picture frames, high up, but none in the kitchen. The little ones have two light bands across the back."
+  - "I found tiny tan egg cases stuck under my desk and inside the TV stand, and a golden bug with crosswise stripes fluttered off when I moved the clock."
 de:
   - "Kleine hellbraune Schaben mit zwei hellen Querstreifen im Fernseher"
   - "Hinter dem Bilderrahmen kleben Eipakete und flinke Tiere rennen weg"

@@ -11,6 +11,8 @@ en:
   - "ticks breeding inside my home"
   - "After boarding our lab has ticks of all sizes and they're in the couch and the car"
   - "Fast red brown ticks on the floor every day although we live on the fourth floor with a greyhound from Greece"
+  - "Small plain brown ticks are climbing the walls and curtains of our Arizona house and hiding in the door trim. The dog has them between his toes."
+  - "Since adopting a shelter dog we find tiny flat eight legged bugs around the crate and the baseboards, even in winter."
 de:
   - "Zecken krabbeln in der Wohnung die Wände hoch"
   - "Tierschutzhund aus Rumänien, jetzt überall kleine rotbraune Zecken im Haus"

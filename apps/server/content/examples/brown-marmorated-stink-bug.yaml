@@ -16,6 +16,12 @@ en:
   - "flat gray-brown bugs that smell, they buzz around the lights in winter"
   - "Dime sized speckled brown bugs with striped edges and banded antennae hide in the drapes and coats"
   - "Slow gray bugs shaped like a shield get in every fall and my cat won't touch them because of the smell"
+  - "Since late September we have brownish gray bugs shaped like a badge on the screens and in the curtains. Dime size with white bands on the antennae. They fly loudly into lights."
+  - "All winter one or two slow, flat, speckled beetles show up in the bedroom each day. I flush them because the vacuum smelled terrible. Are they breeding in the house?"
+  - "My tomatoes and peaches have corky spots, and there are gray-brown bugs with wide shoulders and a black and white checked rim on them."
+  - "Is this a kissing bug? It's broad, almost as wide as long, marbled brown, and was in my coat sleeve. We've had many in the attic."
+  - "On a bean leaf there's a patch of pale green eggs with a ring of tiny orange and black tick-like babies sitting around it."
+  - "Dozens of triangle backed bugs were behind the shutters and in the folded patio umbrella when we closed up for the year."
 de:
   - "Braune schildförmige Wanze mit weißen Ringen an den Fühlern"
   - "Jeden Herbst sitzen Dutzende in den Vorhängen und stinken, wenn man sie anfasst"
@@ -29,3 +35,5 @@ de:
   - "braune Wanzen am Fenster, die stinken"
   - "im Herbst kommen Stinkwanzen in die Wohnung"
   - "Graubraune eckige Wanzen sitzen im Rollladen und brummen abends um die Lampe"
+  - "Seit es kühler ist, sitzen graubraune eckige Käfer im Rollladenkasten und in den Vorhängen. Abends brummen sie um die Lampe, und der Staubsauger riecht jetzt eklig."
+  - "Auf dem Balkon stechen marmorierte flache Tiere mit weiß geringelten Fühlern meine Tomaten und Paprika an."

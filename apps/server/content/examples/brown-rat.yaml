@@ -18,6 +18,12 @@ en:
   - "Baseball sized burrow openings along the slab and under the shed, droppings like black olives pits"
   - "Something chewed through the plastic garbage can and the crawlspace vent"
   - "Droppings about three quarters of an inch long in the garage and a bag of grass seed torn open"
+  - "There are three inch holes under our shed and the concrete slab, with dirt kicked out. At dusk a heavy brown animal with a bare tail feeds under the bird feeder."
+  - "Something chewed through the plastic garbage can and the dishwasher hose. The droppings are about 3/4 inch with blunt ends. Mouse traps get sprung and dragged off."
+  - "Tunnels run into my compost bin and tomatoes are half eaten. There's a greasy dark mark along the bottom of the garage wall."
+  - "We hear loud gnawing under the floor and the dog's food disappears by the cupful. There's been sewer work on our street."
+  - "A clean round hole about as wide as a soda can has appeared in the grass near the fence, going down at an angle. I filled it and it was dug out again."
+  - "What left these? Dark capsule shaped poops the size of raisins on the patio by the grill, too large for a mouse."
 de:
   - "Großes graubraunes Tier mit nacktem Schwanz unterm Vogelhaus"
   - "Am Hühnerstall faustgroße Löcher mit Trampelpfad, das Futter ist morgens weg"
@@ -31,3 +37,4 @@ de:
   - "Ratten an den Mülltonnen"
   - "ich glaube, im Keller ist eine Ratte"
   - "Am Kompost faustgroße Löcher und abends huscht etwas Großes mit nacktem Schwanz vorbei"
+  - "Neben dem Kompost und unterm Hühnerstall sind faustgroße Löcher mit glatten Laufwegen. Der Kot ist fast 2 cm lang. Wühlmaus oder Schlimmeres?"

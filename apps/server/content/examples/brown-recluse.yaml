@@ -12,6 +12,8 @@ en:
   - "Wolf spider or the dangerous one? It has no bands or spines, and a dark violin"
   - "Found in my shoe in St Louis, caramel colored with slender bare legs and a dark head marking"
   - "could this be a brown recluse? light brown, thin bare legs and a dark fiddle shape behind the head"
+  - "I found a smooth tan spider about the size of a quarter with legs in a box of clothes. Dark fiddle shape on the head, no stripes on the legs. We're in Missouri."
+  - "Glue boards in our Kansas closets keep catching plain light brown spiders with long thin legs held out to the side."
 de:
   - "Hellbraune Spinne mit dunkler Geige auf dem Vorderkörper in einem Karton aus den USA"
   - "einfarbig braun, Beine ohne Ringe, nur sechs Augen in drei Paaren"

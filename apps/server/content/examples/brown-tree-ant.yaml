@@ -21,3 +21,4 @@ de:
   - "Diele hochgenommen, der Balken ist zerfressen und voller kleiner gelbbrauner Ameisen mit dunklem Hinterleib"
   - "Keine großen Rossameisen, aber sie sitzen im Holz, das Häufchen ist jeden Tag wieder da"
   - "Im Mai schwärmen Geflügelte aus der Holzdecke, die Arbeiterinnen sind klein und braun-schwarz, nach draußen führt keine Straße"
+  - "Aus dem Deckenbalken rieseln feine Späne, und kleine zweifarbige Ameisen mit hellbrauner Brust laufen dort schon im Februar entlang."

@@ -16,6 +16,10 @@ en:
   - "Large round fuzzy bees come and go from under the porch steps, maybe twenty in all"
   - "Disturbed the compost pile and several fat hairy black and yellow bees came out"
   - "Bees the size of my thumb tip, furry with yellow shoulders, live under the deck or in old insulation"
+  - "Large round furry black and yellow bees have taken over a wren house. There are perhaps twenty and they're hairy all the way to the tail."
+  - "I moved a pile of grass clippings and heard loud buzzing. Underneath were fat fuzzy bees and a lump of waxy balls. Can I relocate them?"
+  - "Chubby bees with an orange band go in and out of a gap under the patio slab, one every minute or so. They work the tomatoes. Are they carpenter bees?"
+  - "Large fluffy bees keep flying into a hole in the ground under my hosta. Can I weed there safely?"
 de:
   - "Dicke pelzige Brummer fliegen in ein Loch unter dem Gartenhaus"
   - "Rund und flauschig, schwarz mit gelben Streifen und weißem Po, wohnen im Meisenkasten"
@@ -28,3 +32,4 @@ de:
   - "Ein fetter gestreifter Flauschbrummer mit Pollen an den Beinen stößt dauernd ans Fenster"
   - "Hummeln nisten unter der Terrasse"
   - "Dicke gemütliche Pelzbienen mit gelben Streifen wohnen in der Dämmung"
+  - "Unter der Terrasse verschwinden dicke pelzige Brummer mit weißem Po in einem Spalt. Wir haben ein Kleinkind, müssen wir etwas tun?"

@@ -11,6 +11,9 @@ en:
   - "red and blue fuzzy capsules on my Persian rug, made out of the rug itself, with a caterpillar inside"
   - "Fur collar is shedding in clumps and full of small portable tubes with larvae"
   - "Thought it was mouse droppings or rice under the wardrobe but they're soft woolly husks and the carpet's eaten"
+  - "There are small flat gray things shaped like a pumpkin seed on my garage and bathroom walls. A worm pokes its head out of one end and pulls the thing along."
+  - "Along the edge of the carpet behind the dresser are lots of little white tubes like rice, and the pile is coming out. Some are stuck on the closet ceiling."
+  - "What is this bug in a sleeping bag made of fuzz? It was on my wool coat, and the tube is the same blue as the coat."
 de:
   - "Auf dem Teppich liegen Dinger wie Reiskörner und eins bewegt sich"
   - "Ein kleines Stoffröhrchen kriecht die Wand hoch, vorne guckt ein dunkler Kopf raus"
@@ -21,3 +24,4 @@ de:
   - "Die Larve zieht sich in ihre Filzhülle zurück, wenn man sie antippt, lag unterm Bett"
   - "Pelzkragen verliert büschelweise Haare, darin lose kleine Köcher mit Räupchen"
   - "Nicht golden, eher staubig beige mit drei Tupfen, daneben Miniröllchen aus Wolle"
+  - "An der Wand hängen kleine graue Fusselröllchen, und aus einem guckt ein Wurm raus und zieht das Ding hinter sich her. Was ist das bitte?"

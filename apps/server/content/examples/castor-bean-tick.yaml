@@ -16,6 +16,9 @@ en:
   - "small dark bug stuck in my skin after a walk"
   - "Small flat teardrop with a black shield and an orange-brown body was crawling up my pant leg after yard work"
   - "A gray swollen blob like a raisin with tiny legs fell off the dog"
+  - "I pulled a poppy seed size black bug off the back of my knee after raking leaves. It was stuck on tight. We have lots of deer."
+  - "What is this? It was crawling on my son's neck after soccer. Flat, teardrop shaped, orange-red with a black shield and black legs, no antennae."
+  - "Our cat had a gray bump like a wart by her ear and when it came off it had legs. It's smooth, about the size of a pea."
 de:
   - "Nach dem Waldspaziergang steckt ein kleines schwarzes Tier in meiner Haut"
   - "Mein Kind hat in der Kniekehle einen mohnkorngroßen Punkt mit Beinchen, der nicht abgeht"
@@ -29,3 +32,4 @@ de:
   - "Zecke am Bein"
   - "Mein Hund hat eine Zecke am Hals"
   - "An der Katze hängt eine graue Kugel mit Beinchen"
+  - "Auf dem Teppich lag eine graue Kugel wie eine Erbse mit winzigen Beinchen vorne. Unser Kater ist Freigänger. Was ist das?"

@@ -16,6 +16,12 @@ en:
   - "I think it's fleas, the cat scratches and there are black specks on her bed"
   - "Dark specks leap onto my legs from the carpet and are almost impossible to crush"
   - "Tiny black bugs jump on us in the basement and bite our feet since a stray or raccoon lived under the house"
+  - "I get bites around my ankles in the den and caught a tiny dark bug that's thin from side to side. It shot off my finger. Our cat never goes outdoors."
+  - "We came home from vacation, the dog was boarded, and tiny black bugs swarmed our legs as we walked in. They're almost impossible to squish."
+  - "A possum was living under the house and now little brown jumping bugs are in the basement and biting us. We don't own any animals."
+  - "There's black grit where my dog sleeps that turns red on a wet paper towel, and I saw something small and shiny scoot through his belly fur."
+  - "Found a tiny reddish brown bug in the bed with long back legs and no wings. I have itchy bumps along my sock line. Is it a bed bug?"
+  - "Tiny black bugs that jump are on my bed and my legs, and they bite. I drowned one in soapy water and it's brown and narrow."
 de:
   - "Winzige dunkle Tierchen springen an die Socken und beißen in die Knöchel"
   - "Die Katze kratzt sich dauernd, im Fell schwarze Krümel, die auf nassem Küchenpapier rot werden"
@@ -29,3 +35,4 @@ de:
   - "Meine Katze hat Flöhe"
   - "kleine schwarze Tiere springen und beißen in die Knöchel"
   - "Beim Kämmen fallen schwarze Krümel aus dem Fell, die auf nassem Papier rot werden"
+  - "Wir sind in eine Wohnung gezogen, in der vorher Katzen lebten. Jetzt habe ich lauter Stiche an den Knöcheln, und auf den Socken sitzen dunkle Punkte, die wegspringen."

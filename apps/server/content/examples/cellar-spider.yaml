@@ -11,6 +11,8 @@ en:
   - "No wings, eight thread legs, narrow grey body. It has been in the same spot over my bed for a month."
   - "little white spots and dead wrapped up gnats on the floor under a wispy web, the spider is all legs"
   - "Our crawl space is full of delicate long legged spiders that shake when you get near"
+  - "Our basement ceiling is full of daddy long legs in loose webs. They spin in circles if disturbed. One is holding a ball of eggs."
+  - "A see-through spider with a skinny tube body and extremely long bent legs has sat above the shower for weeks."
 de:
   - "Spinne mit hauchdünnen langen Beinen hängt kopfüber in der Zimmerecke"
   - "Wenn man sie anpustet, wackelt sie wie verrückt im Netz"

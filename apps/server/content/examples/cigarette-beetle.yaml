@@ -11,6 +11,10 @@ en:
   - "chamomile tea bags have neat little holes and there's tiny oval smooth brown beetles in the box"
   - "Small round beetles in the dried chillies and coriander, they fly well, wing cases plain with no grooves"
   - "A box of Cubans has tunnels through the wrappers and a small red-brown bug crawled out"
+  - "Little round tan beetles fly around my apartment at dusk and land on the lamp and on me. Smooth, humped, smaller than a sesame seed. I found a bunch in the chili powder."
+  - "My cigars have perfect pinholes and there is brown dust and a couple of tiny bugs in the box."
+  - "In our Florida kitchen there are tiny light brown flying bugs that tuck their heads when touched. Worst near the cat's dry food and the bay leaves."
+  - "Tiny shiny reddish bugs keep showing up dead on the sill. I traced them to a bowl of potpourri and a bag of dried hibiscus."
 de:
   - "Stecknadelgroße Löcher in den Zigarren und braunes Pulver im Humidor"
   - "Winzige runde rotbraune Käfer im Paprikapulver und im Chili"

@@ -11,6 +11,7 @@ en:
   - "Saw a few golden moths in spring, now there are rice sized ivory wrigglers in the scarf drawer."
   - "feather pillow and fur collar have little naked caterpillars and silk mats"
   - "Translucent little larva with a dark face eating a hole in my merino top"
+  - "I unfolded a wool blanket and found small shiny white worms with brown heads in silky tunnels, and holes all along the fold."
 de:
   - "Kleine weiße Würmchen mit braunem Kopf im Wollpullover"
   - "Unterm Schrank ist der Teppich kahl gefressen, da kleben Gespinströhren mit hellen Raupen"

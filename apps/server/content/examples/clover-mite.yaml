@@ -17,6 +17,12 @@ en:
   - "Pinpoint reddish brown bugs with two long front legs stream in at the windows on the sunny side, the lawn comes right up to the house"
   - "Bright red dots race over the stone wall and the deck rail in May"
   - "Teeny red bugs crawl all over the outside of the house and the window ledges, and leave a mark like blood when wiped"
+  - "Hundreds of tiny reddish brown dots are crawling on the inside of our south windows and up the wall. They leave a stain when wiped. Is that blood? The front legs are extra long."
+  - "Bright red bugs smaller than a pinhead race around on our concrete steps and brick wall on sunny days. Are they chiggers? The kids sit there."
+  - "Every April and again in fall, specks like moving poppy seeds come in under the patio door by the thousands. We have a thick, well fertilized lawn right up to the foundation."
+  - "Our ground floor office has teeny dark green to red spiders on the sills and papers. They smear orange. Nobody's been bitten."
+  - "I noticed little red spiders all over the siding and the mailbox, and now a few on the curtains. Will they hurt the dog or my plants?"
+  - "What are the teeny tiny red bugs running all over my window ledge and outdoor table? You can barely see them."
 de:
   - "Winzige knallrote Punkte flitzen über die sonnige Terrassenmauer"
   - "Hunderte rote Pünktchen auf der Fensterbank, beim Wischen gibt es rote Striche"
@@ -29,3 +35,5 @@ de:
   - "Stecknadelkopfkleine rote Krabbler auf den Gehwegplatten, Pflanzen sind gesund, keine Gespinste"
   - "winzige rote Tierchen auf der Fensterbank"
   - "Auf der Balkonbrüstung wuseln in der Sonne knallrote Pünktchen"
+  - "Auf der Balkonbrüstung rennen bei Sonne hunderte knallrote Minispinnen herum und machen Flecken auf der Wäsche. Sind die gefährlich fürs Baby?"
+  - "Jedes Frühjahr wandern dunkelrote Pünktchen vom Rasen die Fassade hoch und durch die Terrassentür herein."

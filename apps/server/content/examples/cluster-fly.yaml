@@ -15,6 +15,11 @@ en:
   - "big sleepy flies buzz on the sill and die, they come back every year"
   - "Our farmhouse gets hundreds of clumsy flies between the storm windows each October, they spin on their backs and buzz"
   - "Flies appear inside the windows whenever the sun warms the house in winter. They are slow and a bit bigger than house flies."
+  - "On sunny winter days big slow flies collect at the upstairs windows by the dozens. I vacuum them and more come. We're out in the country. Is something dead in the wall?"
+  - "Each fall flies cover the warm side of our farmhouse and then get in the attic and the can lights. They are a bit bigger than house flies with golden fuzz."
+  - "When I opened the window sash there were piles of half dead flies packed in the track. They leave greasy spots and bump around the lamp at night."
+  - "It's early spring and we have lazy dark flies in the spare bedroom. They aren't interested in the kitchen or the litter box."
+  - "Are these horse flies? Lots of big drowsy flies between the storm window and the inner one once the weather cools."
 de:
   - "Jeden Herbst Hunderte träge Fliegen am Dachfenster"
   - "Fenster aufgemacht und im Rahmen saß alles voller schläfriger Fliegen"
@@ -26,3 +31,4 @@ de:
   - "Wir wohnen an einer Wiese, im September ist die Südwand schwarz vor Fliegen, die in die Ritzen kriechen"
   - "Im Frühjahr liegen haufenweise tote Fliegen im Fensterfalz im Obergeschoss, jedes Jahr wieder"
   - "viele träge Fliegen am Dachfenster"
+  - "Im Ferienhaus liegen nach dem Einheizen hunderte träge Fliegen an den Dachfenstern und im Fensterfalz. Es riecht nicht und Essen steht auch keins herum."

@@ -14,6 +14,9 @@ en:
   - "white C shaped grubs in the lawn"
   - "fat white larvae with brown heads in the soil when I dig"
   - "Skunks are flipping the sod, and underneath are curled cream colored larvae with six legs"
+  - "Patches of grass turned brown in late summer and roll up like a rug. Skunks and crows are digging. Underneath are fat white curled worms with orange heads."
+  - "I found lots of thick whitish larvae with six legs and a gray rear while turning the raised bed. Will they eat my vegetables?"
+  - "What are these big C shaped larvae in my potting soil and lawn? They're white with a brown head, about an inch, and look like shrimp."
 de:
   - "Rasen wird gelb und lässt sich wie ein Teppich abheben, darunter weiße gekrümmte Larven"
   - "Krähen hacken den ganzen Rasen auf, in der Erde dicke Maden mit braunem Kopf"

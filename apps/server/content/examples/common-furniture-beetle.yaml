@@ -13,6 +13,9 @@ en:
   - "wooden tool handles in the barn are riddled with little holes and shedding powder"
   - "small holes in old wooden furniture with dust underneath"
   - "I think it's woodworm in the floorboards"
+  - "The joists in our damp crawl space are peppered with small round holes and gritty powder streaks down from them. The house was built in 1940."
+  - "I inherited a chest with lots of tiny holes, and there's fresh light dust in the drawers. How can I tell if the worms are still active?"
+  - "We used old barn boards on a wall and now little piles of sawdust appear, with some small brown hooded beetles in June."
 de:
   - "Viele kleine runde Löcher im alten Schrank, darunter Häufchen Holzmehl"
   - "Aus Omas Kommode rieselt immer wieder helles körniges Pulver, Löcher 1 bis 2 mm"
@@ -25,3 +28,4 @@ de:
   - "Ein buckliger brauner Käfer von 4 mm kam aus der antiken Tischplatte"
   - "kleine Löcher im Holz und Holzmehl darunter"
   - "vermutlich Holzwurm im alten Schrank"
+  - "Unter Omas Kommode liegen immer wieder helle Häufchen, im Holz sind viele runde Löcher von 1 bis 2 mm. Kann das auf das Parkett übergehen?"

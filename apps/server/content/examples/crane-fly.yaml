@@ -11,6 +11,9 @@ en:
   - "Thin bodied stilt legged insect resting on the wall with wings held out sideways"
   - "My daughter is terrified of these enormous wobbly gnats that come in every autumn"
   - "tough grey tube shaped larvae with no head crawling on the patio after rain, grass is yellowing"
+  - "Giant mosquitoes with legs that fall off are bouncing around the porch and the ceiling this spring. We call them mosquito hawks. Do they bite?"
+  - "The lawn is thinning and there are gray-brown leathery legless worms about an inch long just under the thatch and on the patio after rain."
+  - "What's this thing like a daddy long legs with wings? They rise out of the grass when I walk and get in the house."
 de:
   - "Riesenmücke mit extrem langen Beinen tanzt an der Zimmerdecke"
   - "Im September steigen dutzende staksige Flieger aus dem Rasen auf"

@@ -13,6 +13,9 @@ en:
   - "termite poop that looks like sand under furniture"
   - "Small piles of tan and brown granules under the window frame that return after I vacuum, with a tiny hole above"
   - "Florida, reddish winged insects around the lamps in the evening and gritty pellets falling from the attic beams"
+  - "I keep sweeping up little piles of tan and brown grains like coarse sand under the door frame. There's a tiny hole above. We live in Southern California."
+  - "On hot September afternoons red headed bugs with smoky wings appear by the skylight, drop the wings and crawl around on the bed."
+  - "An old dresser we bought in Florida spills hard little seed-like pellets from the drawers. They're all the same size with dented sides."
 de:
   - "Unter dem Fensterrahmen immer wieder Häufchen harter Körnchen wie grober Sand"
   - "sieht aus wie Mohn oder Kaffeesatz unter einem Löchlein im Balken, Körner sind gerillt"

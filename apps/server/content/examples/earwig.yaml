@@ -18,6 +18,12 @@ en:
   - "At night with a flashlight I found long brown insects with curved claws at the back chewing the basil"
   - "My marigolds and zinnias are shredded and when I lift the mulch there are skinny brown bugs with pinchers"
   - "We find these in the shower, the mailbox and the laundry. About 3/4 inch with a claw on the back end."
+  - "Reddish brown bugs with pinchers on the tail are in the mailbox, under the cushions and now in the bathroom. They raise the back end like a scorpion."
+  - "My basil, zinnias and dahlias get ragged overnight. With a flashlight I saw long flat shiny brown insects that hide deep in the petals by day."
+  - "We've had a wet June and find slim dark bugs about 5/8 inch with two curved hooks in the sinks and laundry. Are they termites or roaches?"
+  - "I cut open a lettuce and a peach and out ran several narrow brown things with tan legs and a split tail."
+  - "Something is turning my young bean, chard and marigold leaves to lace. No slime trails. When I lift the straw, thin brown bugs scatter."
+  - "What's this long bug with a claw on its back end? It fell out of my patio umbrella."
 de:
   - "Braunes Insekt mit Zange am Hinterteil im Bad"
   - "Aus den Dahlien fallen lauter längliche glänzende Tiere mit Kneifern hinten"
@@ -30,3 +36,4 @@ de:
   - "Im Briefkasten und im Sonnenschirm sitzen morgens flache 1,5 cm lange Insekten mit Greifzange"
   - "braunes Insekt mit Zange am Hinterteil"
   - "Im Salat und in den Pfirsichen sitzen braune Kneifer mit Gabel hinten"
+  - "In der Wäsche von der Leine und in den Aprikosen stecken braune längliche Tiere mit Zange hinten. Jetzt sind sie auch im Bad."

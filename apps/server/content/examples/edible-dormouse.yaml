@@ -21,3 +21,4 @@ de:
   - "Im Rollladenkasten surrt und knurrt ein graues Pelztier mit großen Augen"
   - "Im Nistkasten wohnt eine Familie grauer Kletterer mit Wuschelschwanz, kommen erst im Dunkeln raus"
   - "Wildkamera auf dem Speicher zeigt handgroßen silbergrauen Nager, wie ein Chinchilla, ohne Augenmaske"
+  - "Im Gartenhaus am Waldrand rennt und quiekt es von Mai bis Oktober jede Nacht, im Winter ist Ruhe. Einmal sah ich etwas Graues mit buschigem Schwanz."

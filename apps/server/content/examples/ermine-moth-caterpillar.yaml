@@ -11,6 +11,7 @@ en:
   - "bush looks shrink wrapped and has no leaves"
   - "Rows of white cocoons packed in a web on the euonymus, other plants untouched"
   - "My car parked by the hedge got covered in silk by masses of cream black speckled caterpillars"
+  - "My euonymus hedge is wrapped in sheets of webbing with lots of small cream caterpillars with black dots inside, and the leaves are gone."
 de:
   - "Ganzer Strauch ist weiß eingesponnen und kahl gefressen"
   - "Traubenkirsche samt Stamm mit Seide überzogen, tausende kleine glatte Raupen"

@@ -18,6 +18,13 @@ en:
   - "Is this an Asian giant hornet? Reddish brown front, yellow abdomen with dark teardrops, Maryland."
   - "Very large bees are chewing the bark on my lilac and birch"
   - "They look like yellowjackets on steroids and keep flying after dark around the outside lights"
+  - "Giant bees bang on our windows and circle the floodlight at ten at night. Yellow and brown with a reddish head, well over an inch. I didn't know bees flew in the dark."
+  - "Is this a murder hornet? We're in Pennsylvania. It's huge, with a yellow abdomen with black teardrop marks, and they are going into a hollow tree."
+  - "Enormous yellow jackets are hollowing out our apples and pears and chewing rings of bark off the birch twigs."
+  - "A wasp as big as my pinky was in the upstairs bathroom in April, rusty red and gold, with a very deep buzz. Last year they were in the barn wall."
+  - "Are these cicada killers? Very big brown and yellow wasps that come to the lit kitchen window after sundown, and there are several at once."
+  - "My neighbor thinks they're Asian giant hornets. They are the biggest bees I've seen and they buzz the garage lights all night."
+  - "Huge bee on the deck, about an inch and a half, amber wings, dark red between the wings and a yellow tail with black dots."
 de:
   - "Riesige Wespe mit rotbraunem Kopf fliegt nachts gegen die Scheibe"
   - "Bestimmt 3 cm, Hinterleib gelb mit dunklen Tropfen, Beine braun, brummt ganz tief"
@@ -31,3 +38,4 @@ de:
   - "Hornissen am Haus"
   - "riesige Wespe abends an der Lampe"
   - "Drei Zentimeter große Brummer mit gelbem Hinterleib und roter Brust wohnen im Nistkasten"
+  - "Abends knallen riesige Brummer gegen die erleuchtete Scheibe, rotbraun mit gelbem Hinterleib. Tagsüber nagen sie am Flieder. Ist das die asiatische Art?"

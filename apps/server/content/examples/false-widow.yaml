@@ -11,6 +11,8 @@ en:
   - "Tangle web in the garage with a plum coloured spider that has faint pale spots on top"
   - "Is this the one from the newspapers, 1cm polished body, cream band round the front"
   - "Smooth fat bottomed brown spider lives in a crack by the door and eats woodlice"
+  - "A dark purplish brown spider with a bulb shaped body lives in a cobweb in our basement corner. There's no red underneath, only a faint pale pattern. Is it a widow?"
+  - "Small round brown spiders with cream triangles on the abdomen make tangled webs in the garage windows and under the furniture."
 de:
   - "Glänzend dunkelbraune Spinne mit kugeligem Hinterleib und heller Zeichnung am Fensterrahmen"
   - "sieht aus wie eine Schwarze Witwe aber ohne Rot, vorne ein heller Halbmond"

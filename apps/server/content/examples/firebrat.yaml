@@ -11,6 +11,7 @@ en:
   - "tiger striped fishmoth near the stove"
   - "Sauna plant room is 35 degrees and has lots of stocky black and beige silverfish"
   - "In the steam pipe shaft there are zippy wingless insects with long antennae and a barred back"
+  - "Mottled tan and dark bugs with three tails live around the furnace and the hot water pipes of our building. They're quick and not silver."
 de:
   - "Gestreifte Silberfische am Heizkessel"
   - "schwarz gelb gebändertes Tier mit drei Schwanzfäden flitzt hinterm Backofen hervor"

@@ -21,3 +21,4 @@ de:
   - "Auf dem Friedhof wimmelt das Grab von flachen roten Insekten mit schwarzem Dreieck"
   - "keine Marienkäfer, länglicher und platt, in Gruppen bei den Stockrosen und Malven"
   - "Im Laub lauter winzige ganz rote Babys und dazwischen größere mit schwarzen Tupfen"
+  - "Am Fuß unserer Linde und an der Friedhofsmauer sitzen hunderte rote Käfer mit schwarzen Punkten, viele hängen zu zweit aneinander. Schaden die den Pflanzen?"

@@ -11,6 +11,9 @@ en:
   - "bugs hatching out of my firewood"
   - "No holes in the beams at all, only in the split logs with bark, and violet blue beetles fly to the glass"
   - "Every March we get a few narrow long antenna beetles on the hearth, they stop when the wood is used up"
+  - "Narrow brown beetles with long antennae and yellow zigzag marks are appearing in the family room in February. There's a rack of hickory next to the stove."
+  - "Our woodpile is making chewing noises and has sawdust on it. Under the bark are winding grooves and pale ribbed grubs. Can they spread to the framing?"
+  - "Several long legged reddish bugs that look like a cross between a cricket and a wasp came out after we brought logs indoors."
 de:
   - "Seit das Kaminholz im Wohnzimmer liegt, sitzen Käfer mit langen Fühlern am Fenster"
   - "blaue Flügeldecken, oranges Halsschild, gut 1 cm, kommt aus dem Holzkorb"
@@ -21,3 +24,4 @@ de:
   - "schwarz gelb gestreifte Käfer wie Wespen krabbeln aus dem Eichenbrennholz"
   - "Nach der Holzlieferung jeden Tag fünf flache braune Langfühlerkäfer in der Stube"
   - "Balken sind ohne Löcher, die Viecher kommen nur aus den Scheiten mit Rinde"
+  - "Mitten im Winter krabbeln samtrote und bräunliche Käfer mit langen Fühlern durchs Wohnzimmer. Neben dem Ofen lagert Buchenholz. Ist das der Hausbock?"

@@ -11,6 +11,8 @@ en:
   - "Not furry or striped, just slim clear worms in the pet bedding, and my ankles are bitten"
   - "Vacuum canister has lots of tiny thrashing worms in the dog hair"
   - "baby worms where my cat naps"
+  - "On the blanket where the kitten naps there are tiny clear wiggly worms with a dark line inside, mixed with what looks like salt and pepper."
+  - "Very thin whitish larvae about 1/8 inch flip around in the crack of the couch and on my sheets. The dog sleeps with us and has been chewing himself."
 de:
   - "Im Katzenkörbchen winden sich winzige durchsichtige Würmchen zwischen schwarzen Krümeln"
   - "dünne weiße Larven 3 mm mit dunklem Strich innen auf der Hundedecke"

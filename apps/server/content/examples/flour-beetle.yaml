@@ -12,6 +12,10 @@ en:
   - "Is it safe to bake with flour that had a few shiny maroon beetles in it? It has a sharp chemical smell and pink tinge."
   - "reddish beetles with straight sides keep coming out of my bread machine and the wheat flour sack"
   - "little reddish brown bugs in the flour"
+  - "I sifted some flour and found slim rust red bugs about 1/8 inch and a few tiny tan worms. I call them weevils but they have no snout. Is it safe to bake with?"
+  - "Little flat reddish brown beetles keep walking on the counters and in the cabinets months after I threw out the pancake mix. They're in the shelf cracks too."
+  - "The cornmeal and Bisquick have small shiny narrow bugs in them and smell sour. Everything was in the original boxes."
+  - "We have small elongated red-brown bugs around the pet food bin and under the toaster. Short antennae with a little knob. They don't run like roaches."
 de:
   - "Kleine glänzende rotbraune Käfer bleiben beim Mehlsieben im Sieb"
   - "Das Mehl riecht stechend und ist leicht rosa, drin krabbeln rostrote Käferchen"
@@ -23,3 +27,4 @@ de:
   - "Aus der Getreidemühle kommen kupferfarbene schlanke Käferchen, Kopf gut zu sehen"
   - "feine Gänge im Mehlglas und flache rostfarbene Käfer, die am Glas nicht hochkommen"
   - "kleine rotbraune Käfer im Mehl"
+  - "Im Mehl vom Hofladen sind schmale rotbraune Käfer, etwa 3 mm, und es riecht komisch. Sie sitzen auch in den Bohrlöchern vom Schrank."

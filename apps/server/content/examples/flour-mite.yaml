@@ -11,6 +11,8 @@ en:
   - "Opened a forgotten pack of bran in the damp cupboard and it's alive with tiny pearly things with hairs"
   - "White dust sized bugs on jars and tins, no bites, started by the hamster food"
   - "fine pinkish film on baking supplies that moves under my phone torch"
+  - "There's a beige dust on the shelf around the hamster food that comes back after wiping, and if I stare it's moving. Tiny round white things."
+  - "My kitchen counter and the outside of the containers are coated with microscopic white bugs. It seems to start at a damp bag of dog food."
 de:
   - "Der Staub im Vorratsschrank bewegt sich"
   - "beiger Belag um den Hundefuttersack, kommt nach dem Wischen wieder und krabbelt"

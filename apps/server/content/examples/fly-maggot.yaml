@@ -15,6 +15,12 @@ en:
   - "white legless worms crawling across the floor away from the garbage"
   - "maggots dropping from the ceiling light or vent"
   - "Cream colored worms without legs, pointed at one end, all over the kitchen floor this morning, heading away from the bin"
+  - "Woke up to white worms crawling all over the kitchen floor, heading under the rugs and baseboards. No legs, pointed at one end. I took out a leaky trash bag last night."
+  - "Fat cream colored larvae are dropping from the ceiling vent onto the bed. We had a squirrel or something up there and it stinks."
+  - "The lid of our outdoor garbage can is covered in squirming things like rice after a hot week. How do I kill them?"
+  - "I found small pale wiggling worms under the cat's wet food dish. They stretch and contract and have two dots on the blunt end. Are they from the cat?"
+  - "There are dark red-brown hard little barrels under the carpet edge, like puffed rice, and a few soft white grubs near them."
+  - "A few small white legless larvae on the bathroom floor under the ceiling fan, and more the next day. They inch along quickly."
 de:
   - "Die Biotonne ist voller weißer Würmer, sogar am Deckel"
   - "Heute früh krochen Dutzende reiskornartige Dinger vom Mülleimer weg über den Küchenboden"
@@ -27,3 +33,4 @@ de:
   - "Mein Kaninchen hat am Hinterteil kleine weiße beinlose Würmer im Fell"
   - "Maden in der Biotonne"
   - "Am Deckel der braunen Tonne wimmelt es von weißen Würmern"
+  - "Heute Morgen war der ganze Küchenboden voller weißer Würmer ohne Beine, sie kriechen unter die Leisten. Der Gelbe Sack stand bei der Hitze drei Tage da."

@@ -14,6 +14,11 @@ en:
   - "ants with wings are swarming on the patio"
   - "lots of winged ants at the window, they have a narrow waist"
   - "The driveway erupted with winged ants on a hot humid afternoon, big ones and small ones together"
+  - "A swarm of winged insects came up along the basement wall and went for the window. They have a pinched middle, bent feelers and the back wings are shorter. Are they termites?"
+  - "Every Labor Day clouds of small bugs with wings boil out of the lawn and sidewalk, with regular ants running among them. Some are large and some tiny."
+  - "In the middle of winter we have reddish yellow winged ants coming from the floor register of our slab house. They smell like lemon when crushed."
+  - "We find small wasp-like bugs with three body parts dead by the sliding door, dozens at a time, for a day or two each summer."
+  - "Lots of little flies or gnats suddenly in one room, some much bigger than the others. Looking closer they have ant bodies."
 de:
   - "Plötzlich Hunderte Ameisen mit Flügeln auf der Terrasse"
   - "Schwüler Julitag und aus den Pflasterfugen quellen geflügelte schwarze Insekten"
@@ -26,3 +31,4 @@ de:
   - "Einmal im Jahr kriegen die kleinen Schwarzen an der Haustür Flügel und schwärmen"
   - "Ameisen mit Flügeln am Fenster"
   - "An einem schwülen Tag kamen Tausende geflügelte Tiere aus der Terrassenfuge"
+  - "Gestern bei der Schwüle kamen plötzlich hunderte geflügelte Tiere hinter der Sockelleiste hervor und sammelten sich am Fenster. Heute ist der Spuk vorbei. Termiten?"

@@ -16,6 +16,10 @@ en:
   - "little gnats hovering over the bananas and the trash"
   - "Tiny tan flies rise from the compost pail and the empty beer cans"
   - "We have gnats in the kitchen since I brought home peaches"
+  - "We brought home peaches and now a cloud of tiny tan flies lifts off the counter whenever I walk by. They drown in my wine."
+  - "Little gnats with red eyes hang around the sink, the compost pail and the returnable cans. I've cleaned everything and they keep coming."
+  - "I found a bag of rotten potatoes in the cupboard with tiny white maggots and brown things like sesame seeds stuck on it, and small flies all over the house."
+  - "Every August when I can tomatoes we get small slow hovering bugs in the kitchen and on the bathroom mirror. Do they come from the drain?"
 de:
   - "Winzige Fliegen mit roten Augen am Obstkorb"
   - "Wenn ich den Biomüll aufmache, kommt mir eine ganze Wolke entgegen"
@@ -28,3 +32,4 @@ de:
   - "Kleine Viecher schweben über dem Saftglas und dem Sauerteig, stechen nicht"
   - "Fruchtfliegen in der Küche"
   - "kleine Fliegen am Obst und am Biomüll"
+  - "Kaum steht Leergut oder eine Banane herum, haben wir eine Wolke kleiner bräunlicher Fliegen in der Küche. Am Biomülldeckel kleben Körnchen wie Sesam."

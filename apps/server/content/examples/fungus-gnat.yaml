@@ -19,6 +19,13 @@ en:
   - "Clear worms with black heads in the top of the pot, seedlings keel over"
   - "Little flying bugs live in the dirt of my house plants. Are they fruit flies? They don't go to fruit."
   - "Our office has tiny black flies that hover at the monitors and there are several potted plants"
+  - "Tiny black flies keep flying up my nose while I work. They're skinny with long legs, like mini mosquitoes. The vinegar trap catches none. I repotted some plants recently."
+  - "My tomato seedlings under lights are falling over and there are little dark flies running on the trays and clear worms with black heads in the mix."
+  - "There are dozens of dead gnats on the window sill every day in the room with my fig tree. I've tried cinnamon and dish soap."
+  - "Small delicate black bugs fly up when I bump the pot. It began with a bag of Miracle-Gro. Are they harming the roots?"
+  - "Our office has fruit flies but no food is allowed. They're dark and weak fliers and collect at the monitors near the big planters."
+  - "Little flies crawl on the dirt of my herbs and take off when I water. Do I need to repot?"
+  - "Small glassy worms in the top inch of my potting soil, and some tiny black flying bugs around the window."
 de:
   - "Kleine schwarze Fliegen steigen beim Gießen aus der Blumenerde"
   - "Die fliegen mir dauernd ins Gesicht, dünn und dunkel wie Minimücken, ich habe viele Zimmerpflanzen"
@@ -32,3 +39,4 @@ de:
   - "kleine schwarze Fliegen in der Blumenerde"
   - "Mücken an den Zimmerpflanzen"
   - "Seit dem Umtopfen schwirren winzige schwarze Mücken durchs Büro"
+  - "Seit dem Umtopfen fliegen mir dauernd kleine schwarze Fliegen ins Gesicht. Die Essigfalle interessiert sie nicht, am Fenster liegen Dutzende tot."

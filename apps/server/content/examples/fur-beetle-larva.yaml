@@ -12,6 +12,11 @@ en:
   - "We get small black oval beetles at the window and these long orange-brown tufted larvae under the rug."
   - "Old apartment with parquet, cigar shaped gold larvae with long tail bristles crawl out of the cracks"
   - "Shiny copper colored larvae, skinny, pointed at one end with long hairs trailing, under the rug and in the kitchen drawers"
+  - "What are these golden brown worms with a long tail of hairs? I find them under the stove and along the baseboards where dog hair collects. About 1/4 inch, they freeze when touched."
+  - "I pulled the bed away from the wall and there were several shiny carrot shaped larvae and lots of empty skins in the carpet edge. Are they what's biting me?"
+  - "Long skinny reddish brown segmented bug in the kitchen drawer, wide at the head and narrow at the back with a little brush. Has short legs up front only. Silverfish?"
+  - "We keep finding small amber colored worms, kind of hard and glossy, in the bottom of the closet and in shoes. They have a tuft on the end."
+  - "In the cabinet under the sink and in an old bag of cat food there are narrow orange brown striped crawlers with a wispy tail, plus papery casings."
 de:
   - "Goldbraune längliche Larve mit langem Haarpinsel am Ende"
   - "Unter der Sockelleiste in den Katzenhaaren glänzende geringelte Würmchen mit Schweif, knapp 1 cm"
@@ -22,3 +27,5 @@ de:
   - "Löcher im Wollmantel ohne Gespinst, daneben eine lange braune Larve mit Haarschwanz"
   - "Im Altbau kriechen immer wieder vorne dicke, hinten dünne goldene Tierchen mit Pinsel übers Parkett"
   - "Zuckt und stellt sich tot, 8 mm, rotbraun segmentiert, lange Haare nur am Hinterende"
+  - "Beim Staubsaugen unterm Sofa entdeckt: goldbraune, glänzende Würmer, vorne dicker, hinten ein langer Haarpinsel. Altbau mit Dielen, wir haben einen Hund. Sind das Silberfische?"
+  - "In den Parkettritzen stecken schmale rotbraune geringelte Larven mit Schwänzchen und viele leere Häute. Was tun?"

@@ -11,6 +11,10 @@ en:
   - "Moth traps are empty but my coat has bare patches and there's little oval black beetles in the wardrobe"
   - "I had those long brown larvae with a tail tuft in winter and now small dark beetles are on the sills"
   - "small black beetles coming from the air vents full of pet hair, oval, head tucked under, nothing in the pantry"
+  - "Small solid black oval beetles, maybe 3/16 inch, have been turning up on the window sills and the carpet since May. They can fly. No one has bites and the pantry looks clean."
+  - "I find two or three little dark brown bugs a day, on the floor or in the tub, often on their backs. Shaped like a sunflower kernel, the head is hard to see."
+  - "Are these bed bugs? They are black, smooth and hard, longer than wide, and I got one off the bedroom curtain and one off a wool blanket."
+  - "Tiny plain black beetles in our apartment near the floor vents and closets. Earlier in the year we had brown worms with a hairy tail in the same places."
 de:
   - "Kleiner schwarzer ovaler Käfer mit zwei weißen Punkten"
   - "Auf der Fensterbank ständig 3 mm Käfer, vorne schwarz und hinten braun"
@@ -21,3 +25,5 @@ de:
   - "Altbau mit Dielen und Katze, das ganze Jahr fliegen kleine braune Käfer mit schwarzem Kopf zur Lampe"
   - "Mottenfalle leer, aber Fraßstellen am Wollmantel und im Schrank ovale schwarze Käfer, ca. 5 mm"
   - "Im Winter hatten wir karottenförmige Larven mit Pinselschwanz, jetzt sitzen kleine dunkle Käfer am Fenster"
+  - "Kleine schwarze ovale Käfer mit zwei weißen Punkten liegen seit April auf der Fensterbank, manche fliegen. Woher kommen die?"
+  - "In unserer Berliner Wohnung laufen immer wieder 3 mm lange Käfer mit schwarzem Kopf und braunen Flügeln über den Badboden."

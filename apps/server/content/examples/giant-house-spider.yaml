@@ -13,6 +13,8 @@ en:
   - "tarantula sized but skinny, brown, in the shower tray this morning and slipping on the sides"
   - "big brown spider in the bathtub"
   - "large fast spider with long legs ran across the living room floor"
+  - "Every September huge brown spiders sprint across the floor and get stuck in the tub. Legs span three inches, with chevrons on the abdomen. Are they hobo spiders?"
+  - "There are flat sheet webs with a tunnel in the corners of the garage and window wells, with a fast hairy brown spider in each."
 de:
   - "Riesige braune Spinne mit langen haarigen Beinen in der Badewanne"
   - "Gestern Abend ist ein handtellergroßes Vieh mit acht Beinen blitzschnell übers Parkett gerannt"

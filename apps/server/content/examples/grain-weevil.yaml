@@ -13,6 +13,12 @@ en:
   - "weevils in the macaroni box and now on the kitchen walls"
   - "small black bugs in the rice"
   - "weevils in the pasta, dark with a long nose"
+  - "When I rinsed the rice a bunch of tiny dark bugs floated up. They have a long nose. Now I see them on the kitchen floor and walls too."
+  - "Small blackish brown bugs with a pointy snout are all over the garage and mud room. We store deer corn and wild bird seed out there. Four faint orange spots on the back."
+  - "These are crawling across the playroom carpet by the dozen, slow, hard, 1/8 inch with something like a beak. The kids have a sensory bin of dried macaroni."
+  - "I find little black bugs in the bathroom and bedroom next to the pantry. I was afraid of ticks or bed bugs, but they have a tiny elephant trunk."
+  - "My wheat berries in the bucket are hollow and dusty and there are dark beetles with a spike on the face all through it."
+  - "Little black beetles with long noses keep appearing around the kitchen, a few each day. Where are they from?"
 de:
   - "Kleine schwarze Käfer mit Rüssel im Reis"
   - "Beim Nudelkochen schwammen dunkle Käferchen mit langer Nase oben"
@@ -24,3 +30,5 @@ de:
   - "Im Hühnerweizen wimmelt es von winzigen Rüsselkäfern"
   - "Ungeöffnete Packung Spaghetti, darin längliche schwarze Tierchen mit Stachel am Kopf"
   - "kleine schwarze Käfer im Reis"
+  - "Im Flur und in der Küche laufen kleine schwarze Käfer mit Rüssel herum, jeden Tag zwanzig Stück. In der Kammer steht noch Vogelfutter vom Winter."
+  - "Beim Nudelkochen schwammen plötzlich dunkle längliche Tierchen oben. Die Packung war noch zu, die Nudeln haben helle Gänge."

@@ -11,6 +11,7 @@ en:
   - "apple green bug smells like coriander, sitting on the washing"
   - "Lots of wide flat green insects mating on the sunflowers and hazel"
   - "My peppers have cloudy yellow blotches and spongy patches, and green shield things drop off when I get near"
+  - "Bright green flat bugs with pointed shoulders are on my beans and tomatoes, and the fruit has cloudy yellow spots."
 de:
   - "Knallgrüne schildförmige Wanze auf den Himbeeren"
   - "Grüne Stinkkäfer an den Tomaten, die Früchte haben helle harte Stellen"

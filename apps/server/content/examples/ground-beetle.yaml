@@ -12,6 +12,11 @@ en:
   - "Black bug with pincher jaws in front and a narrow neck, wing covers meet in a straight line, found in the hallway after rain"
   - "Long legged black beetle under the doormat, lines down its back, antennae about half its length, very speedy"
   - "shiny black beetle running across the basement floor"
+  - "We're getting black beetles in the basement, about 3/4 inch, with lines down the wing covers and small pincers at the mouth. They run fast and hide under boxes. Not roaches I hope."
+  - "Lots of flat dark beetles with reddish legs gather under the outside lights and squeeze in at the threshold. They stink if you pick them up."
+  - "While digging I turned up a big shiny black beetle with a purple edge and a narrow neck. Is it good or bad for the vegetables?"
+  - "A hard black bug with a separate head, chest and body ran across the bedroom carpet. It's the fourth this week and we're on the ground floor next to a field."
+  - "Found a large iridescent green beetle with long legs running across the patio with a caterpillar in its jaws."
 de:
   - "Schneller glänzend schwarzer Käfer ist von der Terrassentür durchs Zimmer gerannt"
   - "Großer schwarzer Käfer mit violettem Rand und langen Beinen im Keller"
@@ -23,3 +28,4 @@ de:
   - "Riesiger mattschwarzer runzliger Käfer in der Garage, fliegt nicht, hat was Stinkendes gespritzt"
   - "Nach Regen einzelne schwarze Renner im Flur, an Vorräten ist nichts, Flügeldecken hart mit gerader Naht"
   - "schwarzer glänzender Käfer läuft durch den Keller"
+  - "Im Keller und Flur rennen nachts schwarze Käfer mit Rillen auf dem Rücken, etwa 1,5 cm. Wir wohnen am Feldrand. Hoffentlich keine Kakerlaken?"

@@ -15,6 +15,11 @@ en:
   - "orange ladybug looking beetles on the ceiling and sunny windows in the fall"
   - "On the first warm day after frost the siding swarms with yellow to red beetles that leave stains and smell"
   - "Ladybugs gather in the corners of the ceiling all winter, more orange than red"
+  - "Orange ladybugs swarm our white house on the first warm day after frost and crawl in everywhere. Some have many spots, some none. They bite and smell."
+  - "There's a clump of round yellowish to red beetles in the corner of the ceiling, with a black M on the white part of the head. My dog eats them."
+  - "Spiky black and orange bugs like tiny alligators are on my plum tree and the patio chairs. Are they harmful?"
+  - "We sweep up dead Japanese beetles, the kind that look like lady bugs, from the sun porch all winter."
+  - "Little orange and black humped shells are glued to the leaves of my tree and to the fence, and they flick when touched. There are aphids too."
 de:
   - "Hunderte orange Marienkäfer im Oktober an der Hauswand"
   - "Im Fensterrahmen hockt ein ganzer Klumpen, manche rot mit vielen Punkten, manche schwarz mit roten"
@@ -27,3 +32,4 @@ de:
   - "In der Zimmerecke überwintern dicht an dicht orangerote Käfer, ca. 7 mm"
   - "Massen von Marienkäfern am Fensterrahmen"
   - "Im Oktober sitzen Hunderte orange und schwarze gepunktete Käfer in der Fensterecke"
+  - "Im Fensterrahmen klebt ein ganzer Klumpen Marienkäfer, orange, rot und schwarz durcheinander. Sie hinterlassen gelbe Flecken."

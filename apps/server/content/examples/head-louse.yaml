@@ -12,6 +12,10 @@ en:
   - "nits keep coming back since nursery started"
   - "Tickling feeling on my head and when I brushed over the sink two small elongated bugs dropped out."
   - "my child has lice, itchy head and little eggs in the hair"
+  - "My daughter has been scratching for weeks and I combed out a small tan, long bodied bug with claw-like legs. There are specks on the hairs that won't slide off."
+  - "A grayish see-through bug about a sesame seed long fell on my book from my head. No wings and it didn't jump. I work at a preschool."
+  - "I found a flat, narrow, pale bug with a dark gut on my pillow and another in my hairbrush. My neck itches. Bed bug?"
+  - "Tiny elongated tan bug with six hooked legs on my child's collar. She's had a bumpy rash on the back of her neck."
 de:
   - "Meine Tochter kratzt sich am Kopf und in den Haaren krabbelt was"
   - "Hinter den Ohren kleben weiße Pünktchen am Haar, die sich nicht abstreifen lassen"

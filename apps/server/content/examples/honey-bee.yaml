@@ -19,6 +19,12 @@ en:
   - "Lots of bees drink at the birdbath and pool edge"
   - "A huge number of bees just arrived and formed a cone hanging from the eave. Who can take them away?"
   - "There is a colony of bees in a hollow of our oak, golden brown, they've been there for years"
+  - "Thousands of bees arrived in a roaring cloud at noon and settled into a football size mass on our dogwood limb. They don't seem mean. Who do I call?"
+  - "Fuzzy golden brown bees have been using a knot hole in the wall for two years. Some carry yellow lumps on their legs, and something sticky is staining the ceiling."
+  - "On the first warm days of the year lots of bees are rolling in the cracked corn at the bird feeder and lining the edge of the fountain."
+  - "There are sheets of white wax hanging in the water meter box, covered with amber striped bees. My neighbor got stung and the stinger stayed in."
+  - "A big brown living blob is hanging on my fence post since lunchtime. It's all bees. Will it leave on its own?"
+  - "There's a pile of bees the size of a dinner plate on the side of my car and I see no nest. They weren't there this morning."
 de:
   - "Im Apfelbaum hängt eine riesige summende Traube"
   - "Mittags kam eine Wolke aus Tausenden Tieren und sitzt jetzt als brauner Klumpen am Zaun"

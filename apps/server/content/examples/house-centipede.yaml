@@ -17,6 +17,12 @@ en:
   - "Long striped bug with legs like hairs all the way round, lightning fast, legs keep twitching after you hit it"
   - "Can't tell which end is the head, it has long feelers at both ends and maybe fifteen legs a side"
   - "What is the creepy thing with long legs all over that runs out of the drain and across the basement floor?"
+  - "What is this horrible thing? About two inches counting the legs, which are long and striped and all around it. It crossed the wall in a second. I can't tell the front from the back."
+  - "I keep finding feathery bugs trapped in the basement sink. Yellowish gray with dark lines and maybe thirty legs. My roommate says silverfish."
+  - "A cross between a spider and a shrimp fell off the ceiling onto my bed. Very long antennae at both ends and insanely quick. Does it bite?"
+  - "We see hairy looking fast bugs in our old apartment at night, some small and some huge. I read they eat roaches, does that mean I have roaches?"
+  - "There's a small pale bug with many fine legs that get longer toward the back in my bathtub. Is it a baby of something worse?"
+  - "Is this some kind of millipede or a spider? Long thin legs sticking out on both sides, pale brown, on my apartment wall. It was gone before I got a cup."
 de:
   - "Ein Vieh mit unzähligen langen Beinen ist eben die Wand hochgerast"
   - "Sieht aus wie eine Mischung aus Spinne und Tausendfüßler, gelblich gestreift, irre schnell"
@@ -29,3 +35,4 @@ de:
   - "Langbeiniges Krabbeltier mit sehr vielen Beinen jagt abends Fliegen an der Wand, rollt sich nicht ein"
   - "schnelles Tier mit sehr vielen langen Beinen an der Wand"
   - "Sieht aus wie ein laufender Kamm mit Stelzenbeinen, rast nachts über die Decke"
+  - "Was um Himmels willen ist das? Rast über die Wand, bestimmt 5 cm, unzählige lange gestreifte Beine. Wir wohnen bei Freiburg. Ist das aus dem Urlaub mitgekommen?"

@@ -11,6 +11,8 @@ en:
   - "Thought the smoke alarm was beeping but the chirp moves around the apartment after dark"
   - "pale jumping insects singing in the bakery at night"
   - "Since it got cold a 2cm sandy insect with thick thighs lives under the dishwasher and makes a racket"
+  - "Something chirps behind the refrigerator all night and stops when I come close. I saw a tan hopping bug with long feelers."
+  - "Black jumping bugs about an inch long with big back legs get in the garage and basement every August and the noise keeps us up."
 de:
   - "Hinter dem Kühlschrank zirpt es die ganze Nacht und hört auf wenn ich hingehe"
   - "strohgelber Grashüpfer mit langen Fühlern springt durch die Küche"

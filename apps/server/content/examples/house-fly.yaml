@@ -12,6 +12,8 @@ en:
   - "lively grey flies dabbing at crumbs with a spongy mouth"
   - "Lots of plain 7mm flies in the house in July, very alert, not the sleepy loft type."
   - "ordinary flies in the kitchen landing on the food"
+  - "We have ordinary gray flies constantly landing on the food and on us. The neighbors keep horses. Strips fill up in two days."
+  - "Smallish flies circle in the middle of the porch and under the ceiling light all day and never seem to land. We have backyard chickens."
 de:
   - "Ganz normale graue Fliegen setzen sich dauernd aufs Essen"
   - "Wir wohnen neben einem Kuhstall und haben im Sommer Dutzende Fliegen in der Küche"

@@ -11,6 +11,7 @@ en:
   - "dark flat beetles with pale gray fuzzy patches on the back emerging from the carport posts, we have no firewood"
   - "The outer inch of the barn's fir beams crumbles away, packed with fine meal, galleries as wide as a pencil"
   - "Roofer says the sapwood is hollowed out and showed me oval flight holes and a 3cm white larva"
+  - "We hear a rhythmic scraping in one log of our five year old pine home, mostly at night, and found a 1/4 inch oval hole packed with powder."
 de:
   - "Ovale Löcher von etwa 8 mm in den Dachsparren"
   - "An heißen Tagen hört man es im Balken richtig raspeln"
@@ -21,3 +22,4 @@ de:
   - "Im Blockhaus knabbert es Tag und Nacht in der Wand, keine Mäuse, jetzt eiförmige Ausfluglöcher"
   - "Haus von 1965, die Nadelholzbalken haben wellige Oberfläche und bleistiftdicke Gänge voll Bohrmehl"
   - "Aus dem Carportpfosten schlüpfen flache dunkle Käfer mit grauen Haarflecken, Brennholz haben wir keins"
+  - "Auf dem Dachboden hört man an warmen Tagen ein Schaben in den Sparren. Es gibt ovale Löcher, und unter der Oberfläche ist alles Mehl."

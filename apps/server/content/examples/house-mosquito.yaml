@@ -13,6 +13,8 @@ en:
   - "Something buzzing keeps me awake and bites whatever sticks out of the duvet."
   - "mosquitoes in the bedroom keep us awake"
   - "wigglers in the rain barrel and we get bitten every evening"
+  - "There are tiny wigglers hanging from the surface in my rain barrel and plant cuttings, and they jerk downward when I tap it."
+  - "Something whines near my head once the light is out, and I wake with puffy bites. A thin brown fly on the wall left a blood streak."
 de:
   - "Nachts sirrt es am Ohr und morgens habe ich juckende Quaddeln"
   - "Schlankes braunes Insekt mit Stechrüssel an der Schlafzimmerdecke, beim Klatschen Blutfleck"

@@ -19,6 +19,12 @@ en:
   - "Dog food is being stashed in our shoes and the oven smells of urine"
   - "We hear scurrying in the ceiling and found tiny black droppings in the pantry. What is it?"
   - "Something small is getting into the bread and fruit on the counter at night and leaves little dark seeds behind"
+  - "There are small black pellets like rice with pointed ends under the sink and in the drawer beneath the oven. A bag of chips was chewed. Could it be roaches?"
+  - "The cat stares at the dishwasher for hours and at night we hear light scratching in the wall. I glimpsed a small gray blur along the baseboard."
+  - "I found a wad of shredded paper towel and insulation in the pantry with a strong urine smell, and the corner of a soap bar has tiny tooth marks."
+  - "Something is nibbling the bananas and the bread on the counter overnight and leaves little dark bits like sprinkles."
+  - "Is this a baby rat? It's about three inches plus a thin tail, dusty gray-brown all over, with big ears and small feet. We've trapped four."
+  - "What animal leaves these? Tiny dark droppings, 1/8 to 1/4 inch, along the back of the counter and in the garage."
 de:
   - "Kleine schwarze Köttel wie Reiskörner im Küchenschrank"
   - "Abends ist was kleines Graues mit langem Schwanz unter den Kühlschrank gehuscht"
@@ -33,3 +39,4 @@ de:
   - "eine Maus ist hinter den Herd gelaufen"
   - "Mäusekot im Küchenschrank"
   - "Hinter der Küchenzeile raschelt es nachts und die Nudeltüte hat ein Loch, daneben schwarze Krümel"
+  - "Hinter der Küchenzeile raschelt es nachts, in der Schublade liegen schwarze Krümel wie Kümmel und die Nudeltüte ist angenagt. Gesehen haben wir noch nichts."

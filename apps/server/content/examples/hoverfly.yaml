@@ -11,6 +11,8 @@ en:
   - "Tiny skinny yellow striped fliers hovering over the flower bed, everyone here calls them sweat bees, no stinger"
   - "It stays in one spot in a sunbeam, chases others off and comes back to exactly the same place, wasp colours"
   - "Is this dangerous to my baby? Wasp pattern, stubby feelers, big red-brown eyes, floats motionless over the daisies"
+  - "Little sweat bees hang motionless in the air and land on us to lick. They have flat striped bodies, huge eyes and only two wings. There are loads near the corn field."
+  - "In a bucket of foul water I found gray grubs with a long thin tail like a rat's."
 de:
   - "Kleine Wespe, die in der Luft stehen bleibt und dann wegzischt"
   - "Gelb-schwarz gestreift, aber mit riesigen Fliegenaugen und fast ohne Fühler"

@@ -12,6 +12,9 @@ en:
   - "Brown fuzzy larvae turned up in my tub of feeder crickets and are chewing into the foam"
   - "Under the cat's bowl mat there's long-haired dark grubs, about 1.5cm, no silk, clothes aren't damaged"
   - "Dark bristly half inch worms under the stove and the pet dishes, with two little spines at the tail"
+  - "Dark brown hairy worms about half an inch long are under the stove and the cat food mat. They have two small curved spikes at the tail and move quite fast."
+  - "Bristly blackish caterpillars with a pale belly keep falling from the ceiling fixture. Something died in the attic a couple of months ago."
+  - "A forgotten pig ear chew was full of fuzzy striped larvae and shed skins, and they've bored into the wooden shelf."
 de:
   - "Dunkelbraune haarige Larven, gut 1 cm, beim Hundefutter"
   - "Borstige Raupe mit zwei kleinen Haken am Hinterende läuft über den Küchenboden"
@@ -22,3 +25,4 @@ de:
   - "Am Schinken in der Räucherkammer haarige Larven, die sich auch ins Holzregal bohren"
   - "Hinterm Herd zwischen altem Katzenfutter spitz zulaufende dunkle Borstenwürmer, 15 mm"
   - "An der Jagdtrophäe fressen langhaarige braune Larven mit zwei Dornen hinten"
+  - "Aus der Holzdecke fallen dunkle borstige Raupen, gut 1 cm und ziemlich flink. Im Winter hatten wir dort Mäusegift ausgelegt."

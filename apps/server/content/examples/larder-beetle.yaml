@@ -12,6 +12,11 @@ en:
   - "They're on my deer skull and hides along with hairy larvae, adults have a pale spotted band."
   - "one or two a week in the bathtub, sunflower seed size, dark with a broad sandy bar and three dots each side"
   - "dark beetle with a light band across the middle in the kitchen"
+  - "Oval black beetles about 1/3 inch have a tan band with a few dark dots across the top half. I find them in the kitchen and near the dog's dish."
+  - "At our cabin there are black bugs with a grayish yellow belt on the sills among the dead flies. More show up in May."
+  - "Beetles that are dark at both ends and light in the middle are coming from the garage where my husband keeps antlers and hides."
+  - "We poisoned mice last fall and now have small dark two-toned beetles in the bathroom and around the ceiling lights."
+  - "Small dark beetle with a pale yellowish stripe across its back, found a few in the bathroom and bedroom this spring."
 de:
   - "Schwarzer Käfer mit heller Querbinde und dunklen Punkten darin"
   - "Etwa 8 mm, oval, vordere Hälfte der Flügel graugelb, hinten schwarz, beim Katzenfutter"
@@ -23,3 +28,4 @@ de:
   - "Über uns nisteten Tauben, jetzt täglich dunkle Käfer mit gelblicher Binde am Fenster"
   - "Auf dem Dachboden bei den toten Fliegen laufen knapp 1 cm lange Käfer mit hellem Streifen quer"
   - "dunkler Käfer mit heller Querbinde in der Küche"
+  - "Beim Katzennapf und am Küchenfenster finde ich schwarze Käfer mit einer hellen, gepunkteten Binde, knapp 1 cm. Unterm Dach nisten Tauben."

@@ -11,6 +11,7 @@ en:
   - "Same big tabby slug climbs the wall each night to graze algae and returns to its crack"
   - "Not orange like the usual pests, pale with black blotches, about 15cm"
   - "giant spotty shell-less snail by the drain"
+  - "There's a five inch gray slimy thing with black spots on the patio at night, and silvery tracks on the basement rug in the morning."
 de:
   - "Riesige graue Nacktschnecke mit schwarzen Flecken und Streifen auf der Kellertreppe"
   - "15 cm Schnecke mit Leopardenmuster am Kompost"

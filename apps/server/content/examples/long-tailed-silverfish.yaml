@@ -11,6 +11,7 @@ en:
   - "Moved house and the cardboard boxes are full of long bristly silverfish that ate the labels"
   - "keep finding them trapped in bowls in the dry cupboards, gray flecked, enormous feelers at both ends"
   - "Ragged edges on wallpaper and book jackets in a warm dry flat, culprit is wingless, grey and quick."
+  - "Speckled gray-brown bugs nearly 3/4 inch with very long tail hairs show up in every room of our condo, even dry closets and on the walls, often near shipping boxes."
 de:
   - "Riesige graue Silberfische im Wohnzimmer, Schwanzfäden so lang wie das Tier"
   - "Neubau, Luft ist trocken, trotzdem in allen Zimmern diese matten gesprenkelten Fischchen"
@@ -21,3 +22,5 @@ de:
   - "hinter den Bilderrahmen sitzen große staubig aussehende Fischchen mit Bart"
   - "Seit dem Umzug fressen so längliche graue Flitzer Löcher in Bücher und Tapete"
   - "Im trockenen Flur laufen nachts fast 2 cm lange schuppige Tiere mit extrem langen Fühlern die Wand hoch"
+  - "In unserem Neubau finden wir in allen Zimmern große grau gesprenkelte Silberfische mit sehr langen Fäden hinten, auch an den Wänden. Die Luft ist trocken, Lüften ändert nichts."
+  - "Zwischen den Umzugskartons und Aktenordnern huschen 1,5 cm lange Tiere herum, und Fotos sind angeschabt. Im Bad sind kaum welche."

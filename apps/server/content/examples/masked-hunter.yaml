@@ -11,6 +11,10 @@ en:
   - "Single shiny blackish true bug with thick front legs and crossed wings in our old farmhouse on a June night"
   - "weird crusty gray insect that matches the dirt behind the couch"
   - "It seems to be wearing carpet fibres as a disguise"
+  - "I saw a piece of lint walking across the floor. It's a bug completely coated in gray dust or sand, about 1/4 inch, with six legs."
+  - "A shiny black-brown insect about 3/4 inch with a small head and a short curved beak flew to my lamp. It stabbed my finger and it hurt like a wasp. Kissing bug?"
+  - "Is this a kissing bug? All black, no orange on the sides, found in the bathtub in Michigan in June."
+  - "Weird tiny creature that looks breaded or rolled in crumbs, with long back legs, found while sweeping behind a door."
 de:
   - "Da läuft eine Staubfluse über den Boden"
   - "Insekt komplett mit Staub und Fusseln bedeckt, sechs Beine, ruckelt vorwärts"

@@ -11,6 +11,7 @@ en:
   - "brown cocoons and pollen fell out from behind the shutter stopper, separated by mud walls"
   - "Only there for six weeks each spring, one bee per hole, pollen under the tummy rather than on the legs"
   - "Something has cemented up the unused wall plug holes and a chubby red-brown bee hatched out."
+  - "Small dark bluish bees are going into the drain holes of our window frames and the patio furniture and capping them with mud. There's yellow powder inside."
 de:
   - "Pelzige rotbraune Bienen mauern die Löcher im Fensterrahmen zu"
   - "Im März fliegen kleine Hummeln mit fuchsrotem Hinterteil und schwarzem Kopf die Bohrlöcher am Balkon ab"
@@ -21,3 +22,4 @@ de:
   - "Im Rollladenstopper nistet eine einzelne rostrote Biene, kein Schwarm"
   - "Sie holen feuchte Erde und tragen sie in alte Dübellöcher, nur im Frühling"
   - "Hinterm Gartenregal braune Kokons zwischen Lehmwänden, eine orange behaarte Biene ist geschlüpft"
+  - "An unseren Fenstern sind die Ablauflöcher mit Lehm zugeschmiert, und kleine Hummeln mit fuchsrotem Hintern fliegen davor herum."

@@ -12,6 +12,9 @@ en:
   - "Frost in the mornings and still the dog picks up large two tone ticks in the meadow"
   - "Reddish brown with a pale mosaic back and short mouthparts, stuck behind the dog's ear"
   - "Brown tick with whitish markings on its back, about 3/16 inch, from the tall grass"
+  - "Found a flat brown bug with whitish squiggles on its back walking up my leg after mowing the field. Eight legs, about 3/16 inch, very tough."
+  - "There was a fat olive gray thing like a bean on the carpet with tiny legs, and blood came out when I stepped on it. We have two dogs."
+  - "This was in my bed and I fear bed bugs. It has eight legs, a cream colored collar and no feelers. The dog was in the tall weeds yesterday."
 de:
   - "Große Zecke mit weiß marmoriertem Rücken am Hund"
   - "Im Januar Zecken nach dem Gassi an der Elbwiese, größer als sonst und gemustert"

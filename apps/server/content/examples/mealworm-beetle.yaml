@@ -11,6 +11,7 @@ en:
   - "Big dark beetle in an old bag of bran, fine lines down the back, smells a bit when handled"
   - "they look like ground beetles but slow and no big jaws, all round the bird seed in the garage"
   - "Several 1.5 cm brown-black beetles and hard golden larvae in the bottom of the grain store"
+  - "Dull black beetles a bit over half an inch walk slowly around the feed room and under the bird cage where seed spills."
 de:
   - "Langsame schwarze Käfer, etwa 15 mm, im Mehlschrank"
   - "In der Hühnerfuttertonne dunkelbraune längliche Käfer mit Rillen, darunter gelbe Würmer"

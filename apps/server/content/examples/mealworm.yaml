@@ -11,6 +11,7 @@ en:
   - "Inch long armored yellow worms under the rabbit cage in the spilled pellets"
   - "cleaning the pigeon loft, the litter is full of hairless ringed yellow brown larvae"
   - "Light brown cylindrical worm in the cornmeal, like the dried ones sold for hens but alive"
+  - "Smooth, stiff, golden worms about an inch long were under an old sack of chicken feed, like the ones sold for lizards."
 de:
   - "Harte glänzende goldgelbe Würmer, 2 bis 3 cm, in den Haferflocken"
   - "Gelbbraun geringelte Larve mit sechs Beinchen vorne, ganz unten im Hühnerfutter"

@@ -11,6 +11,7 @@ en:
   - "wasp nest dangling from a twig in a bush"
   - "Reddish and yellow queen building a paper ball with an entrance tube on a branch in May"
   - "A couple of hundred big blackish wasps in a tapered paper lantern in the conifer hedge"
+  - "While trimming the hedge I uncovered a gray papery nest shaped like a top, with fairly large dark wasps with thin yellow lines."
 de:
   - "Graues zitronenförmiges Papiernest hängt frei in der Hecke, große dunkle Wespen"
   - "Beim Heckeschneiden gestochen, im Kirschlorbeer ein Nest mit Loch unten"

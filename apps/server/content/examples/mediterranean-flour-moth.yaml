@@ -11,6 +11,7 @@ en:
   - "silvery grey moth about 12mm, wings folded tight, faint black chevrons, keeps turning up by the bread flour"
   - "No holes in clothes. The moths are only by the dry goods, powdery gray with two jagged stripes."
   - "The food moth trap has caught lots of uniformly grey ones with dark crinkly lines across the wings"
+  - "Plain gray moths with faint dark wavy lines are in our bakery storeroom, and the flour in the mixer corners is matted into silk."
 de:
   - "Graue Motten mit dunklen Zickzacklinien sitzen in der Speisekammer"
   - "Das Mehl ist total versponnen, die Falter sind bleigrau ohne Kupferfarbe"

@@ -14,6 +14,10 @@ en:
   - "Dozens of small dirt mounds with a pencil sized hole in each have appeared in the thin part of the lawn, with little bees low over them"
   - "Bees are coming out of many separate holes in the sandy bank. They aren't aggressive."
   - "Every spring lots of small bees hover over a bare patch of the yard that is dotted with holes. They never sting."
+  - "Dozens of little dirt mounds like ant hills showed up in the bare part of the yard, each with a hole and a small bee peeking out. Are they yellow jackets? Is it safe for the dog?"
+  - "For about three weeks each spring hundreds of small gray fuzzy bees zoom low over the sandy bank. They never sting and then they disappear."
+  - "Little metallic green bees are going into separate holes in the soil of my flower bed and sometimes land on my sweaty arm."
+  - "Lots of small bees are hovering over the lawn and each goes down its own little hole. They ignore the mower."
 de:
   - "Lauter kleine Erdvulkane mit Loch im Rasen"
   - "Eine fuchsrote pelzige Biene verschwindet in einem bleistiftdicken Loch im Boden"
@@ -25,3 +29,4 @@ de:
   - "Am sonnigen Hang Hunderte Löchlein, darüber summt es, nach vier Wochen ist immer alles vorbei"
   - "Kein gemeinsames Nest, sondern viele einzelne Erdkegel im Beet mit friedlichen braunen Brummerchen"
   - "Im Sandkasten viele kleine Löcher mit Erdhäufchen, aus jedem guckt eine Biene"
+  - "Auf dem Spielplatz und zwischen unseren Pflastersteinen sind seit April lauter Sandhäufchen mit Loch, darüber fliegen kleine pelzige Tiere. Erdwespen? Gestochen wurde niemand."

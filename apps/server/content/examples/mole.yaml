@@ -19,6 +19,11 @@ en:
   - "Something is tunneling just below the surface and heaving the turf, the dog digs after it"
   - "There are raised lines all over the yard as if a hose were buried under the sod, and a few piles of dirt"
   - "What makes these tunnels in my lawn? The grass dies along them and my foot sinks in."
+  - "Our lawn has raised winding ridges that sink when you step on them and a few piles of loose dirt with no opening. I treated for grubs and tried castor oil."
+  - "New cone shaped mounds of cloddy soil appear each morning in the yard. The plants aren't eaten, just heaved up."
+  - "The dog dug up a velvety gray animal with no visible eyes or ears and huge pink front paws."
+  - "Grass is lifted in long wandering lines across the front yard and my foot sinks in. In a few spots the run has broken open into a small hole. Gophers? Voles?"
+  - "What is tunneling just below the surface of my mulch and lawn? The ground is cracked and puffed up and I never see the culprit."
 de:
   - "Über Nacht lauter Erdhaufen auf dem Rasen"
   - "Hohe runde Hügel in einer Reihe, Loch mittig darunter, die Pflanzen sind heil"
@@ -32,3 +37,4 @@ de:
   - "Erdhügel im Rasen"
   - "vermutlich ein Maulwurf, jeden Tag neue Haufen"
   - "Der Rasen ist voller frischer Erdkegel, ohne dass Pflanzen eingehen"
+  - "Über Nacht fünf neue Erdhaufen im frisch angelegten Rasen, rund und hoch, ohne sichtbares Loch. An den Pflanzen fehlt nichts."

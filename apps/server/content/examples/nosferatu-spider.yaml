@@ -21,3 +21,4 @@ de:
   - "Keine Winkelspinne, die Beine sind kürzer und geringelt, vorne so eine Fratze drauf"
   - "Mit dem Oleander kam eine pelzige ockerfarbene Riesenspinne rein, die an Fliesen klettert"
   - "Wie eine kleine Tarantel, graugelb mit Maske, läuft nachts langsam über die Decke"
+  - "Im Schlafzimmer saß eine riesige gelbbraune Spinne mit Zeichnung auf dem Vorderkörper, ohne Netz. Sie konnte im Glas hochlaufen."

@@ -12,6 +12,10 @@ en:
   - "Sticky trap in the crawl space caught several sizes of dark mahogany segmented bugs with stubby wing pads"
   - "We live above a bakery, large black flightless roaches in the bin store and the heating duct"
   - "big black roaches in the basement and around the drain"
+  - "Shiny black bugs about an inch long are in our basement and sometimes the tub. They look greasy, have stubby or no wings and long feelers. My neighbor calls them water bugs."
+  - "At night big dark beetles crawl out of the crack between the steps and the driveway and from the water meter box. Some get into the kitchen. Flat, ribbed, with two prongs at the back."
+  - "We have a damp crawl space and each summer see nearly black roach looking things on the first floor, never upstairs. They can't get out of the sink."
+  - "What's this very dark brown bug I found under the trash cans and again by the sump pump? Oval, segmented, spiny legs, not that fast. There's a musty odor."
 de:
   - "Große schwarze glänzende Viecher kommen nachts aus dem Bodenablauf im Keller"
   - "Fast 3 cm, schwarzbraun, geriffelter Rücken, nur Flügelstummel, sehr lange Fühler"
@@ -23,3 +27,4 @@ de:
   - "Nicht die kleinen hellbraunen, sondern doppelt so groß und fast schwarz, nur am Boden, fliegen nicht"
   - "Wir wohnen über einer Bäckerei, im Müllraum große dunkle Tiere mit kurzen Flügeln und Fadenfühlern"
   - "große schwarze Schaben im Keller"
+  - "In der Waschküche kommen nachts fast schwarze, gut 2 cm große Tiere mit Stummelflügeln aus dem Bodenablauf. Ich dachte erst an Laufkäfer, aber die Fühler sind sehr lang."

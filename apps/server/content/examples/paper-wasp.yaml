@@ -16,6 +16,12 @@ en:
   - "Brown wasps with thin waists rest on a gray comb hanging by a stalk from the door frame"
   - "Each spring sluggish long-legged wasps turn up inside by the skylight"
   - "Wasps build little upside down nests under every eave and in the play set. You can see the cells."
+  - "There's a small gray comb hanging on a stalk under the porch roof with five or six long skinny wasps sitting on it. You can see into the cells. They haven't bothered us."
+  - "Reddish brown wasps with dark wings float around the peak of our roof and chimney every sunny fall day. In spring they turn up slow and sleepy in the house."
+  - "Yellow jackets with orange antennae are building little nests inside the gate pipe, the car mirror and the play set. Their back legs trail in flight."
+  - "Slim wasps keep scraping at our wooden fence and drinking from the pool. I got stung reaching into the mailbox."
+  - "We've had one large thin dark wasp at a time on the living room window since January. We do have a fireplace."
+  - "Are these mud daubers or hornets? The nest is a single layer of open hexagons stuck under the railing, about as wide as a jar lid."
 de:
   - "Kleine offene Wabe unterm Dachvorsprung, darauf sitzen ein paar Wespen"
   - "Schlanke schwarz-gelbe Tiere, die im Flug die langen Beine hängen lassen, ans Essen gehen sie nie"
@@ -28,3 +34,4 @@ de:
   - "Im Winter sitzen träge schlanke Wespen mit gelborangen Antennen auf dem Dachboden"
   - "kleine offene Wabe mit ein paar Wespen unter dem Dach"
   - "Schlanke Wespen mit orangen Fühlern sitzen auf einer handtellergroßen Wabe ohne Hülle"
+  - "Im Gewächshaus hängt eine kleine offene Wabe mit acht schlanken Wespen, die Beine baumeln beim Fliegen. An den Kuchen kommen sie nie. Kann das bleiben?"

@@ -13,6 +13,9 @@ en:
   - "3mm dark ants at the patio door threshold, not yellow, leave sand heaps outside"
   - "small brown ants making sand piles in the cracks of the sidewalk"
   - "A dark patch on the sidewalk turned out to be thousands of tiny ants in a heap"
+  - "Small brown ants push up little piles of dirt through the cracks in our garage floor and come out along the baseboard. They go for dog food and grease."
+  - "There's a patch of thousands of tiny ants piled on each other on the sidewalk, as if they were fighting. Should I treat it?"
+  - "Little slow dark ants come up around the toilet and the heat ducts of our slab home, even in January. They leave sand behind."
 de:
   - "Zwischen den Pflastersteinen lauter Sandhäufchen mit kleinen langsamen dunkelbraunen Ameisen"
   - "Auf dem Gehweg kämpfen hunderte winzige Ameisen in einem Knäuel"

@@ -12,6 +12,8 @@ en:
   - "sugar ants? super small and tan with dark tail tip, all over the peanut butter, neighbors upstairs have them as well"
   - "Since moving into student halls I've had faint lines of tiny straw coloured ants going in and out of my laptop"
   - "Almost transparent yellowish ants, barely visible, in the bathroom and kitchen of our condo even in winter. Spraying made it worse."
+  - "Our high rise has extremely small yellowish ants with a darker tip, around the sinks and outlets all year. They like meat and toothpaste. Raid made it worse."
+  - "Nearly transparent orange ants, 1/16 inch, are nesting in my iron and between folded sheets in the nursing home."
 de:
   - "Winzige gelbe Ameisen im Bad, mitten im Winter, fünfter Stock"
   - "Bernsteinfarbene Miniameisen mit dunklem Hinterteil kommen aus der Steckdose"
@@ -22,3 +24,4 @@ de:
   - "Im Pflegeheim meiner Mutter laufen winzige gelbliche Ameisen übers Bett"
   - "Keine schwarzen Gartenameisen, viel kleiner und hellgelb, die Straße verschwindet in der Fliesenfuge"
   - "Seit dem Umzug ins Wohnheim hab ich rotgelbe Winzameisen am Waschbecken und im Rechner"
+  - "Im achten Stock haben wir ganzjährig winzige bernsteinfarbene Ameisen im Bad und am Katzenfutter. Nach dem Sprühen wurden es mehr."

@@ -13,6 +13,9 @@ en:
   - "new shovel handle riddled with pin holes and packed with floury dust"
   - "Fine powder sifts from tiny new holes in the cabinets and a bamboo chair we bought last year"
   - "The joists and barn boards have lots of tiny round holes with light dust streaking down from them"
+  - "Our oak floor was put in eighteen months ago and now has pinholes with tiny cones of dust as fine as flour. I found a narrow brown bug, 1/8 inch."
+  - "A mango wood table I ordered online leaves powder on the floor every morning. There are holes like pen tips in the legs. Termites?"
+  - "The bamboo shades and a new picture frame are shedding yellowish dust, and small slim dark beetles are on the sill beneath."
 de:
   - "Im neuen Eichenparkett sind kleine Löcher mit puderfeinem Mehl"
   - "Aus dem Bambusregal rieselt Staub wie Babypuder"
@@ -24,3 +27,4 @@ de:
   - "Nach dem Verlegen vom Fertigparkett tauchen 1 mm Löcher im Lack auf"
   - "Rattankorb neu gekauft, lauter Mehlhäufchen und dünne braune Käferchen"
   - "Aus dem neuen Parkett rieselt mehlfeiner Staub aus stecknadelgroßen Löchern"
+  - "Unser Eichenparkett ist erst ein Jahr alt und hat plötzlich winzige Löcher mit puderfeinem Staub. Der Händler streitet alles ab."

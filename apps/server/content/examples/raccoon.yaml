@@ -12,6 +12,9 @@ en:
   - "Mother and four young with bandit faces stripping the cherry tree, not scared of us at all"
   - "Sounds like a person walking in the loft, insulation torn up, scratches and hand marks on the downspout"
   - "a raccoon gets into the trash and the attic"
+  - "Something heavy walks around above our bedroom at night and we hear chittering like babies. A soffit panel has been pulled down."
+  - "There is a pile of dog-size poop full of seeds at the base of our tree and on the roof, always the same spot."
+  - "The suet feeder gets unhooked and carried away, the sweet corn is pulled down, and the cat's water is muddy every morning."
 de:
   - "Tier mit schwarzer Maske und geringeltem Schwanz auf der Terrasse"
   - "Jede Nacht wird die Mülltonne geöffnet, daneben Abdrücke wie kleine Kinderhände"

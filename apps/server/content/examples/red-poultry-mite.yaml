@@ -12,6 +12,11 @@ en:
   - "little dots walking across my phone screen in bed, we're being bitten, a dead chick was in the shutter box"
   - "Top floor flat, bites started when the pigeons were netted out, tiny greyish mites round the window frame"
   - "The baby birds left the nest in the bathroom vent and now specks like pepper crawl on the wall and on us"
+  - "Robins nested over our door and the babies left last week. Now there are barely visible dark specks crawling on the frame, in the hall and on our arms."
+  - "Tiny mites are pouring from the bathroom exhaust fan and we're getting itchy bites. I did hear chirping in the duct earlier this spring."
+  - "After collecting eggs I have tiny gray and red crawling dots on my hands. The hens don't want to go in at night and there's ashy stuff under the roost."
+  - "We're being bitten under our clothes and finally caught a speck with eight legs on my phone screen. We got rid of rats in the attic a month ago. No bed bugs were found."
+  - "There's a pigeon nest on the fire escape and little moving dots, some clear and some black, are on the sill and my pillow. I itch all night."
 de:
   - "Seit die Jungvögel überm Fenster ausgeflogen sind, krabbeln winzige graue Punkte auf meinen Armen"
   - "Unter den Sitzstangen im Hühnerstall rote und graue Klumpen, die sich bewegen"
@@ -22,3 +27,4 @@ de:
   - "Wellensittich nachts unruhig, morgens rote Pünktchen auf dem weißen Tuch"
   - "Kleiner als Bettwanzen, unter 1 mm, teils hell, teils dunkelrot, springen nicht, Nest unterm Dach"
   - "Nistkasten sauber gemacht und sofort waren die Hände voller winziger Milben, es juckt"
+  - "Im Rollladenkasten haben Spatzen gebrütet. Seit sie weg sind, krabbeln winzige graue Punkte über Fensterbank und Laptop, und uns juckt es überall."

@@ -11,6 +11,7 @@ en:
   - "Dozens of huge curled maggots in the composter, not in the lawn at all, they seem to be turning it into crumbly pellets"
   - "Worried these are cockchafers but the head is really small and the legs are so short they don't use them"
   - "My son dug a big pale larva out of the rotting leaves and it travels belly up"
+  - "My compost pile has huge whitish grubs that crawl along on their backs when I put them on the ground. Should I take them out?"
 de:
   - "Im Kompost sind lauter dicke weiße Engerlinge, die auf dem Rücken wegrobben"
   - "Beim Umtopfen zwanzig fette Larven im Blumenkübel gefunden, kleiner Kopf, Stummelbeine, Pflanze ist gesund"

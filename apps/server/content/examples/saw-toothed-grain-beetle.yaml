@@ -11,6 +11,10 @@ en:
   - "Keep finding fast thin beetles in the folds of the porridge bag and in the shelf peg holes"
   - "Dog biscuits are crawling with very narrow flat bugs that have tiny teeth on their shoulders, they climb right up the glass jar"
   - "Small flattened dark brown crawlers all over the kitchen counter, traced them to an old box of Cheerios, they're much skinnier than a rice grain"
+  - "Very small, thin, flat brown bugs are in my oatmeal, cereal and even inside sealed zip bags. With a magnifier the neck part has little spikes on each side."
+  - "I thought we had tiny ants in the cupboard but they don't make a line and the body is like a dash. They're in the raisins, the chocolate and the pasta."
+  - "Hundreds of dark skinny bugs, 2 or 3 mm, crawl out from under the canisters and the shelf paper. They can't fly. It started after we bought a big sack of bird seed."
+  - "Narrow little brown beetles in three sections are in the snack drawer at work and on my desk, walking quickly around an old granola bar."
 de:
   - "Winzige flache schmale Käfer flitzen durch die Haferflocken"
   - "Im Müsli braune Käferchen, unter der Lupe mit Zacken seitlich am Hals"
@@ -21,3 +25,4 @@ de:
   - "So platt, dass sie unter den Deckel der Tupperdose kriechen, strichdünn und braun, im Getreide"
   - "Aus dem Vogelfutter rennen Hunderte schmale Minikäfer mit gezacktem Rand die Glaswand hoch"
   - "In den Falzen der Flockentüte und den Bohrlöchern vom Küchenschrank sitzen längliche sehr flache Käferchen"
+  - "Ganz dünne, flache braune Tierchen sind in Haferflocken und Müsli, sogar in den Schraubgläsern. Erst hielt ich sie für Ameisen."

@@ -11,6 +11,7 @@ en:
   - "wasps scrape wood off the fence and fly to a silvery grey ball dangling in the barn roof"
   - "Found a football sized ash grey nest on the attic beam in July, hardly any traffic and nobody stung"
   - "Do I need to remove a small visible wasp ball in the woodshed? They only hunt flies and aren't interested in cake."
+  - "A gray paper ball the size of a grapefruit is hanging from the rafters in our shed, with yellow and black wasps using a hole at the bottom. They leave our food alone."
 de:
   - "Graue Papierkugel hängt frei an der Decke vom Gartenhaus, die Wespen sind ganz friedlich"
   - "Glattes graues Nest wie eine Pampelmuse am Dachbalken, Loch unten"

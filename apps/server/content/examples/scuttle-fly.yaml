@@ -11,6 +11,9 @@ en:
   - "gnats that would rather run than fly"
   - "Restaurant kitchen, little brown flies scuttling under broken floor tiles where it stays wet"
   - "Found a liquefied bag of potatoes covered in small quick humpbacked flies"
+  - "Tiny tan flies run in quick zigzags on my counter and computer screen rather than flying away. They have a hunched back and dark eyes, not red. They go for my face."
+  - "We have gnats coming up from a crack in the basement floor and a faint sewer smell. Fruit fly traps don't work and they aren't fuzzy."
+  - "Small brown seed-like pupae are stuck in my reptile's cricket tub and the trash can, and little fast running flies are everywhere."
 de:
   - "Winzige Fliegen rennen im Zickzack über die Arbeitsplatte statt wegzufliegen"
   - "wie Fruchtfliegen aber mit Buckel und dunklen Augen, Essigfalle bringt nichts"

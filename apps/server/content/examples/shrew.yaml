@@ -11,6 +11,7 @@ en:
   - "tiny frantic mammal with a long whiskery snout"
   - "Sticky dark droppings with insect bits by the back door and I glimpsed a small animal with an elongated nose"
   - "Is it a baby rat, it's smaller than my thumb with a needle nose and squeaks constantly"
+  - "The cat keeps leaving small dark gray mice with a long pointy nose and pin eyes on the step but won't eat them. One was in the basement."
 de:
   - "Katze bringt Mäuse mit ganz langer spitzer Nase und frisst sie nicht"
   - "winziges samtgraues Tier mit Rüssel und Stecknadelaugen im Keller"

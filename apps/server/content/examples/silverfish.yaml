@@ -18,6 +18,12 @@ en:
   - "Teardrop shaped, shiny gray, wiggles like a fish and slips under the baseboard when the light comes on"
   - "Found in the light fixture and the tub, half an inch, soft, with two antennae and three bristles behind"
   - "Silver bugs with no wings in the attic boxes, closets and bathtub"
+  - "Small gray wingless bugs shaped like a carrot wiggle away when I turn on the bathroom light. They turn to shiny dust if you hit them."
+  - "I find dead bugs in the ceiling light covers and live ones in the tub. Half an inch, flat, with two feelers in front and three at the back. We have a cedar shake roof."
+  - "Something is eating irregular holes in my wallpaper and old letters and leaving yellow stains. I saw one slither into the binding."
+  - "A tiny pale, almost white bug with a tapered body darted from under the bath mat. Is it a baby centipede or a roach?"
+  - "There are slippery metallic looking insects in the dresser and among the dishes. Some cotton shirts have small holes."
+  - "Small grayish bug with a pointy rear and whiskers at both ends, lives under the baseboard and runs in a wiggle like a fish."
 de:
   - "Kleine silbrig glänzende Tierchen flitzen nachts über den Badboden"
   - "Licht an und schon schlängelt sich was Tropfenförmiges in die Fuge"
@@ -32,3 +38,4 @@ de:
   - "kleine silberne Tierchen im Bad"
   - "ich glaube, das sind Silberfische, nachts auf dem Klo"
   - "Nachts auf dem Klo flitzen glänzende längliche Tierchen in die Fugen"
+  - "Wenn ich nachts ins Bad gehe, schlängeln sich kleine glänzende Tierchen unter die Fußleiste. Backpulver mit Zucker hat nichts gebracht. Heißt das, wir haben Schimmel?"

@@ -20,6 +20,10 @@ en:
   - "Strawberries are hollowed out where they touch the ground, and it's been a wet spring"
   - "What is eating my hostas, basil and beans? Big holes appear overnight and the garden is shady and mulched."
   - "Small gray soft slimy things in the lettuce heads and under boards"
+  - "My hostas and lettuce get big smooth edged holes overnight and there are shiny dried trails on the mulch. It's been a rainy spring."
+  - "Soft brown blobs with two feelers, like snails with no shell, are on the cat's dish outside and in the strawberries."
+  - "Something mows down my seedlings at night and leaves a glistening film on the stubs. Eggshells didn't stop it."
+  - "Under a board I found clusters of clear jelly beads and some soft gray-brown creatures that shrink up when touched."
 de:
   - "Dicke rotbraune Nacktschnecken fressen den ganzen Salat"
   - "Über Nacht sind alle Setzlinge weg, nur Schleimspuren im Beet"

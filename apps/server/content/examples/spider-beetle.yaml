@@ -11,6 +11,10 @@ en:
   - "Ceiling with straw filling was opened up and now little globe shaped bugs are dropping into the rooms"
   - "slow mite-like bugs with a translucent reddish dome and tan legs in the closet, they play dead"
   - "Peppercorn sized polished brown crawlers at night in our 1890s flat, like mini spiders with feelers"
+  - "I found a tiny shiny dark red bug like a bead with long tan legs in my old apartment. It looks like an engorged tick or mite but has antennae. It walks slowly."
+  - "Are these bed bugs? They're globe shaped, glossy and about 2 mm, with a fuzzy cream colored head. I find one every few days in the tub or closet. No bites."
+  - "Little round brown spiders with only six legs are in the back of the pantry and near old mouse droppings in the attic."
+  - "A bug like a tiny amber droplet, smooth and humped, was on the wall by my bed. It popped with no blood. The building is a hundred years old."
 de:
   - "Winzige glänzende Kugel mit Beinen, wie ein Blutstropfen"
   - "Sieht aus wie eine Zecke, hat aber sechs Beine und lange Fühler, rotbraun und glatt"
@@ -21,3 +25,5 @@ de:
   - "Messingfarben, pelzig, runder Hinterleib mit Taille, läuft langsam an der Leiste lang"
   - "Decke mit Strohfüllung geöffnet, seitdem rieseln kleine kugelige Krabbler runter"
   - "Im alten Vogelfutter langbeinige braune Käferchen mit hellen Flecken, dachte erst an Minispinnen"
+  - "Seit der Sanierung unseres Fachwerkhauses kommen kleine glänzende braune Kügelchen mit Beinen aus der Decke. Sehen aus wie Spinnen oder vollgesogene Zecken, haben aber Fühler."
+  - "Im Altbau finde ich goldgelb behaarte runde Krabbler mit langen Beinen in Handtüchern und im Waschbecken."

@@ -17,6 +17,11 @@ en:
   - "Delicate webbing covers the tips of my tomato and rose plants in this hot dry weather"
   - "My houseplant drops leaves and has cobwebs between the leaves but I don't see a spider"
   - "Evergreen is browning from the inside and has tiny webs and speckled needles after the hot summer"
+  - "The leaves of my indoor palm and lemon are pale and finely speckled, with very thin webbing at the tips and dots moving along it."
+  - "My tomatoes and marigolds are yellowing from the bottom in the heat and look sandblasted. I sprayed Sevin and it got worse."
+  - "My ivy is dropping leaves and has cobwebs between the stalks, but I can't find a spider. Undersides look gritty."
+  - "Tiny orange dots are gathered on a web covering the top of my pepper plant on the balcony. Friend or foe?"
+  - "Why are my cucumber leaves covered in thousands of little pale pinpricks? They then go bronze and crisp. It has been hot and dry."
 de:
   - "Feine Gespinste an der Zimmerpflanze, darin laufen winzige Pünktchen"
   - "Blätter ganz hell gesprenkelt wie mit Nadeln gestochen, unten staubig"

@@ -25,3 +25,4 @@ de:
   - "Unterm Dach liegen Federn und Vogelreste, es stinkt, und gegen vier Uhr rumpelt es"
   - "Nachts poltert es auf dem Dachboden"
   - "vermutlich ein Marder, Kabel am Auto zerbissen"
+  - "Gegen drei Uhr nachts poltert es über uns, als würde jemand kegeln. Auf dem Dachboden ist die Dämmung zerrupft und es liegen gedrehte Würstchen mit Kernen herum."

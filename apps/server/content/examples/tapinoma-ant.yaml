@@ -12,6 +12,8 @@ en:
   - "invasive black ants spreading from plot to plot"
   - "Broad dense columns of mixed size black ants all over the cemetery paths, slabs are sinking"
   - "Small dark ants trail along the counter after rain and smell like rotten coconut when I squish them"
+  - "Tiny dark ants are in the kitchen and bath after every rain. They smell like rotten coconut or blue cheese when I squish them and run around crazily with the rear up."
+  - "Wide trails of small black ants run along the foundation and under every pot and stone, with many nests. Spraying only seems to spread them."
 de:
   - "Die ganze Straße ist voller schwarzer Ameisen, handbreite Straßen, alle Nachbarn betroffen"
   - "zerdrückt riechen sie nach ranziger Butter, tiefschwarz und unterschiedlich groß"

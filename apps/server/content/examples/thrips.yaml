@@ -12,6 +12,9 @@ en:
   - "Not fungus gnats, they stay on the leaves, look like tiny grains of rice, and the leaves go shiny and translucent"
   - "Pepper plants have scarred curled leaves and little dash shaped insects in every blossom"
   - "Tiny slivers like splinters on the leaves of my monstera, which have gray scarred patches with black dots"
+  - "My monstera has grayish scraped patches with tiny black dots, and there are pale splinter shaped bugs about 1 mm walking on the leaves."
+  - "The rose and gladiolus blooms are streaked and brown at the edges, and thin little straw colored insects run inside the petals."
+  - "Tiny thin black insects like hyphens on my peace lily, and yellowish ones under the leaves. The foliage looks dull and scarred."
 de:
   - "Silbrige Flecken mit schwarzen Pünktchen auf den Monsterablättern"
   - "Winzige schwarze Striche krabbeln auf meinen Zimmerpflanzen"
@@ -22,3 +25,4 @@ de:
   - "Gladiolen weiß gestreift, in den Knospen schmale dunkle Insekten"
   - "Der Lauch hat Silberstreifen und zwischen den Blättern sitzen stäbchenförmige gelbe Winzlinge"
   - "Schwarz-weiß gestreifte schlanke Tierchen auf der Palme, die Blätter glänzen metallisch"
+  - "Die Monstera bekommt silbrige Stellen mit schwarzen Pünktchen, darauf laufen winzige helle Striche. Abduschen hilft nur kurz."

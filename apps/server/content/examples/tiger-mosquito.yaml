@@ -11,6 +11,7 @@ en:
   - "Kids get welts on their lower legs every morning by the kiddie pool, the bugs have white knees and a skunk stripe"
   - "Low flying black mosquito with white spots on the body and clear wings, hard to hit, in the shade by old tires"
   - "Black and white ringed legs, only about 5mm, lands and bites straight away in full sun"
+  - "Small black biters with white striped legs go after our ankles in the middle of the afternoon. We can't use the yard and there's no pond near."
 de:
   - "Kleine schwarze Mücken mit weiß geringelten Beinen stechen am helllichten Tag"
   - "Tiefschwarz mit einem weißen Strich auf Kopf und Rücken, kleiner als ein Centstück"

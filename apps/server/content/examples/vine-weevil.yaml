@@ -11,6 +11,9 @@ en:
   - "notched leaves on euonymus and azalea"
   - "Sedums in containers collapsed in spring, small fat larvae without legs eating the crown"
   - "Black snout beetles keep coming indoors from the ivy, much bigger than the rice kind, very slow"
+  - "The edges of my rhododendron leaves look cut with pinking shears but I never see anything on them during the day."
+  - "Small hard black bugs with a pear shaped body, a blunt snout and elbowed antennae wander in by the dozens in midsummer and end up in the sinks. They don't fly or bite."
+  - "My potted heuchera and strawberry collapsed and the roots are gone. In the soil are small curved cream grubs with no legs and tan heads."
 de:
   - "Am Kirschlorbeer sind lauter halbrunde Buchten in die Blattränder gefressen"
   - "mattschwarzer Käfer mit kurzem breitem Rüssel, ca 1 cm, läuft nachts langsam die Wand hoch"
@@ -21,3 +24,4 @@ de:
   - "harter dunkler Krabbler mit geknickten Fühlern und gelben Sprenkeln kommt vom Balkon rein, fliegt nicht"
   - "Buchtenfraß an Flieder und Liguster"
   - "Seit wir Efeu an der Wand haben ständig so lahme schwarze Rüsselviecher im Schlafzimmer, nicht in der Küche"
+  - "Unser Kirschlorbeer sieht am Rand aus wie mit dem Locher bearbeitet, tagsüber ist nichts zu sehen. Abends saß ein mattschwarzer Käfer an der Hauswand."

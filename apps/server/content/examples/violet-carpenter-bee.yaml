@@ -11,6 +11,8 @@ en:
   - "jet black thumb sized insect on the clary sage, wings look blue in the sun"
   - "Shavings under a weathered post and buzzing inside, only one large black insect uses it"
   - "Woodpeckers are opening long tunnels that large glossy bees chewed in our cedar trim"
+  - "A huge all black shiny bee with purplish wings visits the wisteria and goes into a round hole in a dead limb."
+  - "Big solid black bumble bees in our California yard are drilling into an old fence post and there's sawdust below."
 de:
   - "Riesige ganz schwarze Hummel mit blau schillernden Flügeln am Blauregen"
   - "dicker schwarzer Brummer fliegt in ein fingerdickes Loch im toten Kirschbaum"

@@ -17,6 +17,9 @@ en:
   - "Hostas wilt and lift right out with no roots left. Small round holes in the mulch nearby."
   - "Bark gnawed all around the base of young fruit trees over the winter"
   - "Small dark mouse-like animals with short tails dart between holes in the flower bed and have eaten the tulips"
+  - "When the snow melted there were narrow trails all through the grass leading to golf ball size holes, and bark is chewed off the base of the young apple trees."
+  - "My hostas wilted and lifted right out with no roots left, and the sweet potatoes have been gnawed underground. I saw a chunky dark mouse with a short tail."
+  - "Little open holes about an inch and a half wide all through the perennial bed, no dirt piles, and my tulip bulbs are gone. Moles?"
 de:
   - "Junger Apfelbaum umgekippt, die Wurzel ist wie angespitzt abgenagt"
   - "Flache Erdhaufen mit seitlichem Loch, Möhren von unten weggefressen"
@@ -29,3 +32,4 @@ de:
   - "Irgendwas hat sich von unten ins Hochbeet gebuddelt und die Rote Bete gefressen"
   - "Wühlmäuse fressen die Wurzeln im Gemüsebeet"
   - "Der junge Apfelbaum wackelt, die Wurzeln sind wie ein Bleistift angespitzt"
+  - "Der junge Apfelbaum ließ sich einfach aus der Erde ziehen, die Wurzel ist angespitzt wie ein Bleistift. Daneben sind flache Haufen."

@@ -16,6 +16,10 @@ en:
   - "I think we have clothes moths, the wool rug has bald patches"
   - "tiny pale moths that run rather than fly when I open the closet"
   - "The underside of the oriental rug is eaten bare under the sofa, with gritty crumbs and silky tubes"
+  - "I see tiny plain buff colored moths that run or flutter low in the closet and avoid the light. Two cashmere sweaters have holes. Cedar blocks didn't help."
+  - "Under the sofa our wool rug is eaten down to the backing, with white webby patches and sandy grit. A few little golden bugs flew up."
+  - "My yarn stash has broken strands and crumbly stuff like sand. I found a very small shiny beige moth with a reddish tuft on its head. Pantry traps catch nothing."
+  - "Little cream colored moths, about 1/4 inch, are coming from the piano and a Navajo wall hanging. None in the kitchen."
 de:
   - "Winzige goldene Falter kommen aus dem Kleiderschrank"
   - "Löcher im Kaschmirpulli und abends flattert was kleines Strohgelbes durchs Schlafzimmer"
@@ -30,3 +34,5 @@ de:
   - "kleine helle Motten im Schlafzimmer"
   - "ich vermute Kleidermotten im Wollteppich"
   - "Im Kaschmirpulli sind Löcher und feine Gespinste, ein goldener Winzling flog auf"
+  - "Unter dem Sofa ist der Wollteppich ganz kahl und krümelig, und ab und zu taumelt ein kleiner strohfarbener Falter herum. Zedernholz hilft nicht."
+  - "Die Lammfelltasche vom Kinderwagen lag im Keller, jetzt fallen die Haare büschelweise aus und winzige glänzende Motten laufen darin herum."

@@ -13,6 +13,12 @@ en:
   - "Big loud flier crashed into the lamp, narrow body, checkered edges, back legs have a sort of fin"
   - "long brown bug with wide back legs in the house in winter, slow, flies with a buzz"
   - "Reddish brown bug, nearly an inch, narrow with a small head and a white zigzag, smells piney. We get a few indoors each fall."
+  - "Long reddish brown bugs, about 3/4 inch, come in each fall and walk slowly around the windows. The hind legs have a flat wide part. We have big spruces."
+  - "This flew across the room sounding like a bumblebee, showing orange and black under the wings. At rest it's brown and narrow with a thin white mark. Assassin bug?"
+  - "We call them stink bugs but they're skinnier, with long legs and feelers and a pointed head. They give off a piney smell. They appear on warm days in winter."
+  - "A large brown insect with a diamond pattern on its back and thick thighs has been sitting on my lampshade for two days. Does it carry Chagas?"
+  - "There are lots of slow, cricket-like brown bugs on the sunny wall of our mountain cabin and in the firewood box."
+  - "My friend says it's a wheel bug or a squash bug. It's brown, an inch long with antennae, has little flaps on the rear legs, and was indoors in November."
 de:
   - "Längliches braunes Insekt mit blattartig verbreiterten Hinterbeinen"
   - "Brummt laut beim Fliegen, rotbraun mit feinem weißem Zickzack, kam im Oktober rein"
@@ -24,3 +30,4 @@ de:
   - "Sieht aus wie halb Heuschrecke, halb Wanze, springt aber nicht, sitzt im Winter an der Gardine"
   - "Angst vor Raubwanze: schmal, braun gemustert, Hinterbeine mit flachen Verbreiterungen, auf dem Balkon neben der Douglasie"
   - "längliche braune Wanze mit dicken Hinterbeinen am Fenster"
+  - "Im Oktober saß ein 2 cm langes braunes Insekt mit verbreiterten Hinterbeinen und weißem Zickzack am Fenster. Fliegt laut, läuft gemächlich. Sticht das?"

@@ -11,6 +11,8 @@ en:
   - "field mouse in the conservatory since the frost, reddish brown, pale underside, very jumpy"
   - "Mouse in the loft of our forest cottage with a yellowish band across its chest and a sharp line between brown and white"
   - "A nest of leaves and a heap of sunflower seeds in the summerhouse drawer, the mouse had enormous ears and a white front"
+  - "At our cabin we catch brown mice with white bellies and feet and big dark eyes. They stash seeds in the beds and shoes. Should I worry about hantavirus?"
+  - "The mechanic found a nest and a pile of acorns in my cabin air filter, and the mower in the shed has one too."
 de:
   - "Braune Maus mit weißem Bauch und riesigen Augen im Schuppen"
   - "In den Gummistiefeln in der Garage liegt ein Vorrat Kirschkerne und Vogelfutter"

@@ -18,6 +18,12 @@ en:
   - "They tuck into a perfect little ball when the kids poke them"
   - "Potato bugs, the gray kind with lots of legs, are all over my raised beds and under the pots"
   - "Flat gray bugs like little shrimp keep dying along the basement wall"
+  - "Small gray oval bugs with overlapping plates are in the basement corners, mostly dead. They look like roly polies but can't roll and have two little tails."
+  - "Potato bugs are all over my strawberries and under every board and pot. The kids play with them. Do they hurt seedlings?"
+  - "We find flat armored bugs about 3/8 inch with seven legs on each side by the back door and in the downstairs bath. Are they baby roaches?"
+  - "What are these prehistoric little things like mini armadillos under the wet doormat and the firewood? They come in when it pours."
+  - "Gray segmented bugs that curl into little BBs are all through my raised bed and around the stems of my seedlings."
+  - "Small dark oval crawler with a shell in sections and lots of legs, found one in the hall. It looks like a trilobite."
 de:
   - "Graue gepanzerte Tierchen mit vielen Beinen unter den Blumentöpfen"
   - "Sehen aus wie kleine Gürteltiere und liegen vertrocknet an der Terrassentür"
@@ -31,3 +37,4 @@ de:
   - "Asseln im Keller"
   - "graue Tierchen mit Panzer unter dem Blumentopf"
   - "Im Keller liegen graue ovale Panzertierchen mit vielen Beinchen an der feuchten Wand"
+  - "In der Souterrainwohnung liegen jeden Morgen graue gepanzerte Tierchen mit vielen Beinen an der Terrassentür, meist schon vertrocknet."

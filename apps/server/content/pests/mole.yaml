@@ -1,6 +1,6 @@
 id: mole
 scientific_name: Talpa europaea
-taxa: [Talpa europaea, Talpidae]
+taxa: [Talpa europaea, Talpidae, Scalopus, Scapanus, Condylura]
 category: protected
 verdict: nuisance
 legal_status: special

@@ -7,4 +7,4 @@ caption: { en: "Plain amber, no stripes, flies", de: "Einfarbig bernstein, ohne 
 typical_traits: [cockroach, tan, flying, winged, daytime, balcony, window, seeks-light,
   long-antennae, woods, garden, single]
 possible_traits: [brown, translucent, fast, flat, oval, living-room, ceiling, kitchen, shrub,
-  slender, summer, gold, night]
+  slender, summer, gold, night, firewood, spring]

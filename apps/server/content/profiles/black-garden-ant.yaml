@@ -1,4 +1,4 @@
-prior: { europe: 48, north_america: 14 }
+prior: { europe: 48, north_america: 10 }
 peak_months: [3, 4, 5, 6, 7, 8, 9]
 names:
   en: [sugar ant, little black ant, garden ant]

@@ -5,4 +5,4 @@ names:
 caption: { en: Metallic blue or green, de: Metallisch blau oder grün }
 typical_traits: [fly, metallic, blue, green, buzzing, flying, winged, meat]
 possible_traits: [shiny, large, plump, window, rubbish, many, black, kitchen, attic, musty-smell,
-  wall-cavity, cellar, living-room]
+  wall-cavity, cellar, living-room, ceiling, firewood]

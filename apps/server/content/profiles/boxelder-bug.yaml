@@ -5,5 +5,6 @@ names:
 caption: { en: "Black, with thin red lines", de: Schwarz mit feinen roten Linien }
 typical_traits: [true-bug, red-and-black, facade, clustered, maple, daytime, autumn]
 possible_traits: [black, red, orange, window, many, flying, winged, beetle, garden, flat, swarming,
-  under-objects, striped, shrub, spring, balcony, oval, grey, dark, winter, living-room, slow]
+  under-objects, striped, shrub, spring, balcony, oval, grey, dark, winter, living-room, slow,
+  red-eyes, slender, tandem, bedroom]
 body_size_mm: [4, 14]

@@ -9,4 +9,4 @@ caption:
 typical_traits: [true-bug, shield-shaped, mottled, brown, smells-crushed, window, slow, autumn]
 possible_traits: [grey, flat, flying, winged, buzzing, facade, balcony, ceiling, living-room,
   bedroom, attic, long-antennae, vegetables, fruit, beetle, striped, seeks-light, armoured, winter,
-  black-and-white, eggs]
+  black-and-white, eggs, spotted, red-and-black, leaves, bathroom, kitchen, single]

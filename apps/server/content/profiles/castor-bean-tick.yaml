@@ -6,5 +6,5 @@ names:
 caption: { en: "Eight legs, plain dark back plate", de: "Acht Beine, einfarbig dunkler Schild" }
 typical_traits: [tick, attached, eight-legs, skin, pet, woods]
 possible_traits: [flat, round, black, dark, brown, red-brown, grey, oval, garden, lawn, bites,
-  blood, slow, plump, scalp, spider, red, ankle-bites]
+  blood, slow, plump, scalp, spider, red, ankle-bites, orange, tapered, red-and-black, carpet]
 body_size_mm: [1, 12]

@@ -7,4 +7,4 @@ caption: { en: "Dark, narrow, jumps", de: "Dunkel, schmal, springt" }
 typical_traits: [flea, jumping, dark, black, brown, pet, bites, ankle-bites, pet-scratching,
   pepper-specks, itching, carpet, pet-bedding]
 possible_traits: [red-brown, hard-shell, flat, shiny, bed, living-room, skin, blood, fast, wool,
-  eggs]
+  eggs, cellar, slender, bedroom, bathroom]

@@ -6,4 +6,4 @@ names:
 caption: { en: Red dots on sunny walls, de: Rote Pünktchen an sonnigen Wänden }
 typical_traits: [mite, red, red-smear, facade, window, daytime, balcony, spring]
 possible_traits: [many, red-brown, spider, paving, lawn, orange, new-building, eight-legs, fast,
-  brown]
+  brown, ceiling, autumn, dark, green, black, living-room, bedroom]

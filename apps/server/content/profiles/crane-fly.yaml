@@ -7,5 +7,5 @@ names:
 caption: { en: "Like a giant, clumsy mosquito", de: "Wie eine riesige, ungelenke Mücke" }
 typical_traits: [mosquito, long-legs, large, flying, winged]
 possible_traits: [fly, slow, slender, seeks-light, lawn, ceiling, window, brown, grey, night,
-  autumn, garden, bedroom, larva, legless, gnat]
+  autumn, garden, bedroom, larva, legless, gnat, balcony, spring]
 body_size_mm: [15, 55]

@@ -7,5 +7,5 @@ caption: { en: Pincers at the rear, de: Zangen am Hinterleib }
 typical_traits: [pincers, brown, red-brown, slender, under-objects]
 possible_traits: [dark, shiny, garden, damp, flowers, balcony, bathroom, night, fast, eaten-plants,
   vegetables, long-antennae, cellar, flat, black, kitchen, leaves, holes, tail-bristles, fruit,
-  potting-soil]
+  potting-soil, houseplant, summer, bed, living-room, tan]
 body_size_mm: [10, 22]

@@ -7,4 +7,5 @@ caption: { en: "Very large, red-brown and yellow", de: "Sehr groß, rotbraun und
 typical_traits: [hornet, large, red-brown, yellow, flying, winged, buzzing, seeks-light, nest,
   night, paper-nest]
 possible_traits: [wasp, bee, yellow-and-black, brown, orange, striped, attic, shed, shrub,
-  wall-cavity, garden, balcony, fruit, sting, eaves, red, woods, window, hollow-wood, tan]
+  wall-cavity, garden, balcony, fruit, sting, eaves, red, woods, window, hollow-wood, tan, spring,
+  black]

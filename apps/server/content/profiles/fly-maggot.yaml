@@ -6,4 +6,4 @@ names:
 caption: { en: "Legless, tapering to a point", de: "Beinlos, spitz zulaufend" }
 typical_traits: [larva, white, legless, wriggling, rubbish, meat]
 possible_traits: [tapered, rice-shaped, kitchen, many, compost, pet-food, plump, yellow, carpet,
-  cellar, balcony, bathroom, skirting]
+  cellar, balcony, bathroom, skirting, ceiling, damp, bedroom, attic, summer]

@@ -6,4 +6,4 @@ names:
 caption: { en: "Winged, with a pinched waist", de: "Geflügelt, mit schmaler Taille" }
 typical_traits: [ant, winged, flying, swarming, narrow-waist, black, many, summer]
 possible_traits: [dark, brown, window, paving, garden, balcony, shed-wings, living-room, lawn, fly,
-  skirting, red-brown, ceiling, bathroom, gnat, daytime]
+  skirting, red-brown, ceiling, bathroom, gnat, daytime, cellar, winter, yellow, kitchen, spring]

@@ -1,4 +1,4 @@
-prior: { europe: 22, north_america: 16 }
+prior: { europe: 22, north_america: 18 }
 names:
   en: [pantry worm]
 caption:
@@ -7,4 +7,4 @@ caption:
 typical_traits: [larva, white, dark-head, kitchen, pantry, ceiling, grain, nuts, flour, silk,
   clumps, slow]
 possible_traits: [yellow, green, pet-food, whole-grain, wriggling, larval-cases, spices, slender,
-  holes]
+  holes, sweets, bedroom, living-room, tan, spider-web]

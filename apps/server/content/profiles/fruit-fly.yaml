@@ -4,4 +4,5 @@ names:
   de: [Obstfliege]
 caption: { en: "Tan and plump, with red eyes", de: "Gelbbraun und rundlich, rote Augen" }
 typical_traits: [gnat, flying, winged, tan, brown, red-eyes, fruit, kitchen, rubbish, hovering]
-possible_traits: [fly, swarming, drain, compost, plump, yellow, many, slow, orange, sweets]
+possible_traits: [fly, swarming, drain, compost, plump, yellow, many, slow, orange, sweets,
+  bathroom, pantry, window]

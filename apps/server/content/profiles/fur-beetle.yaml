@@ -1,4 +1,4 @@
-prior: { europe: 10, north_america: 10 }
+prior: { europe: 10, north_america: 13 }
 peak_months: [3, 4, 5, 6, 7]
 names:
   en: [black carpet beetle]
@@ -7,4 +7,4 @@ caption: { en: "Long oval, black or dark brown", de: "Länglich oval, schwarz od
 typical_traits: [beetle, oval, black, dark, window]
 possible_traits: [brown, spotted, carpet, wool, skirting, flying, winged, bedroom, living-room,
   slow, wardrobe, kitchen, bathroom, shiny, hard-shell, bed, shed-skins, pantry, white, seeks-light,
-  spring, dark-head]
+  spring, dark-head, ceiling, pet, drain, slender, single]

@@ -6,4 +6,5 @@ names:
 caption: { en: Glossy dome with spots, de: Glänzende Halbkugel mit Punkten }
 typical_traits: [beetle, round, spotted, orange, red, window, clustered, autumn, red-and-black]
 possible_traits: [shiny, black, yellow, flying, winged, facade, ceiling, smells-crushed, many,
-  attic, swarming, daytime, bites, bedroom, hard-shell, winter, white]
+  attic, swarming, daytime, bites, bedroom, hard-shell, winter, white, balcony, bathroom,
+  living-room]

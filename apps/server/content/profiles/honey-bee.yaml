@@ -7,4 +7,4 @@ caption: { en: "Brown and furry, often in a cluster", de: "Braun und pelzig, oft
 typical_traits: [bee, swarming, clustered, furry, brown, pollen, flying, winged, buzzing, flowers,
   shrub]
 possible_traits: [tan, gold, striped, garden, nest, wall-cavity, attic, yellow-and-black, sting,
-  balcony, open-comb, standing-water, many, daytime, eaves, yellow, paper-nest]
+  balcony, open-comb, standing-water, many, daytime, eaves, yellow, paper-nest, holes]

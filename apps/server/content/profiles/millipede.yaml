@@ -7,4 +7,5 @@ caption: { en: "Round body, slow, coils up", de: "Runder Körper, langsam, rollt
 typical_traits: [centipede, many-legs, rolls-up, slow, dark, slender, damp, cellar]
 possible_traits: [larva, black, brown, hard-shell, facade, garden, under-objects, paving, armoured,
   many, shiny, potting-soil, balcony, grey, skirting, smells-crushed, c-shaped, night, striped,
-  compost, houseplant, lawn]
+  compost, houseplant, lawn, ceiling, autumn, living-room, bathroom, standing-water, red-brown,
+  carpet]

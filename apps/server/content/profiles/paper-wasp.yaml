@@ -6,4 +6,5 @@ caption: { en: "Slim, legs dangle in flight", de: "Schlank, Beine hängen im Flu
 typical_traits: [wasp, open-comb, dangling-legs, slender, nest, eaves, yellow-and-black, flying,
   winged]
 possible_traits: [yellow, long-legs, balcony, attic, shed, orange, red-brown, brown, sting, window,
-  striped, narrow-waist, garden, bee, paper-nest, car, long-antennae]
+  striped, narrow-waist, garden, bee, paper-nest, car, long-antennae, dark, black, autumn, spring,
+  winter, slow, living-room, bedroom, hornet, red, facade]

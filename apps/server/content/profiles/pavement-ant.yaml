@@ -3,4 +3,4 @@ peak_months: [4, 5, 6, 7, 8, 9]
 caption: { en: "Dark brown, sand between paving", de: "Dunkelbraun, Sand zwischen Platten" }
 typical_traits: [ant, paving, sand-cones, brown, dark]
 possible_traits: [black, slow, trail, kitchen, cellar, balcony, garden, sweets, meat, many,
-  pet-food, skirting, clustered, lawn, nest]
+  pet-food, skirting, clustered, lawn, nest, bathroom, winter]

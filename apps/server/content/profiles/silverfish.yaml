@@ -6,4 +6,4 @@ caption: { en: "Shiny silver, short tail bristles", de: "Silbrig glänzend, kurz
 typical_traits: [bristletail, silver, grey, shiny, metallic, tapered, tail-bristles, fast,
   flees-light, bathroom, damp, night]
 possible_traits: [long-antennae, slender, flat, wriggling, drain, kitchen, cellar, paper, skirting,
-  armoured, bedroom, living-room, white]
+  armoured, bedroom, living-room, white, holes, attic, wardrobe, ceiling, tan, brown, wool]

@@ -8,6 +8,6 @@ typical_traits: [termite, mud-tubes, shed-wings, swarming, timber, hollow-wood, 
   spring]
 possible_traits: [white, black, dark, ant, cellar, window, flying, many, damp, translucent,
   skirting, wall-cavity, under-objects, ground, paper, firewood, bathroom, pinholes, tunnels,
-  mud-plugs, potting-soil, brown]
+  mud-plugs, potting-soil, brown, ceiling, garden, tan, gold, holes, living-room, kitchen]
 body_size_mm: [3, 12]
 is_costly_to_miss: true

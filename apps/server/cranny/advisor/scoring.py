@@ -30,6 +30,8 @@ _BREVITY_FEATURES = (
     "ngram_log_ratio",
     "concept_log_ratio",
 )
+_LENGTH_FEATURES = ("asserted_name", "kind_mismatch")
+_LONG_TEXT_STEM_COUNT = 20
 
 
 class CalibrationFile(RootModel[dict[str, float]]):
@@ -112,9 +114,12 @@ class DescriptionScorer:
         }
         # With few clues, the prior and a stated name count for more and the examples for less.
         brevity = 1 / max(1, count_clues(description))
+        # A long text also names animals other than the one that was found.
+        length = min(1, len(description.stems) / _LONG_TEXT_STEM_COUNT)
         return {
             **features,
             **{f"{name}_when_brief": features[name] * brevity for name in _BREVITY_FEATURES},
+            **{f"{name}_when_long": features[name] * length for name in _LENGTH_FEATURES},
             # Users fear the well-known pests, so suspecting a rare one is stronger evidence.
             "suspected_name_prior": features["suspected_name"] * features["log_prior"],
             "unlisted": is_unlisted,

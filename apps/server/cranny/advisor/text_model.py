@@ -1,9 +1,9 @@
-"""A statistical model of the words, character n-grams and concepts in example descriptions."""
+"""A statistical model of the words, bigrams, character n-grams and concepts in the examples."""
 
 import math
 from collections.abc import Callable, Mapping, Sequence
 from functools import lru_cache
-from itertools import chain
+from itertools import chain, pairwise
 
 import numpy as np
 
@@ -24,6 +24,10 @@ def list_words(description: Description) -> list[str]:
     return [
         stem for stem in description.stems if not stem.startswith(POLARITY_PREFIXES["suspected"])
     ]
+
+
+def list_bigrams(description: Description) -> list[str]:
+    return [f"{first} {second}" for first, second in pairwise(description.stems)]
 
 
 @lru_cache(maxsize=32_768)
@@ -48,6 +52,7 @@ def list_concepts(description: Description) -> list[str]:
 
 TERM_EXTRACTORS: Mapping[str, Callable[[Description], list[str]]] = {
     "word": list_words,
+    "bigram": list_bigrams,
     "ngram": list_character_ngrams,
     "concept": list_concepts,
 }

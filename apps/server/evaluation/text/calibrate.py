@@ -1,8 +1,6 @@
 """Fits the weights in `content/advisor/calibration.yaml` by maximum likelihood."""
 
-import argparse
 from collections.abc import Sequence
-from pathlib import Path
 
 import numpy as np
 import yaml
@@ -15,6 +13,8 @@ from evaluation.text.cases import CASES_DIRECTORY, read_cases, read_species
 from evaluation.text.samples import Sample, generate_case_samples, generate_example_samples
 
 _L2_PENALTY = 1e-4
+_EVIDENCE_SCALE_BOUNDS = (0.7, 2)
+"""Below the lower bound, a short but clear description gets a question and not a result."""
 _UNSCALED_PREFIXES = ("log_prior", "asserted_name")
 _HEADER = "# Feature weights, written by `python -m evaluation.text.calibrate`.\n"
 
@@ -58,7 +58,7 @@ class ConditionalLogit:
 
         solution = minimize_scalar(
             lambda factor: self.calculate_loss(scale_weights(factor))[0],
-            bounds=(0.2, 2),
+            bounds=_EVIDENCE_SCALE_BOUNDS,
             method="bounded",
         )
         print(f"Evidence scale {solution.x:.2f}")
@@ -66,24 +66,14 @@ class ConditionalLogit:
 
 
 def main() -> None:
-    parser = argparse.ArgumentParser(
-        prog="python -m evaluation.text.calibrate", description=__doc__
-    )
-    parser.add_argument(
-        "paths",
-        nargs="*",
-        type=Path,
-        help="cases from real users, which set the overall confidence",
-    )
-    real_cases = read_cases(parser.parse_args().paths)
     species = read_species()
-    tuning = list(generate_case_samples(species, read_cases([CASES_DIRECTORY / "tuning.jsonl"])))
+    tuning, calibration = (
+        list(generate_case_samples(species, read_cases([CASES_DIRECTORY / file_name])))
+        for file_name in ("tuning.jsonl", "calibration.jsonl")
+    )
     model = ConditionalLogit([list(generate_example_samples(species)), tuning])
-    weights = model.fit_weights()
-    if real_cases:
-        # Written cases mention what matters. Real ones also mention what does not.
-        real = list(generate_case_samples(species, real_cases))
-        weights = ConditionalLogit([tuning, real]).fit_evidence_scale(weights)
+    # The examples mention what matters. The calibration cases, like real ones, also mislead.
+    weights = ConditionalLogit([tuning, calibration]).fit_evidence_scale(model.fit_weights())
     rounded = dict(zip(model.feature_names, weights.round(3).tolist(), strict=True))
     CALIBRATION_PATH.write_text(
         _HEADER + yaml.safe_dump(rounded, sort_keys=False), encoding="utf-8"

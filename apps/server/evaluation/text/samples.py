@@ -2,7 +2,7 @@
 
 import random
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from numpy.typing import NDArray
@@ -50,8 +50,11 @@ def generate_example_samples(species: Sequence[Species]) -> Iterator[Sample]:
         scorer = DescriptionScorer([(sheet, _remove_fold(item, fold)) for sheet, item in species])
         for sheet, profile in species:
             for language in LANGUAGES:
-                for text in profile.examples.get(language)[fold::FOLD_COUNT]:
-                    yield from _vary_example(scorer, sheet.id, text, language, generator)
+                texts = profile.examples.get(language)
+                for text in texts[fold::FOLD_COUNT]:
+                    for sample in _vary_example(scorer, sheet.id, text, language, generator):
+                        # A pest counts by its prior, whatever its number of examples.
+                        yield replace(sample, weight=sample.weight / len(texts))
 
 
 def _vary_example(
@@ -61,7 +64,6 @@ def _vary_example(
     index = catalogue.indices[pest_id]
     country = "DE" if language == "de" else generator.choice(["DE", "US"])
     context = Context(language, country, generator.randint(1, 12))
-    # Pests have similar numbers of examples, so the weight restores how often each is asked about.
     weight = float(scorer.priors.calculate_prior(Description(), context)[index])
     is_species = catalogue.is_same_species[index]
     nothing = np.zeros_like(is_species)
@@ -79,7 +81,7 @@ def _vary_example(
     # The examples avoid their own name, but users often give it.
     if generator.random() < _NAMING_RATE:
         name = generator.choice(catalogue.hypotheses[index].list_names(language)[:3])
-        named = scorer.describe_text(f"{name}. {fragment}", language)
+        named = scorer.describe_text(f"{name}. {generator.choice([fragment, text])}", language)
         yield Sample(scorer.calculate_features(named, context), is_species, nothing, weight)
 
     # With its species withheld, the example stands for an animal that the advisor does not know.

@@ -18,13 +18,18 @@ negation_continuers: or nor
 scope_terminators: but and just only though although except because so when they it theyre its i we
 open_question_words: how what why where when which help
 suspicion_prefixes: >-
-  is it, is this, is that, are these, are they, are those, could it, could this, could they,
-  could these, could be, might be, might have, may be, maybe, perhaps, possibly, do i have, do we have,
-  afraid, worried, scared, terrified, fear, hope, hoping, praying, paranoid, panicking about,
-  please dont, please tell me, please say, tell me its not, tell me this isnt, tell me these arent, say its not,
-  dont let it be, thought, think, assume, assumed, suspect, wonder, wondering, not sure if,
-  dont know if, mistook, says, said, told me, reckons, checked for, treated for, sprayed for
-suspicion_suffixes: bite bites trap traps spray bait poison powder treatment killer repellent balls paper
+  is it, is this, is that, are these, are they, are those, could it, could this, could they, could
+  these, could be, might be, might have, may be, maybe, perhaps, possibly, do i have, do we have,
+  afraid, worried, scared, terrified, fear, hope, hoping, praying, paranoid, panicking about, please
+  dont, please tell me, please say, tell me its not, tell me this isnt, tell me these arent, say its
+  not, dont let it be, thought, think, assume, assumed, suspect, wonder, wondering, not sure if,
+  dont know if, mistook, says, said, told me, reckons, checked for, treated for, sprayed for, calls
+  it, calls them, call it, call them, call these, blamed, took for, took it for, took them for,
+  figured, believe, guess, guessing, insists, claims, convinced, concerned about, worry about,
+  freaking out about, diagnosed, identified as, inspected for, bombed for, foggers for, rule out
+suspicion_suffixes: >-
+  bite bites trap traps spray bait poison powder treatment killer repellent balls paper baits sprays
+  pill pills meds medicine medication collar shampoo bomb bombs treatments prevention inspection
 suspicion_terminators: but because although though and
 comparison_prefixes: >-
   like, like a, like an, like the, similar to, similar to a, resemble, resembles a, reminds me of,
@@ -33,26 +38,36 @@ comparison_prefixes: >-
 comparison_suffixes: like looking ish sized size shaped coloured colored
 neutral_phrases: >-
   no idea, no clue, not sure, dont know, no matter, cant get rid, not only, not just, cant stop,
-  nothing works, never had, never before, never seen before, not seen before, never seen anything like,
-  spotted a, spotted one, spotted this, spotted some, spotted these, i spotted, spot them, a little bit,
-  a little, fall off, fall out, fall from, fall asleep, my flat, our flat, the flat, round the,
-  round here, round my, vw beetle, volkswagen beetle, computer mouse, wireless mouse, software bug,
-  bug in my code, bug report, stomach bug, fly to, little boy, little girl, little kids, small children,
-  small child, little ones, big city, big problem, big deal, in the dark, white wall, white walls,
-  white sheets, brown sugar, brown rice, white rice, white flour, clear what, sounds like,
-  it sounds, in case, thank you, good morning, good evening, last night, take photos, these photos,
-  it leaves, and leaves little, leaves a, they leave, leave, leaving, tick off, spring cleaning, runs away, it runs, shed some,
-  flea market, baseball bat, cricket bat, cricket match, cricket score, won the cricket, play cricket,
-  tick the box, tick box, mole on my arm, mole on my back, mole on my face, mole on my skin,
-  sonic the hedgehog, spider man, mouse pad, mickey mouse, as a pet,
-  quick question, baking soda, baking powder, sticky trap, sticky card, yellow sticky, sticky tape,
-  vinegar trap, ground floor, a minute, minutes, turn up, a side, like this, would like, id like, for a while,
-  for a week, for a month
+  nothing works, never had, never before, never seen before, not seen before, never seen anything
+  like, spotted a, spotted one, spotted this, spotted some, spotted these, i spotted, spot them, a
+  little bit, a little, fall off, fall out, fall from, fall asleep, my flat, our flat, the flat,
+  round the, round here, round my, vw beetle, volkswagen beetle, computer mouse, wireless mouse,
+  software bug, bug in my code, bug report, stomach bug, fly to, little boy, little girl, little
+  kids, small children, small child, little ones, big city, big problem, big deal, in the dark,
+  white wall, white walls, white sheets, brown sugar, brown rice, white rice, white flour, clear
+  what, sounds like, it sounds, in case, thank you, good morning, good evening, last night, take
+  photos, these photos, it leaves, and leaves little, leaves a, they leave, leave, leaving, tick
+  off, spring cleaning, runs away, it runs, shed some, flea market, baseball bat, cricket bat,
+  cricket match, cricket score, won the cricket, play cricket, tick the box, tick box, mole on my
+  arm, mole on my back, mole on my face, mole on my skin, sonic the hedgehog, spider man, mouse pad,
+  mickey mouse, as a pet, quick question, baking soda, baking powder, sticky trap, sticky card,
+  yellow sticky, sticky tape, vinegar trap, ground floor, a minute, minutes, turn up, a side, like
+  this, would like, id like, for a while, for a week, for a month, white socks, white tile, white
+  tiles, white paper, white towel, white shirt, white counter, white duvet, white house, white
+  siding, white door, white sill, black mold, black mould, red pepper, gray hair, paper towel,
+  toilet paper, toilet roll, planted, pearly, caked, big toe, little brother, little sister, little
+  one, small apartment, small town, in the long run, running water, water runs, ran the, run the,
+  dish soap, soapy water, apple cider vinegar, diatomaceous earth, boric acid, essential oil,
+  peppermint oil, glue trap, glue board, weed eater, deer corn, pest control, pest company, bug
+  spray, bug bomb, bug guy, bug man, spot treatment, that spot, same spot, one spot, a bit, bit of,
+  bits of, i have spotted, we spotted, just spotted, turned up, turns up, turning up, first floor,
+  top floor, second floor
 exact_endings: ing ed
 exact_words: >-
-  tails speckly boxes hairs spots shells peppers needles plates cones lumps grits seeds scratches mossie
-  trim fall files prongs invasion sink pot bark coat bristles cases scales sounds rabbits deer paws
-  photos shakes beard dash
+  tails speckly boxes hairs spots shells peppers needles plates cones lumps grits seeds scratches
+  mossie trim fall files prongs invasion sink pot bark coat bristles cases scales sounds rabbits
+  deer paws photos shakes beard dash droppings shoulder pears cake teeth wires cables spines flares
+  scatter tubes
 plural_endings: s es
 has_compounds: false
 misheard_phrases:
@@ -135,6 +150,8 @@ sizes:
       raisin: 12, sunflower seed: 11, pumpkin seed: 13, fingernail: 12, pinky nail: 9, bean: 13,
       thumbnail: 16, olive pit: 15, dime: 18, penny: 19, nickel: 21, almond: 22, coin: 22,
       quarter: 24, grape: 22, paperclip: 30, paper clip: 30, half dollar: 30, golf ball: 42,
+      pin point: 0.5, pinpoint: 0.5, pen dot: 0.8, grain of pepper: 0.8, chia seed: 2, bb: 4.5,
+      watermelon seed: 9, corn kernel: 9, pinky fingernail: 9, jelly bean: 18, silver dollar: 38,
       thumb: 45, little finger: 55, finger: 75, palm: 80, hand: 120, hamster: 120, guinea pig: 230,
       squirrel: 230, rabbit: 350, small dog: 500 }
   comparison_prefixes: >-

@@ -3,8 +3,9 @@ flying:
   en: >-
     flying, flew, flown, can fly, they fly, it flies, to fly, that fly, and fly, fly around, fly
     about, fly up, fly out, fly in, fly off, fly away, fly at, flutter, fluttering, flit, flitting,
-    airborne, circling, fly, flies, buzz around, buzzing around, glide, glided, swat, swatted, takes
-    off, took off, land on, landing on, swoop, swooping
+    airborne, circling, fly, flies, buzz around, buzzing around, glided, swat, swatted, takes off,
+    took off, land on, landing on, swoop, swooping, moths fly, moths flying, moth flying, moths
+    flew, moth flew, fliers, flyers, flying around
   de: >-
     fliegt, fliegend, fliegende, flog, flogen, geflogen, sie fliegen, können fliegen, fliegen herum,
     fliegen rum, fliegen auf, fliegen um, fliegen in, fliegen ein, flattern, flattert, schwirren,
@@ -17,7 +18,8 @@ jumping:
   label: { en: Jumps, de: Springt }
   en: >-
     jump, jumps, jumping, jumpy, hop, hops, hopping, leap, leaping, springs away, spring away,
-    springing, bounce, ping away, catapult, springs, pop, pops, flick, flea like
+    springing, bounce, ping away, catapult, springs, flick, flea like, pop away, pop up in the air,
+    hopper, hoppers, jumper bugs, flip away, sprang, sprung away
   de: >-
     springen, springt, sprang, hüpfen, hüpft, hopsen, wegspringen, weghüpfen, Sprünge, hochspringen,
     hopst, Hüpfer, springend, sprangen, hüpfend, schnellen
@@ -34,7 +36,8 @@ slow:
   label: { en: Slow, de: Langsam }
   en: >-
     slow, slowly, sluggish, dopey, lethargic, drowsy, sleepy, lazy, dozy, groggy, clumsy, dazed,
-    lumbering, strolls, plodding, in no hurry, easy to catch, easy to swat, by hand
+    lumbering, strolls, plodding, in no hurry, easy to catch, easy to swat, by hand, play dead,
+    plays dead, playing dead
   de: >-
     langsam, träge, behäbig, schläfrig, tollpatschig, torkeln, benommen, lahm, unbeholfen, träger,
     trägen, gemächlich, gemütlich
@@ -46,7 +49,9 @@ motionless:
   de: bewegen sich nicht, bewegt sich nicht, unbeweglich, festsitzend, abkratzen
 jerky:
   label: { en: Runs in jerks, de: Läuft ruckartig }
-  en: jerky, jerks, erratic, stop and start, stop start, run rather than fly, run instead of flying
+  en: >-
+    jerky, jerks, erratic, stop and start, stop start, run rather than fly, run instead of flying,
+    scoot, short bursts, quick bursts
   de: ruckartig, ruckweise, ruckeln
 flees-light:
   label: { en: Flees the light, de: Flieht vor Licht }
@@ -62,7 +67,9 @@ seeks-light:
     to light, drawn to light, lamp, outside light, outdoor light, light bulb, security light, light
     fixture, lampshade, light is on, lights are on, light on, lights on at night, light fitting,
     ceiling light, door light, patio light, deck light, flood light, floodlight, screen at night,
-    windows at night, lit window
+    windows at night, lit window, lights been on, light has been on, light was on, lights were on,
+    leave the light on, garage light, can lights, recessed lights, light cover, light fixtures, bug
+    zapper, street light, phone screen, tv screen
   de: >-
     Lampe, zum Licht, ans Licht, ins Licht, ums Licht, Außenleuchte, Laterne, Deckenlampe,
     Lampenlicht, beleuchtet, Leuchte
@@ -78,9 +85,9 @@ clustered:
   label: { en: Gathers in clusters, de: Sammelt sich in Gruppen }
   en: >-
     cluster, clustered, clump of, ball of, huddled, congregate, congregating, gather, mass of,
-    masses, beard, colony, colonies, dense, covered in, covered with, piled up, clump of bees, big
-    clump, dense clump, lump, bunched, packed together, pile of them, piles of them, heap of,
-    coated, covering, crowd, crowds, hanging from
+    masses, beard, colony, colonies, dense, piled up, clump of bees, big clump, dense clump, lump,
+    bunched, packed together, pile of them, piles of them, heap of, covering, crowd, crowds, hanging
+    from, bunch together, in groups, in a group, aggregating
   de: >-
     Traube, Klumpen, Trauben, Ansammlung, versammeln, sammeln sich, Kolonie, dicht an dicht, Knäuel,
     Pulk, haufenweise, scharenweise, Grüppchen, Gruppen, übersät, voll besetzt
@@ -120,9 +127,10 @@ on-back:
 attached:
   label: { en: Attached to the skin, de: Festgesaugt }
   en: >-
-    attached, embedded, latched, stuck in, stuck fast, stuck to my, stuck on my, burrowed into, dug
-    in, engorged, skin tag, wart, wont come off, head buried, swollen with blood, wont brush off,
-    wont budge, cant pull, head in, sucking, latch
+    attached, embedded, latched, stuck fast, stuck to my, stuck on my, burrowed into, dug in,
+    engorged, skin tag, wart, wont come off, head buried, swollen with blood, wont brush off, wont
+    budge, cant pull, latch, stuck in my, stuck in his, stuck in her, stuck in the skin, head in my,
+    sucking blood, stuck on tight, bloated
   de: >-
     festgesaugt, festgebissen, vollgesogen, vollgesaugt, steckt in der Haut, hängt fest, sitzt fest,
     Warze, angedockt, sitzen fest, ganz fest, Blutsauger, saugt sich
@@ -140,7 +148,7 @@ smells-crushed:
     stink, stinks, stinky, cilantro, coriander, smell when, smells when, smelled when, smells bad
     when, foul smell, pungent, yellow fluid, yellow liquid, rancid, reek, reeks, stench, awful
     smell, smell awful, smells awful, smell bad, smelly, nasty smell, smell if, odor when, odour
-    when
+    when, smell like, smells like, bad odor, strong odor, funny smell
   de: >-
     stinken, stinkt, Gestank, Koriander, ranzig, gelbe Flüssigkeit, Sekret, riecht streng, übel
     riechend, stinkende

@@ -11,8 +11,8 @@ furry:
   label: { en: Hairy, de: Behaart }
   en: >-
     hairy, furry, fuzzy, fluffy, bristly, bristles, hairs, woolly, spiky, prickly, tufts, velvety,
-    fuzz, fur, hairy legged, peach fuzz, shaggy, spiny, long hairy legs, fuzzy wings, furry wings,
-    hairy wings, hairy tail
+    fuzz, hairy legged, peach fuzz, shaggy, long hairy legs, fuzzy wings, furry wings, hairy wings,
+    hairy tail, hair like, little hairs, tiny hairs, with fur
   de: >-
     haarig, behaart, pelzig, flauschig, borstig, Borsten, Härchen, wuschelig, plüschig, stachelig,
     Haarbüschel, flaumig, struppig, Plüsch, Flausch, Pelzchen, fusselig
@@ -27,7 +27,9 @@ flat:
     plattes, papierdünn, plattgedrückte
 round:
   label: { en: Round, de: Rund }
-  en: round, rounded, roundish, domed, dome, circular, globular, spherical, bulbous, globe, bead
+  en: >-
+    round, rounded, roundish, domed, dome, circular, globular, spherical, bulbous, globe, bead, ball
+    shaped, bb shaped, disc, disk, droplet, like a ladybug, ladybug shaped
   de: rund, rundlich, kugelig, kugelrund, gewölbt, halbkugel, kugelförmig
 oval:
   label: { en: Oval, de: Oval }
@@ -35,17 +37,20 @@ oval:
   de: oval, eiförmig, linsenförmig
 slender:
   label: { en: Long and slim, de: Lang und schmal }
-  en: slender, slim, skinny, thin, narrow, elongated, elongate, sliver, longish
+  en: >-
+    slender, slim, skinny, thin, narrow, elongated, elongate, sliver, longish, cigar shaped, long
+    bodied, long body, like a dash, splinter, stick like, cylindrical
   de: schlank, schmal, länglich, dünn, langgestreckt, strichförmig, Striche
 plump:
   label: { en: Plump, de: Dick }
-  en: fat, plump, chubby, chunky, stout, thick, stocky, bulky, stubby
+  en: fat, plump, chubby, chunky, stout, stocky, bulky, thick bodied, thick body, pudgy
   de: dick, fett, pummelig, plump, gedrungen, kräftig, moppelig
 tapered:
   label: { en: Tapered, de: Spitz zulaufend }
   en: >-
     tapered, tapering, carrot shaped, teardrop, tear drop, fish shaped, fish like, like a fish,
-    pointed end, pointy end, cone shaped
+    pointed end, pointy end, cone shaped, torpedo, narrows to, narrow at the back, pointed at one
+    end, pointy at one end, wider at the head
   de: spitz zulaufend, karottenförmig, tropfenförmig, fischartig, fischförmig, wie ein Fisch
 shield-shaped:
   label: { en: Shield shape, de: Schildform }
@@ -62,9 +67,10 @@ heart-wings:
 two-tone-wings:
   label: { en: Two-tone wings, de: Zweifarbige Flügel }
   en: >-
-    two tone, two toned, two coloured, two colored, bicolored, half and half, darker tips, dark
-    tips, wing tips, copper tips, darker at the end, half brown, half dark, reddish tips, bronze
-    tips, darker half, lighter half, pale near the head
+    two tone, two toned, two coloured, two colored, bicolored, half and half, darker tips, wing
+    tips, copper tips, darker at the end, half brown, half dark, reddish tips, bronze tips, darker
+    half, lighter half, pale near the head, darker bottom half, dark on the bottom half, back half
+    is darker, darker back half
   de: zweifarbig, Flügelspitzen, vorne hell, hinten dunkel, hinten kupfer, halb hell, hintere Hälfte
 zigzag:
   label: { en: Zigzag marks, de: Zickzackmuster }
@@ -91,15 +97,21 @@ pale-band:
     Binde, heller Querstreifen, Bauchbinde
 long-antennae:
   label: { en: Long feelers, de: Lange Fühler }
-  en: long antennae, long antennas, long antenna, long feelers, antennae, antennas, feelers
+  en: >-
+    long antennae, long antennas, long antenna, long feelers, long whiskers, antennae as long,
+    antennae longer, feelers as long, feelers longer, long thin antennae, long thin feelers, thread
+    like antennae, big antennae, huge antennae
   de: lange Fühler, Fühler, Antennen
+  absent:
+    en: short antennae, short antennas, short feelers, tiny antennae, stubby antennae
 tail-bristles:
   label: { en: Tail bristles, de: Schwanzfäden }
   en: >-
     three tails, 3 tails, three prongs, three bristles, three hairs, three threads, three long, tail
-    bristles, tail filaments, tails, both ends, three things sticking, tail threads, tail hairs,
-    long tail threads, whiskers at the back, feelers at the back, antennae on both ends, three
-    spikes, three feelers, three antennae, three pronged
+    bristles, tail filaments, three things sticking, tail threads, tail hairs, long tail threads,
+    whiskers at the back, feelers at the back, antennae on both ends, three spikes, three feelers,
+    three antennae, three pronged, antennae at both ends, feelers at both ends, antennas on both
+    ends, long tails, three at the back, prongs
   de: >-
     Schwanzfäden, drei Fäden, drei Schwänze, drei Borsten, Schwanzanhänge, drei lange Fäden, Fäden
     hinten, drei Anhänge, drei Antennen, drei Spitzen, drei Härchen
@@ -107,20 +119,23 @@ tail-tuft:
   label: { en: Tail brush, de: Haarschweif }
   en: >-
     tail tuft, tuft of hair, tuft of hairs, hairy tail, brush tail, brush at the end, paintbrush,
-    long hairs at the end, tail of hairs, long tail of hair, plume, broom, tufted end, bristly tail
+    long hairs at the end, tail of hairs, long tail of hair, plume, broom, tufted end, bristly tail,
+    wisp of hair, wispy tail, hairs at the end, hairs on the end, hair on the end, tuft on the end,
+    tuft at the end, hairs on its tail
   de: Haarschweif, Schweif, Pinsel, Haarpinsel, Haarschwanz, Haarbüschel am Ende, Besen
 pincers:
   label: { en: Pincers at the rear, de: Zangen am Hinterleib }
   en: >-
     pincers, pincer, pinchers, pincher, forceps, tweezers, claws on the back, forked rear, nippers,
     pinching, tongs, forked tail, claws at the back, pincher bug, claw, claws, pinch, hooks on the
-    end
+    end, fork on the, split tail, curved hooks, pinchers on, two hooks
   de: Zange, Zangen, Kneifer, Greifzange, Scheren, Gabelschwanz, zwicken, Zwickzange
 snout:
   label: { en: Snout, de: Rüssel }
   en: >-
     snout, trunk like, long nose, elephant, beak, proboscis, weevil, weevils, anteater, pointy nose,
-    pointed nose, long pointy nose, spike on the head, long mouth, needle nose
+    pointed nose, long pointy nose, spike on the head, long mouth, needle nose, little trunk, tiny
+    trunk, long snout
   de: Rüssel, Rüsselkäfer, Schnabel, lange Nase, Rüsselchen
 saw-edges:
   label: { en: Saw-toothed sides, de: Sägezähne }
@@ -144,14 +159,15 @@ many-legs:
     legs everywhere, twenty legs, thirty legs, 20 legs, 100 legs, dozen legs, numerous legs, several
     legs, countless legs, seven pairs, all legs, many feet, feathery legs, eyelash, eyelashes,
     moustache, mustache, many short legs, many thin legs, bunch of legs, worms with legs, legged
-    worms, worm with legs
+    worms, worm with legs, too many legs, rows of legs, fringe of legs, lots of feet, walking
+    feather, legs all around, legs on each side, a lot of legs, whole lot of legs, so many legs
   de: >-
     viele Beine, vielen Beinen, viele Beinchen, viele lange Beine, unzählige Beine, tausend Beine,
     14 Beine, Beinpaare, vielbeinig, viele Füße, lauter Beine, zig Beine, Vielfüßer, dreißig Beine,
     Wimper, Wimpern, viele kurze Beine, Wurm mit Beinen, Würmer mit Beinen
 legless:
   label: { en: No legs, de: Keine Beine }
-  en: no legs, legless, without legs, no head, headless, no visible head
+  en: no legs, legless, without legs, no head, headless, no visible head, no feet, no visible legs
   de: keine Beine, ohne Beine, beinlos, ohne Kopf, kein Kopf, kopflos
 dark-head:
   label: { en: Dark head, de: Dunkler Kopf }
@@ -163,13 +179,15 @@ red-eyes:
   de: rote Augen, rotäugig
 armoured:
   label: { en: Armour plates, de: Panzerplatten }
-  en: armoured, armored, armour, armor, armadillo, plates, trilobite, segmented, segments, ribbed
+  en: >-
+    armoured, armored, armour, armor, armadillo, plates, trilobite, segmented, segments, ribbed,
+    turtle, turtles, prehistoric, ridged, overlapping plates
   de: gepanzert, Panzer, Gürteltier, Segmente, segmentiert, gegliedert
 hard-shell:
   label: { en: Hard shell, de: Harte Schale }
   en: >-
     hard shell, hard shelled, hard body, hard bodied, crunchy, hard to squash, hard to crush, hard
-    to squish, wing cases
+    to squish, wing cases, hard back, crunch, crunched, hard to kill, hard to smash
   de: harte Schale, hartschalig, harter Panzer, knackt, Flügeldecken
 narrow-waist:
   label: { en: Narrow waist, de: Schmale Taille }

@@ -10,7 +10,7 @@ dark:
   de: dunkel, dunkle, dunkelbraun, schwarzbraun
 brown:
   label: { en: Brown, de: Braun }
-  en: brown, brownish, browny, dark brown, chocolate, bronze, brown things
+  en: brown, brownish, browny, dark brown, chocolate, bronze, brown things, brown ant
   de: braun, bräunlich, dunkelbraun, bronze
 red-brown:
   label: { en: Red-brown, de: Rotbraun }
@@ -71,7 +71,7 @@ orange:
   de: orange, orangefarben, orangerot
 red:
   label: { en: Red, de: Rot }
-  en: red, scarlet, crimson, red dots
+  en: red, scarlet, crimson, red dots, red ant
   de: rot, rote, knallrot, feuerrot, rote Pünktchen, rote Punkte
 red-and-black:
   label: { en: Red and black, de: Rot-schwarz }
@@ -109,7 +109,8 @@ mottled:
   en: >-
     mottled, speckled, speckly, marbled, patterned, flecked, blotchy, patchy, calico, camouflage,
     camo, variegated, dappled, tortoiseshell, multicoloured, multicolored, checkered, brown and
-    white
+    white, salt and pepper, tweed, flecks, splotchy, splotches, splotched, speckles, tan and black,
+    black and tan
   de: gesprenkelt, marmoriert, gescheckt, scheckig, gemustert, gefleckt, fleckig, meliert, bunt
 spotted:
   label: { en: Spotted, de: Gepunktet }

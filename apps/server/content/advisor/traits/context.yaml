@@ -79,7 +79,9 @@ travel:
   label: { en: After a trip, de: Nach einer Reise }
   en: >-
     hotel, hostel, airbnb, motel, holiday, vacation, suitcase, luggage, travel, travelled, second
-    hand, secondhand, used sofa, used couch, used mattress, thrift
+    hand, secondhand, used sofa, used couch, used mattress, thrift, cruise, estate sale, garage
+    sale, yard sale, craigslist, goodwill, marketplace, used furniture, from college, guests stayed,
+    thrift store, rental furniture
   de: Hotel, Hostel, Urlaub, Koffer, Reise, Gepäck, gebraucht, Ferienwohnung
 south-trip:
   label: { en: From the south, de: Aus dem Süden }
@@ -95,5 +97,8 @@ north-america:
     massachusetts, ontario, chicago, seattle, los angeles, houston, county, hoa, condo, townhouse,
     crawlspace, crawl space, drywall, sheetrock, siding, yard, backyard, baseboard, exterminator,
     san diego, maine, philly, philadelphia, boston, denver, atlanta, dallas, phoenix, toronto,
-    vancouver, bay area, connecticut, idaho, montana, nebraska, mississippi
+    vancouver, bay area, connecticut, idaho, montana, nebraska, mississippi, new hampshire, vermont,
+    rhode island, delaware, new mexico, wyoming, dakota, alaska, hawaii, alberta, quebec, british
+    columbia, manitoba, nova scotia, brooklyn, nyc, portland, minneapolis, detroit, austin, san
+    francisco, upstate, terro, orkin, terminix, home defense, sevin
   de: USA, Amerika, Kanada, Florida, Kalifornien, Texas, Chicago

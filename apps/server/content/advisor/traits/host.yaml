@@ -5,14 +5,18 @@ grain:
     wheat, cornmeal, corn, semolina, couscous, quinoa, barley, bran, grits, cake mix, pancake mix,
     breadcrumbs, dry goods, dried food, dry food, crackers, biscuits, cookies, bread, packets,
     packages, stored food, granola bars, cornflakes, polenta, tortilla, stuffing mix, baking
-    supplies, cracker, noodle, dry pasta, cereal box
+    supplies, cracker, noodle, dry pasta, cereal box, bisquick, mac and cheese, cheerios, ramen,
+    cream of wheat, corn starch, cornstarch, popcorn, boxed food, pretzels, baking mix, muffin mix,
+    heating pad, rice bag, bean bag, cornhole
   de: >-
     Mehl, Müsli, Haferflocken, Reis, Nudeln, Getreide, Grieß, Cornflakes, Körner, Weizen, Dinkel,
     Kekse, Zwieback, Knäckebrot, Brot, Paniermehl, Lebensmittel, Backmischung, Packung, Tüte,
     Flocken, Lebkuchen, Mehltüte, Couscous, Bulgur, Kleie, Hirse, Teigwaren
 whole-grain:
   label: { en: "Rice, pasta or whole grains", de: "Reis, Nudeln oder Körner" }
-  en: rice, pasta, wheat berries, whole grain, kernels, corn, macaroni
+  en: >-
+    rice, pasta, wheat berries, whole grain, kernels, corn, macaroni, popcorn, indian corn, cracked
+    corn, acorns
   de: Reis, Nudeln, Körner, Weizen, Mais
 flour:
   label: { en: Flour, de: Mehl }
@@ -22,7 +26,8 @@ nuts:
   label: { en: Nuts and dried fruit, de: Nüsse und Trockenobst }
   en: >-
     nuts, almonds, walnuts, peanuts, raisins, dried fruit, figs, trail mix, chocolate bar, cocoa,
-    bird seed, birdseed, sunflower seeds, seeds
+    bird seed, birdseed, sunflower seeds, pecans, cashews, pistachios, candy bar, chocolate chips,
+    sunflower seed, wild bird seed, grass seed, peanut butter jar
   de: >-
     Nüsse, Mandeln, Rosinen, Trockenobst, Datteln, Feigen, Schokolade, Kakao, Vogelfutter,
     Sonnenblumenkerne, Walnüsse, Haselnüsse
@@ -30,7 +35,7 @@ spices:
   label: { en: Spices and tea, de: Gewürze und Tee }
   en: >-
     spice, spices, paprika, chili, chilli, dried herbs, tea, seasoning, curry, dried flowers, salt
-    dough, cumin
+    dough, cumin, cayenne, red pepper flakes, chili powder, potpourri, bay leaves, wreath
   de: Gewürz, Gewürze, Paprikapulver, Chili, Tee, Kräutertee, Salzteig, Trockenblumen
 tobacco:
   label: { en: Tobacco, de: Tabak }
@@ -44,14 +49,16 @@ pet-food:
   label: { en: Pet food, de: Tierfutter }
   en: >-
     dog food, cat food, pet food, kibble, dog biscuits, dog treats, chicken feed, fish food, food
-    bowl, dog chews, animal feed
+    bowl, dog chews, animal feed, milk bones, rawhide, pig ear, hamster food, rabbit food, guinea
+    pig food, parrot food, bird food, dog dish, cat dish, dogs dish, cats dish, dog bowl, cat bowl,
+    bird cage, mouse bait, rat bait
   de: Hundefutter, Katzenfutter, Tierfutter, Trockenfutter, Futter, Futternapf, Leckerli, Kauknochen
 fruit:
   label: { en: Ripe fruit, de: Reifes Obst }
   en: >-
     fruit, fruit bowl, banana, bananas, apples, peaches, grapes, plums, wine, vinegar, juice, empty
     bottles, recycling, onions, potatoes, overripe, kombucha, oranges, pears, melon, berries,
-    lemons, windfall, beer bottles, red wine, wine glass
+    lemons, windfall, beer bottles, red wine, wine glass, rotten fruit, rotting fruit, produce
   de: >-
     Obst, Obstschale, Banane, Bananen, Äpfel, Früchte, Pfirsiche, Wein, Essig, Saft, Leergut,
     Pfandflaschen, Fallobst, Birnen, Weintrauben, Rotwein, Melone, Zitronen, Weinglas
@@ -63,11 +70,15 @@ meat:
   label: { en: Meat or carrion, de: Fleisch oder Aas }
   en: >-
     meat, bacon, sausage, carcass, dead animal, dead mouse, dead rat, dead bird, something died,
-    rotting, rotten, taxidermy, grease, cheese
+    taxidermy, grease, cheese, dead squirrel, dead rodent, antlers, hides, d con, decon, mouse
+    poison, rat poison, rotting meat, rotten meat, died in the wall
   de: Fleisch, Speck, Wurst, Kadaver, totes Tier, tote Maus, Aas, Verwesung, Käse, verwest
 rubbish:
   label: { en: Rubbish, de: Müll }
-  en: bin, bins, trash, garbage, rubbish, wheelie bin, dumpster, food waste, trash can, dustbin
+  en: >-
+    trash, garbage, rubbish, wheelie bin, dumpster, food waste, trash can, dustbin, the bin, our
+    bin, my bin, kitchen bin, food bin, the bins, bin bag, bin lid, garbage can, trash bag, garbage
+    cans, diaper pail, litter box
   de: Müll, Mülleimer, Mülltonne, Biotonne, Biomüll, Abfall, Tonne, gelber Sack
 compost:
   label: { en: Compost, de: Kompost }
@@ -78,9 +89,9 @@ wool:
   en: >-
     wool, woollen, woolen, cashmere, merino, sweater, jumper, jumpers, cardigan, clothes, clothing,
     coat, suit, scarf, yarn, knitwear, fur coat, felt hat, blanket, garments, fabric, socks, shirt,
-    laundry, towel, sheepskin, tweed, woollens, woolens, knits, alpaca, angora, mohair, silk dress,
-    feathers, down jacket, pullover, trousers, pants, jacket, holes in my clothes, holes in clothes,
-    holes in my sweater, holes in my jumper, holes in wool
+    towel, sheepskin, tweed, woollens, woolens, knits, alpaca, angora, mohair, silk dress, feathers,
+    down jacket, pullover, trousers, pants, jacket, holes in my clothes, holes in clothes, holes in
+    my sweater, holes in my jumper, holes in wool, afghan, hats, mittens, felt
   de: >-
     Wolle, Kaschmir, Merino, Pullover, Pulli, Kleidung, Klamotten, Mantel, Anzug, Schal,
     Strickjacke, Pelz, Filz, Stoff, Textilien, Wolldecke, Socken, Wäsche, Lammfell, Wollpullover,
@@ -205,7 +216,9 @@ conifer:
   de: Kiefer, Tanne, Nadelbäume, Nadeln, Zapfen, Fichtennadeln
 pet:
   label: { en: Cat or dog, de: Katze oder Hund }
-  en: dog, cat, puppy, kitten, pet, pets, dogs, cats, kennel
+  en: >-
+    dog, cat, puppy, kitten, pet, pets, dogs, cats, kennel, dog fur, cat fur, dog hair, cat hair,
+    pet hair, beagle, labrador, retriever, terrier, kitty, pup, vet
   de: Hund, Katze, Kater, Welpe, Haustier, Hündin, Fell
 pet-bedding:
   label: { en: Pet bed, de: Tierschlafplatz }
@@ -217,8 +230,9 @@ birds-nearby:
   label: { en: Birds nearby, de: Vögel in der Nähe }
   en: >-
     bird nest, birds nest, birds nesting, pigeon nest, chickens, hens, coop, henhouse, hen house,
-    aviary, roost, fledged, starlings, sparrows, bird feeder, robins, robin, nested, wrens, finches,
-    baby birds, nestlings, empty nest, pigeons, swallows
+    aviary, roost, fledged, starlings, sparrows, robins, robin, nested, wrens, finches, baby birds,
+    nestlings, empty nest, pigeons, swallows, doves, birds nested, nest of birds, phoebes, swifts,
+    birds in the vent
   de: >-
     Vogelnest, Taubennest, Schwalbennest, Hühner, Hühnerstall, Voliere, Taubenschlag, Spatzen,
     Wellensittich, Amselnest, Meisen, Jungvögel, Tauben, gebrütet, Schwalben

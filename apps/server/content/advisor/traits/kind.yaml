@@ -4,7 +4,9 @@ beetle:
   de: Käfer, Rüsselkäfer, Käferchen, Käferlein, käferartig
 moth:
   label: { en: Moth, de: Motte }
-  en: moth, moths, little butterfly, tiny butterfly, miller moth
+  en: >-
+    moth, moths, little butterfly, tiny butterfly, miller moth, miller, millers, moths fly, moths
+    flying, moth flying, moths flew, moth flew
   de: Motte, Motten, Falter, Nachtfalter, kleine Schmetterlinge, Zünsler
 fly:
   label: { en: Fly, de: Fliege }
@@ -14,7 +16,8 @@ gnat:
   label: { en: Tiny fly or gnat, de: Kleine Fliege oder Mücke }
   en: >-
     gnat, gnats, midge, midges, midgies, tiny flies, little flies, small flies, tiny fly, tiny black
-    flies, little black flies, small black flies
+    flies, little black flies, small black flies, no see ums, noseeums, mini flies, baby flies, baby
+    mosquitoes, tiny mosquitoes, mini mosquitoes, little mosquitoes, small fly, little fly
   de: >-
     Mücke, Mücken, Mückchen, Minifliegen, kleine Fliegen, winzige Fliegen, kleine schwarze Fliegen,
     Fliegchen
@@ -38,7 +41,7 @@ ant:
   label: { en: Ant, de: Ameise }
   en: >-
     ant, ants, ant trail, ant hills, anthills, big black ant, large black ant, huge black ant,
-    winged ant, ants with wings, flying ant, little black ant
+    winged ant, ants with wings, flying ant, little black ant, brown ant, red ant, sugar ant
   de: >-
     Ameise, Ameisen, Ameisenstraße, Ameisenhaufen, Ameisenhügel, geflügelte Ameise, Ameisen mit
     Flügeln
@@ -48,7 +51,9 @@ termite:
   de: Termite, Termiten
 cockroach:
   label: { en: Cockroach, de: Schabe }
-  en: cockroach, cockroaches, roach, roaches, water bug, waterbug
+  en: >-
+    cockroach, cockroaches, roach, roaches, water bug, waterbug, palmetto bug, cockroach like, roach
+    like, roach type
   de: Schabe, Schaben, Kakerlake, Kakerlaken, Küchenschabe
 true-bug:
   label: { en: True bug, de: Wanze }
@@ -62,7 +67,8 @@ larva:
   label: { en: Larva, de: Larve }
   en: >-
     larva, larvae, wigglers, wrigglers, larvas, worm, worms, wormy, wormlike, maggot, maggots, grub,
-    grubs, caterpillar, caterpillars, inchworm, worms with legs, legged worms, worm with legs
+    grubs, caterpillar, caterpillars, inchworm, worms with legs, legged worms, worm with legs,
+    wireworm, wire worm, inch worm, larvae like, worm like
   de: >-
     Larve, Larven, Wurm, Würmer, Würmchen, Made, Maden, Raupe, Raupen, Räupchen, Engerling,
     wurmartig, Wurm mit Beinen, Würmer mit Beinen
@@ -72,7 +78,9 @@ spider:
   de: Spinne, Spinnen, spinnenartig, Vogelspinne
 mite:
   label: { en: Mite, de: Milbe }
-  en: mite, mites, moving dots, moving specks, dots that move, crawling dots
+  en: >-
+    mite, mites, moving dots, moving specks, dots that move, crawling dots, chigger, chiggers, red
+    spiders, tiny red spiders
   de: Milbe, Milben, Spinnchen
 tick:
   label: { en: Tick, de: Zecke }
@@ -88,7 +96,7 @@ louse:
   de: Laus, Läuse
 centipede:
   label: { en: Centipede or millipede, de: Hundert- oder Tausendfüßer }
-  en: centipede, millipede, thousand legger, hundred legger
+  en: centipede, millipede, thousand legger, hundred legger, centipedes, millipedes, millepede
   de: Hundertfüßer, Hundertfüßler, Tausendfüßer, Tausendfüßler
 slug:
   label: { en: Slug or snail, de: Schnecke }

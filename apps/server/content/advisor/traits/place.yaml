@@ -2,7 +2,8 @@ kitchen:
   label: { en: Kitchen, de: Küche }
   en: >-
     kitchen, counter, countertop, worktop, stove, cooker, microwave, toaster, dishes, silverware,
-    cutlery, kitchen wall, kitchen cupboard, kitchen cabinet
+    cutlery, kitchen wall, kitchen cupboard, kitchen cabinet, breakfast bar, break room, canister,
+    canisters, keurig
   de: Küche, Arbeitsplatte, Herd, Küchenzeile, Besteck, Geschirr, Teller, Küchenschrank
 pantry:
   label: { en: Food cupboard, de: Vorratsschrank }
@@ -14,13 +15,14 @@ appliance:
   label: { en: Appliances or sink, de: Geräte oder Spüle }
   en: >-
     fridge, refrigerator, dishwasher, coffee maker, coffee machine, appliance, router, electronics,
-    console, under the sink
+    console, under the sink, keurig, coffee pot, game console, computer, cable box
   de: Kühlschrank, Spülmaschine, Geschirrspüler, Kaffeemaschine, Elektrogeräte, unter der Spüle
 bathroom:
   label: { en: Bathroom, de: Bad }
   en: >-
     bathroom, bath, bathtub, tub, shower, toilet, loo, washroom, restroom, ensuite, grout, tiles,
-    basin, laundry room, bathroom wall
+    basin, laundry room, bathroom wall, vanity, shower pan, shower curtain, bath mat, medicine
+    cabinet, powder room, half bath, master bath, faucet, urinal, laundry tub
   de: >-
     Bad, Badezimmer, Dusche, Badewanne, Wanne, Toilette, Klo, WC, Fliesen, Fugen, Waschbecken,
     Waschküche
@@ -35,7 +37,7 @@ bed:
   en: >-
     bed, beds, mattress, pillow, sheets, bed sheet, bedding, duvet, headboard, box spring,
     boxspring, bed frame, comforter, crib, cot, slats, pillowcase, bunk, bedframe, bed skirt, quilt,
-    mattress seam
+    mattress seam, futon, bedspread, bed sheets, mattress pad, mattress cover, foot board
   de: >-
     Bett, Betten, Matratze, Kopfkissen, Kissen, Laken, Bettlaken, Lattenrost, Bettwäsche, Bettdecke,
     Bettkasten, Kopfteil, Bettgestell, Bettbezug, Schlafsofa
@@ -49,27 +51,34 @@ wardrobe:
   de: Kleiderschrank, Schrank, Kommode, Schublade, Garderobe
 living-room:
   label: { en: Living area, de: Wohnraum }
-  en: living room, lounge, sofa, couch, armchair, family room, hallway, office, desk
+  en: >-
+    living room, lounge, sofa, couch, armchair, family room, hallway, office, desk, recliner, den,
+    rec room, playroom, dining room, loveseat, sunroom, sun room, foyer, entryway
   de: Wohnzimmer, Sofa, Couch, Sessel, Flur, Büro, Arbeitszimmer, Schreibtisch
 skirting:
   label: { en: Floor edges, de: Sockelleisten }
-  en: skirting, skirting board, baseboard, base board, floorboards, under furniture
+  en: >-
+    skirting, skirting board, baseboard, base board, floorboards, under furniture, molding,
+    moulding, floor vent, heat register, floor register, threshold, door sill
   de: Sockelleiste, Fußleiste, Scheuerleiste, Leiste, Dielenritzen, Ritzen
 window:
   label: { en: At the window, de: Am Fenster }
   en: >-
     window, windows, windowsill, window sill, sill, window frame, curtains, curtain, blinds, drapes,
-    window screen, skylight, patio door
+    window screen, skylight, patio door, sliding door, sliding glass door, slider, window ledge,
+    window track, door track, storm door, screens, window pane
   de: Fenster, Fensterbank, Fensterbrett, Fensterrahmen, Gardine, Vorhang, Scheibe, Balkontür
 ceiling:
   label: { en: Walls and ceiling, de: Wand und Decke }
   en: >-
     ceiling, ceilings, on the wall, on the walls, up the wall, up the walls, on my wall, on walls,
-    kitchen wall, bedroom wall, bathroom wall, wall, walls
+    kitchen wall, bedroom wall, bathroom wall, wall, walls, crown molding
   de: Decke, Zimmerdecke, an der Wand, an den Wänden, Wand hoch, Wände hoch, Wand, Wände, Wänden
 cellar:
   label: { en: Cellar or garage, de: Keller oder Garage }
-  en: cellar, basement, crawl space, crawlspace, garage, utility room, foundation
+  en: >-
+    cellar, basement, crawl space, crawlspace, garage, utility room, foundation, walk out, lower
+    level, sump pump, window well, mud room
   de: Keller, Garage, Souterrain, Tiefgarage, Fundament
 attic:
   label: { en: Loft or roof, de: Dachboden }
@@ -102,18 +111,20 @@ eaves:
   de: Dachvorsprung, Dachüberstand, Traufe, Dachrinne, Giebel, Vordach, Carport, Markise
 balcony:
   label: { en: Balcony or terrace, de: Balkon oder Terrasse }
-  en: balcony, terrace, patio, porch, deck, decking, veranda, railing, ledge
+  en: >-
+    balcony, terrace, patio, porch, deck, decking, veranda, railing, ledge, lanai, stoop, front
+    steps, breezeway, gazebo, pergola
   de: Balkon, Terrasse, Veranda, Loggia, Geländer, Sims
 shed:
   label: { en: Shed, de: Schuppen }
   en: >-
-    shed, garden shed, barn, outbuilding, stable, cabin, summerhouse, bird box, birdhouse, nest box,
-    mailbox
+    shed, garden shed, barn, outbuilding, stable, cabin, summerhouse, bird box, birdhouse, nest box
   de: Schuppen, Gartenhaus, Gartenhütte, Scheune, Stall, Laube, Nistkasten, Vogelhaus
 garden:
   label: { en: Garden, de: Garten }
   en: >-
-    garden, yard, backyard, outside, outdoors, allotment, flower bed, flowerbed, raised bed, border
+    garden, yard, backyard, outside, outdoors, allotment, flower bed, flowerbed, raised bed, border,
+    garden bed, vegetable bed, landscaping, landscape, planting bed
   de: Garten, draußen, Beet, Hochbeet, Schrebergarten, Vorgarten, Hof
 lawn:
   label: { en: Lawn, de: Rasen }
@@ -136,7 +147,8 @@ under-objects:
   label: { en: Under pots and stones, de: Unter Töpfen und Steinen }
   en: >-
     under pots, under the pot, under stones, under rocks, under a rock, under logs, under the
-    doormat, doormat, mulch, leaf litter, dead leaves, rotting wood
+    doormat, doormat, mulch, leaf litter, dead leaves, rotting wood, wood chips, bark mulch, under
+    boards, pine straw, stepping stones, landscape timbers, railroad ties
   de: unter Steinen, unter Töpfen, unter dem Topf, Fußmatte, Mulch, Laub, Laubhaufen, Rindenmulch
 woods:
   label: { en: Near woods, de: Am Wald }
@@ -157,25 +169,29 @@ dry:
   de: trockene Räume, knochentrocken, trockene Luft, Heizungsluft, trockene Wohnung, staubtrocken
 heat-source:
   label: { en: Near heat, de: An Wärmequellen }
-  en: boiler, furnace, oven, hot pipes, water heater, heating pipes, radiator, bakery
+  en: >-
+    boiler, furnace, oven, hot pipes, water heater, heating pipes, radiator, bakery, heat duct, heat
+    ducts
   de: Heizung, Heizungskeller, Heizungsrohre, Backofen, Ofen, Boiler, Bäckerei, Heizraum
 new-building:
   label: { en: New building, de: Neubau }
   en: >-
     new build, newbuild, new building, newly built, new house, new construction, new apartment,
-    renovated, fresh plaster
+    renovated, fresh plaster, brand new home, new home, just built, recently built, remodeled,
+    remodel
   de: Neubau, Erstbezug, neu gebaut, renoviert, saniert
 old-building:
   label: { en: Old building, de: Altbau }
   en: >-
-    old house, old building, farmhouse, victorian, half timbered, church, historic, cottage, old
-    home
+    old house, old building, farmhouse, victorian, half timbered, historic, cottage, old home,
+    prewar, pre war, century old, older home, older house
   de: Altbau, Fachwerk, Fachwerkhaus, altes Haus, Bauernhaus, Kirche
 apartment-block:
   label: { en: Block of flats, de: Mehrfamilienhaus }
   en: >-
     apartment building, block of flats, high rise, tower block, apartment complex, hospital,
-    restaurant, dorm, neighbours have, neighbors have
+    restaurant, dorm, neighbours have, neighbors have, next door unit, unit upstairs, unit next
+    door, other units, senior housing, nursing home, evicted, duplex
   de: Hochhaus, Mehrfamilienhaus, Wohnblock, Plattenbau, Krankenhaus, Restaurant, Wohnheim
 car:
   label: { en: Car, de: Auto }
@@ -185,5 +201,5 @@ standing-water:
   label: { en: Standing water, de: Stehendes Wasser }
   en: >-
     water butt, rain barrel, standing water, stagnant, pond, puddle, bird bath, birdbath, pool,
-    stream, ditch
+    stream, ditch, swimming pool, hot tub, lake, creek, pool cover
   de: Regentonne, Teich, stehendes Wasser, Pfütze, Gießkanne, Vogeltränke, Bach, Pool

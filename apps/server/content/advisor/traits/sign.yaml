@@ -1,9 +1,10 @@
 droppings:
   label: { en: Droppings, de: Kot }
   en: >-
-    droppings, dropping, poop, poo, poos, poops, feces, faeces, scat, turds, excrement, dung, guano,
-    crap, small droppings, tiny droppings, little droppings, small black droppings, little black
-    droppings, large droppings, big droppings, like dog poop, like cat poop
+    droppings, poop, poo, poos, poops, feces, faeces, scat, turds, excrement, dung, guano, crap,
+    small droppings, tiny droppings, little droppings, small black droppings, little black
+    droppings, large droppings, big droppings, like dog poop, like cat poop, a dropping, one
+    dropping, fecal, fecal matter
   de: >-
     Kot, Köttel, Kötel, Kacke, Losung, Kotspuren, Hinterlassenschaften, Würste, Würstchen, Häufchen,
     Mäusekot, Exkremente, kleine Köttel, Mäuseköttel, kleine schwarze Köttel, große Köttel
@@ -23,12 +24,12 @@ large-droppings:
 twisted-droppings:
   label: { en: Finger-long droppings, de: Fingerlanger Kot }
   en: >-
-    twisted, finger long, cherry stones, cherry pits, with fur in, pips, latrine, like dog poop,
-    like cat poop
+    finger long, cherry stones, cherry pits, with fur in, pips, latrine, like dog poop, like cat
+    poop, twisted ends, twisted droppings, twisted end, full of seeds
   de: gedreht, gedrehte, fingerlang, Kirschkerne, Obstkerne, Latrine, wie Katzenkot
 glittering-droppings:
   label: { en: "Crumbly, glittering droppings", de: "Bröseliger, glitzernder Kot" }
-  en: glittery, glitter, sparkly, sparkle, crumble, crumbles, crumbly, guano
+  en: glittery, glitter, sparkly, sparkle, crumble, guano, crumbly droppings, crumbles to
   de: glitzern, glitzert, glitzernd, zerbröselt, bröselig, zerfällt
 black-spots:
   label: { en: Black spots in seams, de: Schwarze Punkte in Nähten }
@@ -40,7 +41,9 @@ black-spots:
     schwarze Punkte, schwarze Flecken, schwarze Pünktchen, Kotpunkte, Kotflecken, Tinte, Naht, Nähte
 blood:
   label: { en: Blood spots, de: Blutflecken }
-  en: blood, blood spots, blood stains, bloodstains, bloody
+  en: >-
+    blood, blood spots, blood stains, bloodstains, bloody, full of blood, blood came out, smear of
+    blood
   de: Blut, Blutflecken, Blutspuren, blutig
 pepper-specks:
   label: { en: Specks like pepper, de: Krümel wie Pfeffer }
@@ -48,7 +51,10 @@ pepper-specks:
   de: wie Pfeffer, Kaffeepulver, Kaffeesatz, Flohkot, schwarze Krümel
 red-smear:
   label: { en: Red smear, de: Roter Fleck }
-  en: red smear, red stain, red streak, smear red, stain red, red mark when, orange smear, leave red
+  en: >-
+    red smear, red stain, red streak, smear red, stain red, red mark when, orange smear, leave red,
+    rusty streaks, red streaks, red smudge, red marks when, smear orange, red when squished, red
+    when crushed, red when smashed, stain when
   de: roter Fleck, rote Flecken, roter Strich, rote Spur
 egg-case:
   label: { en: Egg cases, de: Eikapseln }
@@ -66,7 +72,8 @@ shed-skins:
   label: { en: Shed skins, de: Leere Häute }
   en: >-
     shed skins, skins, cast skins, casings, husks, shells, empty shells, exoskeleton, molted,
-    moulted, molts
+    moulted, molts, shed casings, shed skin, molted skins, moulted skins, exoskeletons, empty skins,
+    shedded, sheddings, just the skin
   de: Häute, Hüllen, Larvenhäute, Häutungsreste, leere Hüllen, Hülsen, Häutchen
 larval-cases:
   label: { en: Small cases, de: Kleine Köcher }
@@ -115,7 +122,8 @@ pinholes:
   en: >-
     pinhole, pinholes, pin holes, tiny holes, small holes, little holes, round holes, tiny round
     holes, small round holes, exit holes, shot holes, dart holes, bore holes, dartboard, needle
-    holes, pinprick holes, pin sized holes, neat holes, peppered with holes
+    holes, pinprick holes, pin sized holes, neat holes, peppered with holes, punctures, pin size
+    holes, tiny punctures
   de: >-
     kleine Löcher, winzige Löcher, runde Löcher, Löchlein, Bohrlöcher, Ausfluglöcher, Wurmlöcher,
     Nadelstiche, kleine runde Löcher, Stecknadellöcher, wurmstichig, Fluglöcher
@@ -150,7 +158,8 @@ mud-tubes:
   en: >-
     mud tubes, mud tube, mud tunnels, dirt tubes, dirt tunnels, shelter tubes, tubes of dirt, tubes
     of mud, mud trails, mud lines, dirt trails, veins of dirt, dirt lines, lines of dirt, lines of
-    mud, dried dirt, dried mud, mud streaks, tubes
+    mud, dried dirt, dried mud, mud streaks, dirt straw, tunnels of dirt, tunnels of mud, dirt
+    inside, mud inside, packed with dirt, caked with soil, dirt tube, sand tubes
   de: Lehmröhren, Erdröhren, Lehmgänge, Schlammröhren
 hollow-wood:
   label: { en: Hollowed wood, de: Ausgehöhltes Holz }
@@ -165,14 +174,16 @@ shed-wings:
     left wings, drop their wings, discarded wings, piles of wings, pile of wings, wings fall off,
     wings fell off, lose their wings, losing their wings, dropped wings, loose wings, wings
     everywhere, equal wings, wings the same length, dropping their wings, wings all over, shedding
-    wings
+    wings, just wings, only wings, littered with wings, heap of wings, little wings, lost their
+    wings, shed their wings, drop the wings, wings came off, wings break off, wings all the same
+    size
   de: abgeworfene Flügel, lose Flügel, Flügel abgeworfen, gleich lange Flügel
 nest:
   label: { en: Nest, de: Nest }
   en: >-
     nest, wasp nest, wasps nest, nests, nesting, hive, in and out, coming and going, entrance, going
-    in and out, going into, moved into, flying in and out, fly in and out, paper nest, round nest,
-    hanging nest, gray nest, grey nest, big nest, open nest, flat nest, ground nest, mud nest
+    in and out, going into, flying in and out, fly in and out, paper nest, round nest, hanging nest,
+    gray nest, grey nest, big nest, open nest, flat nest, ground nest, mud nest
   de: >-
     Nest, Wespennest, Hornissennest, Hummelnest, Nester, nisten, Einflugloch, ein und aus, rein und
     raus, Stock, Volk, Nestern, eingenistet, fliegen ein und aus, Papiernest, Erdnest, Kugelnest
@@ -241,8 +252,9 @@ needle-mound:
 gnawing:
   label: { en: Gnaw marks, de: Nagespuren }
   en: >-
-    gnaw, gnawed, gnawing, chewed, chew, chewing, nibbled, teeth marks, tooth marks, bitten through,
-    shredded, torn up, cables, wires, wiring, teeth, chewed through, chewed off, chewed open
+    gnaw, gnawed, gnawing, chewed, chew, nibbled, teeth marks, tooth marks, bitten through,
+    shredded, torn up, cables, wiring, chewed through, chewed off, chewed open, chewed wires,
+    chewing through, chewing on, chewing noise, chewing sound
   de: >-
     angenagt, angeknabbert, Nagespuren, zernagt, durchgebissen, zerbissen, zerfetzt, aufgenagt,
     angebissen, Kabel, nagt, Zahnspuren, angefressene Kabel, durchgenagt, knabbert
@@ -263,8 +275,8 @@ thumping:
   label: { en: Loud thumping, de: Lautes Poltern }
   en: >-
     thumping, thump, thud, banging, stomping, heavy footsteps, footsteps, racket, loud noises,
-    galloping, screeching, rumbling, heavy, screaming, growling, chattering, crashing, stomp,
-    romping
+    galloping, screeching, rumbling, screaming, growling, chattering, crashing, stomp, romping,
+    something heavy, heavy animal, sounds heavy, heavy thuds, chittering
   de: >-
     poltern, poltert, Gepolter, rumpeln, rumpelt, Krach, Lärm, Getrampel, trampelt, Radau,
     Kreischen, rumoren, Gekreische, Gerumpel, toben, Getöse, laut
@@ -304,8 +316,9 @@ eaten-plants:
   label: { en: Eaten plants, de: Abgefressene Pflanzen }
   en: >-
     holes in the leaves, holes in leaves, leaves eaten, eating my plants, eating the leaves,
-    stripped, defoliated, skeletonized, ragged, devoured, munched, eaten, swiss cheese, chewed
-    leaves, leaves chewed, eating my, eats my, eaten down, lace, bare stalks, shredded leaves
+    stripped, defoliated, skeletonized, ragged, devoured, munched, swiss cheese, chewed leaves,
+    leaves chewed, eating my, eats my, eaten down, lace, bare stalks, shredded leaves, being eaten,
+    half eaten, eaten overnight, plants eaten, get eaten, getting eaten, eaten to the
   de: >-
     abgefressen, frisst meinen, frisst meine, frisst den, frisst die, kahlgefressen, kahl, Fraß,
     angefressen, weggefressen, zerfressen, Kahlfraß, Blattgerippe, löchrige Blätter, über Nacht weg,

@@ -4,7 +4,9 @@ speck:
     microscopic, minuscule, miniscule, barely visible, barely see, hardly see, hardly visible,
     pinprick, pin prick, pinpoint, moving dots, moving specks, tiny dots, red dots, magnifying
     glass, full stop, almost invisible, super tiny, extremely small, extremely tiny, teeny, speck,
-    specks, pinhead, dots that move, minute, need a magnifier, magnifier
+    specks, pinhead, dots that move, minute, need a magnifier, magnifier, pepper size, pepper sized,
+    dust size, dust sized, teensy, itsy bitsy, dot sized, barely noticeable, naked eye, pin head,
+    pin point, pin size
   de: >-
     mikroskopisch, kaum sichtbar, kaum zu sehen, kaum erkennbar, winzigste, rote Pünktchen, rote
     Punkte, winzige Punkte, staubkorngroß, klitzeklein, Pünktchen, Staubkorn, Lupe

@@ -2,7 +2,8 @@ bites:
   label: { en: Bites, de: Stiche }
   en: >-
     bite, bites, bitten, biting, bit me, welts, red bumps, itchy bumps, bumps on my, red marks, red
-    spots on my, itchy spots, lumps, bite marks, eaten alive, getting bit, red dots on my
+    spots on my, itchy spots, bite marks, eaten alive, getting bit, red dots on my, itchy lumps,
+    nip, nips
   de: >-
     Biss, Bisse, gebissen, beißt, beißen, Stiche, Stichen, zerstochen, Quaddeln, Pusteln, rote
     Stellen, Pickel, zerbissene Beine
@@ -32,7 +33,7 @@ bites-in-row:
   de: in einer Reihe, in Reihen, Dreiergruppen
 sting:
   label: { en: Stings, de: Sticht }
-  en: sting, stings, stung, stinger, stinging, aggressive
+  en: sting, stings, stung, stinger, stinging, aggressive, nailed, attacked
   de: gestochen, Wespenstich, Bienenstich, Hornissenstich, sticht, stechen, Stachel, aggressiv
 sneezing:
   label: { en: Sneezing, de: Niesen }

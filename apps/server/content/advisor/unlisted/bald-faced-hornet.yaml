@@ -18,5 +18,6 @@ profile:
     en:
       - black wasps with white faces and white marks on the tail
       - big gray paper nest high in a tree with black and white wasps going in at the bottom
+      - "A gray basketball size paper nest has appeared high on the house, with large black wasps with white faces and white tail marks."
     de:
       - schwarze Wespen mit weißem Gesicht an einem grauen Nest im Baum

@@ -14,5 +14,6 @@ profile:
   examples:
     en:
       - half spider half cricket in the basement, humped back, no wings, leaps right at you and makes no sound
+      - "Our basement has things that look like a spider crossed with a shrimp, humpbacked and striped, and they jump right at you. They make no sound."
     de:
       - bucklige Schrecke mit Spinnenbeinen springt im feuchten Keller herum

@@ -17,5 +17,6 @@ profile:
     en:
       - enormous wasps with amber wings patrol low over the lawn and dig burrows with a heap of dirt
       - saw one drag a cicada into a hole beside the driveway
+      - "Two inch wasps with rusty wings are digging burrows with big piles of dirt beside the driveway. One was dragging a large green insect."
     de:
       - große Wespe gräbt Löcher in den Sand und schleppt Raupen hinein

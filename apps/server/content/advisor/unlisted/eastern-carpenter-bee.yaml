@@ -17,5 +17,7 @@ profile:
     en:
       - like a bumblebee with a bald shiny black rear, hovering at the deck and diving at us
       - perfectly round finger wide holes under the porch rail with sawdust and yellow stains below
+      - "Big bumble bees with shiny black rear ends hover around our deck and dive at us. There are perfect half inch holes under the rail with sawdust and yellow stains."
+      - "Woodpeckers are tearing up our cedar fascia where fat bees drilled last spring. I can hear chewing in the board."
     de:
       - hummelartige Biene mit kahlem Hinterleib bohrt kreisrunde Löcher in die Veranda

@@ -14,5 +14,6 @@ profile:
   examples:
     en:
       - lots of minute brown beetles on the walls of our newly built house in late summer, none in the food
+      - "We moved into a brand new home in late summer and there are thousands of tiny brown beetles, 1/16 inch, at the windows and in the sinks. None in the food."
     de:
       - winzige braune Käferchen an der feuchten Wand im Neubau, nicht in den Vorräten

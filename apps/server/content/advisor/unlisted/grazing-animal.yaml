@@ -6,7 +6,7 @@ advice:
 profile:
   prior: { europe: 2, north_america: 6 }
   names:
-    en: [rabbits, deer]
+    en: [rabbits]
     de: [Wildkaninchen, Reh]
   typical_traits: [mammal, eaten-plants, garden]
   possible_traits: [vegetables, flowers, shrub, droppings, lawn, night, gnawing]

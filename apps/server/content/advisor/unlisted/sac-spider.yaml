@@ -18,5 +18,6 @@ profile:
     en:
       - pale yellowish spider with dark feet in a little silk pouch where the wall meets the ceiling
       - spider with a dark red front, a beige rear and huge fangs under a board
+      - "Pale yellowish green spiders with dark feet wander the walls at night and make little white silk pouches along the ceiling edge."
     de:
       - gelbgrüne Spinne mit orangem Kopf und großen Kieferklauen

@@ -16,5 +16,6 @@ profile:
   examples:
     en:
       - the compost bin is heaving with big leathery flattened grey brown segmented grubs
+      - "My compost tumbler is seething with big flat tough gray-brown segmented maggots, and some crawl out across the patio."
     de:
       - ledrige, flache, graubraune Larven wimmeln im Komposter

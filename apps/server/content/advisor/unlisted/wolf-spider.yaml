@@ -15,5 +15,6 @@ profile:
     en:
       - stout spider with lengthwise stripes running on the garage floor, babies riding on its back
       - its eyes shine in the flashlight on the lawn, drags an egg ball, has no web
+      - "A big gray-brown spider with stripes down its head ran out in the garage, and when I swatted it hundreds of babies came off its back."
     de:
       - braune Spinne mit Längsstreifen trägt einen Kokon und ihre Jungen auf dem Rücken
