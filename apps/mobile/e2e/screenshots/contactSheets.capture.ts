@@ -37,15 +37,24 @@ async function writeContactSheet(page: Page, name: string, cells: Cell[]): Promi
   await page.screenshot({ path: imagePath, fullPage: true, scale: 'css' });
 }
 
-async function fetchAssetPaths(request: APIRequestContext): Promise<Set<string>> {
+/** Each picture once, captioned with the id of the first pest, product or guide that shows it. */
+async function fetchPictureCells(request: APIRequestContext): Promise<Cell[]> {
   const session = await request.post(`${apiUrl}/auth/guest`, { data: {} });
   const headers = { Authorization: `Bearer ${(await session.json()).token}` };
-  const bodies = await Promise.all(
-    ['/pests', '/products?limit=100', '/articles'].map(async (apiPath) =>
-      (await request.get(`${apiUrl}${apiPath}`, { headers })).text(),
-    ),
-  );
-  return new Set(bodies.join().match(/\/assets\/[\w-]+/g));
+  const captionsByPath = new Map<string, string>();
+  for (const apiPath of ['/pests', '/products?limit=100', '/articles']) {
+    const response = await request.get(`${apiUrl}${apiPath}`, { headers });
+    const { items }: { items: { id: string }[] } = await response.json();
+    for (const item of items) {
+      for (const [assetPath] of JSON.stringify(item).matchAll(/\/assets\/[\w-]+/g)) {
+        if (!captionsByPath.has(assetPath)) captionsByPath.set(assetPath, item.id);
+      }
+    }
+  }
+  return [...captionsByPath].map(([assetPath, caption]) => ({
+    caption,
+    url: `${apiUrl}${assetPath}?width=512`,
+  }));
 }
 
 for (const { name } of LANGUAGES.flatMap(getVariants)) {
@@ -59,9 +68,7 @@ for (const { name } of LANGUAGES.flatMap(getVariants)) {
 }
 
 test('contact sheet of the plates, packshots and covers', async ({ page, request }) => {
-  const cells = [...(await fetchAssetPaths(request))].map((assetPath) => ({
-    caption: path.basename(assetPath),
-    url: `${apiUrl}${assetPath}?width=512`,
-  }));
-  await writeContactSheet(page, 'pictures', cells);
+  // The server renders each picture at its first request.
+  test.slow();
+  await writeContactSheet(page, 'pictures', await fetchPictureCells(request));
 });
