@@ -40,8 +40,18 @@ function getAffectedKeys({ resource, id }: Change): QueryKey[] {
   }
 }
 
+async function invalidateKey(queryKey: QueryKey): Promise<void> {
+  const firstFetchCount = queryClient.isFetching({
+    queryKey,
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  // react-query awaits a first fetch instead of restarting it, and its data can predate the change.
+  if (firstFetchCount > 0) await queryClient.invalidateQueries({ queryKey });
+}
+
 function invalidateKeys(queryKeys: QueryKey[]): void {
-  for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of queryKeys) void invalidateKey(queryKey);
 }
 
 export function applyChange(change: Change): void {
