@@ -27,8 +27,8 @@ signs:
   en: Ink-like dots, pale skins and white eggs in mattress seams and bed joints. Bites alone prove nothing.
   de: Tintenartige Punkte, helle Häute und weiße Eier in Matratzennähten und Bettfugen. Stiche allein beweisen nichts.
 control:
-  en: "This needs professional treatment. Never use sprays, foggers, rubbing alcohol or your own room heaters: they fail, scatter the bugs or cause fires."
-  de: "Hier braucht es Fachleute. Verwenden Sie nie Sprays, Vernebler, Alkohol oder eigene Heizgeräte: Sie versagen, vertreiben die Tiere in andere Räume oder verursachen Brände."
+  en: "This needs professional treatment. Never use sprays, foggers, rubbing alcohol or your own room heaters: they fail, scatter the bugs or cause fires. Keep sleeping in your own bed, or they follow you to the next room."
+  de: "Hier braucht es Fachleute. Verwenden Sie nie Sprays, Vernebler, Alkohol oder eigene Heizgeräte: Sie versagen, vertreiben die Tiere in andere Räume oder verursachen Brände. Schlafen Sie weiter im eigenen Bett, sonst folgen sie Ihnen ins nächste Zimmer."
 risk_to_people:
   en: Bites itch and disturb sleep. Bed bugs are not known to spread disease.
   de: Die Stiche jucken und stören den Schlaf. Eine Übertragung von Krankheiten ist nicht bekannt.

@@ -56,6 +56,24 @@ def test_tenancy_answer_depends_on_the_country(advisor, country, phrase):
     assert phrase in chat.send("Does my landlord have to pay?").text_reply.text
 
 
+def test_removing_a_hornet_nest_is_answered_with_the_law(chat):
+    chat.send("hornet nest in the shed").send("can I remove it myself?")
+    assert "You may not" in chat.text_reply.text
+
+
+@pytest.mark.parametrize(
+    ("description", "question", "pest_id"),
+    [
+        ("I have bed bugs", "can I sleep in my bed tonight?", "bed-bug"),
+        ("I have Indian meal moths", "must I throw all my food away?", "indian-meal-moth"),
+    ],
+)
+def test_practical_question_is_answered_with_the_control(
+    chat, sheets, description, question, pest_id
+):
+    assert chat.send(description).send(question).text_reply.text == sheets[pest_id].control.en
+
+
 def test_harmless_animal_needs_no_product(chat):
     chat.send("I have woodlice").send("Which spray should I buy?")
     assert chat.text_reply.text.startswith("You do not need any product")

@@ -9,6 +9,8 @@ topic-tenancy:
 topic-law:
   patterns:
     - 'legal\w*|illegal|law|allowed|permit\w*|protected|fined?|report (?:it|them|this)|may i'
+    - '(?:remove|destroy|move|spray) (?:it|this|the nest) (?:myself|ourselves)|can (?:i|we) (?:remove|destroy|move|spray) the nest'
+    - '(?:selbst|selber) (?:entfernen|zerstoeren|umsetzen|wegmachen)'
     - 'erlaubt|verboten|darf (?:ich|man)|duerfen|geschuetzt|gesetz\w*|strafe|strafbar|bussgeld|meld\w+|naturschutz|genehmigung'
 topic-professional:
   patterns:
@@ -56,5 +58,6 @@ topic-danger:
     - 'gefaehrlich|gefahr|schaedlich|harmlos|giftig|schlimm|risiko|sorgen|dringend|bedenklich'
 topic-control:
   patterns:
+    - 'throw (?:\w+ ){0,4}(?:away|out)|can (?:i|we) (?:still )?sleep|wegwerfen|wegschmeissen|kann ich (?:\w+ ){0,5}schlafen'
     - 'get rid|kill|remove|treat\w*|control|what (?:should|can|do) i do|need to do|have to do|should i|what now|what next|stop them|remed(?:y|ies)|vinegar|baking (?:soda|powder)|lavender|freez\w+|wash\w*|throw \w+ (?:away|out)|what helps|what works|clean\w*'
     - 'loswerden|los|bekaempf\w+|toeten|entfern\w+|vertreib\w+|was (?:soll|kann|muss) ich|was tun|(?:et)?was (?:tun|machen|unternehmen)|soll(?:te)? ich|was hilft|hausmittel|essig|backpulver|lavendel|einfrieren|waschen|wegwerfen|putzen'
