@@ -22,5 +22,9 @@ def scale_limit(request_count: int, period: str) -> Callable[[], str]:
 
 
 limiter = Limiter(
-    get_client_key, default_limits=[scale_limit(300, "minute")], in_memory_fallback_enabled=True
+    get_client_key,
+    default_limits=[scale_limit(300, "minute")],
+    in_memory_fallback_enabled=True,
+    # Only the first thread that finds Redis down retries in memory. Concurrent ones would raise.
+    swallow_errors=True,
 )

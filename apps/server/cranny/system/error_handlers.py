@@ -40,6 +40,13 @@ def format_database_error(error: Exception) -> ErrorResponse:
     return format_api_error(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
 
 
+def format_driver_error(error: exc.DBAPIError) -> ErrorResponse:
+    """psycopg2 reports a lost connection under several classes. Anything else is a defect."""
+    if not error.connection_invalidated:
+        raise error
+    return format_database_error(error)
+
+
 def format_recursion_error(error: RecursionError) -> ErrorResponse:
     message = "The request body is nested too deeply."
     return format_api_error(ApiError(400, ErrorCode.BAD_REQUEST, message))
@@ -49,5 +56,6 @@ def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(format_http_error)
     app.register_error_handler(ApiError, format_api_error)
     app.register_error_handler(exc.OperationalError, format_database_error)
+    app.register_error_handler(exc.DBAPIError, format_driver_error)
     app.register_error_handler(exc.TimeoutError, format_database_error)
     app.register_error_handler(RecursionError, format_recursion_error)

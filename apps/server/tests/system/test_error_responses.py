@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy.exc import DatabaseError
 
+from cranny.database import db
 from tests.api_client import get_error_code
 
 
@@ -26,6 +28,20 @@ def test_bad_body_gets_an_error_code(guest, body, status, code):
     response = guest.post("/conversations", data=body, content_type="application/json")
 
     assert (response.status_code, get_error_code(response)) == (status, code)
+
+
+@pytest.mark.parametrize(("is_connection_lost", "status"), [(True, 503), (False, 500)])
+def test_driver_error_is_a_503_only_for_a_lost_connection(
+    client, monkeypatch, is_connection_lost, status
+):
+    def raise_driver_error(statement):
+        raise DatabaseError("SELECT 1", {}, Exception(), connection_invalidated=is_connection_lost)
+
+    monkeypatch.setattr(db.session, "execute", raise_driver_error)
+    response = client.get("/health")
+    monkeypatch.undo()
+
+    assert response.status_code == status
 
 
 def test_unknown_path_uses_the_error_shape(client):
