@@ -7,6 +7,7 @@ from pathlib import Path
 import structlog
 
 from cranny.advisor.types import PhotoEvidence
+from cranny.native_limits import release_freed_memory
 from cranny.vision.backbone import Backbone
 from cranny.vision.download import is_backbone_valid
 from cranny.vision.evidence import PhotoScores, build_evidence
@@ -30,7 +31,7 @@ class OnnxPhotoClassifier:
     def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
         # A repeated photo is no further evidence.
         distinct_photos = dict.fromkeys(photos)
-        with self._lock:
+        with self._lock, release_freed_memory():
             scores = [self.score_photo(photo) for photo in distinct_photos]
         return build_evidence(scores, self._groups)
 
