@@ -7,7 +7,6 @@ from pathlib import Path
 import structlog
 
 from cranny.advisor.types import PhotoEvidence
-from cranny.native_limits import release_freed_memory
 from cranny.vision.backbone import Backbone
 from cranny.vision.download import is_backbone_valid
 from cranny.vision.evidence import PhotoScores, build_evidence
@@ -31,7 +30,7 @@ class OnnxPhotoClassifier:
     def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
         # A repeated photo is no further evidence.
         distinct_photos = dict.fromkeys(photos)
-        with self._lock, release_freed_memory():
+        with self._lock:
             scores = [self.score_photo(photo) for photo in distinct_photos]
         return build_evidence(scores, self._groups)
 
