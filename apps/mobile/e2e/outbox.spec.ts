@@ -1,5 +1,5 @@
 import type { Schemas } from '@cranny/api-client';
-import type { Page } from '@playwright/test';
+import type { Page, Request, Route } from '@playwright/test';
 
 import { openChat, sendMessage, startChat } from './support/chat';
 import { callApiAsUser, expect, goOffline, goOnline, test } from './support/fixtures';
@@ -21,10 +21,24 @@ async function getStoredTexts(page: Page): Promise<string[]> {
     .reverse();
 }
 
+function isMessagePost(request: Request): boolean {
+  return request.method() === 'POST' && request.url().endsWith('/messages');
+}
+
+/** Hands the first message's POST to `handle`. The thread's GET requests have the same URL. */
+async function interceptFirstMessage(page: Page, handle: (route: Route) => unknown): Promise<void> {
+  let isIntercepted = false;
+  await page.route(MESSAGES_URL, (route) => {
+    if (isIntercepted || !isMessagePost(route.request())) return route.fallback();
+    isIntercepted = true;
+    return handle(route);
+  });
+}
+
 test('after 30 s without an answer, Retry sends the kept message', async ({ page }) => {
   await page.clock.install();
-  await page.route(MESSAGES_URL, () => {}, { times: 1 });
-  const messageRequest = page.waitForRequest(MESSAGES_URL);
+  await interceptFirstMessage(page, () => {});
+  const messageRequest = page.waitForRequest(isMessagePost);
   await startChat(page, SILVERFISH);
   await messageRequest;
   await page.clock.fastForward(30_000);
@@ -35,14 +49,10 @@ test('after 30 s without an answer, Retry sends the kept message', async ({ page
 });
 
 test('a message whose response was lost is stored once', async ({ page }) => {
-  await page.route(
-    MESSAGES_URL,
-    async (route) => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
+  await interceptFirstMessage(page, async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
   // The live connection would deliver the answer without a retry.
   await page.route('**/socket.io/**', (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());

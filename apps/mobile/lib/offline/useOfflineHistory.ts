@@ -9,17 +9,30 @@ import { useIsOnline } from '@/lib/query/connectivity';
 
 const PREFETCHED_CONVERSATION_COUNT = 20;
 
+type ConversationVersion = Pick<Conversation, 'id' | 'updatedAt'>;
+
+/** `updatedAt` is the time of the newest message, so both times come from the server's clock. */
+function isThreadCurrent({ id, updatedAt }: ConversationVersion): boolean {
+  const thread = queryClient.getQueryData(getMessagesQueryOptions(id).queryKey);
+  const newestMessage = thread?.pages[0]?.items[0];
+  if (!newestMessage) return false;
+  return Date.parse(newestMessage.createdAt) >= Date.parse(updatedAt);
+}
+
 /** Fetches the threads that are missing or outdated, one at a time. A failure ends the run. */
 export async function prefetchMessages(
-  conversations: Pick<Conversation, 'id' | 'updatedAt'>[],
+  conversations: ConversationVersion[],
   signal: AbortSignal,
 ): Promise<void> {
-  for (const { id, updatedAt } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
+  for (const conversation of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
+    const options = { ...getMessagesQueryOptions(conversation.id), staleTime: 0 };
+    // react-query joins a running fetch, whose response can predate the newest message.
+    if (queryClient.isFetching({ queryKey: options.queryKey })) {
+      await queryClient.prefetchInfiniteQuery(options);
+    }
     if (signal.aborted) return;
-    const options = getMessagesQueryOptions(id);
-    const fetchedAt = queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
-    if (fetchedAt >= Date.parse(updatedAt)) continue;
-    await queryClient.prefetchInfiniteQuery({ ...options, staleTime: 0 });
+    if (isThreadCurrent(conversation)) continue;
+    await queryClient.prefetchInfiniteQuery(options);
     if (queryClient.getQueryState(options.queryKey)?.status !== 'success') return;
   }
 }
