@@ -47,7 +47,8 @@ def decode_picture(content: bytes) -> Image.Image:
     # Pillow would copy comments and colour profiles from `info`, and fail on its damaged EXIF tags.
     picture.info.clear()
     picture.getexif()[ExifTags.Base.Orientation] = orientation
-    return ImageOps.exif_transpose(picture)
+    ImageOps.exif_transpose(picture, in_place=True)
+    return picture
 
 
 def check_pixel_count(picture: Image.Image) -> None:
