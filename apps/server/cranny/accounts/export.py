@@ -19,6 +19,7 @@ from cranny.conversations.presenter import present_messages
 from cranny.conversations.schemas import ConversationOut, MessageOut
 from cranny.conversations.service import describe_conversations
 from cranny.database import db, get_utc_now
+from cranny.errors import NotFoundError
 from cranny.media.models import Media
 from cranny.media.service import get_storage_key, load_photo
 from cranny.notifications.models import Device
@@ -82,7 +83,7 @@ def create_export_archive(user: User) -> IO[bytes]:
         for photo in export.photos:
             try:
                 archive.writestr(f"photos/{get_storage_key(photo.id)}", load_photo(photo.id))
-            except FileNotFoundError:
+            except NotFoundError:
                 continue  # An interrupted upload leaves a row without a file.
     output.seek(0)
     return output

@@ -38,6 +38,13 @@ def get_storage_key(media_id: UUID) -> str:
     return f"{media_id}.jpg"
 
 
+def report_storage_outage(error: OSError) -> ApiError:
+    """Logs `error`, which can name paths and buckets, and returns the error for the client."""
+    logger.error("media_storage_unavailable", reason=str(error))
+    message = "The media store is unavailable. Repeat the request."
+    return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message)
+
+
 def upload_photo(user: User, content: bytes) -> str:
     with decoding_lock, release_freed_memory():
         photo = normalize_photo(content)
@@ -47,14 +54,22 @@ def upload_photo(user: User, content: bytes) -> str:
     db.session.commit()
     # The lock makes an account deletion wait for the file, which it would otherwise miss.
     renew_user_lock(user)
-    get_services().media_storage.save(get_storage_key(media.id), photo)
+    try:
+        get_services().media_storage.save(get_storage_key(media.id), photo)
+    except OSError as error:
+        raise report_storage_outage(error) from error
     db.session.commit()
     return get_media_url(media.id)
 
 
 def load_photo(media_id: UUID) -> bytes:
     """Reads a photo whose ownership the caller has checked."""
-    return get_services().media_storage.load(get_storage_key(media_id))
+    try:
+        return get_services().media_storage.load(get_storage_key(media_id))
+    except FileNotFoundError as error:
+        raise NotFoundError("media", media_id) from error
+    except OSError as error:
+        raise report_storage_outage(error) from error
 
 
 def load_own_photo(user: User, media_id: UUID) -> bytes:

@@ -9,7 +9,8 @@ class MediaStorage(Protocol):
 
     def save(self, key: str, content: bytes) -> None: ...
 
-    def load(self, key: str) -> bytes: ...
+    def load(self, key: str) -> bytes:
+        """Raises FileNotFoundError for a missing file."""
 
     def delete(self, key: str) -> None:
         """Deletes the file. A missing file is not an error."""
