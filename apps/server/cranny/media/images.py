@@ -14,9 +14,9 @@ MAX_OTHER_PIXEL_COUNT = 17_000_000
 MAX_EDGE_PIXELS = 1600
 
 
-def normalize_photo(content: bytes) -> bytes:
+def normalize_photo(content: bytes, max_edge_pixels: int = MAX_EDGE_PIXELS) -> bytes:
     """Returns a JPEG. Transparent areas become white."""
-    photo = decode_picture(content)
+    photo = decode_picture(content, max_edge_pixels)
     if photo.mode == "RGBA":
         photo = Image.alpha_composite(Image.new("RGBA", photo.size, "white"), photo).convert("RGB")
     output = io.BytesIO()
@@ -27,15 +27,15 @@ def normalize_photo(content: bytes) -> bytes:
 def normalize_drawing(content: bytes) -> bytes:
     """Returns a PNG, which keeps the transparency of a plate or packshot."""
     output = io.BytesIO()
-    decode_picture(content).save(output, "PNG")
+    decode_picture(content, MAX_EDGE_PIXELS).save(output, "PNG")
     return output.getvalue()
 
 
-def decode_picture(content: bytes) -> Image.Image:
+def decode_picture(content: bytes, max_edge_pixels: int) -> Image.Image:
     try:
         picture: Image.Image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         check_pixel_count(picture)
-        picture.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
+        picture.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
         orientation = picture.getexif().get(ExifTags.Base.Orientation, 1)
         picture = picture.convert("RGBA" if picture.has_transparency_data else "RGB")
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:

@@ -6,6 +6,7 @@ import time_machine
 from PIL import ExifTags, Image
 
 from cranny.database import get_utc_now
+from cranny.media.images import normalize_photo
 from cranny.media.service import purge_photos
 from tests.api_client import encode_image, get_error_code
 
@@ -77,6 +78,12 @@ def test_undecodable_file_is_rejected(guest, content):
 
 def test_oversized_file_is_rejected(guest):
     assert get_error_code(guest.upload(bytes(13 * 1024 * 1024))) == "payload_too_large"
+
+
+def test_photo_is_reduced_to_the_requested_edge():
+    photo = normalize_photo(encode_image((1600, 1200)), max_edge_pixels=800)
+
+    assert Image.open(io.BytesIO(photo)).size == (800, 600)
 
 
 def test_request_without_a_file_is_rejected(guest):
