@@ -52,7 +52,9 @@ rules:
     services: [emergency]
     text: *sting-reaction
   pet-poisoning:
-    when: [[pet-mentioned, exposure], [pet-mentioned, toxic-product, pet-poisoning-signs]]
+    when:
+      - [toxic-product, pet-mentioned, exposure]
+      - [toxic-product, pet-mentioned, pet-poisoning-signs]
     unless: [hypothetical, person-mentioned]
     text:
       en: >-
@@ -64,7 +66,7 @@ rules:
         Erbrechen aus.
   poisoning:
     when:
-      - [exposure]
+      - [toxic-product, exposure]
       - [toxic-product, life-threat]
       - [toxic-product, general-reaction]
       - [chemicals-on-skin]

@@ -5,12 +5,15 @@ from rapidfuzz import fuzz, process
 from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.language import LANGUAGES
 from cranny.advisor.questions import Question
+from cranny.advisor.signals import Signals
 from cranny.advisor.state import NONE_OF_THESE, NOT_SURE, AskedQuestion
 from cranny.advisor.tokens import split_words
 from cranny.advisor.types import AnswerOption, QuestionReply
 from cranny.localization import Locale
 
 _MIN_SIMILARITY = 92
+_MAX_SPOKEN_POSITION = 6
+"""The last position that has an "option-" signal."""
 _CHOICE_BY_SIGNAL = {"not-sure": NOT_SURE, "none-of-these": NONE_OF_THESE}
 
 
@@ -36,13 +39,13 @@ def build_question_reply(
 
 
 def match_choice(
-    question: Question, asked: AskedQuestion, text: str, signals: set[str]
+    question: Question, asked: AskedQuestion, text: str, signals: Signals
 ) -> str | None:
     """Returns None for a free answer, which is then read as a description."""
     for signal_id, choice in _CHOICE_BY_SIGNAL.items():
         if signal_id in signals:
             return choice
-    for position, option_id in enumerate(asked.option_ids, start=1):
+    for position, option_id in enumerate(asked.option_ids[:_MAX_SPOKEN_POSITION], start=1):
         if f"option-{position}" in signals:
             return option_id
     option_ids_by_text = {

@@ -50,7 +50,8 @@ class Belief:
     def __init__(self, catalogue: Catalogue, probabilities: Vector) -> None:
         self.catalogue = catalogue
         self.probabilities = probabilities
-        self._species_probabilities = catalogue.is_same_species @ probabilities
+        species_indices = catalogue.species_indices
+        self._species_probabilities = np.bincount(species_indices, probabilities)[species_indices]
         self.ranking = self._rank_pests()
         """Pest indices by falling confidence. The likeliest life stage represents each species."""
 
@@ -62,11 +63,11 @@ class Belief:
         return int(np.argmax(np.where(self.catalogue.is_pest, -1, self.probabilities)))
 
     def _rank_pests(self) -> list[int]:
-        stage_probabilities = np.where(self.catalogue.is_same_species, self.probabilities, -1)
-        is_representative = stage_probabilities.argmax(axis=1) == np.arange(len(self.catalogue))
-        is_ranked = is_representative & self.catalogue.is_pest & (self.probabilities > 0)
-        order = np.argsort(-self._species_probabilities, kind="stable")
-        return [int(index) for index in order[is_ranked[order]]]
+        order = np.lexsort((-self.probabilities, -self._species_probabilities))
+        order = order[(self.catalogue.is_pest & (self.probabilities > 0))[order]]
+        first_positions = np.unique(self.catalogue.species_indices[order], return_index=True)[1]
+        ranking: list[int] = order[np.sort(first_positions)].tolist()
+        return ranking
 
 
 def calculate_belief(
@@ -75,21 +76,24 @@ def calculate_belief(
     catalogue = scorer.catalogue
     scores = scorer.score_description(state.description, context)
     scores += questions.score_answers(state.answers)
-    scores += _score_photos(state.photo_log_ratios, catalogue)
-    scores += _to_vector(state.hosted_log_ratios, catalogue)
-    scores[catalogue.find_indices([state.chosen_pest_id or ""])] += _CHOICE_LOG_RATIO
-    rejected_indices = catalogue.find_indices(state.rejected_pest_ids)
-    scores[catalogue.is_same_species[rejected_indices].any(axis=0)] = -np.inf
+    if state.photo_log_ratios:
+        scores += _score_photos(state.photo_log_ratios, catalogue)
+    if state.hosted_log_ratios:
+        scores += _convert_to_vector(state.hosted_log_ratios, catalogue)
+    if state.chosen_pest_id:
+        scores[catalogue.find_indices([state.chosen_pest_id])] += _CHOICE_LOG_RATIO
+    for index in catalogue.find_indices(state.rejected_pest_ids):
+        scores[catalogue.is_same_species[index]] = -np.inf
     scores[catalogue.off_topic_index] = -np.inf
     return Belief(catalogue, apply_softmax(scores))
 
 
-def _to_vector(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:
+def _convert_to_vector(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:
     return np.array([log_ratios.get(hypothesis.id, 0.0) for hypothesis in catalogue.hypotheses])
 
 
 def _score_photos(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:
-    scores = _to_vector(log_ratios, catalogue)
+    scores = _convert_to_vector(log_ratios, catalogue)
     best_look_alike_scores = np.where(catalogue.is_look_alike, scores, -np.inf).max(axis=1)
     floors = best_look_alike_scores - _MAX_PHOTO_LOG_RATIO_OVER_CAUTION
     return np.where(catalogue.needs_caution, np.maximum(scores, floors), scores)

@@ -29,8 +29,10 @@ class Catalogue:
             [float(bool(item.sheet or item.unlisted)) for item in hypotheses]
         )
         self.needs_caution = np.array([hypothesis.needs_caution for hypothesis in hypotheses])
-        species_ids = np.array([hypothesis.species_id for hypothesis in hypotheses])
-        self.is_same_species: NDArray[np.bool_] = species_ids[:, None] == species_ids[None, :]
+        species_ids = [hypothesis.species_id for hypothesis in hypotheses]
+        self.species_indices = np.unique_inverse(species_ids).inverse_indices
+        """Equal for the life stages of one species."""
+        self.is_same_species = np.equal.outer(self.species_indices, self.species_indices)
         self.is_look_alike = self._build_look_alikes()
         self.log_size_ranges: dict[SizeSubject, Vector] = {
             "body": _stack_log_ranges(item.body_size_mm for item in hypotheses),

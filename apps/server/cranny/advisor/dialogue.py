@@ -13,7 +13,7 @@ from cranny.advisor.evidence import add_answer, add_description, add_model_evide
 from cranny.advisor.message import Message
 from cranny.advisor.policy import Outcome, Policy
 from cranny.advisor.scoring import DescriptionScorer
-from cranny.advisor.signals import load_signal_detector
+from cranny.advisor.signals import Signals
 from cranny.advisor.state import FREE_TEXT, ConversationState, Description
 from cranny.advisor.subjects import (
     answer_general_question,
@@ -24,7 +24,7 @@ from cranny.advisor.topics import answer_topics, build_unanswered_reply, has_spe
 from cranny.advisor.types import Context, TextReply
 
 _SMALL_TALK_SIGNALS = ("thanks", "greeting", "about-advisor")
-_ON_TOPIC_SIGNALS = frozenset({"not-sure", "mentions-photo", "asks-for-help"})
+_ON_TOPIC_SIGNALS = ("not-sure", "mentions-photo", "asks-for-help")
 _MIN_STEM_COUNT = 3
 """A text without a known trait needs this many words before the text model can judge it."""
 _OFF_TOPIC_PROBABILITY = 0.7
@@ -64,19 +64,18 @@ class Dialogue:
             if not has_evidence(state.description):
                 state = state.update(description=Description(names=description.names))
             return state, [answer]
-        is_treatment_request = not signals.isdisjoint({"topic-products", "topic-control"})
         if (
-            is_treatment_request
-            and has_unexplained_bites(state)
+            has_unexplained_bites(state)
+            and signals.has_any(["topic-products", "topic-control"])
             and not has_specific_clue(description)
         ):
             return state, [message.build_reply("bites-no-product")]
         if state.result:
             return self._continue_after_result(state, state.result.pest_id, message)
         if (
-            message.is_topic_question
+            not is_informative(description)
+            and message.is_topic_question
             and "back-reference" in signals
-            and not is_informative(description)
         ):
             return self._postpone_topic(state, message)
         if self._is_off_topic(state, message):
@@ -105,10 +104,10 @@ class Dialogue:
         state = add_description(state, description, is_correction="correction" in message.signals)
         state = add_model_evidence(state, message.turn)
         state, replies = self._policy.decide_replies(state, message.context)
-        if message.is_topic_question:
+        if state.result and "question" in message.signals:
             # Only the question counts: a cat in the description is not a question about pets.
-            signals = load_signal_detector().detect_signals(message.join_clauses(is_question=True))
-            if answer := self._answer_topics(state, signals - {"topic-control"}, message.context):
+            signals = Signals(message.question_text, {"topic-control": False})
+            if answer := self._answer_topics(state, signals, message.context):
                 replies.insert(1, answer)
         return state, replies
 
@@ -116,7 +115,7 @@ class Dialogue:
         self, state: ConversationState, result_id: str, message: Message
     ) -> Outcome:
         context = message.context
-        stated = self._scorer.describe_text(message.join_clauses(is_question=False), context.locale)
+        stated = self._scorer.describe_text(message.statement_text, context.locale)
         # "Do they attract mice?" is about the result; "How do I get rid of mice?" is not.
         subject = stated if "back-reference" in message.signals else message.description
         if "correction" not in message.signals and names_other_animal(
@@ -134,7 +133,7 @@ class Dialogue:
         return state, [answer or build_unanswered_reply(context)]
 
     def _answer_topics(
-        self, state: ConversationState, signals: set[str], context: Context
+        self, state: ConversationState, signals: Signals, context: Context
     ) -> TextReply | None:
         pest = self._catalogue.get_pest(state.result.pest_id) if state.result else None
         return answer_topics(pest.sheet, signals, context) if pest and pest.sheet else None
@@ -148,7 +147,11 @@ class Dialogue:
 
     def _is_off_topic(self, state: ConversationState, message: Message) -> bool:
         description = message.description
-        if description.names or message.signals & _ON_TOPIC_SIGNALS or state.bites_reply_count:
+        if (
+            description.names
+            or state.bites_reply_count
+            or message.signals.has_any(_ON_TOPIC_SIGNALS)
+        ):
             return False
         if has_evidence(description) and (
             has_evidence(state.description) or state.pending_question

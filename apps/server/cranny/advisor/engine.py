@@ -8,9 +8,9 @@ from cranny.advisor.hypotheses import Species
 from cranny.advisor.message import Message
 from cranny.advisor.policy import Outcome, Policy
 from cranny.advisor.scoring import DescriptionScorer
-from cranny.advisor.signals import load_signal_detector
+from cranny.advisor.signals import Signals
 from cranny.advisor.state import ConversationState
-from cranny.advisor.triage import build_triage_reply
+from cranny.advisor.triage import build_triage_reply, load_triage
 from cranny.advisor.types import Context, Turn
 
 _STING_SIGNAL = "sting"
@@ -21,14 +21,13 @@ class Advisor:
         self.scorer = DescriptionScorer(species)
         self.policy = Policy(self.scorer)
         self._dialogue = Dialogue(self.scorer, self.policy)
-        self._signal_detector = load_signal_detector()
+        # Compiles the signal patterns now, so that the first turn does not.
+        load_triage()
 
     def respond(self, state: ConversationState, turn: Turn, context: Context) -> Outcome:
         """Returns the next state and at least one reply."""
-        signals = self._signal_detector.detect_signals(turn.text)
         # The symptoms of a sting may be reported a message after the sting.
-        if state.has_reported_sting:
-            signals.add(_STING_SIGNAL)
+        signals = Signals(turn.text, {_STING_SIGNAL: True} if state.has_reported_sting else None)
         state = state.update(has_reported_sting=_STING_SIGNAL in signals)
         triage_reply = build_triage_reply(signals, context)
         if triage_reply and triage_reply.is_emergency:

@@ -1,6 +1,5 @@
 """Maps the phrases of one language to traits and species names."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from typing import Literal, NamedTuple
@@ -10,7 +9,7 @@ from cranny.advisor.tokens import split_words, stem_word
 from cranny.advisor.traits import TraitGroup, load_traits
 from cranny.localization import Locale
 
-_COMPOUND_CACHE_SIZE = 8192
+_COMPOUND_CACHE_SIZE = 2048
 _MIN_COMPOUND_LENGTH = 6
 _MIN_PART_LENGTH = 3
 _MIN_SOLE_PART_LENGTH = 5
@@ -43,7 +42,8 @@ class Match(NamedTuple):
         return any(meaning.is_identity for meaning in self.meanings)
 
 
-PhraseIndex = dict[tuple[str, ...], tuple[Meaning, ...]]
+PhraseIndex = dict[str, tuple[Meaning, ...]]
+"""By the words or stems of a phrase, joined with spaces."""
 
 
 def _list_fixed_phrases(language: Locale) -> Iterable[tuple[str, Meaning]]:
@@ -52,13 +52,14 @@ def _list_fixed_phrases(language: Locale) -> Iterable[tuple[str, Meaning]]:
     yield from ((phrase, Meaning("suspicion")) for phrase in rules.suspicion_prefixes)
     yield from ((phrase, Meaning("comparison")) for phrase in rules.comparison_prefixes)
     for trait_id, trait in load_traits().items():
+        meaning = Meaning("trait", trait_id, trait.group)
         for phrase in trait.definition.get(language):
-            yield phrase, Meaning("trait", trait_id, trait.group)
+            yield phrase, meaning
         for phrase in trait.definition.absent.get(language):
             yield phrase, Meaning("absent_trait", trait_id, trait.group)
 
 
-def _add_meaning(index: PhraseIndex, key: tuple[str, ...], meaning: Meaning) -> None:
+def _add_meaning(index: PhraseIndex, key: str, meaning: Meaning) -> None:
     if meaning not in index.get(key, ()):
         index[key] = (*index.get(key, ()), meaning)
 
@@ -84,21 +85,21 @@ class Lexicon:
         self._rules = load_language_rules(language)
         self._by_words: PhraseIndex = {}
         self._by_stems: PhraseIndex = {}
-        self._max_length_by_stem: dict[str, int] = defaultdict(int)
+        self._phrase_prefixes: set[str] = set()
+        """The stems of every incomplete phrase."""
         self._split_compound = lru_cache(_COMPOUND_CACHE_SIZE)(self._find_compound_meanings)
         for phrase, meaning in _list_fixed_phrases(language):
             self._add_phrase(split_words(phrase), meaning)
         for name, hypothesis_id in names:
             self._add_name(split_words(name), Meaning("name", hypothesis_id))
-        self.words = {word for phrase in self._by_words for word in phrase}
+        self.words = {word for phrase in self._by_words for word in phrase.split()}
 
     def find_matches(self, tokens: Sequence[str], stems: Sequence[str]) -> list[Match]:
         """Returns non-overlapping matches from left to right, preferring the longest phrase."""
         matches = []
         start = 0
         while start < len(tokens):
-            is_phrase_start = stems[start] in self._max_length_by_stem
-            match = self._match_phrase(tokens, stems, start) if is_phrase_start else None
+            match = self._match_phrase(tokens, stems, start)
             if (
                 not match
                 and self._rules.has_compounds
@@ -117,8 +118,8 @@ class Lexicon:
         long_head: tuple[Meaning, ...] = ()
         long_modifier: tuple[Meaning, ...] = ()
         for index in range(_MIN_PART_LENGTH, len(word) - _MIN_PART_LENGTH + 1):
-            head = self._by_stems.get((stem_word(word[index:], self._language),), ())
-            modifier = self._by_stems.get((stem_word(word[:index], self._language),), ())
+            head = self._by_stems.get(stem_word(word[index:], self._language), ())
+            modifier = self._by_stems.get(stem_word(word[:index], self._language), ())
             if head and modifier:
                 return modifier + head
             if not long_head and len(word) - index >= _MIN_SOLE_PART_LENGTH:
@@ -138,22 +139,26 @@ class Lexicon:
     ) -> None:
         if not words:
             return
-        stems = tuple(stem_word(word, self._language) for word in words)
-        _add_meaning(self._by_words, tuple(words), meaning)
+        stems = [stem_word(word, self._language) for word in words]
+        _add_meaning(self._by_words, " ".join(words), meaning)
         if not is_exact and not (len(words) == 1 and self._rules.is_exact_word(words[0])):
-            _add_meaning(self._by_stems, stems, meaning)
-        self._max_length_by_stem[stems[0]] = max(self._max_length_by_stem[stems[0]], len(stems))
+            _add_meaning(self._by_stems, " ".join(stems), meaning)
+        self._phrase_prefixes.update(" ".join(stems[:end]) for end in range(1, len(stems)))
 
     def _match_phrase(
         self, tokens: Sequence[str], stems: Sequence[str], start: int
     ) -> Match | None:
-        max_end = min(len(tokens), start + self._max_length_by_stem[stems[start]])
-        for end in range(max_end, start, -1):
+        """Returns the longest phrase that begins at `start`."""
+        word_key, stem_key, end = tokens[start], stems[start], start + 1
+        match = None
+        while True:
             # An exact phrase takes precedence, which separates "flies" from "flying".
-            meanings = self._by_words.get(tuple(tokens[start:end]))
-            is_stop_word = end == start + 1 and tokens[start] in self._rules.stop_words
-            if not meanings and not is_stop_word:
-                meanings = self._by_stems.get(tuple(stems[start:end]))
+            meanings = self._by_words.get(word_key)
+            if not meanings and word_key not in self._rules.stop_words:
+                meanings = self._by_stems.get(stem_key)
             if meanings:
-                return Match(start, end, meanings)
-        return None
+                match = Match(start, end, meanings)
+            if end == len(tokens) or stem_key not in self._phrase_prefixes:
+                return match
+            word_key, stem_key = f"{word_key} {tokens[end]}", f"{stem_key} {stems[end]}"
+            end += 1

@@ -2,9 +2,10 @@
 
 import re
 from dataclasses import dataclass
+from functools import cached_property
 
 from cranny.advisor.fixed_texts import format_text
-from cranny.advisor.signals import load_signal_detector
+from cranny.advisor.signals import Signals
 from cranny.advisor.state import Description
 from cranny.advisor.topics import has_specific_topic
 from cranny.advisor.types import Context, TextReply, Turn
@@ -16,7 +17,7 @@ _CLAUSE_PATTERN = re.compile(r"[^.,;!?]+[.,;!?]*")
 class Message:
     turn: Turn
     context: Context
-    signals: set[str]
+    signals: Signals
     description: Description
 
     @property
@@ -27,14 +28,19 @@ class Message:
     def is_topic_question(self) -> bool:
         return "question" in self.signals and has_specific_topic(self.signals)
 
-    def join_clauses(self, *, is_question: bool) -> str:
-        """Returns the questions in the text, or its statements."""
-        detector = load_signal_detector()
-        return " ".join(
-            clause
-            for clause in _CLAUSE_PATTERN.findall(self.turn.text)
-            if detector.has_signal(clause, "question") == is_question
-        )
+    @property
+    def question_text(self) -> str:
+        return " ".join(clause for clause, is_question in self._clauses if is_question)
+
+    @property
+    def statement_text(self) -> str:
+        return " ".join(clause for clause, is_question in self._clauses if not is_question)
+
+    @cached_property
+    def _clauses(self) -> list[tuple[str, bool]]:
+        """Each clause of the text, and whether it is a question."""
+        clauses = _CLAUSE_PATTERN.findall(self.turn.text)
+        return [(clause, "question" in Signals(clause)) for clause in clauses]
 
     def build_reply(self, text_id: str, **values: object) -> TextReply:
         return TextReply(format_text(text_id, self.context.locale, **values))

@@ -32,17 +32,14 @@ class LanguageParser:
         self._misheard_pattern = re.compile(
             rf"\b(?:{join_alternatives(self._rules.misheard_phrases)})\b"
         )
-        known_words = {*split_words(" ".join(corpus)), *self._lexicon.words}
+        known_words = {word for text in corpus for word in split_words(text)} | self._lexicon.words
         self._spelling = SpellingCorrector(
             language, known_words | self._rules.stop_words, self._lexicon.words
         )
 
-    def score_words(self, words: Sequence[str]) -> int:
+    def score_words(self, words: set[str]) -> int:
         """Returns how strongly `words` suggest this language. A stop word counts twice."""
-        return sum(
-            (word in self._spelling.known_words) + (word in self._rules.stop_words)
-            for word in words
-        )
+        return len(words & self._spelling.known_words) + len(words & self._rules.stop_words)
 
     def parse_text(self, text: str) -> Description:
         corrected_text = self._misheard_pattern.sub(
@@ -103,7 +100,7 @@ class DescriptionParser:
         return self._parsers[language].parse_text(text)
 
     def detect_language(self, text: str, default: Locale) -> Locale:
-        words = split_words(text)
+        words = set(split_words(text))
         return max(
             LANGUAGES,
             key=lambda language: (self._parsers[language].score_words(words), language == default),

@@ -1,6 +1,8 @@
 """Decides whether a phrase is asserted, suspected, used as a comparison, or denied."""
 
+from bisect import bisect_right
 from collections.abc import Sequence
+from operator import attrgetter
 
 from cranny.advisor.language import LanguageRules
 from cranny.advisor.lexicon import Match
@@ -47,14 +49,12 @@ def _is_compared(
     tokens: Sequence[str], match: Match, cue: Match | None, rules: LanguageRules
 ) -> bool:
     """True for the noun in "like a small tick" or "bark coloured"."""
-    if not match.is_identity and not match.has_group("place", "host"):
-        return False
-    if _get_next_token(tokens, match) in rules.comparison_suffixes:
-        return True
     # A stop word ends the comparison, so "like a worm in the flour" still asserts the flour.
-    return cue is not None and _is_in_scope(
-        tokens[cue.end : match.start], _COMPARISON_SCOPE_LENGTH, rules.stop_words
+    has_cue = _get_next_token(tokens, match) in rules.comparison_suffixes or (
+        cue is not None
+        and _is_in_scope(tokens[cue.end : match.start], _COMPARISON_SCOPE_LENGTH, rules.stop_words)
     )
+    return has_cue and (match.is_identity or match.has_group("place", "host"))
 
 
 def _is_suspected(
@@ -82,9 +82,7 @@ def _find_denied_indices(
     for position, token in enumerate(tokens):
         if token not in rules.negations:
             continue
-        next_index = next(
-            (index for index, match in enumerate(matches) if match.end > position), len(matches)
-        )
+        next_index = bisect_right(matches, position, key=attrgetter("end"))
         if next_index < len(matches) and matches[next_index].start <= position:
             continue  # The negation is part of a phrase such as "no legs" or "no idea".
         following = _find_following_indices(tokens, matches, position, next_index, rules)

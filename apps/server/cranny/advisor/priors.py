@@ -26,15 +26,11 @@ class Priors:
         profiles = [hypothesis.profile for hypothesis in hypotheses]
         self._europe = np.array([profile.prior.europe for profile in profiles])
         self._north_america = np.array([profile.prior.north_america for profile in profiles])
-        self._month_factors = {
-            month: np.array(
-                [
-                    1 if month in (profile.peak_months or [month]) else _OFF_SEASON_FACTOR
-                    for profile in profiles
-                ]
-            )
+        is_in_season = [
+            [month in (profile.peak_months or [month]) for profile in profiles]
             for month in range(1, 13)
-        }
+        ]
+        self._month_factors = np.where(is_in_season, 1, _OFF_SEASON_FACTOR)
 
     def calculate_prior(self, description: Description, context: Context) -> Vector:
         """A region or season in `description` takes precedence over `context`."""
@@ -46,9 +42,7 @@ class Priors:
         else:
             american_share = _SHARE_BY_LOCALE[context.locale]
         months = [month for season, month in _SEASON_MONTHS.items() if season in traits]
-        factors = np.max(
-            [self._month_factors[month] for month in months or [context.month]], axis=0
-        )
+        factors = self._month_factors[[month - 1 for month in months or [context.month]]].max(0)
         weights: Vector = factors * (
             american_share * self._north_america + (1 - american_share) * self._europe
         )

@@ -90,6 +90,11 @@ class Question:
     """How well each option (row) fits each hypothesis (column), from 0 to 1."""
 
     @cached_property
+    def direct_strengths(self) -> Vector:
+        """`strengths` without the weak fit of a look-alike's picture."""
+        return np.where(self.strengths > _LOOK_ALIKE_STRENGTH, self.strengths, 0)
+
+    @cached_property
     def option_rows(self) -> dict[str, int]:
         return {option_id: row for row, option_id in enumerate(self.options)}
 
@@ -163,15 +168,13 @@ class QuestionBank:
         is_answered = any(answer.choice != NONE_OF_THESE for answer in answers)
         if is_answered or not is_applicable or definition.is_answered_by(state.description):
             return []
-        masses = (
-            np.where(question.strengths > _LOOK_ALIKE_STRENGTH, question.strengths, 0)
-            @ probabilities
-        )
+        masses = question.direct_strengths @ probabilities
         if question_id == SPECIES_QUESTION_ID:
             masses *= self._weigh_by_kind(state.description)
         shown_ids = {option_id for answer in answers for option_id in answer.option_ids}
-        masses[[row for id_, row in question.option_rows.items() if id_ in shown_ids]] = 0
-        rows = np.argsort(-masses)[: definition.max_options]
+        for option_id in shown_ids & question.option_rows.keys():
+            masses[question.option_rows[option_id]] = 0
+        rows = np.argsort(-masses)[: definition.max_options].tolist()
         option_ids = list(question.options)
         return [option_ids[row] for row in sorted(rows) if masses[row] >= _MIN_OPTION_PROBABILITY]
 

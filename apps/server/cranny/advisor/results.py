@@ -1,5 +1,7 @@
 """Explains an identification: the traits that matched, and the alternatives."""
 
+import numpy as np
+
 from cranny.advisor.belief import Belief, get_band
 from cranny.advisor.catalogue import POSSIBLE_STRENGTH
 from cranny.advisor.fixed_texts import format_text
@@ -48,23 +50,21 @@ def build_identification(
 def select_alternatives(index: int, belief: Belief, state: ConversationState) -> list[int]:
     """Returns the runners-up, plus plausible species that are protected or costly to miss."""
     catalogue = belief.catalogue
-    others = [other for other in belief.ranking if not catalogue.is_same_species[index, other]]
+    ranking = np.array(belief.ranking, dtype=int)
+    others = ranking[~catalogue.is_same_species[index, ranking]]
     runners_up = [
         other
-        for other in others[:_ALTERNATIVE_COUNT]
+        for other in others[:_ALTERNATIVE_COUNT].tolist()
         if belief.get_confidence(other) >= _MIN_ALTERNATIVE_CONFIDENCE
     ]
+    needs_look_alikes = is_photo_only(state)
     cautions = [
         other
-        for other in others
-        if catalogue.needs_caution[other]
-        and (
-            belief.get_confidence(other) >= _MIN_CAUTION_CONFIDENCE
-            or (is_photo_only(state) and catalogue.is_look_alike[index, other])
-        )
+        for other in others[catalogue.needs_caution[others]].tolist()
+        if belief.get_confidence(other) >= _MIN_CAUTION_CONFIDENCE
+        or (needs_look_alikes and catalogue.is_look_alike[index, other])
     ]
-    selected = {*runners_up, *cautions[:_MAX_CAUTION_COUNT]}
-    return [other for other in others if other in selected]
+    return list(dict.fromkeys([*runners_up, *cautions[:_MAX_CAUTION_COUNT]]))
 
 
 def is_photo_only(state: ConversationState) -> bool:

@@ -79,49 +79,50 @@ class DescriptionScorer:
             },
         )
         self.catalogue = Catalogue(hypotheses, self.parser)
+        self._category_indicators = [
+            np.array([float(item.category == category) for item in hypotheses])
+            for category in ("unlisted", "other", "off_topic")
+        ]
         self.priors = Priors(hypotheses)
-        self.trait_model = TraitModel(self.catalogue)
-        documents = [
-            (index, self.parser.parse_text(text, language))
-            for index, hypothesis in enumerate(hypotheses)
+        self._trait_model = TraitModel(self.catalogue)
+        self._text_model = TextModel(map(self._describe_training_data, hypotheses))
+
+    def _describe_training_data(self, hypothesis: Hypothesis) -> list[Description]:
+        examples = [
+            self.parser.parse_text(text, language)
             for language in LANGUAGES
             for text in _list_training_texts(hypothesis, language)
         ]
-        documents += [
-            (index, description)
-            for index, hypothesis in enumerate(hypotheses)
-            for description in _describe_profile(hypothesis.profile)
-        ]
-        self._text_model = TextModel(documents, len(hypotheses))
+        return examples + _describe_profile(hypothesis.profile)
 
     def describe_text(self, text: str, locale: Locale) -> Description:
         return self.parser.parse_text(text, self.parser.detect_language(text, locale))
 
     def calculate_features(self, description: Description, context: Context) -> dict[str, Vector]:
-        """Returns named features, each with one value per hypothesis."""
-        catalogue = self.catalogue
-        is_other, is_off_topic = np.zeros((2, len(catalogue)))
-        is_other[catalogue.other_index] = is_off_topic[catalogue.off_topic_index] = 1
-        is_unlisted = ~catalogue.is_pest - is_other - is_off_topic
+        """Returns named features, each with one value per hypothesis. Zero ones are omitted."""
+        is_unlisted, is_other, is_off_topic = self._category_indicators
         # The two hypotheses without a profile compete through the amount of evidence: a long
         # description that fits no species well is about something else.
         word_count = math.sqrt(len(description.stems))
         trait_count = math.sqrt(len(description.asserted_traits))
         features = {
             "log_prior": np.log(self.priors.calculate_prior(description, context)),
-            **self.trait_model.calculate_features(description),
+            **self._trait_model.calculate_features(description),
             **self._text_model.calculate_features(description),
         }
         # With few clues, the prior and a stated name count for more and the examples for less.
         brevity = 1 / max(1, count_clues(description))
         # A long text also names animals other than the one that was found.
         length = min(1, len(description.stems) / _LONG_TEXT_STEM_COUNT)
+        for name in [name for name in _BREVITY_FEATURES if name in features]:
+            features[f"{name}_when_brief"] = features[name] * brevity
+        for name in [name for name in _LENGTH_FEATURES if name in features]:
+            features[f"{name}_when_long"] = features[name] * length
+        if "suspected_name" in features:
+            # Users fear the well-known pests, so suspecting a rare one is stronger evidence.
+            features["suspected_name_prior"] = features["suspected_name"] * features["log_prior"]
         return {
             **features,
-            **{f"{name}_when_brief": features[name] * brevity for name in _BREVITY_FEATURES},
-            **{f"{name}_when_long": features[name] * length for name in _LENGTH_FEATURES},
-            # Users fear the well-known pests, so suspecting a rare one is stronger evidence.
-            "suspected_name_prior": features["suspected_name"] * features["log_prior"],
             "unlisted": is_unlisted,
             "other": is_other,
             "other_word_count": is_other * word_count,
@@ -136,5 +137,5 @@ class DescriptionScorer:
         """Returns unnormalised log probabilities."""
         weights = load_feature_weights()
         features = self.calculate_features(description, context)
-        weighted = (weights[name] * values for name, values in features.items())
-        return sum(weighted, np.zeros(len(self.catalogue)))
+        scores: Vector = np.dot([weights[name] for name in features], list(features.values()))
+        return scores

@@ -8,7 +8,7 @@ signal.
 """
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from functools import cache
 
 from pydantic import RootModel
@@ -63,17 +63,11 @@ class SignalDetector:
     def signal_ids(self) -> set[str]:
         return set(self._definitions)
 
-    def detect_signals(self, text: str) -> set[str]:
-        tokens = _join_tokens(text)
-        return {signal_id for signal_id in self._patterns if self._matches(tokens, signal_id)}
-
-    def has_signal(self, text: str, signal_id: str) -> bool:
-        return self._matches(_join_tokens(text), signal_id)
-
-    def _matches(self, tokens: str, signal_id: str) -> bool:
-        can_be_denied = self._definitions[signal_id].can_be_denied
-        matches = self._patterns[signal_id].finditer(tokens)
-        return any(not (can_be_denied and self._is_denied(match)) for match in matches)
+    def match_signal(self, joined_tokens: str, signal_id: str) -> bool:
+        pattern = self._patterns[signal_id]
+        if not self._definitions[signal_id].can_be_denied:
+            return pattern.search(joined_tokens) is not None
+        return not all(map(self._is_denied, pattern.finditer(joined_tokens)))
 
     def _is_denied(self, match: re.Match[str]) -> bool:
         if _TRAILING_NEGATION.match(match.string, match.end()):
@@ -99,3 +93,24 @@ def load_signal_detector() -> SignalDetector:
     for path in sorted((ADVISOR_DIRECTORY / "signals").glob("*.yaml")):
         definitions |= read_content_file(path, SignalFile).root
     return SignalDetector(definitions)
+
+
+class Signals:
+    """The signals of one text. Each is matched on its first lookup, as a turn needs few of them."""
+
+    def __init__(self, text: str, overrides: Mapping[str, bool] | None = None) -> None:
+        """A signal in `overrides` has the given value whatever `text` says."""
+        self._joined_tokens = _join_tokens(text)
+        self._results = dict(overrides or {})
+
+    def __contains__(self, signal_id: str) -> bool:
+        if signal_id not in self._results:
+            detector = load_signal_detector()
+            self._results[signal_id] = detector.match_signal(self._joined_tokens, signal_id)
+        return self._results[signal_id]
+
+    def has_any(self, signal_ids: Iterable[str]) -> bool:
+        return any(signal_id in self for signal_id in signal_ids)
+
+    def has_all(self, signal_ids: Iterable[str]) -> bool:
+        return all(signal_id in self for signal_id in signal_ids)

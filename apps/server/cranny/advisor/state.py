@@ -4,9 +4,10 @@ The state holds evidence under string ids, never scores or matrix indices, so it
 pests, traits or questions change. Every collection has a maximum length or is keyed by such ids.
 """
 
+from functools import cached_property
 from typing import Literal, Self
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, Field
 
 from cranny.advisor.types import ConfidenceBand
 
@@ -22,18 +23,18 @@ class StateModel(BaseModel):
 class Description(StateModel):
     """The evidence in a text."""
 
-    stems: list[str] = []
+    stems: list[str] = Field(default_factory=list)
     """Content words. One that is not asserted has a prefix for its polarity."""
-    traits: dict[str, Polarity] = {}
-    names: dict[str, Polarity] = {}
+    traits: dict[str, Polarity] = Field(default_factory=dict)
+    names: dict[str, Polarity] = Field(default_factory=dict)
     """The hypotheses that the text names, by id."""
-    sizes_mm: dict[SizeSubject, float] = {}
+    sizes_mm: dict[SizeSubject, float] = Field(default_factory=dict)
 
-    @property
+    @cached_property
     def asserted_traits(self) -> list[str]:
         return [trait_id for trait_id, polarity in self.traits.items() if polarity == "asserted"]
 
-    @property
+    @cached_property
     def asserted_names(self) -> list[str]:
         return [name_id for name_id, polarity in self.names.items() if polarity == "asserted"]
 
@@ -59,12 +60,12 @@ class Result(StateModel):
 
 
 class ConversationState(StateModel):
-    description: Description = Description()
-    answers: list[Answer] = []
-    photo_log_ratios: dict[str, float] = {}
+    description: Description = Field(default_factory=Description)
+    answers: list[Answer] = Field(default_factory=list)
+    photo_log_ratios: dict[str, float] = Field(default_factory=dict)
     """By pest id, the log likelihood of all photos relative to an unlisted animal."""
-    hosted_log_ratios: dict[str, float] = {}
-    rejected_pest_ids: list[str] = []
+    hosted_log_ratios: dict[str, float] = Field(default_factory=dict)
+    rejected_pest_ids: list[str] = Field(default_factory=list)
     chosen_pest_id: str | None = None
     pending_question: AskedQuestion | None = None
     question_count: int = 0

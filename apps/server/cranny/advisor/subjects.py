@@ -35,7 +35,7 @@ def answer_general_question(message: Message, catalogue: Catalogue) -> TextReply
     sheet = catalogue.hypotheses[indices[0]].sheet if indices else None
     if not sheet or not message.is_topic_question or "topic-control" in message.signals:
         return None
-    if split_words(message.join_clauses(is_question=False)):
+    if split_words(message.statement_text):
         return None
     return answer_topics(sheet, message.signals, message.context)
 

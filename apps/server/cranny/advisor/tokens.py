@@ -14,18 +14,19 @@ PUNCTUATION = frozenset(".,;:!?")
 _REPLACEMENTS = {
     **{"ä": "ae", "ö": "oe", "ü": "ue", "ß": "ss"},
     **{"½": " 1/2", "¼": " 1/4", "¾": " 3/4", "⅛": " 1/8"},
-    **{"'": "", "’": "", "´": "", "”": '"', "″": '"', "–": "-", "\n": ". "},
+    **{"''": '"', "'": "", "’": "", "´": "", "”": '"', "″": '"', "–": "-", "\n": ". "},
 }
-_TRANSLATION_TABLE = str.maketrans(_REPLACEMENTS)
 _TOKEN_PATTERN = re.compile(rf"[a-z]{{1,{MAX_WORD_LENGTH}}}|\d{{1,6}}|[.,;:!?]")
+_STEM_CACHE_SIZE = 4096
 _STEMMER_NAMES = {"en": "english", "de": "german"}
 
 
 def normalize_text(text: str) -> str:
     """Lower-cases `text`, spells out umlauts, and drops apostrophes and accents."""
-    text = unicodedata.normalize("NFC", text).lower().replace("''", '"')
-    text = unicodedata.normalize("NFKD", text.translate(_TRANSLATION_TABLE))
-    return text.encode("ascii", "ignore").decode()
+    text = unicodedata.normalize("NFC", text).lower()
+    for original, replacement in _REPLACEMENTS.items():
+        text = text.replace(original, replacement)
+    return unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
 
 
 def split_tokens(normalized_text: str) -> list[str]:
@@ -37,7 +38,7 @@ def split_words(text: str) -> list[str]:
     return [token for token in split_tokens(normalize_text(text)) if token not in PUNCTUATION]
 
 
-@lru_cache(maxsize=65_536)
+@lru_cache(maxsize=_STEM_CACHE_SIZE)
 def stem_word(word: str, language: Locale) -> str:
     # A Stemmer is not thread-safe, and creating one without its cache is cheap.
     return str(Stemmer.Stemmer(_STEMMER_NAMES[language], 0).stemWord(word))

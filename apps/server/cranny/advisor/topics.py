@@ -3,6 +3,7 @@
 from collections.abc import Callable, Mapping
 
 from cranny.advisor.fixed_texts import format_text
+from cranny.advisor.signals import Signals
 from cranny.advisor.types import Context, TextReply
 from cranny.pests.sheet import PestSheet, Step
 
@@ -71,12 +72,12 @@ _FALLBACK_TOPICS: Mapping[str, Callable[[PestSheet, Context], str]] = {
 }
 
 
-def has_specific_topic(signals: set[str]) -> bool:
+def has_specific_topic(signals: Signals) -> bool:
     """False when the plan itself answers the message."""
-    return not signals.isdisjoint({*_TOPICS, "topic-danger"})
+    return signals.has_any([*_TOPICS, "topic-danger"])
 
 
-def answer_topics(sheet: PestSheet, signals: set[str], context: Context) -> TextReply | None:
+def answer_topics(sheet: PestSheet, signals: Signals, context: Context) -> TextReply | None:
     for topics in (_TOPICS, _FALLBACK_TOPICS):
         paragraphs = [answer(sheet, context) for id_, answer in topics.items() if id_ in signals]
         if paragraphs:

@@ -2,13 +2,12 @@
 
 import math
 from collections import defaultdict
-from typing import get_args
 
 import numpy as np
 
 from cranny.advisor.catalogue import TYPICAL_STRENGTH, Catalogue, Vector
-from cranny.advisor.state import Description, Polarity
-from cranny.advisor.traits import TRAIT_GROUPS, get_trait_group
+from cranny.advisor.state import Description
+from cranny.advisor.traits import get_trait_group
 
 _BASE_RATE_FLOOR = 0.02
 _DAMPING_EXPONENT = 0.3
@@ -21,7 +20,7 @@ class TraitModel:
     def __init__(self, catalogue: Catalogue) -> None:
         self._catalogue = catalogue
         # A trait that few species share is stronger evidence.
-        self.trait_scores = {
+        self._trait_scores = {
             trait_id: np.log1p(strengths / (strengths.mean() + _BASE_RATE_FLOOR))
             for trait_id, strengths in catalogue.trait_strengths.items()
         }
@@ -51,37 +50,31 @@ class TraitModel:
                 is_typical = self._catalogue.trait_strengths[trait_id] >= TYPICAL_STRENGTH
                 scores["denied_trait"].append(is_typical.astype(float))
             elif polarity == "asserted":
-                scores[f"{group}_trait"].append(self.trait_scores[trait_id])
+                scores[f"{group}_trait"].append(self._trait_scores[trait_id])
                 is_missing = self._catalogue.trait_strengths[trait_id] == 0
                 scores[f"{group}_mismatch"].append(is_missing * self._catalogue.has_profile)
             elif group == "kind":
-                scores[f"{polarity}_kind"].append(self.trait_scores[trait_id])
-        feature_names = [
-            f"{group}_{outcome}" for group in TRAIT_GROUPS for outcome in ("trait", "mismatch")
-        ]
+                scores[f"{polarity}_kind"].append(self._trait_scores[trait_id])
         # Traits of one group are correlated, so their sum is damped.
         return {
-            name: sum(scores[name], np.zeros(len(self._catalogue)))
-            / max(1, len(scores[name])) ** _DAMPING_EXPONENT
-            for name in [*feature_names, "denied_trait", "suspected_kind", "compared_kind"]
+            name: sum(values[1:], values[0]) / len(values) ** _DAMPING_EXPONENT
+            for name, values in scores.items()
         }
 
     def _score_sizes(self, description: Description) -> dict[str, Vector]:
         features = {}
-        for subject, (low, high) in self._catalogue.log_size_ranges.items():
-            penalty = np.zeros(len(self._catalogue))
-            if subject in description.sizes_mm:
-                size = math.log(description.sizes_mm[subject])
-                distance = np.maximum(0, np.maximum(low - size, size - high))
-                penalty = np.log1p((distance / _SIZE_TOLERANCE) ** 2)
-                penalty = np.nan_to_num(penalty, nan=_MAX_SIZE_PENALTY / 2)
-            features[f"{subject}_size"] = -np.minimum(penalty, _MAX_SIZE_PENALTY)
+        for subject, size_mm in description.sizes_mm.items():
+            low, high = self._catalogue.log_size_ranges[subject]
+            size = math.log(size_mm)
+            distance = np.maximum(0, np.maximum(low - size, size - high))
+            penalty = np.minimum(np.log1p((distance / _SIZE_TOLERANCE) ** 2), _MAX_SIZE_PENALTY)
+            features[f"{subject}_size"] = -np.where(np.isnan(low), _MAX_SIZE_PENALTY / 2, penalty)
         return features
 
     def _score_names(self, description: Description) -> dict[str, Vector]:
         catalogue = self._catalogue
         features = {}
-        for polarity in get_args(Polarity):
+        for polarity in dict.fromkeys(description.names.values()):
             indices = catalogue.find_indices(
                 id_ for id_, value in description.names.items() if value == polarity
             )

@@ -3,7 +3,7 @@
 from functools import cache
 from typing import Literal
 
-from cranny.advisor.signals import load_signal_detector
+from cranny.advisor.signals import Signals, load_signal_detector
 from cranny.advisor.traits import ADVISOR_DIRECTORY
 from cranny.advisor.types import Context, PhoneNumber, TextReply
 from cranny.content_files import ContentError, ContentModel, read_content_file
@@ -20,7 +20,8 @@ class Contact(ContentModel):
 
 class TriageRule(ContentModel):
     when: list[list[str]]
-    """The rule applies when all signals of one inner list are present."""
+    """The rule applies when all signals of one inner list are present. Matching stops at the
+    first absent one, so a slow pattern goes last."""
     unless: list[str] = []
     text: LocalizedText
     services: list[Service] = []
@@ -45,10 +46,10 @@ def load_triage() -> TriageFile:
     return triage
 
 
-def build_triage_reply(signals: set[str], context: Context) -> TextReply | None:
+def build_triage_reply(signals: Signals, context: Context) -> TextReply | None:
     """Returns the reply of the first rule that applies."""
     for rule in load_triage().rules.values():
-        if signals.isdisjoint(rule.unless) and any(map(signals.issuperset, rule.when)):
+        if any(map(signals.has_all, rule.when)) and not signals.has_any(rule.unless):
             emergency_number = _get_contacts("emergency", context.country)[0].number
             return TextReply(
                 text=rule.text.get(context.locale).format(emergency_number=emergency_number),

@@ -25,11 +25,13 @@ class ConditionalLogit:
     def __init__(self, groups: Sequence[Sequence[Sample]]) -> None:
         samples = [sample for group in groups for sample in group]
         group_weights = [np.array([sample.weight for sample in group]) for group in groups]
-        self.feature_names = list(samples[0].features)
+        self.feature_names = sorted({name for sample in samples for name in sample.features})
         self._sample_weights = np.concatenate([values / values.sum() for values in group_weights])
         self._sample_weights /= len(groups)
+        zeros = np.zeros(len(samples[0].is_accepted))
         self._features = np.array(
-            [list(sample.features.values()) for sample in samples], np.float32
+            [[item.features.get(name, zeros) for name in self.feature_names] for item in samples],
+            np.float32,
         )
         self._is_accepted = np.array([sample.is_accepted for sample in samples])
         self._offsets = np.where([sample.is_excluded for sample in samples], -np.inf, 0)
