@@ -1,5 +1,6 @@
 """Creates orders and reserves their stock."""
 
+from datetime import timedelta
 from decimal import Decimal
 
 from cranny.accounts.models import User
@@ -10,13 +11,16 @@ from cranny.orders.models import Order, OrderLine, StatusChange
 from cranny.orders.numbers import generate_order_number
 from cranny.orders.schemas import OrderIn
 from cranny.orders.service import get_own_order
-from cranny.orders.transitions import RESERVATION_PERIOD
 from cranny.shop.addresses import AddressOut
 from cranny.shop.models import Variant
 from cranny.shop.presenter import get_thumbnail_url
 from cranny.shop.pricing import calculate_totals
 from cranny.shop.shipping import SHIPPING_COUNTRIES
 from cranny.shop.stock import take_stock
+
+RESERVATION_PERIOD = timedelta(minutes=30)
+# At most the lifetime of a provider's session, so that the payment page outlasts the reservation.
+MAX_RESERVATION_PERIOD = timedelta(hours=1)
 
 
 def create_order(user: User, request: OrderIn) -> Order:
@@ -63,14 +67,22 @@ def create_order(user: User, request: OrderIn) -> Order:
 
 
 def renew_reservation(order: Order) -> None:
-    """Takes released stock again, unless a price has changed. The caller holds the order's lock."""
+    """Extends the reservation, up to MAX_RESERVATION_PERIOD after the order was placed.
+
+    Stock that a decline has released is taken again, as for a new order, unless a price has
+    changed. The caller holds the order's lock.
+    """
+    renewed_until = get_utc_now() + RESERVATION_PERIOD
     if order.reserved_until is None:
         variants = take_stock(order.quantities)
         totals = calculate_totals(
             variants[line.variant_id].effective_price_cents * line.quantity for line in order.lines
         )
         check_total(order.total_cents, totals.total_cents)
-    order.reserved_until = get_utc_now() + RESERVATION_PERIOD
+        order.reserved_until = renewed_until
+    else:
+        capped_until = min(renewed_until, order.created_at + MAX_RESERVATION_PERIOD)
+        order.reserved_until = max(order.reserved_until, capped_until)
 
 
 def check_total(expected_cents: int | None, total_cents: int) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from cranny.accounts.models import User
 from cranny.database import db
 from cranny.orders.checkout import renew_reservation
+from cranny.orders.expiry import expire_reservation
 from cranny.orders.models import Order, Payment
 from cranny.orders.presenter import present_order
 from cranny.orders.schemas import PaymentOut
@@ -29,6 +30,8 @@ def pay_order(user: User, order_id: UUID, build_return_url: ReturnUrlBuilder) ->
     reserve_for_payment(lock_order(order_id))
     db.session.commit()
     order = lock_order(order_id)
+    # A reservation that could not be renewed may have ended before the scheduler has noticed.
+    expire_reservation(order)
     if order.status == "pending_payment" and order.open_payment is None:
         create_payment(order, build_return_url)
     db.session.commit()

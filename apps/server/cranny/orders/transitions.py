@@ -1,7 +1,5 @@
 """Status changes and their effects on stock and money. Callers hold the order's lock and commit."""
 
-from datetime import timedelta
-
 from cranny.database import get_utc_now
 from cranny.live.events import publish_change
 from cranny.localization import LocalizedText
@@ -11,8 +9,6 @@ from cranny.orders.models import CancellationReason, Order, StatusChange
 from cranny.orders.refunds import add_refund
 from cranny.orders.status import AWAITING_DELIVERY_STATUSES, OrderStatus, check_transition
 from cranny.shop.stock import return_stock
-
-RESERVATION_PERIOD = timedelta(minutes=30)
 
 # A lock screen is public, so these texts name no product or pest.
 PUSH_TITLE = LocalizedText(en="Order {number}", de="Bestellung {number}")

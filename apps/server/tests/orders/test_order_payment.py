@@ -9,6 +9,7 @@ from tests.api_client import get_error_code
 from tests.orders.checkout import (
     ADDRESS,
     EMAIL,
+    advance_time,
     get_order,
     place_order,
     place_paid_order,
@@ -133,6 +134,51 @@ def test_reservation_holds_for_30_minutes(app, guest):
     run_expiry(app, minutes=29)
 
     assert get_stock(app) == 8
+
+
+def test_pay_request_renews_the_reservation(app, guest):
+    order_id = place_order(guest)
+    with advance_time(minutes=20):
+        start_payment(guest, order_id)
+
+    run_expiry(app, minutes=49)
+
+    assert get_stock(app) == 8
+
+
+def test_pay_requests_hold_stock_for_at_most_an_hour(app, guest):
+    order_id = place_order(guest)
+    for minutes in (25, 50, 59):
+        with advance_time(minutes=minutes):
+            start_payment(guest, order_id)
+
+    run_expiry(app, minutes=61)
+
+    assert get_order(guest, order_id)["cancellationReason"] == "expired"
+    assert get_stock(app) == 10
+
+
+def test_pay_request_after_an_hour_opens_no_session(app, guest, provider):
+    order_id = place_order(guest)
+
+    with advance_time(minutes=61):
+        response = guest.post(f"/orders/{order_id}/pay")
+
+    assert get_error_code(response) == "invalid_order_status"
+    assert (provider.sessions, get_stock(app)) == ({}, 10)
+
+
+def test_late_retry_of_a_declined_order_reserves_for_30_minutes(app, guest):
+    order_id = place_declined_order(guest)
+    for minutes in (120, 140):
+        with advance_time(minutes=minutes):
+            start_payment(guest, order_id)
+
+    run_expiry(app, minutes=149)
+    assert get_stock(app) == 8
+
+    run_expiry(app, minutes=151)
+    assert get_stock(app) == 10
 
 
 def test_expired_order_cannot_be_paid(app, guest):

@@ -1,5 +1,6 @@
 """Runs the shop with the Stripe adapter and the official SDK against the loopback mock."""
 
+from datetime import datetime
 from functools import partial
 
 import pytest
@@ -133,6 +134,36 @@ def test_expiry_waits_for_a_payment_in_progress(app, guest, stripe_mock, order_i
 
     assert guest.post(f"/orders/{order_id}/pay").json["outcome"] == "pending"
     assert get_stock(app) == 8
+
+
+def test_session_outlasts_the_longest_reservation(guest, stripe_mock, order_id, session_id):
+    with advance_time(minutes=59):
+        order = guest.post(f"/orders/{order_id}/pay").json["order"]
+
+    reserved_until = int(datetime.fromisoformat(order["reservedUntil"]).timestamp())
+    assert reserved_until <= int(stripe_mock.session_parameters[session_id]["expires_at"])
+
+
+def test_pay_request_after_the_longest_reservation_expires_the_session(
+    app, guest, stripe_mock, order_id, session_id
+):
+    with advance_time(minutes=61):
+        response = guest.post(f"/orders/{order_id}/pay")
+
+    assert get_error_code(response) == "invalid_order_status"
+    assert [session["status"] for session in stripe_mock.sessions.values()] == ["expired"]
+    assert get_stock(app) == 10
+
+
+def test_payment_that_is_first_seen_after_the_longest_reservation_is_fulfilled(
+    app, guest, stripe_mock, order_id, session_id
+):
+    stripe_mock.complete_session(session_id)
+
+    with advance_time(minutes=61):
+        payment = guest.post(f"/orders/{order_id}/pay").json
+
+    assert (payment["outcome"], get_stock(app), stripe_mock.refunds) == ("succeeded", 8, [])
 
 
 def test_stock_is_held_until_the_session_can_be_expired(app, stripe_mock, session_id):
