@@ -100,7 +100,8 @@ def _concatenate_ranges(starts: NDArray[np.intp], ends: NDArray[np.intp]) -> NDA
     """Returns the indices of all ranges: starts [2, 7] and ends [4, 8] give [2, 3, 7]."""
     lengths = ends - starts
     offsets = (ends - lengths.cumsum()).repeat(lengths)
-    return np.add(offsets, np.arange(len(offsets)))
+    indices: NDArray[np.intp] = offsets + np.arange(len(offsets))
+    return indices
 
 
 class TextModel:
