@@ -1,4 +1,6 @@
 import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { createPersistedStore } from '@/lib/storage/persistedStore';
 
@@ -31,20 +33,30 @@ function getDeviceSettings(): Settings {
   return { language: language ?? 'en', country: country ?? DEFAULT_COUNTRY };
 }
 
-const deviceSettings = getDeviceSettings();
+const useDeviceSettingsStore = create(getDeviceSettings);
+
+/** Android keeps the app running when the user changes the phone's or the app's language. */
+export function refreshDeviceSettings(): void {
+  const settings = getDeviceSettings();
+  if (!shallow(settings, useDeviceSettingsStore.getState())) {
+    useDeviceSettingsStore.setState(settings);
+  }
+}
 
 export function getSettings(): Settings {
-  return { ...deviceSettings, ...useSettingsStore.getState() };
+  return { ...useDeviceSettingsStore.getState(), ...useSettingsStore.getState() };
 }
 
 export function useSettings(): Settings {
-  return { ...deviceSettings, ...useSettingsStore() };
+  return { ...useDeviceSettingsStore(), ...useSettingsStore() };
 }
 
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
 
-export function subscribeToSettings(listener: (settings: Settings) => void): () => void {
-  return useSettingsStore.subscribe(() => listener(getSettings()));
+export function subscribeToSettings(listener: (settings: Settings) => void): void {
+  const notifyListener = () => listener(getSettings());
+  useDeviceSettingsStore.subscribe(notifyListener);
+  useSettingsStore.subscribe(notifyListener);
 }

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
 import { clearExports } from '@/lib/documents/exports';
@@ -8,7 +9,7 @@ import { startConnectivityTracking } from '@/lib/query/connectivity';
 import { startQueryPersistence } from '@/lib/query/persistence';
 import { registerUserDataResetter } from '@/lib/session/resetters';
 import { restoreSession } from '@/lib/session/session';
-import { subscribeToSettings } from '@/lib/settings';
+import { refreshDeviceSettings, subscribeToSettings } from '@/lib/settings';
 import { loadPersistedStores } from '@/lib/storage/persistedStore';
 
 import '@/lib/i18n';
@@ -34,4 +35,5 @@ async function restoreLocalState(): Promise<void> {
   await Promise.allSettled([loadStoredPictures(), loadStoredEbooks(), clearExports()]);
   await restoreSession();
   subscribeToSettings(refetchAllQueries);
+  focusManager.subscribe(refreshDeviceSettings);
 }

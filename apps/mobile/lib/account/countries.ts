@@ -8,7 +8,7 @@ import type { Language, Settings } from '@/lib/settings';
 registerLocale(englishNames);
 registerLocale(germanNames);
 
-export type Country = { code: string; name: string };
+type Country = { code: string; name: string };
 
 export function getCountryName(code: string, language: Language): string {
   return getName(code, language) ?? code;

@@ -1,7 +1,7 @@
 import type { ErrorCode, ErrorResponse } from '@cranny/api-client';
 
 /** Failures that the app detects itself, without an error body from the server. */
-export type ClientErrorCode = 'offline' | 'unreachable' | 'timeout' | 'unknown';
+type ClientErrorCode = 'offline' | 'unreachable' | 'timeout' | 'unknown';
 
 export class ApiError extends Error {
   constructor(

@@ -20,14 +20,24 @@ export function getAuthorizationHeader(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
 
-/** Runs a network operation with the request timeout and maps its failures to `ApiError`. */
+/**
+ * Runs a network operation with the request timeout and maps its failures to `ApiError`. A transfer
+ * calls `restartTimeout` on progress, so that a slow one completes and a stalled one fails.
+ */
 export async function runWithTimeout<Result>(
-  operation: (signal: AbortSignal) => Promise<Result>,
+  operation: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimeout() {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  }
+
+  restartTimeout();
   try {
-    return await operation(controller.signal);
+    return await operation(controller.signal, restartTimeout);
   } catch {
     if (controller.signal.aborted) throw new ApiError('timeout');
     throw new ApiError(onlineManager.isOnline() ? 'unreachable' : 'offline');

@@ -18,15 +18,19 @@ function parseJson(text: string): unknown {
 /** Posts a local file as the current user. Resolves to the response body or throws an `ApiError`. */
 export function uploadFile<Body>(
   path: keyof paths,
-  file: Pick<UploadRequest, 'fileUri' | 'mimeType' | 'onProgress'>,
+  { onProgress, ...file }: Pick<UploadRequest, 'fileUri' | 'mimeType' | 'onProgress'>,
 ): Promise<Body> {
   return runWithToken(async (token) => {
-    const { status, body } = await runWithTimeout((signal) =>
+    const { status, body } = await runWithTimeout((signal, restartTimeout) =>
       getServices().uploader.upload({
         ...file,
         url: resolveApiUrl(path),
         headers: getAuthorizationHeader(token),
         signal,
+        onProgress(fraction) {
+          restartTimeout();
+          onProgress?.(fraction);
+        },
       }),
     );
     const json = parseJson(body);

@@ -10,7 +10,7 @@ export type CartLine = {
 };
 
 /** The order that was made from this cart and has not been seen as paid or cancelled. */
-export type PendingOrder = {
+type PendingOrder = {
   id: string;
   /** The serialised request. An identical request reuses `id`. */
   requestKey: string;

@@ -9,7 +9,7 @@ import { getServices } from '@/lib/services';
 
 export type Ebook = Pick<Article, 'id'> & { pdfUrl: string };
 
-export type EbookDownload =
+type EbookDownload =
   | { status: 'running'; fraction: number; controller: AbortController }
   | { status: 'failed'; error: unknown };
 

@@ -2,7 +2,7 @@ import type { PestSummary } from '@cranny/api-client';
 
 import { formatNumber } from '@/lib/format';
 
-export type SizeRange = Pick<PestSummary, 'minSizeMm' | 'maxSizeMm'>;
+type SizeRange = Pick<PestSummary, 'minSizeMm' | 'maxSizeMm'>;
 
 const CENTIMETRE_THRESHOLD_MM = 50;
 

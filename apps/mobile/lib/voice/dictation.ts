@@ -13,7 +13,7 @@ const MIN_RECORDING_MS = 700;
 /** A `hold` recording ends when the finger lifts; a `tap` recording ends with a second tap. */
 export type RecordingMode = 'hold' | 'tap';
 
-export type DictationState =
+type DictationState =
   | { status: 'idle'; problem?: 'tooShort' | 'recorderFailed' }
   | { status: 'recording'; mode: RecordingMode; startedAt: number }
   | { status: 'transcribing' }

@@ -14,7 +14,7 @@ import { useSettings } from '@/lib/settings';
 import { createDictation, type RecordingMode } from './dictation';
 
 /** Why a recording did not start. */
-export type DictationBlocker = 'offline' | 'unsupported' | 'needsConsent';
+type DictationBlocker = 'offline' | 'unsupported' | 'needsConsent';
 
 /** Dictation into a conversation's draft, with the checks that precede a recording. */
 export function useDictation(conversationId: string) {
@@ -54,7 +54,7 @@ export function useDictation(conversationId: string) {
     return support === 'supported' ? null : support;
   }
 
-  async function begin(mode: RecordingMode): Promise<void> {
+  async function beginRecording(mode: RecordingMode): Promise<void> {
     const foundBlocker = findBlocker();
     setBlocker(foundBlocker);
     if (foundBlocker) return;
@@ -66,11 +66,11 @@ export function useDictation(conversationId: string) {
   return {
     dictation,
     state: useStore(dictation.store),
-    begin,
+    beginRecording,
     blocker,
     clearBlocker: () => setBlocker(null),
     isDenied: permission.state === 'denied',
-    /** Everything that `begin` checks has loaded. */
+    /** Everything that `beginRecording` checks has loaded. */
     isReady:
       permission.state !== undefined && !capabilitiesQuery.isLoading && !accountQuery.isLoading,
   };

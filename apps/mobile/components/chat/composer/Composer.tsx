@@ -41,7 +41,7 @@ export function Composer({ conversationId, initialInput }: ComposerProps) {
   const pendingInput = useRef(initialInput);
   useEffect(() => {
     if (pendingInput.current === 'camera' && photoInput.isReady) photoInput.openCamera();
-    else if (pendingInput.current === 'voice' && voice.isReady) void voice.begin('tap');
+    else if (pendingInput.current === 'voice' && voice.isReady) void voice.beginRecording('tap');
     else return;
     pendingInput.current = undefined;
   });

@@ -12,7 +12,7 @@ const CANCEL_DISTANCE = 90;
 /** Hold to record and slide left to cancel, or tap to start and tap again to finish. */
 export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPrimary: boolean }) {
   const { t } = useTranslation('chat');
-  const { dictation, state, begin } = voice;
+  const { dictation, state, beginRecording } = voice;
   const isRecording = state.status === 'recording';
   const isTapRecording = isRecording && state.mode === 'tap';
 
@@ -42,8 +42,8 @@ export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPr
           accessibilityHint={isRecording ? undefined : t('voice.recordHint')}
           disabled={state.status === 'transcribing'}
           delayLongPress={HOLD_DELAY_MS}
-          onLongPress={isTapRecording ? undefined : () => begin('hold')}
-          onPress={() => (isRecording ? dictation.finish() : begin('tap'))}
+          onLongPress={isTapRecording ? undefined : () => beginRecording('hold')}
+          onPress={() => (isRecording ? dictation.finish() : beginRecording('tap'))}
         />
       </View>
     </GestureDetector>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -9,7 +9,8 @@ const BASE_ORIGIN = 'https://reader.invalid';
 const BASE_URL = `${BASE_ORIGIN}/`;
 
 export function HtmlView({ html, label, onLinkPress }: HtmlViewProps) {
-  const webViewRef = useRef<WebView>(null);
+  // The system can end the web process in the background. `reload` would not restore inline HTML.
+  const [instanceKey, remountWebView] = useReducer((key: number) => key + 1, 0);
 
   function handleNavigation({ url }: { url: string }): boolean {
     const isDocumentLoad = url === BASE_URL || url === 'about:blank';
@@ -20,14 +21,15 @@ export function HtmlView({ html, label, onLinkPress }: HtmlViewProps) {
 
   return (
     <WebView
-      ref={webViewRef}
+      key={instanceKey}
       source={{ html, baseUrl: BASE_URL }}
       aria-label={label}
       javaScriptEnabled={false}
       // The web view would pass a link outside this list to the system instead of to the handler.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={handleNavigation}
-      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       // The document applies the font scale itself, which Android would otherwise apply again.

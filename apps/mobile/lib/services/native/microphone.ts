@@ -45,7 +45,11 @@ function useRecorder(): Recorder {
 }
 
 export const microphone: Microphone = {
-  permission: createPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
+  permission: createPermission(
+    'microphone',
+    getRecordingPermissionsAsync,
+    requestRecordingPermissionsAsync,
+  ),
   useRecorder,
   deleteRecording(uri) {
     const file = new File(uri);

@@ -1,4 +1,4 @@
-import { isRunningInExpoGo, PermissionStatus, type PermissionResponse } from 'expo';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import {
   addNotificationResponseReceivedListener,
@@ -54,14 +54,8 @@ async function updateChannels(): Promise<void> {
   });
 }
 
-/** Android 13 and later report `denied` even before the first prompt. */
-async function getPermission(): Promise<PermissionResponse> {
-  const response = await getPermissionsAsync();
-  return response.canAskAgain ? { ...response, status: PermissionStatus.UNDETERMINED } : response;
-}
-
 export const notifications: Notifications = {
-  permission: createPermission(getPermission, async () => {
+  permission: createPermission('notifications', getPermissionsAsync, async () => {
     // Android 13 and later show the prompt only once a channel exists.
     await updateChannels();
     return requestPermissionsAsync();

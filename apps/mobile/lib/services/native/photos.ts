@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { fitWithinMaxEdge, JPEG_QUALITIES, MAX_PHOTO_BYTES } from '@/lib/photos/limits';
@@ -11,22 +11,30 @@ function getUris(result: ImagePicker.ImagePickerResult): string[] {
   return result.assets?.map((asset) => asset.uri) ?? [];
 }
 
-// Every photo is re-encoded: pickers can label HEIC as JPEG, and decoding applies the orientation.
-async function encodeForUpload(uri: string): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
-  const resized = await ImageManipulator.manipulate(original)
-    .resize(fitWithinMaxEdge(original))
-    .renderAsync();
-  original.release();
+async function saveWithinSizeLimit(image: ImageRef): Promise<string> {
   try {
     for (const compress of JPEG_QUALITIES) {
-      const file = new File((await resized.saveAsync({ format: SaveFormat.JPEG, compress })).uri);
+      const file = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress })).uri);
       if (file.size < MAX_PHOTO_BYTES) return file.uri;
       file.delete();
     }
     throw new Error(`No JPEG quality brings the photo under ${MAX_PHOTO_BYTES} bytes.`);
   } finally {
-    resized.release();
+    image.release();
+  }
+}
+
+// Every photo is re-encoded: pickers can label HEIC as JPEG, and decoding applies the orientation.
+async function encodeForUpload(uri: string): Promise<string> {
+  // The context holds the decoded bitmap, which the garbage collector does not account for.
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const original = await context.renderAsync();
+    context.resize(fitWithinMaxEdge(original));
+    original.release();
+    return await saveWithinSizeLimit(await context.renderAsync());
+  } finally {
+    context.release();
     // The picker's copy in the cache still holds the location metadata.
     if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   }
@@ -34,6 +42,7 @@ async function encodeForUpload(uri: string): Promise<string> {
 
 export const photos: Photos = {
   cameraPermission: createPermission(
+    'camera',
     ImagePicker.getCameraPermissionsAsync,
     ImagePicker.requestCameraPermissionsAsync,
   ),
