@@ -75,6 +75,14 @@ test('scrolling loads every page, and ends at the legal pages', async ({ page })
     await expect(getButton(page, 'Imprint')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await getButton(page, 'Imprint').click();
+  await expect(page.getByRole('heading', { name: 'Imprint' })).toBeVisible();
+});
+
+test('a missing legal page says that it is not published', async ({ page }) => {
+  await page.route(`${apiUrl}/legal-pages*`, (route) =>
+    route.fulfill({ json: { items: [{ id: 'imprint', title: 'Imprint', content: null }] } }),
+  );
+  await page.goto('/legal/imprint');
   await expect(page.getByRole('heading', { name: 'Not published yet' })).toBeVisible();
 });
 

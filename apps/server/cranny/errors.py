@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     NO_SPEECH = "no_speech"
     UNSUPPORTED_LANGUAGE = "unsupported_language"
     UNKNOWN_MEDIA = "unknown_media"
+    SHOP_CLOSED = "shop_closed"
     PRODUCT_UNAVAILABLE = "product_unavailable"
     INSUFFICIENT_STOCK = "insufficient_stock"
     NOT_DELIVERABLE = "not_deliverable"

@@ -12,6 +12,7 @@ from cranny.database import db, get_utc_now
 from cranny.shop.drafts import PriceCents, ProductDraft, VariantDraft
 from cranny.shop.editing import adjust_stock, save_product, save_variant
 from cranny.shop.models import Product, Variant
+from dev.sample_legal_pages import load_sample_legal_pages
 
 CATALOGUE_DIRECTORY = Path(__file__).parent / "catalogue"
 
@@ -37,7 +38,8 @@ def read_sample_products() -> list[SampleProduct]:
 
 
 def load_sample_catalogue() -> None:
-    """Adds what is missing. Stock and editors' changes of existing rows are kept."""
+    """Adds the missing products and legal pages. Stock and editors' changes are kept."""
+    load_sample_legal_pages()
     product_ids = set(db.session.scalars(select(Product.id)))
     variant_ids = set(db.session.scalars(select(Variant.id)))
     for product in read_sample_products():

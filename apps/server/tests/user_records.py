@@ -9,6 +9,7 @@ from cranny.appointments.service import create_appointment
 from cranny.database import db
 from cranny.shop.drafts import ProductDraft, VariantDraft
 from cranny.shop.editing import adjust_stock, save_product, save_variant
+from dev.sample_legal_pages import load_sample_legal_pages
 from tests.api_client import create_id
 
 ADDRESS = {
@@ -55,6 +56,7 @@ def create_records(user):
 
 
 def create_variant():
+    load_sample_legal_pages()
     text = {"en": "Trap", "de": "Falle"}
     save_product(ProductDraft(id="trap", name=text, description=text, method="trap"))
     save_variant(

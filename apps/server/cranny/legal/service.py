@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from cranny.database import db
+from cranny.errors import ApiError, ErrorCode
 from cranny.legal.models import LegalPage, LegalPageId
 from cranny.legal.schemas import LegalContentOut, LegalPageListOut, LegalPageOut
 from cranny.localization import Locale, LocalizedText
@@ -38,3 +39,15 @@ def save_legal_page(page_id: LegalPageId, body: LocalizedText) -> LegalPage:
     page = db.session.merge(LegalPage(id=page_id, body=body))
     db.session.commit()
     return page
+
+
+def list_missing_page_ids() -> list[LegalPageId]:
+    stored_ids = set(db.session.scalars(select(LegalPage.id)))
+    return [page_id for page_id in PAGE_TITLES if page_id not in stored_ids]
+
+
+def check_shop_is_open() -> None:
+    """Consumer law requires every page before a contract is formed."""
+    if missing_ids := list_missing_page_ids():
+        message = f"The shop is closed until these legal pages exist: {', '.join(missing_ids)}."
+        raise ApiError(409, ErrorCode.SHOP_CLOSED, message)

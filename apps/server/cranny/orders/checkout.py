@@ -6,6 +6,7 @@ from decimal import Decimal
 from cranny.accounts.models import User
 from cranny.database import db, get_utc_now, lock_key
 from cranny.errors import ApiError, ErrorCode
+from cranny.legal.service import check_shop_is_open
 from cranny.live.events import publish_change
 from cranny.orders.models import Order, OrderLine, StatusChange
 from cranny.orders.numbers import generate_order_number
@@ -37,6 +38,7 @@ def create_order(user: User, request: OrderIn) -> Order:
         check_total(request.expected_total_cents, order.total_cents)
         return order
 
+    check_shop_is_open()
     variants = take_stock(quantities)
     check_destination(list(variants.values()), address.country)
     vat_percent = SHIPPING_COUNTRIES[address.country].vat_percent

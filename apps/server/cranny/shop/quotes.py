@@ -1,5 +1,6 @@
 """Prices a cart without reserving anything."""
 
+from cranny.legal.service import check_shop_is_open
 from cranny.localization import Locale
 from cranny.shop.biocides import get_biocide_notice
 from cranny.shop.models import Variant
@@ -11,6 +12,7 @@ from cranny.shop.stock import fetch_variants
 
 
 def quote_cart(cart_lines: list[CartLineIn], locale: Locale) -> QuoteOut:
+    check_shop_is_open()
     variants = fetch_variants([line.variant_id for line in cart_lines])
     lines = [quote_line(line, variants.get(line.variant_id), locale) for line in cart_lines]
     totals = calculate_totals(line.line_total_cents for line in lines)

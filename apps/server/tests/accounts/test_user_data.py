@@ -11,7 +11,7 @@ from tests.api_client import encode_image
 from tests.concurrency import run_concurrently
 from tests.user_records import ADDRESS, ORDER_EMAIL, create_records, read_row_ids
 
-SHOP_TABLES = {"products", "variants", "price_changes"}
+SHOP_TABLES = {"products", "variants", "price_changes", "legal_pages"}
 
 
 @pytest.fixture

@@ -19,12 +19,14 @@ from cranny.commands import load_content
 from cranny.production import create_app
 from cranny.shop.drafts import ProductDraft, VariantDraft
 from cranny.shop.editing import adjust_stock, save_product, save_variant
+from dev.sample_legal_pages import load_sample_legal_pages
 
 text = dict(en="Trap", de="Falle")
 size = dict(size_label=text, content_amount=1, content_unit="piece", base_price_unit="piece")
 with create_app().app_context():
     upgrade()
     load_content()
+    load_sample_legal_pages()
     save_product(ProductDraft(id="trap", name=text, description=text, method="trap"))
     for variant_id in {VARIANT_IDS}:
         save_variant(VariantDraft(id=variant_id, product_id="trap", price_cents=500, **size))

@@ -3,8 +3,8 @@ from uuid import UUID
 import pytest
 import time_machine
 
-from cranny.legal.service import save_legal_page
-from cranny.localization import LocalizedText
+from cranny.database import db
+from cranny.orders.models import Order
 from cranny.orders.withdrawals import settle_withdrawal
 from tests.api_client import create_id, get_error_code
 from tests.orders.checkout import (
@@ -113,10 +113,11 @@ def test_cancelling_does_not_restock_settled_items_again(app, guest):
 def test_period_is_a_year_longer_without_instructions(
     app, guest, has_instructions, day_count, expected
 ):
-    if has_instructions:
-        with app.app_context():
-            save_legal_page("withdrawal", LocalizedText(en="Instructions", de="Belehrung"))
     order_id = place_delivered_order(guest)
+    if not has_instructions:
+        with app.app_context():
+            db.session.get_one(Order, UUID(order_id)).has_withdrawal_instructions = False
+            db.session.commit()
 
     with advance_time(days=day_count):
         assert get_order(guest, order_id)["canWithdraw"] == expected

@@ -4,6 +4,7 @@ from cranny.database import db
 from cranny.shop.drafts import ProductDraft, VariantDraft
 from cranny.shop.editing import adjust_stock, save_product, save_variant
 from cranny.shop.models import Variant
+from dev.sample_legal_pages import load_sample_legal_pages
 
 
 def build_product_draft(product_id="trap", **fields):
@@ -28,8 +29,9 @@ def build_variant_draft(variant_id="trap", **fields):
 
 
 def add_product(app, product_id="trap", price_cents=1000, stock=10, **fields):
-    """Adds a product whose one variant has the product's id."""
+    """Adds a product whose one variant has the product's id, and opens the shop."""
     with app.app_context():
+        load_sample_legal_pages()
         save_product(build_product_draft(product_id, **fields))
         save_variant(build_variant_draft(product_id, price_cents=price_cents))
         adjust_stock(product_id, stock)

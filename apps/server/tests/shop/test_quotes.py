@@ -35,7 +35,9 @@ def test_quote_reports_problem_lines_and_totals_only_what_is_available(app, gues
     assert not quote["isOrderable"]
 
 
-def test_empty_cart_costs_nothing(guest):
+def test_empty_cart_costs_nothing(app, guest):
+    add_product(app)
+
     quote = request_quote(guest, []).json
 
     assert (quote["totalCents"], quote["isOrderable"]) == (0, False)

@@ -18,6 +18,7 @@ export const errors: typeof english = {
     no_speech: 'Es war keine Sprache zu hören. Halten Sie das Handy näher und sprechen Sie erneut.',
     unsupported_language:
       'Diktieren geht in Ihrer Sprache nicht. Nutzen Sie das Mikrofon Ihrer Tastatur.',
+    shop_closed: 'Der Shop nimmt noch keine Bestellungen an. Ihr Warenkorb bleibt erhalten.',
     price_changed: 'Ein Preis hat sich geändert. Bitte prüfen Sie die neue Summe.',
     insufficient_stock:
       'Von einem Artikel ist nicht mehr genug da. Bitte prüfen Sie den Warenkorb.',

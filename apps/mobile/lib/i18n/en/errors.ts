@@ -19,6 +19,7 @@ export const errors = {
     no_speech: 'No speech was heard. Hold the phone closer and try again.',
     unsupported_language:
       'Dictation isn’t available in your language. Use your keyboard’s microphone.',
+    shop_closed: 'The shop isn’t taking orders yet. Your cart is saved.',
     price_changed: 'A price has changed. Please check the new total.',
     insufficient_stock: 'There isn’t enough of an item left. Please review your cart.',
     product_unavailable: 'An item is no longer sold. Please review your cart.',

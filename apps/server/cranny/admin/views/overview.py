@@ -5,8 +5,7 @@ from sqlalchemy import ColumnElement, func, select
 from cranny.admin.views.base import EditorsOnly
 from cranny.conversations.models import Message
 from cranny.database import db
-from cranny.legal.models import LegalPage
-from cranny.legal.service import PAGE_TITLES
+from cranny.legal.service import list_missing_page_ids
 from cranny.orders.models import Order, Refund, Withdrawal
 from cranny.shop.models import Variant
 
@@ -27,11 +26,7 @@ class OverviewView(EditorsOnly, AdminIndexView):
                 count_rows(Variant.stock == 0, Variant.is_published.is_(True)),
                 "variants",
             ),
-            (
-                "Missing legal pages",
-                len(PAGE_TITLES) - count_rows(LegalPage.id.in_(PAGE_TITLES)),
-                "legal_pages",
-            ),
+            ("Missing legal pages", len(list_missing_page_ids()), "legal_pages"),
             ("Unanswered questions", count_rows(Message.is_unanswered.expression), "questions"),
         ]
         return self.render(

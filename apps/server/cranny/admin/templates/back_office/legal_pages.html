@@ -11,7 +11,7 @@
             {% if page_id in pages %}
               {{ pages[page_id].updated_at | local_time }}
             {% else %}
-              <span class="text-danger">Missing. The law requires it before you sell.</span>
+              <span class="text-danger">Missing. The shop takes no orders until every page exists.</span>
             {% endif %}
           </td>
         </tr>
