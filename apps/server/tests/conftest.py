@@ -119,13 +119,13 @@ def client(app):
 
 @pytest.fixture
 def create_guest(app):
-    def create(locale="en", country="DE"):
+    def create_client(locale="en", country="DE"):
         response = app.test_client().post(
             "/auth/guest", json={"locale": locale, "country": country}
         )
         return ApiClient(app, response.json["token"], response.json["user"]["id"])
 
-    return create
+    return create_client
 
 
 @pytest.fixture

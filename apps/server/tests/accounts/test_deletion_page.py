@@ -7,7 +7,7 @@ def request_code(client, email=EMAIL):
     return client.post("/delete-account", data={"email": email})
 
 
-def confirm(client, code, email=EMAIL):
+def confirm_deletion(client, code, email=EMAIL):
     return client.post("/delete-account/confirm", data={"email": email, "code": code})
 
 
@@ -15,7 +15,7 @@ def test_mailed_code_deletes_the_account(client, sign_in, sent_mail):
     account = sign_in(EMAIL)
     request_code(client, " User@example.com")
 
-    page = confirm(client, find_code(sent_mail[-1].body))
+    page = confirm_deletion(client, find_code(sent_mail[-1].body))
 
     assert "Your account is deleted" in page.text
     assert account.get("/account").status_code == 401
@@ -25,7 +25,7 @@ def test_sign_in_code_does_not_delete_the_account(client, sign_in, sent_mail):
     account = sign_in(EMAIL)
     client.post("/auth/code", json={"email": EMAIL})
 
-    page = confirm(client, find_code(sent_mail[-1].body))
+    page = confirm_deletion(client, find_code(sent_mail[-1].body))
 
     assert "That code isn’t right" in page.text
     assert account.get("/account").status_code == 200

@@ -2,6 +2,8 @@ import pytest
 from webtest import Upload
 
 from cranny.commands import load_content
+from cranny.database import db
+from cranny.pests.models import Pest
 from tests.admin.browser import open_form, submit_form
 from tests.api_client import encode_image
 from tests.pests.test_pest_list import find_pest
@@ -18,6 +20,16 @@ def test_saving_an_unchanged_sheet_changes_nothing(editor, guest):
     submit_form(editor, SILVERFISH_PATH)
 
     assert find_pest(guest, "silverfish") == original
+
+
+def test_saving_a_sheet_keeps_the_profile_fields_that_the_form_lacks(app, editor):
+    with app.app_context():
+        original = db.session.get_one(Pest, "silverfish").profile
+
+    submit_form(editor, SILVERFISH_PATH)
+
+    with app.app_context():
+        assert db.session.get_one(Pest, "silverfish").profile == original
 
 
 def test_edited_sheet_reaches_the_advisor_without_a_restart(editor, guest):

@@ -15,7 +15,7 @@ from cranny.pests.models import Pest
 def save_guide(app):
     """Saves the guide `test-guide` as an editor would, and deletes it after the test."""
 
-    def save(body, **changes):
+    def save_body(body, **changes):
         with app.app_context():
             fields = {
                 "id": "test-guide",
@@ -28,7 +28,7 @@ def save_guide(app):
             }
             return save_article(ArticleDraft(**fields | changes))
 
-    yield save
+    yield save_body
     with app.app_context():
         db.session.execute(delete(Article).where(Article.id == "test-guide"))
         db.session.commit()
@@ -36,8 +36,8 @@ def save_guide(app):
 
 @pytest.fixture
 def fetch_guide(guest):
-    def fetch(article_id="test-guide"):
+    def fetch_article(article_id="test-guide"):
         items = guest.get("/articles").json["items"]
         return next((item for item in items if item["id"] == article_id), None)
 
-    return fetch
+    return fetch_article

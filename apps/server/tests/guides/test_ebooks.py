@@ -12,11 +12,11 @@ def extract_page_texts(response):
 def publish_ebook(save_guide, fetch_guide):
     """Saves an e-book and returns its `pdfUrl`."""
 
-    def publish(body):
+    def publish_body(body):
         save_guide(body, kind="ebook")
         return fetch_guide()["pdfUrl"]
 
-    return publish
+    return publish_body
 
 
 def test_pdf_is_public_and_immutable(client, publish_ebook):

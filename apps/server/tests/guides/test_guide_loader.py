@@ -22,12 +22,12 @@ def guide_directory(tmp_path):
 def load_guide(tmp_path, guide_directory):
     """Loads the copy without a commit, so leaving the app context rolls it back."""
 
-    def load():
+    def load_directory():
         load_guides(tmp_path)
         db.session.flush()
         return db.session.get_one(Article, "test-guide")
 
-    return load
+    return load_directory
 
 
 def replace_text(path, old_text, new_text):

@@ -22,13 +22,13 @@ CREDENTIALS = {"username": "cranny", "password": "smtp-password"}
 
 @pytest.fixture
 def connect_sender(replace_services):
-    def connect(server, security="none", **fields):
+    def connect_sender(server, security="none", **fields):
         settings = SmtpSettings(
             host=HOST, port=server.port, security=security, sender="cranny@example.com", **fields
         )
         replace_services(mail_sender=SmtpMailSender(settings))
 
-    return connect
+    return connect_sender
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ def load_changed_sheet(app, tmp_path):
     shutil.copytree(CONTENT_DIRECTORY, tmp_path, dirs_exist_ok=True, ignore=lambda *_: ["pests"])
     sheet_text = (CONTENT_DIRECTORY / "pests/silverfish.yaml").read_text(encoding="utf-8")
 
-    def load(old_text, new_text):
+    def load_sheet(old_text, new_text):
         (tmp_path / "pests").mkdir()
         changed_text = sheet_text.replace(old_text, new_text)
         (tmp_path / "pests/silverfish.yaml").write_text(changed_text, encoding="utf-8")
@@ -22,7 +22,7 @@ def load_changed_sheet(app, tmp_path):
         return db.session.get_one(Pest, "silverfish").sheet
 
     with app.app_context():
-        yield load
+        yield load_sheet
 
 
 def test_changed_file_updates_the_pest(load_changed_sheet):

@@ -15,12 +15,12 @@ def run_import(app, tmp_path):
     """Runs the command on a directory with one photo, and removes all photos after the test."""
     Image.new("RGB", (40, 30), "silver").save(tmp_path / "lepisma_saccharinum.jpg")
 
-    def run(credits_text, *options, encoding="utf-8"):
+    def run_command(credits_text, *options, encoding="utf-8"):
         (tmp_path / "credits.csv").write_bytes(credits_text.encode(encoding))
         arguments = ["content", "import-photos", str(tmp_path), *options]
         return app.test_cli_runner().invoke(args=arguments)
 
-    yield run
+    yield run_command
     with app.app_context():
         for pest in db.session.scalars(select(Pest)):
             pest.photos = []
@@ -29,11 +29,11 @@ def run_import(app, tmp_path):
 
 @pytest.fixture
 def fetch_credits(guest):
-    def fetch(pest_id="silverfish"):
+    def fetch_photo_credits(pest_id="silverfish"):
         pest = next(item for item in guest.get("/pests").json["items"] if item["id"] == pest_id)
         return [(photo["author"], photo["licence"]) for photo in pest["photos"]]
 
-    return fetch
+    return fetch_photo_credits
 
 
 @pytest.mark.parametrize(

@@ -20,14 +20,16 @@ def create_product(pest_id, method, substance=None):
     )
 
 
-def select(pest_id, products, alternative_id=None, is_uncertain=False, **household):
+def select_for_pest(pest_id, products, alternative_id=None, is_uncertain=False, **household):
     alternatives = (read_sheet(alternative_id),) if alternative_id else ()
     diagnosis = Diagnosis(read_sheet(pest_id), alternatives, is_uncertain)
     return select_products(diagnosis, products, Household(**household))
 
 
 def select_methods(pest_id, methods, **options):
-    selection = select(pest_id, [create_product(pest_id, method) for method in methods], **options)
+    selection = select_for_pest(
+        pest_id, [create_product(pest_id, method) for method in methods], **options
+    )
     return [product.method for product in selection.products]
 
 
@@ -72,13 +74,13 @@ def test_long_list_keeps_every_method():
 def test_larva_gets_the_adults_products():
     product = create_product("indian-meal-moth", "monitoring")
 
-    assert select("food-moth-larva", [product]).products == [product]
+    assert select_for_pest("food-moth-larva", [product]).products == [product]
 
 
 def test_uncertain_result_gets_no_biocide():
     product = create_product("silverfish", "repellent", "lavender oil")
 
-    assert select("silverfish", [product], is_uncertain=True).products == []
+    assert select_for_pest("silverfish", [product], is_uncertain=True).products == []
 
 
 @pytest.mark.parametrize(
@@ -93,7 +95,7 @@ def test_uncertain_result_gets_no_biocide():
 def test_household_excludes_a_dangerous_substance(flag, substance):
     product = create_product("silverfish", "insecticide", substance)
 
-    selection = select("silverfish", [product], **{flag: True})
+    selection = select_for_pest("silverfish", [product], **{flag: True})
 
     assert (selection.products, selection.exclusions[0][0]) == ([], product)
 
@@ -101,7 +103,7 @@ def test_household_excludes_a_dangerous_substance(flag, substance):
 def test_at_most_five_excluded_products_are_named():
     products = [create_product("silverfish", "insecticide", "permethrin") for _ in range(6)]
 
-    assert len(select("silverfish", products, has_cats=True).exclusions) == 5
+    assert len(select_for_pest("silverfish", products, has_cats=True).exclusions) == 5
 
 
 def test_stinging_insect_always_carries_the_emergency_advice():

@@ -33,11 +33,11 @@ def build_services(tmp_path, monkeypatch):
     """Building the services opens no connection."""
     monkeypatch.chdir(tmp_path)
 
-    def build(**changes):
+    def build_with_changes(**changes):
         with patch.dict(os.environ, {**REQUIRED_SETTINGS, **changes}, clear=True):
             return create_services(read_settings(ProductionSettings), load_models=False)
 
-    return build
+    return build_with_changes
 
 
 def test_required_settings_are_sufficient(build_services):

@@ -11,7 +11,12 @@ from wtforms.validators import InputRequired
 from cranny.accounts.models import User
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
 from cranny.admin.formatting import format_link, format_time
-from cranny.admin.views.base import FORM_METHODS, RecordListView, create_formatter
+from cranny.admin.views.base import (
+    FORM_METHODS,
+    RecordListView,
+    create_formatter,
+    create_link_formatter,
+)
 from cranny.appointments import service
 from cranny.appointments.models import Appointment
 from cranny.appointments.schemas import AppointmentDraft
@@ -64,7 +69,7 @@ def describe_time_zone() -> str:
 def format_closing_link(appointment: Appointment, status: str) -> str:
     if appointment.status in CLOSING_ACTIONS:
         return ""
-    url = url_for(".close", appointment_id=appointment.id, status=status)
+    url = url_for(".close_record", record_id=appointment.id, status=status)
     return format_link(url, CLOSING_ACTIONS[status])
 
 
@@ -75,18 +80,14 @@ class AppointmentView(RecordListView):
     column_searchable_list = ["topic"]
     column_default_sort = ("starts_at", True)
     column_formatters = {
-        "starts_at": create_formatter(
-            lambda row: format_link(
-                url_for(".edit", appointment_id=row.id), format_time(row.starts_at)
-            )
-        ),
+        "starts_at": create_link_formatter(".edit_record", lambda row: format_time(row.starts_at)),
         "user.email": create_formatter(lambda row: row.user.email or "Guest"),
         "done": create_formatter(lambda row: format_closing_link(row, "done")),
         "cancelled": create_formatter(lambda row: format_closing_link(row, "cancelled")),
     }
 
     @expose("/add", FORM_METHODS)
-    def add(self) -> ResponseReturnValue:
+    def add_record(self) -> ResponseReturnValue:
         return serve_form(
             self,
             NewAppointmentForm,
@@ -95,16 +96,16 @@ class AppointmentView(RecordListView):
             note=describe_time_zone(),
         )
 
-    @expose("/<uuid:appointment_id>/edit", FORM_METHODS)
-    def edit(self, appointment_id: UUID) -> ResponseReturnValue:
-        appointment = db.get_or_404(Appointment, appointment_id)
+    @expose("/<uuid:record_id>/edit", FORM_METHODS)
+    def edit_record(self, record_id: UUID) -> ResponseReturnValue:
+        appointment = db.get_or_404(Appointment, record_id)
         local_time = appointment.starts_at.astimezone(get_settings().back_office_time_zone)
         return serve_form(
             self,
             AppointmentForm,
-            lambda values: service.change_appointment(appointment_id, build_draft(values)),
+            lambda values: service.change_appointment(record_id, build_draft(values)),
             action="Save appointment",
-            record=str(appointment_id),
+            record=str(record_id),
             stored_values={
                 "starts_at": local_time.replace(tzinfo=None),
                 "topic": appointment.topic,
@@ -112,16 +113,16 @@ class AppointmentView(RecordListView):
             note=describe_time_zone(),
         )
 
-    @expose("/<uuid:appointment_id>/<any(cancelled, done):status>", FORM_METHODS)
-    def close(
-        self, appointment_id: UUID, status: Literal["cancelled", "done"]
+    @expose("/<uuid:record_id>/<any(cancelled, done):status>", FORM_METHODS)
+    def close_record(
+        self, record_id: UUID, status: Literal["cancelled", "done"]
     ) -> ResponseReturnValue:
-        appointment = db.get_or_404(Appointment, appointment_id)
+        appointment = db.get_or_404(Appointment, record_id)
         return serve_form(
             self,
             BackOfficeForm,
-            lambda values: service.close_appointment(appointment_id, status),
+            lambda values: service.close_appointment(record_id, status),
             action=CLOSING_ACTIONS[status],
-            record=str(appointment_id),
+            record=str(record_id),
             note=f"{format_time(appointment.starts_at)}: {appointment.topic}",
         )

@@ -10,9 +10,7 @@ from flask_admin.contrib.sqla import ModelView, typefmt
 from wtforms import Form
 
 from cranny.admin.editors import find_signed_in_editor
-from cranny.admin.formatting import format_time
-from cranny.database import Base, db
-from cranny.errors import ApiError, ErrorCode
+from cranny.admin.formatting import format_link, format_time
 from cranny.localization import LocalizedText
 
 FORM_METHODS = ("GET", "POST")
@@ -43,7 +41,7 @@ class RecordListView(EditorsOnly, ModelView):
     }
 
     add_label: ClassVar[str | None] = None
-    """The label of a button that opens the view's `add` page."""
+    """The label of a button that opens the view's `add_record` page."""
 
 
 def create_formatter(format_row: Callable[[Any], object]) -> Callable[..., Any]:
@@ -51,6 +49,8 @@ def create_formatter(format_row: Callable[[Any], object]) -> Callable[..., Any]:
     return lambda view, context, row, name: format_row(row)
 
 
-def check_id_is_free(model: type[Base], record_id: str) -> None:
-    if db.session.get(model, record_id):
-        raise ApiError(409, ErrorCode.CONFLICT, f"The id {record_id} is already in use.")
+def create_link_formatter(endpoint: str, get_text: Callable[[Any], str]) -> Callable[..., Any]:
+    """Shows a link to the row's page at `endpoint`, whose route takes `record_id`."""
+    return create_formatter(
+        lambda row: format_link(url_for(endpoint, record_id=row.id), get_text(row))
+    )

@@ -1,6 +1,3 @@
-from flask import url_for
-from flask.typing import ResponseReturnValue
-from flask_admin import expose
 from flask_wtf.file import FileField, FileRequired
 from wtforms import BooleanField, DateField, FormField, SelectChoice, SelectField
 
@@ -12,11 +9,12 @@ from cranny.admin.fields import (
     create_title_field,
     list_pest_choices,
 )
-from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
-from cranny.admin.formatting import format_asset_thumbnail, format_link
-from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
+from cranny.admin.form_page import BackOfficeForm, FormValues
+from cranny.admin.formatting import format_asset_thumbnail
+from cranny.admin.views.base import create_formatter, create_link_formatter
+from cranny.admin.views.editable import EditableListView
 from cranny.assets.service import store_asset
-from cranny.database import db, get_utc_now
+from cranny.database import get_utc_now
 from cranny.guides.draft import ArticleDraft
 from cranny.guides.models import Article
 from cranny.guides.service import save_article
@@ -49,18 +47,10 @@ class NewGuideForm(GuideForm):
     cover = FileField("Cover", [FileRequired()], description=COVER_HINT)
 
 
-def save_guide(values: FormValues) -> None:
-    if cover := values.pop("cover"):
-        values["cover_asset_id"] = store_asset(normalize_photo(cover.read()), "image/jpeg")
-    save_article(ArticleDraft.model_validate(values))
-
-
-def create_guide(values: FormValues) -> None:
-    check_id_is_free(Article, values["id"])
-    save_guide(values)
-
-
-class GuideView(RecordListView):
+class GuideView(EditableListView):
+    record_name = "guide"
+    add_form_class = NewGuideForm
+    edit_form_class = GuideForm
     add_label = "Add a guide"
     column_list = ["cover", "title", "kind", "is_featured", "is_published", "published_at"]
     column_labels = {"is_featured": "Featured", "is_published": "Published", "published_at": "Date"}
@@ -69,24 +59,13 @@ class GuideView(RecordListView):
     column_default_sort = ("published_at", True)
     column_formatters = {
         "cover": create_formatter(lambda guide: format_asset_thumbnail(guide.cover_asset_id)),
-        "title": create_formatter(
-            lambda guide: format_link(url_for(".edit", guide_id=guide.id), guide.title.en)
-        ),
+        "title": create_link_formatter(".edit_record", lambda guide: guide.title.en),
     }
 
-    @expose("/add", FORM_METHODS)
-    def add(self) -> ResponseReturnValue:
-        return serve_form(self, NewGuideForm, create_guide, action="Add guide")
+    def read_values(self, record: Article) -> FormValues:
+        return ArticleDraft.model_validate(record, from_attributes=True).model_dump()
 
-    @expose("/<slug:guide_id>/edit", FORM_METHODS)
-    def edit(self, guide_id: str) -> ResponseReturnValue:
-        guide = db.get_or_404(Article, guide_id)
-        stored = ArticleDraft.model_validate(guide, from_attributes=True).model_dump()
-        return serve_form(
-            self,
-            GuideForm,
-            lambda values: save_guide(stored | values),
-            action="Save guide",
-            record=guide_id,
-            stored_values=stored,
-        )
+    def save_values(self, values: FormValues) -> None:
+        if cover := values.pop("cover"):
+            values["cover_asset_id"] = store_asset(normalize_photo(cover.read()), "image/jpeg")
+        save_article(ArticleDraft.model_validate(values))

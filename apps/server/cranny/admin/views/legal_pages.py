@@ -23,7 +23,7 @@ class LegalPageView(EditorsOnly, BaseView):
         return self.render("back_office/legal_pages.html", titles=PAGE_TITLES, pages=pages)
 
     @expose("/<slug:page_id>/edit", FORM_METHODS)
-    def edit(self, page_id: LegalPageId) -> ResponseReturnValue:
+    def edit_page(self, page_id: LegalPageId) -> ResponseReturnValue:
         if page_id not in PAGE_TITLES:
             abort(404)
         page = db.session.get(LegalPage, page_id)

@@ -12,10 +12,9 @@ from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
 from cranny.admin.formatting import format_euros, format_label, format_link
 from cranny.admin.views.base import FORM_METHODS, RecordListView, create_formatter
 from cranny.database import db
-from cranny.orders import fulfilment
+from cranny.orders import fulfilment, withdrawals
 from cranny.orders.models import Order, Withdrawal
 from cranny.orders.status import NEXT_STATUSES, PAID_STATUSES
-from cranny.orders.withdrawals import settle_withdrawal
 
 
 class ShipmentForm(BackOfficeForm):
@@ -33,7 +32,7 @@ class SettlementForm(BackOfficeForm):
 
 def format_order_link(order_id: UUID) -> str:
     number = db.session.get_one(Order, order_id).number
-    return format_link(url_for("office_orders.show", order_id=order_id), number)
+    return format_link(url_for("office_orders.show_order", order_id=order_id), number)
 
 
 class OrderListView(RecordListView):
@@ -65,7 +64,7 @@ class ShippingQueueView(OrderListView):
 
 class OrderView(OrderListView):
     @expose("/<uuid:order_id>")
-    def show(self, order_id: UUID) -> str:
+    def show_order(self, order_id: UUID) -> str:
         order = db.get_or_404(Order, order_id)
         return self.render(
             "back_office/order.html",
@@ -75,47 +74,47 @@ class OrderView(OrderListView):
         )
 
     @expose("/<uuid:order_id>/ship", FORM_METHODS)
-    def ship(self, order_id: UUID) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
+    def ship_order(self, order_id: UUID) -> ResponseReturnValue:
+        def apply_action(values: FormValues) -> None:
             fulfilment.ship_order(order_id, values["tracking_no"])
 
         note = "The customer gets an e-mail with the tracking number."
-        return self.serve_action(order_id, "Ship order", ShipmentForm, save, note)
+        return self.serve_action(order_id, "Ship order", ShipmentForm, apply_action, note)
 
     @expose("/<uuid:order_id>/deliver", FORM_METHODS)
-    def deliver(self, order_id: UUID) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
+    def deliver_order(self, order_id: UUID) -> ResponseReturnValue:
+        def apply_action(values: FormValues) -> None:
             fulfilment.deliver_order(order_id)
 
         note = "The withdrawal period starts now."
-        return self.serve_action(order_id, "Mark as delivered", BackOfficeForm, save, note)
+        return self.serve_action(order_id, "Mark as delivered", BackOfficeForm, apply_action, note)
 
     @expose("/<uuid:order_id>/cancel", FORM_METHODS)
-    def cancel(self, order_id: UUID) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
+    def cancel_order(self, order_id: UUID) -> ResponseReturnValue:
+        def apply_action(values: FormValues) -> None:
             fulfilment.cancel_order(order_id)
 
         note = "The items go back in stock, and any payment is refunded. This cannot be undone."
-        return self.serve_action(order_id, "Cancel order", BackOfficeForm, save, note)
+        return self.serve_action(order_id, "Cancel order", BackOfficeForm, apply_action, note)
 
     @expose("/<uuid:order_id>/refund", FORM_METHODS)
-    def refund(self, order_id: UUID) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
+    def refund_order(self, order_id: UUID) -> ResponseReturnValue:
+        def apply_action(values: FormValues) -> None:
             amount_cents = values["amount_cents"] or 0
             fulfilment.refund_order(order_id, amount_cents, UUID(values["refund_id"]))
 
         refundable = format_euros(db.get_or_404(Order, order_id).refundable_cents)
         note = f"Up to {refundable} can be refunded. Status and stock stay as they are."
-        return self.serve_action(order_id, "Refund", RefundForm, save, note)
+        return self.serve_action(order_id, "Refund", RefundForm, apply_action, note)
 
     @expose("/withdrawals/<uuid:withdrawal_id>/settle", FORM_METHODS)
-    def settle(self, withdrawal_id: UUID) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
-            settle_withdrawal(withdrawal_id, restock=values["restock"])
+    def settle_withdrawal(self, withdrawal_id: UUID) -> ResponseReturnValue:
+        def apply_action(values: FormValues) -> None:
+            withdrawals.settle_withdrawal(withdrawal_id, restock=values["restock"])
 
         order_id = db.get_or_404(Withdrawal, withdrawal_id).order_id
         note = "This refunds the withdrawn items, and with the last of them the shipping."
-        return self.serve_action(order_id, "Settle withdrawal", SettlementForm, save, note)
+        return self.serve_action(order_id, "Settle withdrawal", SettlementForm, apply_action, note)
 
     def serve_action(
         self,
@@ -131,7 +130,7 @@ class OrderView(OrderListView):
             save,
             action=action,
             record=db.get_or_404(Order, order_id).number,
-            next_url=url_for(".show", order_id=order_id),
+            next_url=url_for(".show_order", order_id=order_id),
             note=note,
         )
 

@@ -1,6 +1,4 @@
 from flask import url_for
-from flask.typing import ResponseReturnValue
-from flask_admin import expose
 from flask_wtf.file import MultipleFileField
 from wtforms import BooleanField, IntegerField, SelectField, StringField
 
@@ -15,11 +13,11 @@ from cranny.admin.fields import (
     list_pest_choices,
     omit_blank,
 )
-from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
+from cranny.admin.form_page import BackOfficeForm, FormValues
 from cranny.admin.formatting import format_asset_thumbnail, format_label, format_link
-from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
+from cranny.admin.views.base import create_formatter, create_link_formatter
+from cranny.admin.views.editable import EditableListView
 from cranny.assets.service import store_asset
-from cranny.database import db
 from cranny.media.images import normalize_drawing
 from cranny.shop.drafts import ProductDraft
 from cranny.shop.editing import save_product
@@ -57,20 +55,10 @@ class NewProductForm(ProductForm):
     id = create_id_field()
 
 
-def save_product_values(values: FormValues) -> None:
-    if pictures := values.pop("pictures"):
-        values["image_asset_ids"] = [
-            store_asset(normalize_drawing(picture.read()), "image/png") for picture in pictures
-        ]
-    save_product(ProductDraft.model_validate(omit_blank(values, *OPTIONAL_FIELDS)))
-
-
-def create_product(values: FormValues) -> None:
-    check_id_is_free(Product, values["id"])
-    save_product_values(values)
-
-
-class ProductView(RecordListView):
+class ProductView(EditableListView):
+    record_name = "product"
+    add_form_class = NewProductForm
+    edit_form_class = ProductForm
     add_label = "Add a product"
     column_list = ["image_asset_ids", "name", "method", "sizes", "new_size", "is_orderable"]
     column_labels = {
@@ -87,35 +75,22 @@ class ProductView(RecordListView):
         "image_asset_ids": create_formatter(
             lambda product: next(map(format_asset_thumbnail, product.image_asset_ids), "")
         ),
-        "name": create_formatter(
-            lambda product: format_link(url_for(".edit", product_id=product.id), product.name.en)
-        ),
+        "name": create_link_formatter(".edit_record", lambda product: product.name.en),
         "method": create_formatter(lambda product: format_label(product.method)),
         "sizes": create_formatter(
             lambda product: format_link(
                 url_for("office_variants.index_view", search=product.id), "Prices and stock"
             )
         ),
-        "new_size": create_formatter(
-            lambda product: format_link(
-                url_for("office_variants.add", product_id=product.id), "Add a variant"
-            )
-        ),
+        "new_size": create_link_formatter("office_variants.add_record", lambda _: "Add a variant"),
     }
 
-    @expose("/add", FORM_METHODS)
-    def add(self) -> ResponseReturnValue:
-        return serve_form(self, NewProductForm, create_product, action="Add product")
+    def read_values(self, record: Product) -> FormValues:
+        return ProductDraft.model_validate(record, from_attributes=True).model_dump()
 
-    @expose("/<slug:product_id>/edit", FORM_METHODS)
-    def edit(self, product_id: str) -> ResponseReturnValue:
-        product = db.get_or_404(Product, product_id)
-        stored = ProductDraft.model_validate(product, from_attributes=True).model_dump()
-        return serve_form(
-            self,
-            ProductForm,
-            lambda values: save_product_values(stored | values),
-            action="Save product",
-            record=product_id,
-            stored_values=stored,
-        )
+    def save_values(self, values: FormValues) -> None:
+        if pictures := values.pop("pictures"):
+            values["image_asset_ids"] = [
+                store_asset(normalize_drawing(picture.read()), "image/png") for picture in pictures
+            ]
+        save_product(ProductDraft.model_validate(omit_blank(values, *OPTIONAL_FIELDS)))

@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from flask import url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from wtforms import EmailField
@@ -10,9 +9,8 @@ from wtforms import EmailField
 from cranny.accounts.schemas import CodeRequestIn
 from cranny.admin import editors
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
-from cranny.admin.formatting import format_link
 from cranny.admin.models import Editor
-from cranny.admin.views.base import FORM_METHODS, RecordListView, create_formatter
+from cranny.admin.views.base import FORM_METHODS, RecordListView, create_link_formatter
 from cranny.database import db
 
 
@@ -29,25 +27,21 @@ class EditorView(RecordListView):
     column_list = ["email", "created_at", "remove"]
     column_labels = {"email": "E-mail", "created_at": "Added", "remove": ""}
     column_default_sort = "email"
-    column_formatters = {
-        "remove": create_formatter(
-            lambda editor: format_link(url_for(".remove", editor_id=editor.id), "Remove")
-        )
-    }
+    column_formatters = {"remove": create_link_formatter(".remove_record", lambda _: "Remove")}
 
     @expose("/add", FORM_METHODS)
-    def add(self) -> ResponseReturnValue:
+    def add_record(self) -> ResponseReturnValue:
         note = "An editor can change everything here, other editors included."
         return serve_form(self, EditorForm, add_editor, action="Add editor", note=note)
 
-    @expose("/<uuid:editor_id>/remove", FORM_METHODS)
-    def remove(self, editor_id: UUID) -> ResponseReturnValue:
+    @expose("/<uuid:record_id>/remove", FORM_METHODS)
+    def remove_record(self, record_id: UUID) -> ResponseReturnValue:
         return serve_form(
             self,
             BackOfficeForm,
-            lambda values: editors.remove_editor(editor_id),
+            lambda values: editors.remove_editor(record_id),
             action="Remove editor",
-            record=db.get_or_404(Editor, editor_id).email,
+            record=db.get_or_404(Editor, record_id).email,
             note="They are signed out at once.",
         )
 

@@ -1,4 +1,3 @@
-from flask import url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from wtforms import BooleanField, DecimalField, IntegerField, SelectField
@@ -6,8 +5,9 @@ from wtforms.validators import InputRequired
 
 from cranny.admin.fields import EuroField, create_id_field, create_title_field, list_literal_choices
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
-from cranny.admin.formatting import format_euros, format_link
-from cranny.admin.views.base import FORM_METHODS, RecordListView, check_id_is_free, create_formatter
+from cranny.admin.formatting import format_euros
+from cranny.admin.views.base import FORM_METHODS, create_formatter, create_link_formatter
+from cranny.admin.views.editable import EditableListView
 from cranny.database import db
 from cranny.shop.drafts import VariantDraft
 from cranny.shop.editing import adjust_stock, save_variant
@@ -38,7 +38,10 @@ class StockForm(BackOfficeForm):
     )
 
 
-class VariantView(RecordListView):
+class VariantView(EditableListView):
+    record_name = "variant"
+    add_form_class = NewVariantForm
+    edit_form_class = VariantForm
     column_list = [
         "product.name",
         "size_label",
@@ -59,48 +62,38 @@ class VariantView(RecordListView):
     column_sortable_list = ["price_cents", "stock"]
     column_default_sort = [("stock", False), ("id", False)]
     column_formatters = {
-        "size_label": create_formatter(
-            lambda row: format_link(url_for(".edit", variant_id=row.id), row.size_label.en)
-        ),
+        "size_label": create_link_formatter(".edit_record", lambda row: row.size_label.en),
         "price_cents": create_formatter(lambda row: format_euros(row.price_cents)),
         "sale_price_cents": create_formatter(lambda row: format_euros(row.sale_price_cents)),
-        "stock": create_formatter(
-            lambda row: format_link(
-                url_for(".change_stock", variant_id=row.id), f"{row.stock} in stock"
-            )
-        ),
+        "stock": create_link_formatter(".change_stock", lambda row: f"{row.stock} in stock"),
     }
 
-    @expose("/add/<slug:product_id>", FORM_METHODS)
-    def add(self, product_id: str) -> ResponseReturnValue:
-        def save(values: FormValues) -> None:
-            check_id_is_free(Variant, values["id"])
-            save_variant(VariantDraft(product_id=product_id, **values))
+    def read_values(self, record: Variant) -> FormValues:
+        return VariantDraft.model_validate(record, from_attributes=True).model_dump()
 
-        return serve_form(self, NewVariantForm, save, action="Add variant", record=product_id)
+    def save_values(self, values: FormValues) -> None:
+        save_variant(VariantDraft.model_validate(values))
 
-    @expose("/<slug:variant_id>/edit", FORM_METHODS)
-    def edit(self, variant_id: str) -> ResponseReturnValue:
-        variant = db.get_or_404(Variant, variant_id)
-        stored = VariantDraft.model_validate(variant, from_attributes=True).model_dump()
+    @expose("/add/<slug:record_id>", FORM_METHODS)
+    def add_record(self, record_id: str) -> ResponseReturnValue:
+        """Adds a variant to the product `record_id`."""
         return serve_form(
             self,
-            VariantForm,
-            lambda values: save_variant(VariantDraft.model_validate(stored | values)),
-            action="Save variant",
-            record=variant_id,
-            stored_values=stored,
+            self.add_form_class,
+            lambda values: self.create_record(values | {"product_id": record_id}),
+            action="Add variant",
+            record=record_id,
         )
 
-    @expose("/<slug:variant_id>/stock", FORM_METHODS)
-    def change_stock(self, variant_id: str) -> ResponseReturnValue:
-        variant = db.get_or_404(Variant, variant_id)
+    @expose("/<slug:record_id>/stock", FORM_METHODS)
+    def change_stock(self, record_id: str) -> ResponseReturnValue:
+        variant = db.get_or_404(Variant, record_id)
         return serve_form(
             self,
             StockForm,
-            lambda values: adjust_stock(variant_id, values["difference"]),
+            lambda values: adjust_stock(record_id, values["difference"]),
             action="Change stock",
-            record=variant_id,
+            record=record_id,
             # With the stock in the form's version, a double click cannot add the items twice.
             stored_values={"stock": variant.stock},
             note=f"{variant.stock} in stock, not counting items that orders have reserved.",

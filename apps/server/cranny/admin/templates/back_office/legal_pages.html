@@ -6,7 +6,7 @@
     <tbody>
       {% for page_id, title in titles.items() %}
         <tr>
-          <td><a href="{{ url_for('.edit', page_id=page_id) }}">{{ title.en }}</a></td>
+          <td><a href="{{ url_for('.edit_page', page_id=page_id) }}">{{ title.en }}</a></td>
           <td>
             {% if page_id in pages %}
               {{ pages[page_id].updated_at | local_time }}

@@ -9,10 +9,10 @@
 {% endblock %}
 
 {% block page_actions %}
-  {% if "shipped" in next_statuses %}{{ render_action(".ship", "Ship", "primary") }}{% endif %}
-  {% if "delivered" in next_statuses %}{{ render_action(".deliver", "Mark as delivered", "primary") }}{% endif %}
-  {% if can_refund %}{{ render_action(".refund", "Refund", "outline-dark") }}{% endif %}
-  {% if "cancelled" in next_statuses %}{{ render_action(".cancel", "Cancel order", "outline-danger") }}{% endif %}
+  {% if "shipped" in next_statuses %}{{ render_action(".ship_order", "Ship", "primary") }}{% endif %}
+  {% if "delivered" in next_statuses %}{{ render_action(".deliver_order", "Mark as delivered", "primary") }}{% endif %}
+  {% if can_refund %}{{ render_action(".refund_order", "Refund", "outline-dark") }}{% endif %}
+  {% if "cancelled" in next_statuses %}{{ render_action(".cancel_order", "Cancel order", "outline-danger") }}{% endif %}
 {% endblock %}
 
 {% block body %}
@@ -25,7 +25,7 @@
       {% if withdrawal.settled_at %}
         Settled {{ withdrawal.settled_at | local_time }}.
       {% else %}
-        <a href="{{ url_for('.settle', withdrawal_id=withdrawal.id) }}">Settle</a>
+        <a href="{{ url_for('.settle_withdrawal', withdrawal_id=withdrawal.id) }}">Settle</a>
       {% endif %}
     </div>
   {% endfor %}

@@ -5,7 +5,7 @@
     <div class="card card-body flex-row align-items-center">
       {{ photo.asset_id | thumbnail }}
       <span class="mx-3 flex-grow-1">{{ photo.author }} · {{ photo.licence }}</span>
-      <a href="{{ url_for('.remove_photo', pest_id=pest.id, asset_id=photo.asset_id) }}">Remove</a>
+      <a href="{{ url_for('.remove_photo', record_id=pest.id, asset_id=photo.asset_id) }}">Remove</a>
     </div>
   {% endfor %}
 {% endblock %}
