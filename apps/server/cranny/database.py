@@ -8,7 +8,7 @@ from typing import Any, Literal
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from pydantic import TypeAdapter
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     URL,
     DateTime,
@@ -18,6 +18,7 @@ from sqlalchemy import (
     Text,
     TypeDecorator,
     func,
+    insert,
     make_url,
     select,
 )
@@ -59,6 +60,11 @@ class PydanticJson(TypeDecorator[Any]):
         return None if value is None else self._adapter.validate_python(value)
 
 
+def serialize_json(value: object) -> str:
+    """Also accepts UUIDs, times and pydantic models, which it writes as PydanticJson does."""
+    return to_json(value, by_alias=False).decode()
+
+
 def get_utc_now() -> datetime:
     return datetime.now(UTC)
 
@@ -78,6 +84,7 @@ def init_database(app: Flask, database_url: str) -> None:
             "connect_args": {"connect_timeout": 5},
             # Parameters contain users' text, which must stay out of logged exceptions.
             "hide_parameters": True,
+            "json_serializer": serialize_json,
             "json_deserializer": from_json,
         },
     )
@@ -96,6 +103,15 @@ def select_table_version(updated_at: InstrumentedAttribute[datetime]) -> Select[
 def get_table_version(updated_at: InstrumentedAttribute[datetime]) -> Hashable:
     version: Hashable = db.session.scalar(select_table_version(updated_at))
     return version
+
+
+def get_column_values(record: Base) -> dict[str, Any]:
+    return {column.name: getattr(record, column.name) for column in record.__table__.columns}
+
+
+def insert_record(record: Base) -> None:
+    """Costs less than half of a flush, but applies no defaults and leaves `record` untracked."""
+    db.session.connection().execute(insert(type(record)), get_column_values(record))
 
 
 def lock_key(key: str) -> None:

@@ -35,7 +35,7 @@ def fetch_page(
         position = tuple_(literal(last_time), literal(UUID(last_id)))
         statement = statement.where(tuple_(time_column, id_column) < position)
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
-    rows = list(db.session.scalars(statement))
+    rows = list(db.session.scalars(statement).unique())
     if len(rows) <= query.limit:
         return rows, None
     last_row = rows[query.limit - 1]

@@ -3,6 +3,7 @@
 from typing import Annotated
 
 from apiflask.fields import UploadFile
+from flask import Response
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
@@ -18,3 +19,8 @@ class ApiModel(BaseModel):
 
 class FileIn(BaseModel):
     file: UploadFile
+
+
+def create_json_response(model: ApiModel) -> Response:
+    """For large responses. APIFlask would build a dictionary first and then encode that."""
+    return Response(model.model_dump_json(by_alias=True), mimetype="application/json")

@@ -1,8 +1,12 @@
+from pydantic import ConfigDict
+
 from cranny.schemas import ApiModel
 
 
 class Household(ApiModel):
     """Who lives in the home. It decides a plan's warnings and which products are left out."""
+
+    model_config = ConfigDict(frozen=True)
 
     has_cats: bool = False
     has_dogs: bool = False

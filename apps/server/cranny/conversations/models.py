@@ -43,7 +43,7 @@ class Conversation(Base):
 
 
 class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
-    """Default factories give each new message every column, so that a turn is one INSERT."""
+    """A dataclass, so that a new message has its defaults without a flush."""
 
     __tablename__ = "messages"
     __table_args__ = (
@@ -64,15 +64,15 @@ class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
     kind: Mapped[MessageKind]
     text: Mapped[str]
     media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default_factory=list)
-    audio_transcript: Mapped[bool] = mapped_column(default_factory=bool)
+    audio_transcript: Mapped[bool] = mapped_column(default=False)
     details: Mapped[MessageDetails] = mapped_column(
         PydanticJson(MessageDetails), default_factory=MessageDetails
     )
     is_unanswered: Mapped[bool] = mapped_column(
-        default_factory=bool, doc="A user's question that the content does not answer."
+        default=False, doc="A user's question that the content does not answer."
     )
     identification_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("identifications.id", ondelete="CASCADE"), init=False
+        ForeignKey("identifications.id", ondelete="CASCADE"), default=None
     )
     created_at: Mapped[datetime] = mapped_column(init=False)
 

@@ -12,35 +12,49 @@ from cranny.conversations.schemas import (
     PhoneNumberOut,
     ProgressOut,
     QuestionOut,
+    TurnOut,
 )
 from cranny.media.service import get_media_url
 from cranny.pests.catalogue import Catalogue
 from cranny.plans.models import Identification
 from cranny.plans.presenter import present_identification, present_results
-from cranny.plans.schemas import ResultOut
+from cranny.plans.schemas import IdentificationOut, ResultOut
 
 
 def present_conversation(
-    conversation: Conversation, current: Identification | None, user: User, catalogue: Catalogue
+    conversation: Conversation,
+    status: ConversationStatus = "open",
+    identification: IdentificationOut | None = None,
+    progress: ProgressOut | None = None,
 ) -> ConversationOut:
-    status: ConversationStatus = "open"
-    progress = None
-    if current:
-        plan = current.plan
-        done_step_count = sum(step.is_done for step in plan.steps)
-        progress = ProgressOut(done_step_count=done_step_count, step_count=len(plan.steps))
-        is_resolved = not plan.is_open and catalogue.sheets[plan.pest_id].verdict != "harmless"
-        status = "closed" if is_resolved else "identified"
     return ConversationOut(
         id=conversation.id,
         user_id=conversation.user_id,
         title=conversation.title,
         status=status,
-        identification=present_identification(current, user, catalogue) if current else None,
+        identification=identification,
         progress=progress,
         created_at=conversation.created_at,
         updated_at=conversation.updated_at,
     )
+
+
+def present_identified_conversation(
+    conversation: Conversation, current: Identification, user: User, catalogue: Catalogue
+) -> ConversationOut:
+    plan = current.plan
+    is_resolved = not plan.is_open and catalogue.sheets[plan.pest_id].verdict != "harmless"
+    return present_conversation(
+        conversation,
+        "closed" if is_resolved else "identified",
+        present_identification(current, user, catalogue),
+        ProgressOut(done_step_count=plan.done_step_count, step_count=plan.step_count),
+    )
+
+
+def present_turn(messages: Sequence[Message], user: User, catalogue: Catalogue) -> TurnOut:
+    user_message, *replies = present_messages(messages, user, catalogue)
+    return TurnOut(user_message=user_message, messages=replies)
 
 
 def present_messages(

@@ -1,47 +1,25 @@
-"""Stores one turn: the user's message and the advisor's replies."""
+"""Turns the advisor's replies into messages."""
 
 from collections.abc import Sequence
-from datetime import timedelta
-from uuid import UUID
-
-from sqlalchemy import bindparam, select
 
 from cranny.accounts.models import User
 from cranny.advisor.types import IdentificationReply, QuestionReply, Reply, TextReply
 from cranny.conversations.models import Conversation, Message, MessageDetails, MessageKind
-from cranny.conversations.presenter import present_messages
-from cranny.conversations.schemas import TurnOut
-from cranny.database import db, get_utc_now
-from cranny.live.events import publish_change
-from cranny.localization import LocalizedText
+from cranny.localization import Locale, LocalizedText
 from cranny.pests.catalogue import Catalogue
+from cranny.plans.models import Identification
 from cranny.plans.service import record_identification
 
 RESULT_PHOTO_COUNT = 3
 PLAN_TEXT = LocalizedText(en="Your plan", de="Ihr Plan")
-# Built once, because every turn runs it.
-TURN_ID_STATEMENT = select(Message.turn_id).filter_by(
-    conversation_id=bindparam("conversation_id"), id=bindparam("id")
-)
-
-
-def find_stored_turn(
-    user: User, conversation: Conversation, turn_id: UUID, catalogue: Catalogue
-) -> TurnOut | None:
-    """Returns the turn that contains the message `turn_id`, if a request has stored it."""
-    message_key = {"conversation_id": conversation.id, "id": turn_id}
-    stored_turn_id = db.session.scalar(TURN_ID_STATEMENT, message_key)
-    if stored_turn_id is None:
-        return None
-    statement = select(Message).filter_by(conversation_id=conversation.id, turn_id=stored_turn_id)
-    messages = db.session.scalars(statement.order_by(Message.created_at)).all()
-    return present_turn(messages, user, catalogue)
 
 
 def build_reply_messages(
     user: User, conversation: Conversation, replies: Sequence[Reply], catalogue: Catalogue
 ) -> list[Message]:
-    messages = []
+    """Also records each identification, so the caller holds the conversation's lock."""
+    messages: list[Message] = []
+    is_first_result = not conversation.has_identification
     for reply in replies:
         match reply:
             case TextReply():
@@ -49,7 +27,16 @@ def build_reply_messages(
             case QuestionReply():
                 messages.append(build_question_message(reply))
             case IdentificationReply():
-                messages += build_result_messages(user, conversation, reply, catalogue)
+                identification = record_identification(
+                    user,
+                    conversation.id,
+                    reply,
+                    catalogue.sheets[reply.pest_id],
+                    conversation.media_ids[-RESULT_PHOTO_COUNT:],
+                    is_first=is_first_result,
+                )
+                is_first_result = False
+                messages += build_result_messages(reply, identification, user.locale)
     return messages
 
 
@@ -71,52 +58,16 @@ def build_question_message(reply: QuestionReply) -> Message:
 
 
 def build_result_messages(
-    user: User, conversation: Conversation, reply: IdentificationReply, catalogue: Catalogue
+    reply: IdentificationReply, identification: Identification, locale: Locale
 ) -> list[Message]:
-    identification = record_identification(
-        user,
-        conversation.id,
-        reply,
-        catalogue.sheets[reply.pest_id],
-        conversation.media_ids[-RESULT_PHOTO_COUNT:],
-        is_first=not conversation.has_identification,
-    )
-    conversation.has_identification = True
-    texts: dict[MessageKind, str] = {
-        "identification": reply.text,
-        "plan": PLAN_TEXT.get(user.locale),
-    }
+    texts: dict[MessageKind, str] = {"identification": reply.text, "plan": PLAN_TEXT.get(locale)}
     return [
-        Message(role="advisor", kind=kind, text=text, identification=identification)
+        Message(
+            role="advisor",
+            kind=kind,
+            text=text,
+            identification_id=identification.id,
+            identification=identification,
+        )
         for kind, text in texts.items()
     ]
-
-
-def commit_turn(
-    user: User,
-    conversation: Conversation,
-    user_message: Message,
-    reply_messages: Sequence[Message],
-    catalogue: Catalogue,
-) -> TurnOut:
-    """Appends the messages to the locked conversation and commits."""
-    messages = [user_message, *reply_messages]
-    # Times order the thread, so they increase strictly even when servers' clocks differ.
-    created_at = max(get_utc_now(), conversation.updated_at)
-    for message in messages:
-        created_at += timedelta(microseconds=1)
-        message.created_at = created_at
-        message.conversation_id = conversation.id
-        message.turn_id = user_message.id
-    conversation.updated_at = created_at
-    db.session.add_all(messages)
-    db.session.flush()
-    turn = present_turn(messages, user, catalogue)
-    publish_change(user.id, "conversation", conversation.id)
-    db.session.commit()
-    return turn
-
-
-def present_turn(messages: Sequence[Message], user: User, catalogue: Catalogue) -> TurnOut:
-    user_message, *replies = present_messages(messages, user, catalogue)
-    return TurnOut(user_message=user_message, messages=replies)

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from cranny.accounts.authentication import auth, get_current_user
 from cranny.conversations import service, turns
@@ -15,6 +16,7 @@ from cranny.conversations.schemas import (
 )
 from cranny.pagination import PageQuery
 from cranny.rate_limits import limiter, scale_limit
+from cranny.schemas import create_json_response
 
 blueprint = APIBlueprint("conversations", __name__)
 
@@ -31,8 +33,8 @@ def create_conversation(json_data: ConversationIn) -> ConversationOut:
 @blueprint.auth_required(auth)
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(ConversationListOut)
-def list_conversations(query_data: PageQuery) -> ConversationListOut:
-    return service.list_conversations(get_current_user(), query_data)
+def list_conversations(query_data: PageQuery) -> Response:
+    return create_json_response(service.list_conversations(get_current_user(), query_data))
 
 
 @blueprint.get("/conversations/<uuid:conversation_id>")
@@ -54,8 +56,10 @@ def delete_conversation(conversation_id: UUID) -> str:
 @blueprint.auth_required(auth)
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(MessageListOut)
-def list_messages(conversation_id: UUID, query_data: PageQuery) -> MessageListOut:
-    return service.list_messages(get_current_user(), conversation_id, query_data)
+def list_messages(conversation_id: UUID, query_data: PageQuery) -> Response:
+    return create_json_response(
+        service.list_messages(get_current_user(), conversation_id, query_data)
+    )
 
 
 @blueprint.post("/conversations/<uuid:conversation_id>/messages")
@@ -63,8 +67,8 @@ def list_messages(conversation_id: UUID, query_data: PageQuery) -> MessageListOu
 @blueprint.auth_required(auth)
 @blueprint.input(MessageIn)
 @blueprint.output(TurnOut)
-def send_message(conversation_id: UUID, json_data: MessageIn) -> TurnOut:
-    return turns.send_message(get_current_user(), conversation_id, json_data)
+def send_message(conversation_id: UUID, json_data: MessageIn) -> Response:
+    return create_json_response(turns.send_message(get_current_user(), conversation_id, json_data))
 
 
 @blueprint.post("/identifications/<uuid:identification_id>/corrections")

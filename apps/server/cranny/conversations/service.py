@@ -9,7 +9,11 @@ from sqlalchemy.orm import defer, joinedload
 
 from cranny.accounts.models import User
 from cranny.conversations.models import Conversation, Message
-from cranny.conversations.presenter import present_conversation, present_messages
+from cranny.conversations.presenter import (
+    present_conversation,
+    present_identified_conversation,
+    present_messages,
+)
 from cranny.conversations.schemas import ConversationListOut, ConversationOut, MessageListOut
 from cranny.database import db
 from cranny.errors import NotFoundError
@@ -19,12 +23,22 @@ from cranny.pagination import PageQuery, fetch_page
 from cranny.pests.catalogue import get_catalogue
 from cranny.plans.models import Identification, Plan
 
-# Built once, because every turn runs one of them.
+# Built once, because building a statement costs about as much as running it.
 CONVERSATION_STATEMENT = select(Conversation).filter_by(
     id=bindparam("id"), user_id=bindparam("user_id")
 )
 LOCKING_CONVERSATION_STATEMENT = CONVERSATION_STATEMENT.with_for_update().execution_options(
     populate_existing=True
+)
+CREATION_STATEMENT = insert(Conversation).on_conflict_do_nothing().returning(Conversation)
+CURRENT_IDENTIFICATIONS_STATEMENT = (
+    select(Identification)
+    .where(Identification.conversation_id.in_(bindparam("ids")), Identification.status == "current")
+    .options(
+        joinedload(Identification.plan)
+        .load_only(Plan.pest_id, Plan.is_open, Plan.step_count, Plan.done_step_count)
+        .lazyload(Plan.counts)
+    )
 )
 
 
@@ -37,11 +51,12 @@ def get_conversation(user: User, conversation_id: UUID, *, lock: bool = False) -
 
 
 def create_conversation(user: User, conversation_id: UUID) -> ConversationOut:
-    statement = insert(Conversation).values(id=conversation_id, user_id=user.id)
-    db.session.execute(statement.on_conflict_do_nothing())
-    conversation = describe_conversation(user, conversation_id)
+    """A repeated request returns the stored conversation."""
+    created = db.session.scalar(CREATION_STATEMENT, {"id": conversation_id, "user_id": user.id})
+    if created is None:
+        return describe_conversation(user, conversation_id)
     db.session.commit()
-    return conversation
+    return present_conversation(created)
 
 
 def describe_conversation(user: User, conversation_id: UUID) -> ConversationOut:
@@ -54,7 +69,9 @@ def describe_conversations(
     current = fetch_current_identifications(conversations)
     catalogue = get_catalogue()
     return [
-        present_conversation(conversation, current.get(conversation.id), user, catalogue)
+        present_identified_conversation(conversation, current[conversation.id], user, catalogue)
+        if conversation.id in current
+        else present_conversation(conversation)
         for conversation in conversations
     ]
 
@@ -66,12 +83,8 @@ def fetch_current_identifications(
     ids = [conversation.id for conversation in conversations if conversation.has_identification]
     if not ids:
         return {}
-    statement = (
-        select(Identification)
-        .where(Identification.conversation_id.in_(ids), Identification.status == "current")
-        .options(joinedload(Identification.plan).lazyload(Plan.counts))
-    )
-    return {row.conversation_id: row for row in db.session.scalars(statement)}
+    rows = db.session.scalars(CURRENT_IDENTIFICATIONS_STATEMENT, {"ids": ids})
+    return {row.conversation_id: row for row in rows}
 
 
 def list_conversations(user: User, query: PageQuery) -> ConversationListOut:

@@ -7,20 +7,17 @@ from cranny.accounts.tokens import renew_user_lock
 from cranny.advisor.types import Context, TextReply, Turn
 from cranny.conversations.evidence import collect_evidence, get_hosted_advisor
 from cranny.conversations.models import Message
-from cranny.conversations.replies import build_reply_messages, commit_turn, find_stored_turn
+from cranny.conversations.replies import build_reply_messages
 from cranny.conversations.schemas import CorrectionIn, MessageIn, TurnOut
-from cranny.conversations.service import get_conversation
+from cranny.conversations.storage import begin_turn, commit_turn
 from cranny.database import db, get_utc_now
 from cranny.errors import NotFoundError
 from cranny.hosted.interface import HostedRefusalError
 from cranny.localization import LocalizedText
 from cranny.media.service import attach_photos, parse_media_url, record_training_consent
-from cranny.pests.catalogue import get_catalogue
 from cranny.plans.models import Correction
 from cranny.plans.service import get_identification, reject_identification
 
-MAX_TITLE_LENGTH = 80
-PHOTO_TITLE = LocalizedText(en="Photo", de="Foto")
 REJECTION_TEXT = LocalizedText(en="That's not it.", de="Das ist es nicht.")
 CHOICE_TEXT = LocalizedText(en="It looks more like: {name}", de="Es sieht eher aus wie: {name}")
 REFUSAL_TEXT = LocalizedText(
@@ -36,13 +33,12 @@ def build_context(user: User) -> Context:
 
 
 def send_message(user: User, conversation_id: UUID, message: MessageIn) -> TurnOut:
-    catalogue = get_catalogue()
     media_ids = list(dict.fromkeys(parse_media_url(url) for url in message.image_urls))
     turn = Turn(message.text)
     is_refused = False
     if media_ids or get_hosted_advisor(user):
-        conversation = get_conversation(user, conversation_id, lock=True)
-        if stored_turn := find_stored_turn(user, conversation, message.id, catalogue):
+        conversation, catalogue, stored_turn = begin_turn(user, conversation_id, message.id)
+        if stored_turn:
             return stored_turn
         attach_photos(user, media_ids)
         conversation.media_ids = list(dict.fromkeys([*conversation.media_ids, *media_ids]))
@@ -54,20 +50,18 @@ def send_message(user: User, conversation_id: UUID, message: MessageIn) -> TurnO
             is_refused = True
         renew_user_lock(user)
 
-    conversation = get_conversation(user, conversation_id, lock=True)
-    if stored_turn := find_stored_turn(user, conversation, message.id, catalogue):
+    conversation, catalogue, stored_turn = begin_turn(user, conversation_id, message.id)
+    if stored_turn:
         return stored_turn
-    title = " ".join(message.text.split())[:MAX_TITLE_LENGTH] or PHOTO_TITLE.get(user.locale)
-    conversation.title = conversation.title or title
     state, replies = catalogue.advisor.respond(
         conversation.advisor_state, turn, build_context(user)
     )
     text_replies = [reply for reply in replies if isinstance(reply, TextReply)]
     # A refusal by the hosted model never hides emergency advice.
     if is_refused and not any(reply.is_emergency for reply in text_replies):
+        state = conversation.advisor_state
         reply_messages = [Message(role="advisor", kind="error", text=REFUSAL_TEXT.get(user.locale))]
     else:
-        conversation.advisor_state = state
         reply_messages = build_reply_messages(user, conversation, replies, catalogue)
     user_message = Message(
         id=message.id,
@@ -78,20 +72,21 @@ def send_message(user: User, conversation_id: UUID, message: MessageIn) -> TurnO
         audio_transcript=message.audio_transcript,
         is_unanswered=any(reply.is_unanswered for reply in text_replies),
     )
-    return commit_turn(user, conversation, user_message, reply_messages, catalogue)
+    return commit_turn(user, conversation, [user_message, *reply_messages], state, catalogue)
 
 
 def correct_identification(
     user: User, identification_id: UUID, correction: CorrectionIn
 ) -> TurnOut:
-    catalogue = get_catalogue()
+    identification = get_identification(user, identification_id)
+    conversation, catalogue, stored_turn = begin_turn(
+        user, identification.conversation_id, correction.id
+    )
+    if stored_turn:
+        return stored_turn
     chosen_pest_id = correction.chosen_pest_id
     if chosen_pest_id and chosen_pest_id not in catalogue.sheets:
         raise NotFoundError("pest", chosen_pest_id)
-    identification = get_identification(user, identification_id)
-    conversation = get_conversation(user, identification.conversation_id, lock=True)
-    if stored_turn := find_stored_turn(user, conversation, correction.id, catalogue):
-        return stored_turn
 
     training_media_ids = identification.media_ids if correction.allows_photo_training else []
     record_training_consent(training_media_ids)
@@ -114,7 +109,6 @@ def correct_identification(
         state, replies = advisor.choose(state, chosen_pest_id, context)
         chosen_name = catalogue.sheets[chosen_pest_id].name.get(user.locale)
         text = CHOICE_TEXT.get(user.locale).format(name=chosen_name)
-    conversation.advisor_state = state
     user_message = Message(id=correction.id, role="user", kind="text", text=text)
     reply_messages = build_reply_messages(user, conversation, replies, catalogue)
-    return commit_turn(user, conversation, user_message, reply_messages, catalogue)
+    return commit_turn(user, conversation, [user_message, *reply_messages], state, catalogue)

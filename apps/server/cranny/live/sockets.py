@@ -6,9 +6,11 @@ from uuid import UUID
 import socketio
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
 
-from cranny.accounts.tokens import find_token_user
+from cranny.accounts.tokens import decode_session_id, find_token_user, is_session_active
+from cranny.database import db
 from cranny.errors import ErrorCode
 
 MAX_PACKET_BYTES = 4096
@@ -17,13 +19,14 @@ MAX_PACKET_BYTES = 4096
 class TokenCheckingManager(socketio.Manager):  # type: ignore[misc]
     """Disconnects the sockets whose token was revoked, before each event to their room."""
 
-    app: Flask
+    engine: Engine
 
     def emit(self, event: str, data: Any, namespace: str, room: str, **options: Any) -> None:
         for socket_id, _ in list(self.get_participants(namespace, room)):
-            with self.app.app_context():
-                user = find_token_user(self.server.get_session(socket_id)["token"])
-            if user is None:
+            session_id = self.server.get_session(socket_id)["session_id"]
+            with self.engine.connect() as connection:
+                is_active = is_session_active(connection, session_id)
+            if not is_active:
                 self.server.disconnect(socket_id, ignore_queue=True)
         super().emit(event, data, namespace, room, **options)
 
@@ -37,7 +40,9 @@ def get_user_room(user_id: UUID) -> str:
 
 
 def attach_socket_server(app: Flask, manager: TokenCheckingManager, async_mode: str) -> SocketIO:
-    manager.app = app
+    with app.app_context():
+        # Autocommit saves each event the round trips of BEGIN and ROLLBACK.
+        manager.engine = db.engine.execution_options(isolation_level="AUTOCOMMIT")
     socket_server = SocketIO(
         app,
         client_manager=manager,
@@ -51,13 +56,16 @@ def attach_socket_server(app: Flask, manager: TokenCheckingManager, async_mode: 
 
     def accept_connection(auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
+        if not isinstance(token, str) or not token.isascii():
+            raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED.value)
         try:
-            user = find_token_user(token) if isinstance(token, str) and token.isascii() else None
+            user = find_token_user(token)
         except OperationalError:
             raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE.value) from None
         if user is None:
             raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED.value)
-        socket_server.server.save_session(request.sid, {"token": token})  # type: ignore[attr-defined]
+        socket_session = {"session_id": decode_session_id(token)}
+        socket_server.server.save_session(request.sid, socket_session)  # type: ignore[attr-defined]
         join_room(get_user_room(user.id))
 
     socket_server.on_event("connect", accept_connection)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import url_for
+from flask import Response, url_for
 from flask_limiter.util import get_remote_address
 
 from cranny.accounts.authentication import auth, get_current_user
@@ -20,6 +20,7 @@ from cranny.orders.schemas import (
 )
 from cranny.pagination import PageQuery
 from cranny.rate_limits import limiter, scale_limit
+from cranny.schemas import create_json_response
 
 blueprint = APIBlueprint("orders", __name__)
 
@@ -46,8 +47,8 @@ def create_order(json_data: OrderIn) -> OrderOut:
 @blueprint.auth_required(auth)
 @blueprint.input(PageQuery, location="query")
 @blueprint.output(OrderListOut)
-def list_orders(query_data: PageQuery) -> OrderListOut:
-    return service.list_orders(get_current_user(), query_data)
+def list_orders(query_data: PageQuery) -> Response:
+    return create_json_response(service.list_orders(get_current_user(), query_data))
 
 
 @blueprint.get("/orders/<uuid:order_id>")

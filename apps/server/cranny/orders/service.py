@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from cranny.accounts.models import User
 from cranny.database import db
@@ -36,7 +36,11 @@ def lock_order(order_id: UUID) -> Order:
 
 
 def list_orders(user: User, query: PageQuery) -> OrderListOut:
-    statement = select(Order).filter_by(user_id=user.id)
+    statement = (
+        select(Order)
+        .filter_by(user_id=user.id)
+        .options(joinedload(Order.refunds), joinedload(Order.withdrawals))
+    )
     orders, cursor = fetch_page(statement, Order.created_at, Order.id, query)
     return OrderListOut(
         items=[present_order(order, user.locale) for order in orders], next_cursor=cursor

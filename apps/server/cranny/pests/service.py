@@ -13,11 +13,10 @@ from cranny.pests.schemas import (
     LookAlikeOut,
     PestListOut,
     PestOut,
-    PestSummaryOut,
     ReferencePhotoOut,
 )
 from cranny.pests.sheet import PestSheet
-from cranny.plans.product_rules import is_lawful_method, is_product_for_pest
+from cranny.plans.product_rules import get_product_pest_ids, is_lawful_method
 from cranny.shop.recommendations import ProductRange, get_listed_products, list_products_for_pests
 
 SEARCHABLE_TRAIT_GROUPS = ("place", "host", "sign")
@@ -37,22 +36,6 @@ def serialize_pests(
         for sheet in catalogue.sheets.values()
     ]
     return serialize_with_etag(PestListOut(items=pests, next_cursor=None))
-
-
-def present_pest_summary(catalogue: Catalogue, pest_id: str, locale: Locale) -> PestSummaryOut:
-    sheet = catalogue.sheets[pest_id]
-    return PestSummaryOut(
-        id=sheet.id,
-        name=sheet.name.get(locale),
-        scientific_name=sheet.scientific_name,
-        category=sheet.category,
-        verdict=sheet.verdict,
-        needs_distance=sheet.is_protected or bool(sheet.hazards),
-        summary=sheet.summary.get(locale),
-        plate_url=catalogue.plate_urls[sheet.id],
-        min_size_mm=sheet.min_size_mm,
-        max_size_mm=sheet.max_size_mm,
-    )
 
 
 def list_search_terms(sheet: PestSheet, profile: SpeciesProfile, locale: Locale) -> list[str]:
@@ -81,7 +64,7 @@ def present_pest(
         for photo in catalogue.photos[sheet.id]
     ]
     return PestOut(
-        **dict(present_pest_summary(catalogue, sheet.id, locale)),
+        **dict(catalogue.summaries[locale][sheet.id]),
         taxa=sheet.taxa,
         aliases=sheet.aliases.get(locale),
         search_terms=list_search_terms(sheet, catalogue.profiles[sheet.id], locale),
@@ -108,7 +91,7 @@ def present_pest(
         legal_text=notice.text if notice else None,
         product_ids=[
             product.id
-            for product in list_products_for_pests(product_range, sheet.id, sheet.adult_id)
-            if is_product_for_pest(product, sheet) and is_lawful_method(product.method, sheet)
+            for product in list_products_for_pests(product_range, get_product_pest_ids(sheet))
+            if is_lawful_method(product.method, sheet)
         ],
     )

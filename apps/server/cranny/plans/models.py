@@ -3,9 +3,9 @@ from typing import Literal
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, Uuid
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, Uuid, func
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from cranny.advisor.types import Alternative, ConfidenceBand
 from cranny.database import Base, PydanticJson, get_utc_now
@@ -45,6 +45,13 @@ class Plan(Base):
     steps: Mapped[list[PlanStep]] = mapped_column(PydanticJson(list[PlanStep]))
     is_open: Mapped[bool] = mapped_column(doc="Whether the user still has something to do.")
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+    # For lists, which would otherwise load the steps' texts only to count them.
+    step_count: Mapped[int] = column_property(func.jsonb_array_length(steps), deferred=True)
+    done_step_count: Mapped[int] = column_property(
+        func.jsonb_array_length(func.jsonb_path_query_array(steps, "$[*] ? (@.is_done == true)")),
+        deferred=True,
+    )
 
     counts: Mapped[list["Count"]] = relationship(
         order_by="Count.counted_at",

@@ -11,7 +11,6 @@ from cranny.accounts.models import User
 from cranny.media.service import get_media_url
 from cranny.pests.catalogue import Catalogue
 from cranny.pests.legal_notices import build_legal_notice
-from cranny.pests.service import present_pest_summary
 from cranny.pests.sheet import PestSheet
 from cranny.plans import trend
 from cranny.plans.models import Identification, Plan
@@ -29,7 +28,7 @@ from cranny.plans.schemas import (
     StepOut,
     WarningOut,
 )
-from cranny.shop.recommendations import ProductRange, get_products_in_stock, list_products_for_pests
+from cranny.shop.recommendations import ProductRange, get_products_in_stock
 
 PLAUSIBLE_CONFIDENCE = 0.10
 
@@ -53,7 +52,8 @@ def present_results(
 def present_identification(
     identification: Identification, user: User, catalogue: Catalogue
 ) -> IdentificationOut:
-    pest = present_pest_summary(catalogue, identification.pest_id, user.locale)
+    summaries = catalogue.summaries[user.locale]
+    pest = summaries[identification.pest_id]
     return IdentificationOut(
         id=identification.id,
         conversation_id=identification.conversation_id,
@@ -69,7 +69,7 @@ def present_identification(
                 pest_id=alternative.pest_id,
                 confidence=alternative.confidence,
                 difference=alternative.difference,
-                pest=present_pest_summary(catalogue, alternative.pest_id, user.locale),
+                pest=summaries[alternative.pest_id],
             )
             for alternative in identification.alternatives
         ],
@@ -99,8 +99,7 @@ def present_plan(
     diagnosis = build_diagnosis(identification, catalogue)
     sheet = diagnosis.sheet
     household = user.household or Household()
-    products = list_products_for_pests(product_range, sheet.id, sheet.adult_id)
-    selection = select_products(diagnosis, products, household)
+    selection = select_products(diagnosis, product_range, household)
     notice = build_legal_notice(
         sheet,
         locale,

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import get_args
 
 from cranny.accounts.household import Household
@@ -9,10 +10,13 @@ from cranny.localization import LocalizedText
 from cranny.pests.sheet import PestSheet
 from cranny.plans.rules import PLAN_RULES, ProductNoteId, WarningRule
 from cranny.shop.models import CHEMICAL_METHODS, NON_LETHAL_METHODS, ProductMethod
-from cranny.shop.recommendations import LinkedProduct
+from cranny.shop.recommendations import LinkedProduct, ProductRange, list_products_for_pests
 
 MAX_PRODUCT_COUNT = 5
 METHOD_ORDER = get_args(ProductMethod)
+
+Exclusion = tuple[LinkedProduct, LocalizedText]
+"""A product that the household rules out, and the reason."""
 
 
 @dataclass(frozen=True)
@@ -28,15 +32,16 @@ class Diagnosis:
 
 @dataclass(frozen=True)
 class Selection:
-    products: list[LinkedProduct]
-    exclusions: list[tuple[LinkedProduct, LocalizedText]]
-    """Products that the household rules out, each with the reason."""
+    products: Sequence[LinkedProduct]
+    exclusions: Sequence[Exclusion]
     note_id: ProductNoteId | None
 
 
-def is_product_for_pest(product: LinkedProduct, sheet: PestSheet) -> bool:
-    is_linked = sheet.id in product.pest_ids or sheet.adult_id in product.pest_ids
-    return is_linked and sheet.verdict != "harmless"
+def get_product_pest_ids(sheet: PestSheet) -> frozenset[str]:
+    """Returns the pests whose products apply to the sheet. A harmless animal gets no products."""
+    if sheet.verdict == "harmless":
+        return frozenset()
+    return frozenset({sheet.id, sheet.adult_id or sheet.id})
 
 
 def is_lawful_method(method: ProductMethod, sheet: PestSheet) -> bool:
@@ -60,16 +65,33 @@ def find_exclusion_reason(product: LinkedProduct, household: Household) -> Local
 
 
 def select_products(
-    diagnosis: Diagnosis, available_products: Sequence[LinkedProduct], household: Household
+    diagnosis: Diagnosis, product_range: ProductRange, household: Household
 ) -> Selection:
     """Returns the suitable products, non-chemical methods first."""
-    methods = {method for method in METHOD_ORDER if is_suitable_method(method, diagnosis)}
+    products, exclusions = filter_products(
+        product_range,
+        get_product_pest_ids(diagnosis.sheet),
+        frozenset(method for method in METHOD_ORDER if is_suitable_method(method, diagnosis)),
+        household,
+        allows_biocides=not diagnosis.is_uncertain,
+    )
+    return Selection(products, exclusions, choose_note(diagnosis, products))
+
+
+@lru_cache(maxsize=1024)
+def filter_products(
+    product_range: ProductRange,
+    pest_ids: frozenset[str],
+    methods: frozenset[ProductMethod],
+    household: Household,
+    *,
+    allows_biocides: bool,
+) -> tuple[Sequence[LinkedProduct], Sequence[Exclusion]]:
+    """Cached, because a common pest has hundreds of products and every read of a plan asks."""
     suitable = [
         product
-        for product in available_products
-        if product.method in methods
-        and is_product_for_pest(product, diagnosis.sheet)
-        and not (diagnosis.is_uncertain and product.is_biocide)
+        for product in list_products_for_pests(product_range, pest_ids)
+        if product.method in methods and (allows_biocides or not product.is_biocide)
     ]
     if any(product.method == "beneficial" for product in suitable):
         # Insecticides and repellent oils harm beneficial insects.
@@ -81,8 +103,7 @@ def select_products(
             exclusions.append((product, reason))
         else:
             products.append(product)
-    note_id = choose_note(diagnosis, products)
-    return Selection(limit_products(products), exclusions[:MAX_PRODUCT_COUNT], note_id)
+    return limit_products(products), exclusions[:MAX_PRODUCT_COUNT]
 
 
 def limit_products(products: list[LinkedProduct]) -> list[LinkedProduct]:

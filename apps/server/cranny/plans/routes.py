@@ -1,10 +1,12 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from cranny.accounts.authentication import auth, get_current_user
 from cranny.plans import progress, service
 from cranny.plans.schemas import CountIn, PlanOut, ResultListOut, ResultOut, ResultQuery, StepIn
+from cranny.schemas import create_json_response
 
 blueprint = APIBlueprint("plans", __name__)
 
@@ -13,8 +15,8 @@ blueprint = APIBlueprint("plans", __name__)
 @blueprint.auth_required(auth)
 @blueprint.input(ResultQuery, location="query")
 @blueprint.output(ResultListOut)
-def list_results(query_data: ResultQuery) -> ResultListOut:
-    return service.list_results(get_current_user(), query_data)
+def list_results(query_data: ResultQuery) -> Response:
+    return create_json_response(service.list_results(get_current_user(), query_data))
 
 
 @blueprint.get("/identifications/<uuid:identification_id>")

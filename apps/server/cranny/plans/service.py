@@ -1,14 +1,14 @@
 """Records identifications with their plans, and reads them back."""
 
 from functools import cache
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Select, Uuid, bindparam, exists, select, tuple_, update
 from sqlalchemy.orm import aliased, contains_eager
 
 from cranny.accounts.models import User
 from cranny.advisor.types import IdentificationReply
-from cranny.database import db
+from cranny.database import db, get_utc_now, insert_record
 from cranny.errors import NotFoundError
 from cranny.pagination import fetch_page
 from cranny.pests.catalogue import get_catalogue
@@ -38,10 +38,13 @@ def record_identification(
         plan = db.session.scalar(
             select(Plan).filter_by(conversation_id=conversation_id, pest_id=sheet.id)
         )
+    plan = plan or create_plan(user, conversation_id, sheet)
     identification = Identification(
+        id=uuid4(),
         user_id=user.id,
         conversation_id=conversation_id,
-        plan=plan or create_plan(user, conversation_id, sheet),
+        plan_id=plan.id,
+        plan=plan,
         pest_id=sheet.id,
         confidence=reply.confidence,
         confidence_band=reply.band,
@@ -49,8 +52,10 @@ def record_identification(
         matched_traits=reply.matched_traits,
         alternatives=reply.alternatives,
         media_ids=media_ids,
+        status="current",
+        created_at=get_utc_now(),
     )
-    db.session.add(identification)
+    insert_record(identification)
     return identification
 
 
@@ -63,14 +68,18 @@ def reject_identification(identification: Identification) -> None:
 def create_plan(user: User, conversation_id: UUID, sheet: PestSheet) -> Plan:
     steps = [PlanStep(section="now", **dict(step)) for step in sheet.immediate_steps]
     steps += [PlanStep(section="prevent", **dict(step)) for step in sheet.prevention_steps]
-    return Plan(
+    plan = Plan(
+        id=uuid4(),
         user_id=user.id,
         conversation_id=conversation_id,
         pest_id=sheet.id,
         steps=steps,
         counts=[],
         is_open=sheet.verdict != "harmless",
+        created_at=get_utc_now(),
     )
+    insert_record(plan)
+    return plan
 
 
 def get_identification(user: User, identification_id: UUID) -> Identification:

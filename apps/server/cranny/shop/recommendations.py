@@ -76,12 +76,9 @@ def remove_sold_out(listed: ProductRange, sold_out_ids: frozenset[str]) -> Produ
 
 @lru_cache(maxsize=512)
 def list_products_for_pests(
-    product_range: ProductRange, *pest_ids: str | None
+    product_range: ProductRange, pest_ids: frozenset[str]
 ) -> list[LinkedProduct]:
     """Returns the products for any of the pests, in the shop's order."""
-    matching_ids = set(pest_ids)
     return [
-        product
-        for product in product_range.products
-        if not matching_ids.isdisjoint(product.pest_ids)
+        product for product in product_range.products if not pest_ids.isdisjoint(product.pest_ids)
     ]

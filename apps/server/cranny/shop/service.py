@@ -12,6 +12,7 @@ from cranny.errors import NotFoundError
 from cranny.http_caching import TaggedJson, serialize_with_etag
 from cranny.localization import Locale
 from cranny.pests.catalogue import get_catalogue
+from cranny.plans.product_rules import get_product_pest_ids
 from cranny.shop.models import NON_LETHAL_METHODS, Product, Variant
 from cranny.shop.presenter import present_product
 from cranny.shop.schemas import ProductListOut, ProductOut, ProductQuery
@@ -96,9 +97,7 @@ def build_conditions(query: ProductQuery) -> list[ColumnElement[bool]]:
 def build_pest_condition(pest_id: str) -> ColumnElement[bool]:
     """Matches the products that the pest's sheet links to."""
     sheet = get_catalogue().sheets.get(pest_id)
-    if sheet is None or sheet.verdict == "harmless":
+    if sheet is None:
         return false()
-    is_linked: ColumnElement[bool] = Product.pest_ids.overlap(
-        [sheet.id, sheet.adult_id or sheet.id]
-    )
+    is_linked: ColumnElement[bool] = Product.pest_ids.overlap(sorted(get_product_pest_ids(sheet)))
     return is_linked & Product.method.in_(NON_LETHAL_METHODS) if sheet.is_protected else is_linked

@@ -45,7 +45,7 @@ class FaultScenario:
         self.stripe = stripe
         self._engine = create_engine(parse_database_url(postgres.url), poolclass=NullPool)
 
-    def run(self):
+    def run_scenario(self):
         self._start_processes()
         api_urls = [api.url for api in self._apis]
         self.customers = [

@@ -33,7 +33,7 @@ def scenario(tmp_path_factory):
         ) as stack,
     ):
         scenario = FaultScenario(postgres, stack, stripe)
-        scenario.run()
+        scenario.run_scenario()
         yield scenario
 
 

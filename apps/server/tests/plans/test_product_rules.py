@@ -7,6 +7,7 @@ from cranny.content_files import CONTENT_DIRECTORY, read_content_file
 from cranny.pests.sheet import PestSheet
 from cranny.plans.product_rules import Diagnosis, select_products, select_warnings
 from cranny.shop.models import Product, ProductMethod
+from cranny.shop.recommendations import ProductRange
 
 
 def read_sheet(pest_id):
@@ -23,7 +24,7 @@ def create_product(pest_id, method, substance=None):
 def select_for_pest(pest_id, products, alternative_id=None, is_uncertain=False, **household):
     alternatives = (read_sheet(alternative_id),) if alternative_id else ()
     diagnosis = Diagnosis(read_sheet(pest_id), alternatives, is_uncertain)
-    return select_products(diagnosis, products, Household(**household))
+    return select_products(diagnosis, ProductRange(products), Household(**household))
 
 
 def select_methods(pest_id, methods, **options):
