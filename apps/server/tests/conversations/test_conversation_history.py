@@ -24,6 +24,40 @@ def test_list_shows_the_current_identification(guest):
     assert conversation["identification"]["pestId"] == "silverfish"
 
 
+def test_list_counts_the_plans_steps(guest):
+    steps = guest.identify()["plan"]["steps"]
+
+    conversation = guest.get("/conversations").json["items"][0]
+
+    assert conversation["progress"] == {"doneStepCount": 0, "stepCount": len(steps)}
+
+
+def test_first_message_is_the_title(guest):
+    conversation_id = guest.create_conversation()
+
+    guest.send_message(conversation_id, "a  beetle\nin the hall")
+    guest.send_message(conversation_id, "Not sure")
+
+    assert guest.get(f"/conversations/{conversation_id}").json["title"] == "a beetle in the hall"
+
+
+def test_later_turn_keeps_the_identification(guest):
+    result = guest.identify()
+
+    guest.send_message(result["conversationId"], "How long will this take?")
+
+    assert guest.get("/conversations").json["items"][0]["identification"]["id"] == result["id"]
+
+
+def test_history_shows_a_turn_as_it_was_returned(guest):
+    conversation_id = guest.create_conversation()
+    turn = guest.send_message(conversation_id, "a beetle", imageUrls=[guest.upload_photo()]).json
+
+    history = guest.get(f"/conversations/{conversation_id}/messages").json["items"]
+
+    assert history[::-1] == [turn["userMessage"], *turn["messages"]]
+
+
 def test_pages_hold_every_conversation_once_and_newest_first(guest):
     created_ids = [guest.create_conversation() for _ in range(5)]
 
