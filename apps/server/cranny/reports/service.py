@@ -16,6 +16,7 @@ from cranny.content_files import CONTENT_DIRECTORY, read_content_file
 from cranny.conversations.models import Message
 from cranny.database import db, get_utc_now
 from cranny.localization import BABEL_LOCALES, Locale, LocalizedText
+from cranny.media.images import normalize_photo
 from cranny.media.service import load_photo, parse_media_url
 from cranny.pests.models import Pest
 from cranny.plans.schemas import ResultOut
@@ -23,7 +24,9 @@ from cranny.plans.service import get_result
 from cranny.typesetting import render_pdf
 
 TEMPLATE_PATH = Path(__file__).with_name("report.typ")
-PLATE_WIDTH = 512
+PLATE_WIDTH_PIXELS = 512
+# Over 300 dpi in print. Typst keeps the decoded photos of recent reports in memory.
+PHOTO_EDGE_PIXELS = 800
 LABELS = read_content_file(
     CONTENT_DIRECTORY / "report_labels.yaml", RootModel[dict[str, LocalizedText]]
 ).root
@@ -38,10 +41,12 @@ def render_report(user: User, identification_id: UUID, time_zone: tzinfo) -> byt
         .limit(1)
     ).one()
     photos = {
-        f"photo-{index}.jpg": load_photo(parse_media_url(url))
+        f"photo-{index}.jpg": normalize_photo(load_photo(parse_media_url(url)), PHOTO_EDGE_PIXELS)
         for index, url in enumerate(result.image_urls)
     }
-    plate = render_picture(db.session.get_one(Pest, result.pest_id).plate_asset_id, PLATE_WIDTH)
+    plate = render_picture(
+        db.session.get_one(Pest, result.pest_id).plate_asset_id, PLATE_WIDTH_PIXELS
+    )
     data = build_report_data(result, first_message, user.locale, time_zone)
     return render_pdf(
         TEMPLATE_PATH, data | {"photos": list(photos)}, photos | {"plate.webp": plate}

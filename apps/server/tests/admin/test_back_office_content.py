@@ -23,13 +23,17 @@ def test_saving_an_unchanged_sheet_changes_nothing(editor, guest):
 
 
 def test_saving_a_sheet_keeps_the_profile_fields_that_the_form_lacks(app, editor):
-    with app.app_context():
-        original = db.session.get_one(Pest, "silverfish").profile
+    def read_profile():
+        with app.app_context():
+            profile = db.session.get_one(Pest, "silverfish").profile
+            # The form submits the traits in the order of its options.
+            return profile.model_dump(exclude={"typical_traits", "possible_traits"})
+
+    original = read_profile()
 
     submit_form(editor, SILVERFISH_PATH)
 
-    with app.app_context():
-        assert db.session.get_one(Pest, "silverfish").profile == original
+    assert read_profile() == original
 
 
 def test_edited_sheet_reaches_the_advisor_without_a_restart(editor, guest):
