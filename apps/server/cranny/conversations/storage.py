@@ -1,6 +1,6 @@
 """Reads and writes one turn: the user's message and the advisor's replies.
 
-Every turn runs the two statements below, so they are built once and bypass the ORM's unit of work.
+Every turn runs the two statements below, so they are built once and bypass the ORM's flush.
 """
 
 from collections.abc import Sequence
@@ -76,7 +76,10 @@ def commit_turn(
     advisor_state: ConversationState,
     catalogue: Catalogue,
 ) -> TurnOut:
-    """Appends `messages`, of which the user's is the first, to the locked conversation."""
+    """Appends `messages`, of which the user's is the first, to the locked conversation.
+
+    The `conversation` object keeps the values that it had before the turn.
+    """
     user_message = messages[0]
     # Times order the thread, so they increase strictly even when servers' clocks differ.
     created_at = max(get_utc_now(), conversation.updated_at)

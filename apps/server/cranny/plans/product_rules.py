@@ -1,8 +1,8 @@
 """Decides which products a plan recommends and which warnings it carries."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import lru_cache, partial
 from typing import get_args
 
 from cranny.accounts.household import Household
@@ -17,6 +17,7 @@ METHOD_ORDER = get_args(ProductMethod)
 
 Exclusion = tuple[LinkedProduct, LocalizedText]
 """A product that the household rules out, and the reason."""
+FilterResult = tuple[Sequence[LinkedProduct], Sequence[Exclusion]]
 
 
 @dataclass(frozen=True)
@@ -68,8 +69,7 @@ def select_products(
     diagnosis: Diagnosis, product_range: ProductRange, household: Household
 ) -> Selection:
     """Returns the suitable products, non-chemical methods first."""
-    products, exclusions = filter_products(
-        product_range,
+    products, exclusions = get_cached_filter(product_range)(
         get_product_pest_ids(diagnosis.sheet),
         frozenset(method for method in METHOD_ORDER if is_suitable_method(method, diagnosis)),
         household,
@@ -78,7 +78,12 @@ def select_products(
     return Selection(products, exclusions, choose_note(diagnosis, products))
 
 
-@lru_cache(maxsize=1024)
+@lru_cache(maxsize=1)
+def get_cached_filter(product_range: ProductRange) -> Callable[..., FilterResult]:
+    """A common pest has hundreds of products. A cache for each range lets old ranges be freed."""
+    return lru_cache(maxsize=1024)(partial(filter_products, product_range))
+
+
 def filter_products(
     product_range: ProductRange,
     pest_ids: frozenset[str],
@@ -86,8 +91,7 @@ def filter_products(
     household: Household,
     *,
     allows_biocides: bool,
-) -> tuple[Sequence[LinkedProduct], Sequence[Exclusion]]:
-    """Cached, because a common pest has hundreds of products and every read of a plan asks."""
+) -> FilterResult:
     suitable = [
         product
         for product in list_products_for_pests(product_range, pest_ids)

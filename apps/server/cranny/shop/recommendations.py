@@ -74,7 +74,6 @@ def remove_sold_out(listed: ProductRange, sold_out_ids: frozenset[str]) -> Produ
     )
 
 
-@lru_cache(maxsize=512)
 def list_products_for_pests(
     product_range: ProductRange, pest_ids: frozenset[str]
 ) -> list[LinkedProduct]:
