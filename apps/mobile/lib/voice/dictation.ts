@@ -67,7 +67,7 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
     const isLongEnough = Date.now() - state.startedAt >= MIN_RECORDING_MS;
     setState({ status: 'transcribing' });
     const uri = await stopRecorder();
-    if (uri && isLongEnough) return transcribe(uri);
+    if (uri && isLongEnough) return transcribeRecording(uri);
     if (uri) microphone.deleteRecording(uri);
     setState({ status: 'idle', problem: isLongEnough ? 'recorderFailed' : 'tooShort' });
   }
@@ -79,7 +79,7 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
     if (uri) microphone.deleteRecording(uri);
   }
 
-  async function transcribe(uri: string): Promise<void> {
+  async function transcribeRecording(uri: string): Promise<void> {
     setState({ status: 'transcribing' });
     try {
       const { text } = await uploadFile<Schemas['TranscriptOut']>('/transcribe', {
@@ -98,7 +98,7 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
 
   async function retry(): Promise<void> {
     const state = store.getState();
-    if (state.status === 'failed' && state.retryUri) await transcribe(state.retryUri);
+    if (state.status === 'failed' && state.retryUri) await transcribeRecording(state.retryUri);
   }
 
   /** Clears a failure or a problem, and deletes the recording that was kept for a retry. */

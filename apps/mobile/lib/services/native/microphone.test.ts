@@ -1,11 +1,13 @@
 import { renderHook } from '@testing-library/react-native';
 import { setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { fileSizes } from '@/tests/fileSystem';
 
 import { microphone } from './microphone';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/tests/fileSystem'));
+jest.mock('expo-keep-awake');
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' }, LOW_QUALITY: { extension: '.3gp' } },
   setAudioModeAsync: jest.fn(),
@@ -39,6 +41,15 @@ test('the recorder is prepared before every recording', async () => {
   await recorder.stop();
   await recorder.start();
   expect(calls).toEqual(['prepare', 'record', 'stop', 'prepare', 'record']);
+});
+
+test('the screen stays on from the start of a recording until its end', async () => {
+  const { recorder, calls } = renderRecorder();
+  jest.mocked(activateKeepAwakeAsync).mockImplementationOnce(async () => void calls.push('wake'));
+  jest.mocked(deactivateKeepAwake).mockImplementationOnce(async () => void calls.push('sleep'));
+  await recorder.start();
+  await recorder.stop();
+  expect(calls).toEqual(['prepare', 'record', 'wake', 'stop', 'sleep']);
 });
 
 test.each([

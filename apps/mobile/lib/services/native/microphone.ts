@@ -7,6 +7,7 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 
 import type { Microphone, Recorder } from '../types';
@@ -29,13 +30,15 @@ function useRecorder(): Recorder {
         // A recorder must be prepared again before every recording.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         recorder.record();
+        // The screen can lock after 30 s without a touch, which would end the recording.
+        await activateKeepAwakeAsync();
       },
       async stop() {
         try {
           await recorder.stop();
           return recorder.uri && new File(recorder.uri).size > 0 ? recorder.uri : null;
         } finally {
-          await setAudioModeAsync({ allowsRecording: false });
+          await Promise.all([setAudioModeAsync({ allowsRecording: false }), deactivateKeepAwake()]);
         }
       },
       getLevel: () => recorder.getStatus().metering ?? -Infinity,
