@@ -21,6 +21,11 @@ export function seedEmptyConversation(conversationId: string): void {
   });
 }
 
+export function getNewestCachedMessage(conversationId: string): Message | undefined {
+  const queryKey = conversationKeys.messages(conversationId);
+  return queryClient.getQueryData<PagedData<Message>>(queryKey)?.pages[0]?.items[0];
+}
+
 /** Adds a user's message and the advisor's replies to the cached thread. */
 export async function addTurnToCache({ userMessage, messages }: Turn): Promise<void> {
   const queryKey = conversationKeys.messages(userMessage.conversationId);

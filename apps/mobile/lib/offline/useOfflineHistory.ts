@@ -1,6 +1,7 @@
 import type { Conversation } from '@cranny/api-client';
 import { useEffect } from 'react';
 
+import { getNewestCachedMessage } from '@/lib/conversations/cache';
 import { getMessagesQueryOptions, useConversationsQuery } from '@/lib/conversations/queries';
 import { useOrdersQuery } from '@/lib/orders/queries';
 import { useResultsQuery } from '@/lib/plans/queries';
@@ -13,8 +14,7 @@ type ConversationVersion = Pick<Conversation, 'id' | 'updatedAt'>;
 
 /** `updatedAt` is the time of the newest message, so both times come from the server's clock. */
 function isThreadCurrent({ id, updatedAt }: ConversationVersion): boolean {
-  const thread = queryClient.getQueryData(getMessagesQueryOptions(id).queryKey);
-  const newestMessage = thread?.pages[0]?.items[0];
+  const newestMessage = getNewestCachedMessage(id);
   if (!newestMessage) return false;
   return Date.parse(newestMessage.createdAt) >= Date.parse(updatedAt);
 }

@@ -2,9 +2,9 @@ import type { Schemas, Turn } from '@cranny/api-client';
 import { onlineManager } from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/client';
-import { ApiError, isPermanentError } from '@/lib/api/errors';
+import { ApiError, hasErrorCode, isPermanentError } from '@/lib/api/errors';
 import { uploadFile } from '@/lib/api/upload';
-import { addTurnToCache } from '@/lib/conversations/cache';
+import { addTurnToCache, getNewestCachedMessage } from '@/lib/conversations/cache';
 import { getServices } from '@/lib/services';
 
 import {
@@ -68,7 +68,7 @@ async function deliverEntry(entry: OutboxEntry): Promise<void> {
   try {
     const imageUrls = await uploadPhotos(entry);
     if (!findEntry(entry.id)) return;
-    const turn = await postMessage(entry, imageUrls);
+    const turn = await postToConversation(entry, imageUrls);
     if (!findEntry(entry.id)) return;
     await addTurnToCache(turn);
     await removeEntries(({ id }) => id === entry.id);
@@ -107,9 +107,21 @@ async function uploadPhoto(fileName: string): Promise<string> {
 }
 
 // Both requests are idempotent by id, so repeating them after a lost response stores nothing twice.
-async function postMessage(entry: OutboxEntry, imageUrls: string[]): Promise<Turn> {
+async function postToConversation(entry: OutboxEntry, imageUrls: string[]): Promise<Turn> {
+  if (getNewestCachedMessage(entry.conversationId)) {
+    try {
+      return await postMessage(entry, imageUrls);
+    } catch (error) {
+      // Another phone can have deleted the conversation.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+  }
+  await callApi((api) => api.POST('/conversations', { body: { id: entry.conversationId } }));
+  return postMessage(entry, imageUrls);
+}
+
+function postMessage(entry: OutboxEntry, imageUrls: string[]): Promise<Turn> {
   const { id, conversationId, text, audioTranscript } = entry;
-  await callApi((api) => api.POST('/conversations', { body: { id: conversationId } }));
   return callApi((api) =>
     api.POST('/conversations/{conversation_id}/messages', {
       params: { path: { conversation_id: conversationId } },

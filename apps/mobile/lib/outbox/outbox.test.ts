@@ -78,6 +78,22 @@ describe('delivery', () => {
     expect(getConversationEntries(CHAT)).toEqual([]);
   });
 
+  test('a later message of a conversation takes one request', async () => {
+    await sendText(CHAT, 'first');
+    requests.length = 0;
+    await sendText(CHAT, 'second');
+    expect(requests).toEqual(['POST /conversations/chat-1/messages']);
+  });
+
+  test('a message recreates a conversation that another phone deleted', async () => {
+    await sendText(CHAT, 'first');
+    requests.length = 0;
+    intercept.mockReturnValueOnce(createErrorResponse(404, 'not_found'));
+    await sendText(CHAT, 'second');
+    expect(requests).toContain('POST /conversations');
+    expect(getConversationEntries(CHAT)).toEqual([]);
+  });
+
   test('messages written offline are sent once and in order on reconnect', async () => {
     onlineManager.setOnline(false);
     for (const text of ['first', 'second', 'third']) await sendText(CHAT, text);
