@@ -17,6 +17,8 @@ from cranny.notifications.interface import (
 )
 
 TIMEOUT_SECONDS = 10
+ANDROID_CHANNEL_ID = "default"
+"""The app creates this channel before it registers. Without an id, Expo uses a fallback channel."""
 TICKET_ERRORS: dict[str, type[Exception]] = {
     DEAD_TOKEN_CODE: DeadTokenError,
     "MessageTooBig": MessageRejectedError,
@@ -45,6 +47,9 @@ class ExpoPushSender:
             body=push.body,
             data={"path": push.path},
             sound="default",
+            channel_id=ANDROID_CHANNEL_ID,
+            # At the default priority, Android holds a message back while the phone sleeps.
+            priority="high",
         )
         with translate_errors():
             ticket = self._client.publish(message)

@@ -46,6 +46,13 @@ def test_push_carries_its_text_and_path(expo, guest, push_token):
     assert message["data"] == {"path": "/order/1"}
 
 
+def test_push_wakes_android_in_the_apps_channel(expo, guest, push_token):
+    commit_push(guest)
+
+    [message] = expo.find_messages(push_token)
+    assert (message["channelId"], message["priority"]) == ("default", "high")
+
+
 @pytest.mark.parametrize("status", [401, 429, 503])
 def test_failed_request_is_retried(app, expo, guest, push_token, status):
     expo.failure_status = status

@@ -25,7 +25,7 @@ import type { Notifications } from '../types';
 import { createPermission } from './permission';
 
 const REMINDER_CHANNEL_ID = 'reminders';
-/** The `defaultChannel` in app.json, which receives the server's push messages. */
+/** The channel that the server's push messages name, and the `defaultChannel` in app.json. */
 const PUSH_CHANNEL_ID = 'default';
 
 const projectId: string | undefined =
