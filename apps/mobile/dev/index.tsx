@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { AppRoot } from '@/components/app/AppRoot';
 import { provideServices } from '@/lib/services';
 
+import { simulateFontScale } from './fontScale';
 import { browserServices } from './services';
 
 // The bottom sheet calls currentlyFocusedInput, which react-native-web knows under an older name.
@@ -15,5 +16,6 @@ document.head.insertAdjacentHTML(
   '<style>input, textarea { outline: none } textarea { field-sizing: content }</style>',
 );
 
+simulateFontScale();
 provideServices(browserServices);
 registerRootComponent(AppRoot);

@@ -19,3 +19,6 @@ export const PUSH_TOKEN_KEY = 'cranny.dev.pushToken';
 
 /** The path of a tapped notification. It opens at the next start or when the window gets focus. */
 export const TAPPED_PATH_KEY = 'cranny.dev.tappedPath';
+
+/** The system's font scale, such as `2`. It applies at the next start or window resize. */
+export const FONT_SCALE_KEY = 'cranny.dev.fontScale';

@@ -26,6 +26,14 @@ test('acceptance check 1: text identification', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Silverfish/ })).toBeVisible();
 });
 
+test('a product on the plan card opens its screen', async ({ page }) => {
+  await startChat(page, SILVERFISH);
+  await page.getByTestId('plan').getByRole('button', { name: 'Silverfish traps' }).click();
+  await expect(page.getByTestId('product').getByRole('heading').first()).toHaveText(
+    'Silverfish traps',
+  );
+});
+
 test('acceptance check 3: follow-up on low confidence', async ({ page }) => {
   await startChat(page, 'a beetle');
   const question = page.getByTestId('question');

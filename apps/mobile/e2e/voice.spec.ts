@@ -36,6 +36,15 @@ test('acceptance check 4: voice dictation', async ({ page }) => {
   });
 });
 
+test('dictation continues a typed message', async ({ page }) => {
+  await openChat(page);
+  await getComposer(page).fill('Since last week:');
+  await page.getByRole('button', { name: 'Dictate' }).click();
+  await expect(page.getByRole('timer')).toContainText(FIVE_SECONDS_OR_MORE);
+  await page.getByRole('button', { name: 'Finish recording' }).click();
+  await expect(getComposer(page)).toHaveValue(/^Since last week: .*silver insects/i);
+});
+
 test('Home starts a recording that a tap finishes', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Describe it by voice' }).click();

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmergencySheet } from '@/components/emergency';
+import { openEmergencySheet } from '@/components/emergency';
 import { HouseholdRow } from '@/components/household/HouseholdRow';
 import { LegalRows } from '@/components/legal/LegalRows';
 import { ListCard, ListRow, Screen, ScreenScroll, Section, StackHeader } from '@/components/ui';
@@ -23,7 +22,7 @@ export function AccountScreen() {
   const { language, country } = useSettings();
   const { data: user } = useAccountQuery();
   const hasHostedModel = useCapabilitiesQuery().data?.hasHostedModel;
-  const [isEmergencySheetOpen, setIsEmergencySheetOpen] = useState(false);
+
   return (
     <Screen>
       <StackHeader title={t('common:account')} />
@@ -41,11 +40,7 @@ export function AccountScreen() {
             title={t('appointments:title')}
             onPress={() => router.push('/appointments')}
           />
-          <ListRow
-            icon="call-outline"
-            title={t('emergency:title')}
-            onPress={() => setIsEmergencySheetOpen(true)}
-          />
+          <ListRow icon="call-outline" title={t('emergency:title')} onPress={openEmergencySheet} />
         </ListCard>
         <NotificationSettings />
         <Section title={t('sections.preferences')}>
@@ -78,7 +73,6 @@ export function AccountScreen() {
         </Section>
         {user?.isGuest === false && <SignOutButton />}
       </ScreenScroll>
-      {isEmergencySheetOpen && <EmergencySheet onClose={() => setIsEmergencySheetOpen(false)} />}
     </Screen>
   );
 }

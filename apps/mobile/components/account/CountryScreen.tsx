@@ -4,8 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CheckRow } from '@/components/plan/CheckRow';
-import { Divider, EmptyState, Screen, SearchField, StackHeader, Text } from '@/components/ui';
+import {
+  CheckRow,
+  Divider,
+  EmptyState,
+  Screen,
+  SearchField,
+  StackHeader,
+  Text,
+} from '@/components/ui';
 import { searchCountries } from '@/lib/account/countries';
 import { goBack } from '@/lib/navigation';
 import { updateSettings, useSettings } from '@/lib/settings';
@@ -26,7 +33,6 @@ export function CountryScreen() {
     <Screen>
       <StackHeader title={t('country.title')} />
       <View style={styles.search}>
-        <Text color="textMuted">{t('country.explanation')}</Text>
         <SearchField
           label={t('country.search')}
           placeholder={t('country.search')}
@@ -46,6 +52,11 @@ export function CountryScreen() {
               onPress={() => selectCountry(item.code)}
             />
           )}
+          ListHeaderComponent={
+            <Text color="textMuted" style={styles.explanation}>
+              {t('country.explanation')}
+            </Text>
+          }
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={
             <EmptyState
@@ -57,7 +68,7 @@ export function CountryScreen() {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: insets.bottom }}
+          contentContainerStyle={{ paddingHorizontal: spacing.xs, paddingBottom: insets.bottom }}
         />
       </View>
     </Screen>
@@ -65,6 +76,7 @@ export function CountryScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  explanation: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   list: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { ConfirmDialog } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { showToast } from '@/lib/toast';
 
 type EndSessionDialogProps = {
@@ -35,7 +34,7 @@ export function EndSessionDialog({
       {...texts}
       isDestructive
       isLoading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={mutate}
       onCancel={onClose}
     />

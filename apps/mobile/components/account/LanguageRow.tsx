@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CheckRow } from '@/components/plan/CheckRow';
-import { ListCard, ListRow, Sheet } from '@/components/ui';
+import { CheckRow, ListRow, RadioGroup, Sheet } from '@/components/ui';
 import { LANGUAGES, updateSettings, useSettings, type Language } from '@/lib/settings';
 
 // Each language has its own name, so that a user can find it from any other.
@@ -29,19 +27,17 @@ export function LanguageRow() {
       />
       {isSheetOpen && (
         <Sheet title={t('language')} onClose={() => setIsSheetOpen(false)}>
-          <View role="radiogroup" aria-label={t('language')}>
-            <ListCard>
-              {LANGUAGES.map((language) => (
-                <CheckRow
-                  key={language}
-                  kind="option"
-                  title={LANGUAGE_NAMES[language]}
-                  isChecked={language === settings.language}
-                  onPress={() => selectLanguage(language)}
-                />
-              ))}
-            </ListCard>
-          </View>
+          <RadioGroup label={t('language')}>
+            {LANGUAGES.map((language) => (
+              <CheckRow
+                key={language}
+                kind="option"
+                title={LANGUAGE_NAMES[language]}
+                isChecked={language === settings.language}
+                onPress={() => selectLanguage(language)}
+              />
+            ))}
+          </RadioGroup>
         </Sheet>
       )}
     </>

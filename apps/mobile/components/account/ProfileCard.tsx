@@ -3,9 +3,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Notice, Skeleton, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Chevron,
+  ErrorNotice,
+  Icon,
+  LoadingRegion,
+  MediaRow,
+  Notice,
+  Skeleton,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useAccountQuery } from '@/lib/account/queries';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
@@ -21,16 +31,12 @@ export function ProfileCard() {
     );
   }
   if (error && !isFetching) {
-    return (
-      <Notice tone="warning" message={getErrorMessage(error)}>
-        <Button variant="outline" size="small" label={t('retry')} onPress={() => refetch()} />
-      </Notice>
-    );
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <LoadingRegion>
       <Skeleton height={180} borderRadius={radius.hero} />
-    </View>
+    </LoadingRegion>
   );
 }
 
@@ -54,19 +60,22 @@ function MemberCard({ user }: { user: User }) {
   const { t } = useTranslation('account');
   const styles = useStyles();
   return (
-    <Touchable onPress={() => router.push('/account/profile')} style={[styles.card, styles.row]}>
-      <View style={styles.avatar}>
-        <Icon name="person" size={26} color="onAccent" />
-      </View>
-      <View style={styles.memberTexts}>
+    <Touchable onPress={() => router.push('/account/profile')} style={styles.card}>
+      <MediaRow
+        leading={
+          <View style={styles.avatar}>
+            <Icon name="person" size={26} color="onAccent" />
+          </View>
+        }
+        trailing={<Chevron color="onHeroMuted" />}
+      >
         <Text variant="heading" color="onHero" numberOfLines={2}>
           {user.displayName ?? t('profile.unnamed')}
         </Text>
         <Text color="onHeroMuted" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="onHeroMuted" />
+      </MediaRow>
     </Touchable>
   );
 }
@@ -78,7 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.hero,
     backgroundColor: colors.hero,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   avatar: {
     width: 56,
     height: 56,
@@ -88,5 +96,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   guestTexts: { gap: spacing.sm },
-  memberTexts: { flex: 1, gap: spacing.xxs },
 }));

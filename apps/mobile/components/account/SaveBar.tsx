@@ -4,8 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { ActionBar, Button, ConfirmDialog, Notice } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
+import { ActionBar, Button, ConfirmDialog, ErrorNotice } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
 
 type SaveBarProps = {
@@ -30,7 +29,7 @@ export function SaveBar({ isDirty, mutation, onSave }: SaveBarProps) {
 
   return (
     <ActionBar isStacked>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button label={t('common:save')} isLoading={isPending} onPress={() => onSave()} />
       {blockedAction && (
         <ConfirmDialog

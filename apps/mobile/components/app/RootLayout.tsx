@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmergencySheetHost } from '@/components/emergency';
 import { ToastHost } from '@/components/ui';
@@ -16,6 +17,7 @@ import { useStartup } from './useStartup';
 export function RootLayout() {
   const { scheme, colors } = useTheme();
   const isReady = useStartup();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   if (!isReady) return null;
 
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -35,7 +37,7 @@ export function RootLayout() {
         <KeyboardProvider>
           <ThemeProvider value={navigationTheme}>
             <BottomSheetModalProvider>
-              <Stack screenOptions={{ headerShown: false }} />
+              <Stack screenOptions={{ headerShown: false, animation }} />
               <EmergencySheetHost />
               <BackgroundTasks />
             </BottomSheetModalProvider>

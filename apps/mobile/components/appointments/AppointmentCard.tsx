@@ -2,7 +2,7 @@ import type { Appointment } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Text, type BadgeTone, type IconName } from '@/components/ui';
+import { Badge, Card, MediaRow, Text, type BadgeTone, type IconName } from '@/components/ui';
 import { formatDateTime, formatMonth, formatWeekday } from '@/lib/format';
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
@@ -24,21 +24,24 @@ export function AppointmentCard({ appointment, isHighlighted }: AppointmentCardP
   return (
     <Card style={isHighlighted && styles.highlighted}>
       <View accessible style={styles.row}>
-        <View aria-hidden style={[styles.date, isOpen && styles.openDate]}>
-          <Text variant="captionStrong" color={dateColor}>
-            {formatMonth(startsAt)}
-          </Text>
-          <Text variant="title" color={dateColor}>
-            {new Date(startsAt).getDate()}
-          </Text>
-        </View>
-        <View style={styles.texts}>
+        <MediaRow
+          leading={
+            <View aria-hidden style={[styles.date, isOpen && styles.openDate]}>
+              <Text variant="captionStrong" color={dateColor}>
+                {formatMonth(startsAt)}
+              </Text>
+              <Text variant="title" color={dateColor}>
+                {new Date(startsAt).getDate()}
+              </Text>
+            </View>
+          }
+        >
           <Text variant="bodyStrong">{topic}</Text>
           <Text variant="caption" color="textMuted">
             {formatWeekday(startsAt)}, {formatDateTime(startsAt)}
           </Text>
           <Badge label={t(`status.${status}`)} {...STATUS_BADGES[status]} style={styles.badge} />
-        </View>
+        </MediaRow>
       </View>
     </Card>
   );
@@ -46,7 +49,7 @@ export function AppointmentCard({ appointment, isHighlighted }: AppointmentCardP
 
 const useStyles = createThemedStyles(({ colors }) => ({
   highlighted: { borderWidth: 2, borderColor: colors.primary },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  row: { padding: spacing.md },
   date: {
     minWidth: 72,
     minHeight: 72,
@@ -57,6 +60,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   openDate: { backgroundColor: colors.accent },
-  texts: { flex: 1, gap: spacing.xs },
-  badge: { alignSelf: 'flex-start' },
+  badge: { alignSelf: 'flex-start', marginTop: spacing.xxs },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BiocideNotice } from '@/components/shop/BiocideNotice';
 import { QuantityStepper } from '@/components/shop/QuantityStepper';
-import { Button, Notice, Text, Thumbnail, Touchable } from '@/components/ui';
+import { Button, MediaRow, Notice, Text, Thumbnail, Touchable } from '@/components/ui';
 import { getMaxQuantity, restoreLine, setQuantity } from '@/lib/cart/actions';
 import type { CartLine } from '@/lib/cart/store';
 import { formatMoney } from '@/lib/format';
@@ -30,14 +30,13 @@ export function CartLineRow({ line, quoteLine }: CartLineRowProps) {
 
   return (
     <View style={styles.line}>
-      <Touchable onPress={() => router.push(`/product/${variant.productId}`)} style={styles.item}>
-        <Thumbnail url={imageUrl} size={64} />
-        <View style={styles.texts}>
+      <Touchable onPress={() => router.push(`/product/${variant.productId}`)}>
+        <MediaRow leading={<Thumbnail url={imageUrl} size={64} />}>
           <Text variant="bodyStrong">{hyphenateName(name)}</Text>
           <Text variant="caption" color="textMuted">
             {formatVariantSummary(variant)}
           </Text>
-        </View>
+        </MediaRow>
       </Touchable>
       <BiocideNotice text={biocideNotice} />
       {variant.effectivePriceCents !== previousPriceCents && (
@@ -84,9 +83,8 @@ function AvailabilityNotice({ quoteLine }: { quoteLine: QuoteLine }) {
 
 const styles = StyleSheet.create({
   line: { gap: spacing.sm, padding: spacing.md },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
   controls: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -5,6 +5,7 @@ import {
   ActionBar,
   Button,
   ListCard,
+  LoadingRegion,
   Screen,
   ScreenScroll,
   Skeleton,
@@ -63,7 +64,11 @@ function CartContent({ lines }: { lines: CartLine[] }) {
             caption={isQuoteUnavailable ? t('lastQuote') : undefined}
           />
         )}
-        {!quote && !isQuoteUnavailable && <Skeleton height={140} borderRadius={radius.card} />}
+        {!quote && !isQuoteUnavailable && (
+          <LoadingRegion>
+            <Skeleton height={140} borderRadius={radius.card} />
+          </LoadingRegion>
+        )}
         <ShippingRow />
       </ScreenScroll>
       <ActionBar isStacked>

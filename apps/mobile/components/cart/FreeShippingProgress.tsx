@@ -1,18 +1,15 @@
 import type { Quote } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, ProgressBar, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
-import { createThemedStyles, radius, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 
 export function FreeShippingProgress({ quote }: { quote: Quote }) {
   const { t } = useTranslation('cart');
-  const styles = useStyles();
   const isFree = quote.centsToFreeShipping === 0;
-  const percent = 100 * (1 - quote.centsToFreeShipping / quote.freeShippingThresholdCents);
-  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+
   return (
     <View style={styles.container}>
       <View style={styles.label} aria-live="polite">
@@ -23,17 +20,13 @@ export function FreeShippingProgress({ quote }: { quote: Quote }) {
             : t('toFreeShipping', { amount: formatMoney(quote.centsToFreeShipping) })}
         </Text>
       </View>
-      <View aria-hidden style={styles.track}>
-        <Animated.View style={[styles.fill, fillStyle]} />
-      </View>
+      <ProgressBar fraction={1 - quote.centsToFreeShipping / quote.freeShippingThresholdCents} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  track: { height: 8, borderRadius: radius.full, backgroundColor: colors.border },
-  fill: { height: 8, borderRadius: radius.full, backgroundColor: colors.link },
-}));
+});

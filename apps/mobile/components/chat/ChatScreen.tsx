@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, QueryState, Screen, Skeleton, StackHeader } from '@/components/ui';
+import {
+  CardSkeleton,
+  IconButton,
+  ListSkeleton,
+  QueryState,
+  Screen,
+  Skeleton,
+  StackHeader,
+} from '@/components/ui';
 import { useMessagesQuery } from '@/lib/conversations/queries';
 import { buildThread } from '@/lib/conversations/thread';
 import { openNewChat, type ChatParams } from '@/lib/navigation';
@@ -67,13 +75,17 @@ function Chat({ conversationId, initialInput }: ChatProps) {
 function ThreadSkeleton() {
   return (
     <View style={styles.skeleton}>
-      <Skeleton width="65%" height={42} borderRadius={radius.card} />
-      <Skeleton height={300} borderRadius={radius.card} />
+      <View style={styles.bubble}>
+        <Skeleton width="65%" height={42} borderRadius={radius.card} />
+      </View>
+      <CardSkeleton pictureHeight={176} />
+      <ListSkeleton rowCount={2} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  skeleton: { alignItems: 'flex-end', gap: spacing.md, padding: spacing.screen },
+  bubble: { alignItems: 'flex-end' },
+  skeleton: { gap: spacing.md, padding: spacing.screen },
 });

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getPlateProps } from '@/components/pests/plateProps';
 import { ConfidenceBadge, Icon, ListRow, Thumbnail } from '@/components/ui';
 import { getConversationTitle } from '@/lib/conversations/title';
 import { formatRelativeDay } from '@/lib/format';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { createThemedStyles, radius } from '@/lib/theme';
 
 type ConversationRowProps = {
@@ -37,11 +37,7 @@ export function ConversationRow({
       numberOfLines={2}
       leading={
         identification ? (
-          <Thumbnail
-            url={identification.pest.plateUrl}
-            tint={identification.pest.category}
-            tilt={getPlateTilt(identification.pest)}
-          />
+          <Thumbnail {...getPlateProps(identification.pest)} />
         ) : (
           <View style={styles.iconFrame}>
             <Icon name="chatbubble-ellipses-outline" color="link" />

@@ -22,7 +22,7 @@ export function ConsentCard() {
   const { mutateAsync: updateAccount, isPending } = useUpdateAccountMutation();
   if (!hasHostedModel || hasConsent !== false || hasAnswered) return null;
 
-  function allow() {
+  function giveConsent() {
     updateAccount({ hasHostedConsent: true }).then(markAnswered, (error: unknown) =>
       showToast(getErrorMessage(error)),
     );
@@ -35,7 +35,7 @@ export function ConsentCard() {
         size="small"
         label={t('consent.allow')}
         isLoading={isPending}
-        onPress={allow}
+        onPress={giveConsent}
       />
       <Button variant="outline" size="small" label={t('consent.decline')} onPress={markAnswered} />
     </Notice>
@@ -47,7 +47,7 @@ export function ConsentDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('chat');
   const { mutate: updateAccount, isPending, error } = useUpdateAccountMutation();
 
-  function close() {
+  function closeDialog() {
     markAnswered();
     onClose();
   }
@@ -59,9 +59,9 @@ export function ConsentDialog({ onClose }: { onClose: () => void }) {
       confirmLabel={t('consent.allow')}
       cancelLabel={t('consent.decline')}
       isLoading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => updateAccount({ hasHostedConsent: true }, { onSuccess: close })}
-      onCancel={close}
+      error={error}
+      onConfirm={() => updateAccount({ hasHostedConsent: true }, { onSuccess: closeDialog })}
+      onCancel={closeDialog}
     />
   );
 }

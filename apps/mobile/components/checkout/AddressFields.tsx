@@ -1,10 +1,10 @@
 import type { Address, ShippingCountry } from '@cranny/api-client';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui';
-import { spacing } from '@/lib/theme';
+import { spacing, useScaledWidth } from '@/lib/theme';
 
 import { CountryField } from './CountryField';
 
@@ -21,8 +21,7 @@ export function AddressFields({ countries, onSubmitEditing }: AddressFieldsProps
   const { t } = useTranslation('checkout');
   const { control, setFocus } = useFormContext<Address>();
   const countryCode = useWatch({ control, name: 'country' });
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width >= MIN_ROW_WIDTH * fontScale;
+  const isRow = useScaledWidth() >= MIN_ROW_WIDTH;
   const postcodeExample = countries.find(({ code }) => code === countryCode)?.postcodeExample;
   const hasNumericPostcode = /^\d+$/.test(postcodeExample ?? '');
   const sharedProps = {

@@ -30,7 +30,7 @@ export function CheckoutForm({ countries }: { countries: ShippingCountry[] }) {
   const [submittedValues, setSubmittedValues] = useState<CheckoutValues | null>(null);
   const savedAddress = findSavedAddress(savedAddresses, values);
 
-  const submit = form.handleSubmit((validValues) => {
+  const submitForm = form.handleSubmit((validValues) => {
     if (validValues.savesAddress && !savedAddress) saveAddress(validValues);
     setSubmittedValues(validValues);
   });
@@ -97,7 +97,7 @@ export function CheckoutForm({ countries }: { countries: ShippingCountry[] }) {
         <Button
           label={t('continue')}
           disabled={!isCurrent || !quote?.isOrderable}
-          onPress={() => submit()}
+          onPress={() => submitForm()}
         />
       </ActionBar>
       {submittedValues && (

@@ -4,8 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckRow } from '@/components/plan/CheckRow';
-import { Icon, ListCard, Sheet, Text, Touchable } from '@/components/ui';
+import { CheckRow, Icon, RadioGroup, Sheet, Text, Touchable } from '@/components/ui';
 import { formatDeliveryDays } from '@/lib/shop/labels';
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
@@ -47,20 +46,18 @@ export function CountryField({ countries }: { countries: ShippingCountry[] }) {
       )}
       {isSheetOpen && (
         <Sheet title={t('chooseCountry')} onClose={() => setIsSheetOpen(false)}>
-          <View role="radiogroup" aria-label={t('fields.country')}>
-            <ListCard>
-              {countries.map((country) => (
-                <CheckRow
-                  key={country.code}
-                  kind="option"
-                  title={country.name}
-                  detail={formatDeliveryDays(country)}
-                  isChecked={country.code === value}
-                  onPress={() => selectCountry(country.code)}
-                />
-              ))}
-            </ListCard>
-          </View>
+          <RadioGroup label={t('fields.country')}>
+            {countries.map((country) => (
+              <CheckRow
+                key={country.code}
+                kind="option"
+                title={country.name}
+                detail={formatDeliveryDays(country)}
+                isChecked={country.code === value}
+                onPress={() => selectCountry(country.code)}
+              />
+            ))}
+          </RadioGroup>
         </Sheet>
       )}
     </View>
@@ -74,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     minHeight: 52,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radius.thumbnail,
     borderWidth: 1.5,
     borderColor: colors.borderStrong,

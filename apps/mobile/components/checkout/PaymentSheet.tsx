@@ -6,9 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { QuoteStatus } from '@/components/cart/QuoteStatus';
 import { Totals } from '@/components/cart/Totals';
 import { ItemRow } from '@/components/orders/ItemRow';
-import { Button, ListCard, ListRow, Notice, Sheet, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  ListCard,
+  ListRow,
+  Sheet,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { formatAddress } from '@/lib/addresses/format';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { selectRequestLines, useQuote } from '@/lib/cart/quote';
 import { LEGAL_PAGE_IDS } from '@/lib/legal/queries';
 import { selectAddress, type CheckoutValues } from '@/lib/orders/checkoutForm';
@@ -56,7 +64,7 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
             title={values.name}
             subtitle={`${formatAddress(values, countries)}\n${values.email}`}
             trailing={
-              <Button variant="link" size="small" label={t('sheet.edit')} onPress={onClose} />
+              <IconButton icon="create-outline" label={t('sheet.edit')} onPress={onClose} />
             }
           />
           {country && (
@@ -102,9 +110,7 @@ export function PaymentSheet({ values, countries, onOrdered, onClose }: PaymentS
         </ListCard>
         <Totals totals={quote} isStale={!isCurrent} />
         <QuoteStatus error={error} onRetry={refetch} />
-        {orderMutation.error && (
-          <Notice tone="danger" message={getErrorMessage(orderMutation.error)} />
-        )}
+        <ErrorNotice error={orderMutation.error} />
         {quote.isOrderable || orderMutation.isPending ? (
           <Button
             label={t('sheet.order')}

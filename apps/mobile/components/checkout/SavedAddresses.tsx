@@ -1,9 +1,7 @@
 import type { SavedAddress, ShippingCountry } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CheckRow } from '@/components/plan/CheckRow';
-import { ListCard, Section } from '@/components/ui';
+import { CheckRow, RadioGroup, Section } from '@/components/ui';
 import { formatAddress } from '@/lib/addresses/format';
 
 type SavedAddressesProps = {
@@ -23,20 +21,18 @@ export function SavedAddresses({
   if (addresses.length === 0) return null;
   return (
     <Section title={t('savedAddresses')}>
-      <View role="radiogroup" aria-label={t('savedAddresses')}>
-        <ListCard>
-          {addresses.map((address) => (
-            <CheckRow
-              key={address.id}
-              kind="option"
-              title={address.name}
-              detail={formatAddress(address, countries)}
-              isChecked={address.id === selectedId}
-              onPress={() => onSelect(address)}
-            />
-          ))}
-        </ListCard>
-      </View>
+      <RadioGroup label={t('savedAddresses')}>
+        {addresses.map((address) => (
+          <CheckRow
+            key={address.id}
+            kind="option"
+            title={address.name}
+            detail={formatAddress(address, countries)}
+            isChecked={address.id === selectedId}
+            onPress={() => onSelect(address)}
+          />
+        ))}
+      </RadioGroup>
     </Section>
   );
 }

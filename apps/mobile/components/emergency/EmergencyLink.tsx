@@ -7,6 +7,10 @@ import { EmergencySheet } from './EmergencySheet';
 
 const useIsOpen = create(() => false);
 
+export function openEmergencySheet(): void {
+  useIsOpen.setState(true);
+}
+
 export function EmergencyLink() {
   const { t } = useTranslation('emergency');
   return (
@@ -15,7 +19,7 @@ export function EmergencyLink() {
       size="small"
       icon="call-outline"
       label={t('title')}
-      onPress={() => useIsOpen.setState(true)}
+      onPress={openEmergencySheet}
     />
   );
 }

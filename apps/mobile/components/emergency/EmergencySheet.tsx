@@ -13,13 +13,13 @@ export function EmergencySheet({ onClose }: { onClose: () => void }) {
   const { emergency, outOfHoursDoctor, poisonCentres } = getEmergencyNumbers(country);
   return (
     <Sheet title={t('title')} onClose={onClose}>
-      <Text>{t('advice', { number: emergency })}</Text>
       <Button
         variant="danger"
         icon="call"
         label={t('call', { number: emergency })}
         onPress={() => callNumber(emergency)}
       />
+      <Text>{t('advice', { number: emergency })}</Text>
       {outOfHoursDoctor && (
         <ListCard>
           <NumberRow name={t('outOfHoursDoctor')} number={outOfHoursDoctor} />

@@ -1,2 +1,1 @@
-export { EmergencySheet } from './EmergencySheet';
-export { EmergencyLink, EmergencySheetHost } from './EmergencyLink';
+export { EmergencyLink, EmergencySheetHost, openEmergencySheet } from './EmergencyLink';

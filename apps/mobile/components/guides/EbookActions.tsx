@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, IconButton, Notice, Text } from '@/components/ui';
+import { Badge, Button, IconButton, Notice, ProgressBar, Text } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { formatPercent } from '@/lib/format';
 import {
@@ -13,15 +13,14 @@ import {
   useEbookStore,
   type Ebook,
 } from '@/lib/guides/ebooks';
-import { createThemedStyles, radius, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
-/** Download, progress, Open and Remove. An older version stays readable while a new one loads. */
 type EbookActionsProps = { ebook: Ebook; downloadVariant?: 'primary' | 'secondary' };
 
+/** Download, progress, Open and Remove. An older version stays readable while a new one loads. */
 export function EbookActions({ ebook, downloadVariant = 'secondary' }: EbookActionsProps) {
   const { t } = useTranslation(['guides', 'common']);
-  const styles = useStyles();
   const storedVersion = useEbookStore((state) => getStoredVersion(state, ebook));
   const download = useEbookStore((state) => state.downloadsById[ebook.id]);
   const hasFailed = download?.status === 'failed';
@@ -55,13 +54,12 @@ export function EbookActions({ ebook, downloadVariant = 'secondary' }: EbookActi
 
 function StoredEbookActions({ ebook }: { ebook: Ebook }) {
   const { t } = useTranslation('guides');
-  const styles = useStyles();
 
-  function handleOpen() {
+  function openStoredEbook() {
     openEbook(ebook).catch(() => showToast(t('ebook.openFailed')));
   }
 
-  function handleRemove() {
+  function removeStoredEbook() {
     removeEbook(ebook).then(
       () => showToast(t('ebook.removed')),
       () => showToast(t('ebook.removeFailed')),
@@ -81,10 +79,10 @@ function StoredEbookActions({ ebook }: { ebook: Ebook }) {
           size="small"
           icon="book-outline"
           label={t('ebook.open')}
-          onPress={handleOpen}
+          onPress={openStoredEbook}
           style={styles.fill}
         />
-        <IconButton icon="trash-outline" label={t('ebook.remove')} onPress={handleRemove} />
+        <IconButton icon="trash-outline" label={t('ebook.remove')} onPress={removeStoredEbook} />
       </View>
     </>
   );
@@ -92,7 +90,6 @@ function StoredEbookActions({ ebook }: { ebook: Ebook }) {
 
 function DownloadProgress({ ebook, fraction }: { ebook: Ebook; fraction: number }) {
   const { t } = useTranslation('guides');
-  const styles = useStyles();
   const label =
     fraction > 0
       ? t('ebook.downloading', { percent: formatPercent(fraction) })
@@ -109,9 +106,7 @@ function DownloadProgress({ ebook, fraction }: { ebook: Ebook; fraction: number 
         style={[styles.fill, styles.actions]}
       >
         <Text variant="captionStrong">{label}</Text>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${fraction * 100}%` }]} />
-        </View>
+        <ProgressBar fraction={fraction} />
       </View>
       <IconButton
         icon="close"
@@ -122,11 +117,9 @@ function DownloadProgress({ ebook, fraction }: { ebook: Ebook; fraction: number 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   badge: { alignSelf: 'flex-start' },
-  track: { overflow: 'hidden', borderRadius: radius.full, backgroundColor: colors.border },
-  bar: { height: 6, minWidth: 6, borderRadius: radius.full, backgroundColor: colors.primary },
-}));
+});

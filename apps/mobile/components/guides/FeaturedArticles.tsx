@@ -4,13 +4,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Section } from '@/components/ui';
 import { useArticlesQuery } from '@/lib/guides/queries';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 import { ArticleCard } from './ArticleCard';
+
+const CARD_WIDTH = 232;
+const LARGE_TEXT_CARD_WIDTH = 280;
 
 export function FeaturedArticles() {
   const { t } = useTranslation(['guides', 'common']);
   const { data: articles = [] } = useArticlesQuery();
+  const cardWidth = useIsLargeText() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
   const featuredArticles = articles.filter(({ isFeatured }) => isFeatured);
   if (featuredArticles.length === 0) return null;
   return (
@@ -25,7 +29,7 @@ export function FeaturedArticles() {
         contentContainerStyle={styles.cards}
       >
         {featuredArticles.map((article) => (
-          <ArticleCard key={article.id} article={article} style={styles.card} />
+          <ArticleCard key={article.id} article={article} style={{ width: cardWidth }} />
         ))}
       </ScrollView>
     </Section>
@@ -35,5 +39,4 @@ export function FeaturedArticles() {
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -spacing.screen },
   cards: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  card: { width: 232 },
 });

@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  CardSkeleton,
   EmptyState,
   ListSkeleton,
   QueryState,
   Screen,
   SegmentedControl,
-  Skeleton,
   TabHeader,
 } from '@/components/ui';
 import { useArticlesQuery } from '@/lib/guides/queries';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
-import { radius, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 
 import { ArticleCard } from './ArticleCard';
 import { ArticleRow } from './ArticleRow';
@@ -78,7 +78,7 @@ function Separator() {
 function GuidesSkeleton() {
   return (
     <View style={styles.content}>
-      <Skeleton height={320} borderRadius={radius.card} />
+      <CardSkeleton pictureHeight={232} />
       <Separator />
       <ListSkeleton />
     </View>

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LoadingRegion } from '@/components/ui';
 import { openLink } from '@/lib/guides/links';
 import { buildReaderDocument } from '@/lib/guides/readerDocument';
 import { embedFigures, loadFontRules } from '@/lib/guides/readerResources';
@@ -20,7 +21,7 @@ type HtmlReaderProps = {
 
 /** Fills the rest of a screen with typeset HTML. */
 export function HtmlReader({ html, label }: HtmlReaderProps) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const { HtmlView, apiUrl } = getServices();
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -35,9 +36,9 @@ export function HtmlReader({ html, label }: HtmlReaderProps) {
   });
   if (!resources) {
     return (
-      <View accessible role="progressbar" aria-label={t('loading')}>
+      <LoadingRegion>
         <ReaderSkeleton />
-      </View>
+      </LoadingRegion>
     );
   }
   const documentHtml = buildReaderDocument({

@@ -11,13 +11,14 @@ import {
   useUnsentConversations,
   type UnsentConversation,
 } from '@/lib/outbox/useUnsentConversations';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 import { DeletableRow } from './DeletableRow';
 import { DeleteConversationDialog } from './DeleteConversationDialog';
 
 export function ConversationList() {
   const { t } = useTranslation(['history', 'home']);
+  const isLargeText = useIsLargeText();
   const query = useConversationsQuery();
   const storedConversations = query.data ?? [];
   const unsentConversations = useUnsentConversations(storedConversations);
@@ -31,7 +32,7 @@ export function ConversationList() {
       {conversations.length > 0 && (
         <View style={styles.toolbar}>
           <Text variant="caption" color="textMuted" style={styles.hint}>
-            {isEditing ? '' : t('swipeHint')}
+            {isEditing || isLargeText ? '' : t('swipeHint')}
           </Text>
           <Button
             variant="link"

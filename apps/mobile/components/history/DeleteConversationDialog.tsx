@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { useDeleteConversationMutation } from '@/lib/conversations/queries';
 import { getConversationTitle } from '@/lib/conversations/title';
 import type { UnsentConversation } from '@/lib/outbox/useUnsentConversations';
@@ -25,7 +24,7 @@ export function DeleteConversationDialog({ conversation, onClose }: DeleteConver
       message={t('confirmation.message', { title: getConversationTitle(conversation) })}
       confirmLabel={t('common:delete')}
       isLoading={isPending}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={() => deleteConversation(conversation.id, { onSuccess: finishDeletion })}
       onCancel={onClose}
     />

@@ -1,36 +1,34 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton, Text } from '@/components/ui';
 import { openNewChat } from '@/lib/navigation';
-import { createThemedStyles, radius, spacing } from '@/lib/theme';
+import { createThemedStyles, radius, spacing, useIsLargeText, useScaledWidth } from '@/lib/theme';
 
 const BUTTON_SIZE = 52;
-const LENS_SIZE = 184;
-const LENS_OVERHANG = 34;
-const COMPACT_LENS_SIZE = 132;
-// Below this window width, divided by the font scale, the three buttons do not fit on one line.
+const LENS = { size: 184, overhang: 34 };
+const COMPACT_LENS = { size: 124, overhang: 18 };
+// Below this scaled width, the three buttons do not fit on one line.
 const MIN_ROW_WIDTH = 370;
 
 export function IdentifyCard() {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_ROW_WIDTH;
-  const lensSize = isCompact ? COMPACT_LENS_SIZE : LENS_SIZE;
+  const isCompact = useScaledWidth() < MIN_ROW_WIDTH;
+  const isLargeText = useIsLargeText();
+  const { size, overhang } = isCompact ? COMPACT_LENS : LENS;
+  const lensStyle = { width: size, height: size, top: -overhang, right: -overhang };
+  const textMargin = isLargeText ? 0 : size - overhang - spacing.screen;
   return (
     <View style={styles.card}>
-      <View aria-hidden style={[styles.lens, { width: lensSize, height: lensSize }]}>
-        <Image source={require('../../assets/hero-beetle.webp')} style={styles.beetle} />
-      </View>
-      <View style={[styles.texts, { marginRight: lensSize - LENS_OVERHANG - spacing.screen }]}>
-        <Text
-          variant={isCompact ? 'title' : 'display'}
-          color="onHero"
-          role="heading"
-          maxFontSizeMultiplier={1.15}
-        >
+      {!isLargeText && (
+        <View aria-hidden style={[styles.lens, lensStyle]}>
+          <Image source={require('../../assets/hero-beetle.webp')} style={styles.beetle} />
+        </View>
+      )}
+      <View style={[styles.texts, { marginRight: textMargin }]}>
+        <Text variant={isCompact ? 'title' : 'display'} color="onHero" role="heading">
           {t('identify.title')}
         </Text>
         <Text color="onHeroMuted">{t('identify.subtitle')}</Text>
@@ -74,8 +72,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   },
   lens: {
     position: 'absolute',
-    top: -LENS_OVERHANG,
-    right: -LENS_OVERHANG,
+
     borderRadius: radius.full,
     borderWidth: 10,
     borderColor: colors.heroRaised,

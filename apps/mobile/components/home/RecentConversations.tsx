@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Suggestions } from '@/components/chat/Suggestions';
-import { Button, ListCard, ListSkeleton, Notice, Section } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
+import { ErrorNotice, ListCard, ListSkeleton, LoadingRegion, Section } from '@/components/ui';
 import { useConversationsQuery } from '@/lib/conversations/queries';
 import { openNewChat } from '@/lib/navigation';
 import { useUnsentConversations } from '@/lib/outbox/useUnsentConversations';
@@ -40,24 +38,15 @@ export function RecentConversations() {
   if (isLoading) {
     return (
       <Section title={t('recent')}>
-        <View accessible role="progressbar" aria-label={t('common:loading')}>
+        <LoadingRegion>
           <ListSkeleton rowCount={RECENT_COUNT} />
-        </View>
+        </LoadingRegion>
       </Section>
     );
   }
   return (
     <>
-      {error && (
-        <Notice tone="warning" message={getErrorMessage(error)}>
-          <Button
-            variant="outline"
-            size="small"
-            label={t('common:retry')}
-            onPress={() => refetch()}
-          />
-        </Notice>
-      )}
+      <ErrorNotice error={error} onRetry={refetch} />
       <Section title={t('suggestions')}>
         <Suggestions onSelect={(text) => openNewChat({ text })} />
       </Section>

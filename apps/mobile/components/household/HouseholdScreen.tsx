@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  ErrorNotice,
   ListCard,
   ListSkeleton,
-  Notice,
   QueryState,
   Screen,
   ScreenScroll,
@@ -16,7 +16,6 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useAccountQuery } from '@/lib/account/queries';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { goBack } from '@/lib/navigation';
 import {
   HOUSEHOLD_FLAGS,
@@ -83,7 +82,7 @@ export function HouseholdScreen() {
       </ScreenScroll>
       {accountQuery.data && (
         <ActionBar isStacked>
-          {mutation.error && <Notice tone="danger" message={getErrorMessage(mutation.error)} />}
+          <ErrorNotice error={mutation.error} />
           <Button label={t('common:save')} isLoading={mutation.isPending} onPress={saveHousehold} />
         </ActionBar>
       )}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { useCancelOrderMutation } from '@/lib/orders/queries';
 import { isPaid } from '@/lib/orders/settlement';
 
@@ -35,7 +34,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
           confirmLabel={t('cancel.action')}
           cancelLabel={t('cancel.keep')}
           isLoading={isPending}
-          error={error ? getErrorMessage(error) : undefined}
+          error={error}
           onConfirm={() => mutate(order.id, { onSuccess: closeDialog })}
           onCancel={closeDialog}
         />

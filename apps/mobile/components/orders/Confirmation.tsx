@@ -19,7 +19,7 @@ export function Confirmation({ order }: { order: Order }) {
         <SuccessHeader
           title={t('confirmation.title')}
           message={t('confirmation.message', { email: order.email })}
-          reference={t('number', { number: order.number })}
+          orderNumber={order.number}
         />
         <PushOffer />
         <OrderLines lines={order.lines} />

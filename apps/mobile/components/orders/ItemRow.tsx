@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BiocideNotice } from '@/components/shop/BiocideNotice';
-import { Text, Thumbnail } from '@/components/ui';
+import { MediaRow, Text, Thumbnail } from '@/components/ui';
 import { formatMoney } from '@/lib/format';
 import { hyphenateName } from '@/lib/pests/hyphenation';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 type ItemRowProps = {
   item: { name: string; imageUrl: string | null; biocideNotice: string | null };
@@ -17,17 +17,20 @@ type ItemRowProps = {
 
 /** One line of an order, or of the summary before it. */
 export function ItemRow({ item, detail, totalCents, children }: ItemRowProps) {
+  const isLargeText = useIsLargeText();
+  const total = totalCents !== undefined && (
+    <Text variant="bodyStrong">{formatMoney(totalCents)}</Text>
+  );
   return (
     <View style={styles.container}>
-      <View accessible style={styles.row}>
-        <Thumbnail url={item.imageUrl} />
-        <View style={styles.texts}>
+      <View accessible>
+        <MediaRow leading={<Thumbnail url={item.imageUrl} />} trailing={!isLargeText && total}>
           <Text variant="bodyStrong">{hyphenateName(item.name)}</Text>
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
-        </View>
-        {totalCents !== undefined && <Text variant="bodyStrong">{formatMoney(totalCents)}</Text>}
+          {isLargeText && total}
+        </MediaRow>
       </View>
       <BiocideNotice text={item.biocideNotice} />
       {children ? <View style={styles.control}>{children}</View> : null}
@@ -37,7 +40,5 @@ export function ItemRow({ item, detail, totalCents, children }: ItemRowProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
   control: { alignSelf: 'flex-start' },
 });

@@ -1,9 +1,9 @@
 import type { Order } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card, EmptyState, Icon, PagedList, Text, Thumbnail } from '@/components/ui';
+import { Card, Chevron, EmptyState, MediaRow, PagedList, Text, Thumbnail } from '@/components/ui';
 import { formatMoney, formatRelativeDay } from '@/lib/format';
 import { useOrdersQuery } from '@/lib/orders/queries';
 import { spacing } from '@/lib/theme';
@@ -41,8 +41,7 @@ function OrderRow({ order }: { order: Order }) {
   ].join(', ');
   return (
     <Card label={label} onPress={() => router.push(`/order/${order.id}`)} style={styles.row}>
-      <Thumbnail url={order.lines[0]?.imageUrl} />
-      <View style={styles.texts}>
+      <MediaRow leading={<Thumbnail url={order.lines[0]?.imageUrl} />} trailing={<Chevron />}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {itemNames}
         </Text>
@@ -53,18 +52,11 @@ function OrderRow({ order }: { order: Order }) {
           {summary}
         </Text>
         <StatusBadge status={order.status} />
-      </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
+      </MediaRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  texts: { flex: 1, gap: spacing.xs },
+  row: { padding: spacing.md },
 });

@@ -2,8 +2,7 @@ import type { Order } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Notice, Text } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
+import { ActionBar, Button, ErrorNotice, Text } from '@/components/ui';
 import { hasErrorCode } from '@/lib/api/errors';
 import { formatMoney } from '@/lib/format';
 import { payOrder, usePaymentState } from '@/lib/orders/payment';
@@ -24,7 +23,7 @@ export function PaymentBar({ order }: { order: Order }) {
   const action = t(order.status === 'payment_failed' ? 'payAgain' : 'payNow');
   return (
     <ActionBar isStacked>
-      {error !== null && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       {!isOnline && (
         <Text variant="caption" color="textMuted" align="center">
           {t('offline')}

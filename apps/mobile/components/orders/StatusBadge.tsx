@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, type BadgeTone, type IconName } from '@/components/ui';
+import { spacing } from '@/lib/theme';
 
 const APPEARANCES: Record<OrderStatus, { tone: BadgeTone; icon: IconName }> = {
   pending_payment: { tone: 'warning', icon: 'time' },
@@ -18,4 +19,4 @@ export function StatusBadge({ status }: { status: OrderStatus }) {
   return <Badge {...APPEARANCES[status]} label={t(`statuses.${status}`)} style={styles.badge} />;
 }
 
-const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: spacing.xxs } });

@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { Badge, Illustration, Text } from '@/components/ui';
+import { Illustration, Text } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
-type SuccessHeaderProps = { title: string; message: string; reference: string };
+type SuccessHeaderProps = { title: string; message: string; orderNumber: string };
 
 /** The top of an order confirmation or a withdrawal receipt. */
-export function SuccessHeader({ title, message, reference }: SuccessHeaderProps) {
+export function SuccessHeader({ title, message, orderNumber }: SuccessHeaderProps) {
+  const { t } = useTranslation('orders');
   return (
     <View style={styles.header} aria-live="polite">
       <Animated.View entering={ZoomIn.duration(240)}>
@@ -19,7 +21,14 @@ export function SuccessHeader({ title, message, reference }: SuccessHeaderProps)
       <Text color="textMuted" align="center">
         {message}
       </Text>
-      <Badge tone="success" icon="checkmark-circle" label={reference} />
+      <View accessible>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('withdrawal.orderNumber')}
+        </Text>
+        <Text variant="bodyStrong" align="center" selectable>
+          {orderNumber}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Order } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, FirstLineIcon, Text } from '@/components/ui';
 import { formatDateTime } from '@/lib/format';
 import { buildTimeline, type TimelineStep } from '@/lib/orders/timeline';
 import { createThemedStyles, spacing } from '@/lib/theme';
@@ -34,7 +34,7 @@ export function Timeline({ order }: { order: Order }) {
             style={styles.step}
           >
             <View style={styles.rail}>
-              <Icon {...getMark(step)} size={24} />
+              <FirstLineIcon {...getMark(step)} size={24} />
               {nextStep && (
                 <View style={[styles.line, nextStep.changedAt !== null && styles.completedLine]} />
               )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListCard, Text, type IconName } from '@/components/ui';
+import { FirstLineIcon, ListCard, Text, type IconName } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 type Fact = { icon: IconName; title: string; text: string };
@@ -10,7 +10,7 @@ export function FactList({ facts }: { facts: Fact[] }) {
     <ListCard>
       {facts.map(({ icon, title, text }) => (
         <View key={title} accessible style={styles.row}>
-          <Icon name={icon} color="link" />
+          <FirstLineIcon name={icon} color="link" />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{title}</Text>
             <Text color="textMuted">{text}</Text>

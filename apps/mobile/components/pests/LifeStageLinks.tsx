@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, Thumbnail } from '@/components/ui';
 import { usePestsQuery } from '@/lib/pests/queries';
-import { getPlateTilt } from '@/lib/plateTilt';
+
+import { getPlateProps } from './plateProps';
 
 /** Links a larva's sheet to its adult's, and the other way round. */
 export function LifeStageLinks({ pest }: { pest: Pest }) {
@@ -19,9 +20,7 @@ export function LifeStageLinks({ pest }: { pest: Pest }) {
           key={stage.id}
           title={stage.name}
           subtitle={t(stage.id === pest.adultId ? 'stages.adult' : 'stages.larva')}
-          leading={
-            <Thumbnail url={stage.plateUrl} tint={stage.category} tilt={getPlateTilt(stage)} />
-          }
+          leading={<Thumbnail {...getPlateProps(stage)} />}
           onPress={() => router.push(`/pest/${stage.id}`)}
         />
       ))}

@@ -11,21 +11,21 @@ import {
   Divider,
   ListRow,
   Section,
-  Text,
   ZoomablePicture,
 } from '@/components/ui';
-import { hyphenateName } from '@/lib/pests/hyphenation';
 import { usePests } from '@/lib/pests/queries';
 import { formatSizeRange } from '@/lib/pests/size';
-import { getPlateTilt } from '@/lib/plateTilt';
-import { radius, spacing } from '@/lib/theme';
+import { radius, spacing, useIsLargeText } from '@/lib/theme';
 
+import { PestCaption } from './PestCaption';
+import { getPlateProps } from './plateProps';
 import { VerdictBadge } from './VerdictBadge';
 
 /** Shows the pest beside one look-alike at a time, with the trait that separates them. */
 export function LookAlikes({ pest }: { pest: Pest }) {
   const { t } = useTranslation('pests');
   const lookAlikes = usePests(pest.lookAlikes.map(({ pestId }) => pestId));
+  const isLargeText = useIsLargeText();
   const [selectedId, setSelectedId] = useState<string>();
   const selected = lookAlikes.find(({ id }) => id === selectedId) ?? lookAlikes[0];
   if (!selected) return null;
@@ -47,7 +47,7 @@ export function LookAlikes({ pest }: { pest: Pest }) {
         </View>
       )}
       <Card testID="look-alike-comparison">
-        <View style={styles.columns}>
+        <View style={[styles.specimens, !isLargeText && styles.row]}>
           <Specimen pest={pest} />
           <Specimen pest={selected} />
         </View>
@@ -64,23 +64,17 @@ export function LookAlikes({ pest }: { pest: Pest }) {
 }
 
 function Specimen({ pest }: { pest: Pest }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.column}>
+    <View style={[styles.specimen, !isLargeText && styles.column]}>
       <ZoomablePicture
-        url={pest.plateUrl}
+        {...getPlateProps(pest)}
         label={pest.name}
-        tint={pest.category}
-        tilt={getPlateTilt(pest)}
         scale={0.94}
         style={styles.plate}
       />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-          {hyphenateName(pest.name)}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {formatSizeRange(pest)}
-        </Text>
+        <PestCaption name={pest.name} detail={formatSizeRange(pest)} />
       </View>
       <VerdictBadge pest={pest} />
     </View>
@@ -89,8 +83,10 @@ function Specimen({ pest }: { pest: Pest }) {
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -spacing.screen },
-  columns: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  column: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
-  plate: { width: '100%', aspectRatio: 1, borderRadius: radius.thumbnail },
+  row: { flexDirection: 'row' },
+  specimens: { gap: spacing.md, padding: spacing.md },
+  column: { flex: 1 },
+  specimen: { alignItems: 'flex-start', gap: spacing.sm },
+  plate: { width: '100%', height: 140, borderRadius: radius.thumbnail },
   texts: { flexGrow: 1, width: '100%' },
 });

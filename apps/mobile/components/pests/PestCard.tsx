@@ -4,12 +4,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Picture, Skeleton, Text } from '@/components/ui';
-import { hyphenateName } from '@/lib/pests/hyphenation';
+import { Card, CardSkeleton, Picture } from '@/components/ui';
 import { formatSizeRange } from '@/lib/pests/size';
 import { getDisplayedVerdict } from '@/lib/pests/verdict';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
+
+import { PestCaption } from './PestCaption';
+import { getPlateProps } from './plateProps';
 
 const PLATE_HEIGHT = 144;
 
@@ -25,40 +26,20 @@ export const PestCard = memo(function PestCard({ pest }: { pest: Pest }) {
       onPress={() => router.push(`/pest/${pest.id}`)}
       style={styles.card}
     >
-      <Picture
-        url={pest.plateUrl}
-        tint={pest.category}
-        tilt={getPlateTilt(pest)}
-        scale={0.9}
-        style={styles.plate}
-      />
+      <Picture {...getPlateProps(pest)} scale={0.9} style={styles.plate} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-          {hyphenateName(pest.name)}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {size} · {status.replaceAll(' ', '\u00a0')}
-        </Text>
+        <PestCaption name={pest.name} detail={`${size} · ${status.replaceAll(' ', '\u00a0')}`} />
       </View>
     </Card>
   );
 });
 
 export function PestCardSkeleton() {
-  return (
-    <Card>
-      <Skeleton height={PLATE_HEIGHT} borderRadius={0} />
-      <View style={[styles.texts, styles.skeletonLines]}>
-        <Skeleton width="65%" />
-        <Skeleton width="85%" height={12} />
-      </View>
-    </Card>
-  );
+  return <CardSkeleton pictureHeight={PLATE_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   plate: { height: PLATE_HEIGHT },
   texts: { paddingHorizontal: spacing.md, paddingVertical: 10 },
-  skeletonLines: { gap: spacing.md },
 });

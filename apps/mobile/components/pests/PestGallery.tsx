@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Text, Touchable, ZoomablePicture } from '@/components/ui';
 import { openLink } from '@/lib/guides/links';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing, useTheme } from '@/lib/theme';
+
+import { getPlateProps } from './plateProps';
 
 const PICTURE_HEIGHT = 300;
 
@@ -46,11 +47,9 @@ export function PestGallery({ pest }: { pest: Pest }) {
           }
         >
           <ZoomablePicture
-            url={pest.plateUrl}
+            {...getPlateProps(pest)}
             width={1280}
             label={pest.name}
-            tint={pest.category}
-            tilt={getPlateTilt(pest)}
             scale={0.84}
             style={pageStyle}
           />

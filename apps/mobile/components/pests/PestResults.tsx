@@ -3,7 +3,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, ScreenScroll, Text } from '@/components/ui';
+import { Button, EmptyState, Text } from '@/components/ui';
 import { openNewChat } from '@/lib/navigation';
 import { ensureSearchIndex, filterPests, hasSearchTerms, type PestOrder } from '@/lib/pests/search';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
@@ -43,27 +43,23 @@ export const PestResults = memo(function PestResults({
   if (matches.length === 0) {
     const hasMatchInOtherCategory =
       category !== null && filterPests(pests, { query, category: null, order }).length > 0;
-    return (
-      <ScreenScroll>
-        {hasMatchInOtherCategory ? (
-          <EmptyState
-            illustration="search"
-            title={t('noMatchInCategory.title', { category: t(`common:categories.${category}`) })}
-            message={t('noMatchInCategory.message')}
-            action={{ label: t('noMatchInCategory.action'), onPress: () => onCategoryChange(null) }}
-          />
-        ) : (
-          <EmptyState
-            illustration="search"
-            title={t('noMatch.title')}
-            message={t('noMatch.message')}
-            action={{
-              label: t('noMatch.action'),
-              onPress: () => openNewChat({ text: query.trim(), input: 'text' }),
-            }}
-          />
-        )}
-      </ScreenScroll>
+    return hasMatchInOtherCategory ? (
+      <EmptyState
+        illustration="search"
+        title={t('noMatchInCategory.title', { category: t(`common:categories.${category}`) })}
+        message={t('noMatchInCategory.message')}
+        action={{ label: t('noMatchInCategory.action'), onPress: () => onCategoryChange(null) }}
+      />
+    ) : (
+      <EmptyState
+        illustration="search"
+        title={t('noMatch.title')}
+        message={t('noMatch.message')}
+        action={{
+          label: t('noMatch.action'),
+          onPress: () => openNewChat({ text: query.trim(), input: 'text' }),
+        }}
+      />
     );
   }
 

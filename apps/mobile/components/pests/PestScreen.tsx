@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, QueryState, Screen, Skeleton, StackHeader } from '@/components/ui';
+import { DetailSkeleton, EmptyState, QueryState, Screen, StackHeader } from '@/components/ui';
 import { usePestsQuery } from '@/lib/pests/queries';
-import { radius, spacing } from '@/lib/theme';
 
 import { PestSheet } from './PestSheet';
 
@@ -17,7 +15,7 @@ export function PestScreen() {
   return (
     <Screen>
       <StackHeader />
-      <QueryState query={pestsQuery} skeleton={<PestSheetSkeleton />}>
+      <QueryState query={pestsQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <EmptyState
             illustration="search"
@@ -30,17 +28,3 @@ export function PestScreen() {
     </Screen>
   );
 }
-
-function PestSheetSkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton height={220} borderRadius={radius.hero} />
-      <Skeleton width="60%" height={28} />
-      <Skeleton width="40%" />
-      <Skeleton width="90%" />
-      <Skeleton height={160} borderRadius={radius.card} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.lg, padding: spacing.screen } });

@@ -1,14 +1,14 @@
 import type { Pest } from '@cranny/api-client';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RelatedGuides } from '@/components/guides/RelatedGuides';
 import { ProductRows } from '@/components/shop/ProductRows';
-import { ActionBar, Button, Notice, Screen, Section, StackHeader, Text } from '@/components/ui';
+import { ActionBar, Button, HeroHeader, Notice, Screen, Section, Text } from '@/components/ui';
 import { openNewChat } from '@/lib/navigation';
 import { hyphenateName } from '@/lib/pests/hyphenation';
-import { createThemedStyles, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 
 import { FactList } from './FactList';
 import { LifeStageLinks } from './LifeStageLinks';
@@ -18,21 +18,18 @@ import { SizeScale } from './SizeScale';
 import { VerdictBadge } from './VerdictBadge';
 
 /** The scroll offset at which the pictures have passed the header. */
-const SOLID_HEADER_OFFSET = 220;
+const OPAQUE_HEADER_OFFSET = 220;
 
 export function PestSheet({ pest }: { pest: Pest }) {
   const { t } = useTranslation(['pests', 'guides']);
-  const styles = useStyles();
-  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   return (
     <Screen>
-      <View style={[styles.header, isHeaderSolid && styles.solidHeader]}>
-        <StackHeader title={isHeaderSolid ? pest.name : undefined} />
-      </View>
+      <HeroHeader title={pest.name} isOpaque={isHeaderOpaque} />
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsHeaderSolid(nativeEvent.contentOffset.y > SOLID_HEADER_OFFSET)
+          setIsHeaderOpaque(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)
         }
       >
         <PestGallery pest={pest} />
@@ -40,7 +37,7 @@ export function PestSheet({ pest }: { pest: Pest }) {
           <View style={styles.introduction}>
             <View style={styles.titleRow}>
               <View style={styles.names}>
-                <Text variant="title" role="heading" android_hyphenationFrequency="normal">
+                <Text variant="title" role="heading">
                   {hyphenateName(pest.name)}
                 </Text>
                 <Text variant="scientific" color="textMuted">
@@ -110,13 +107,7 @@ export function PestSheet({ pest }: { pest: Pest }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  solidHeader: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.background,
-  },
+const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.screen },
   introduction: { gap: spacing.md },
   titleRow: {
@@ -127,4 +118,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
   },
   names: { gap: spacing.xxs, maxWidth: '100%' },
-}));
+});

@@ -2,11 +2,20 @@ import type { Result } from '@cranny/api-client';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListCard, Section, Text, Thumbnail, Touchable } from '@/components/ui';
+import { getPlateProps } from '@/components/pests/plateProps';
+import {
+  Chevron,
+  ListCard,
+  MediaRow,
+  ProgressBar,
+  Section,
+  Text,
+  Thumbnail,
+  Touchable,
+} from '@/components/ui';
 import { formatDayAndMonth } from '@/lib/format';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { useLocalPlan } from '@/lib/plans/changeQueue';
 import {
   countProgress,
@@ -16,7 +25,7 @@ import {
   type NextTask,
 } from '@/lib/plans/nextTask';
 import { useOpenResultsQuery } from '@/lib/plans/queries';
-import { createThemedStyles, radius, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 
 const MAX_PLAN_COUNT = 3;
 
@@ -53,7 +62,6 @@ function describeTask(task: NextTask, t: TFunction<'plan'>): string {
 
 function ActivePlanRow({ result }: { result: Result }) {
   const { t } = useTranslation('plan');
-  const styles = useStyles();
   const { pest } = result;
   const plan = useLocalPlan(result.plan);
   const task = findNextTask(plan, new Date());
@@ -61,8 +69,7 @@ function ActivePlanRow({ result }: { result: Result }) {
   const progress = countProgress(plan.steps);
   return (
     <Touchable onPress={() => router.push(`/result/${result.id}`)} style={styles.row}>
-      <Thumbnail size={64} url={pest.plateUrl} tint={pest.category} tilt={getPlateTilt(pest)} />
-      <View style={styles.texts}>
+      <MediaRow leading={<Thumbnail size={64} {...getPlateProps(pest)} />} trailing={<Chevron />}>
         <Text variant="bodyStrong">{pest.name}</Text>
         {task && (
           <Text
@@ -73,30 +80,18 @@ function ActivePlanRow({ result }: { result: Result }) {
           </Text>
         )}
         <View style={styles.progress}>
-          <View style={styles.track}>
-            <View style={[styles.fill, { flex: progress.doneStepCount / progress.stepCount }]} />
-          </View>
+          <ProgressBar fraction={progress.doneStepCount / progress.stepCount} style={styles.bar} />
           <Text variant="caption" color="textMuted">
             {t('sectionProgress', progress)}
           </Text>
         </View>
-      </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
+      </MediaRow>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+const styles = StyleSheet.create({
+  row: { padding: spacing.md },
   progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  track: {
-    flex: 1,
-    flexDirection: 'row',
-    minWidth: 40,
-    height: 6,
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-  },
-  fill: { borderRadius: radius.full, backgroundColor: colors.link },
-}));
+  bar: { flex: 1, minWidth: 40 },
+});

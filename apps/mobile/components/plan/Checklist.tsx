@@ -1,13 +1,12 @@
 import type { Plan } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, ListRow, Section } from '@/components/ui';
+import { CheckRow, ListCard, ListRow, Section } from '@/components/ui';
+import { hyphenateName } from '@/lib/pests/hyphenation';
 import { setStepDone } from '@/lib/plans/changeQueue';
 import { countProgress } from '@/lib/plans/nextTask';
 import type { Step } from '@/lib/plans/types';
 import { getServices } from '@/lib/services';
-
-import { CheckRow } from './CheckRow';
 
 type ChecklistProps = { plan: Plan; section: Step['section']; isReadOnly?: boolean };
 
@@ -36,7 +35,7 @@ export function Checklist({ plan, section, isReadOnly = false }: ChecklistProps)
             <CheckRow
               key={step.id}
               kind="step"
-              title={step.title}
+              title={hyphenateName(step.title)}
               detail={step.detail}
               isChecked={step.isDone}
               onPress={() => toggleStep(step)}

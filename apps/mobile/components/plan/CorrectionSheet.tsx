@@ -2,16 +2,12 @@ import type { Identification, Turn } from '@cranny/api-client';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Card, ListCard, Notice, Sheet, Thumbnail } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
+import { getPlateProps } from '@/components/pests/plateProps';
+import { Button, Card, CheckRow, ErrorNotice, RadioGroup, Sheet, Thumbnail } from '@/components/ui';
 import { usePestsQuery } from '@/lib/pests/queries';
 import { listCorrectionOptions } from '@/lib/plans/correctionOptions';
 import { useCorrectionMutation } from '@/lib/plans/queries';
-import { getPlateTilt } from '@/lib/plateTilt';
-
-import { CheckRow } from './CheckRow';
 
 type CorrectionSheetProps = {
   identification: Identification;
@@ -44,30 +40,26 @@ export function CorrectionSheet({ identification, onCorrected, onClose }: Correc
 
   return (
     <Sheet title={t('correction.title')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('correction.title')}>
-        <ListCard>
-          {options.map(({ pest, difference }) => (
-            <CheckRow
-              key={pest.id}
-              kind="option"
-              title={pest.name}
-              detail={difference || pest.summary}
-              isChecked={chosenPestId === pest.id}
-              trailing={
-                <Thumbnail url={pest.plateUrl} tint={pest.category} tilt={getPlateTilt(pest)} />
-              }
-              onPress={() => setChosenPestId(pest.id)}
-            />
-          ))}
+      <RadioGroup label={t('correction.title')}>
+        {options.map(({ pest, difference }) => (
           <CheckRow
+            key={pest.id}
             kind="option"
-            title={t('correction.askAgain')}
-            detail={t('correction.askAgainDetail')}
-            isChecked={chosenPestId === null}
-            onPress={() => setChosenPestId(null)}
+            title={pest.name}
+            detail={difference || pest.summary}
+            isChecked={chosenPestId === pest.id}
+            thumbnail={<Thumbnail {...getPlateProps(pest)} />}
+            onPress={() => setChosenPestId(pest.id)}
           />
-        </ListCard>
-      </View>
+        ))}
+        <CheckRow
+          kind="option"
+          title={t('correction.askAgain')}
+          detail={t('correction.askAgainDetail')}
+          isChecked={chosenPestId === null}
+          onPress={() => setChosenPestId(null)}
+        />
+      </RadioGroup>
       {identification.imageUrls.length > 0 && (
         <Card>
           <CheckRow
@@ -79,7 +71,7 @@ export function CorrectionSheet({ identification, onCorrected, onClose }: Correc
           />
         </Card>
       )}
-      {mutation.error && <Notice tone="danger" message={getErrorMessage(mutation.error)} />}
+      <ErrorNotice error={mutation.error} />
       <Button
         label={t(chosenPestId ? 'correction.submitChoice' : 'correction.submitQuestions')}
         isLoading={mutation.isPending}

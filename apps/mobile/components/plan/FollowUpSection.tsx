@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, IconButton, ListCard, ListRow, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Icon,
+  IconButton,
+  ListCard,
+  ListRow,
+  MediaRow,
+  Section,
+  Text,
+} from '@/components/ui';
 import { formatDayAndMonth, formatRelativeDay } from '@/lib/format';
 import { deleteCount, enqueueChange, useQueuedChanges } from '@/lib/plans/changeQueue';
 import { findNextCheckTime, isCheckDue } from '@/lib/plans/nextTask';
@@ -58,14 +67,18 @@ function TrendVerdict({ followUp }: { followUp: FollowUp }) {
   const { colors } = useTheme();
   const { icon, color, fill } = VERDICTS[followUp.verdict];
   return (
-    <View accessible aria-live="polite" style={styles.verdict}>
-      <View style={[styles.verdictIcon, { backgroundColor: colors[fill] }]}>
-        <Icon name={icon} color={color} />
-      </View>
-      <View style={styles.verdictTexts}>
+    <View accessible aria-live="polite">
+      <MediaRow
+        leading={
+          <View style={[styles.verdictIcon, { backgroundColor: colors[fill] }]}>
+            <Icon name={icon} color={color} />
+          </View>
+        }
+        style={styles.verdict}
+      >
         <Text variant="bodyLargeStrong">{followUp.verdictTitle}</Text>
         <Text color="textMuted">{followUp.verdictText}</Text>
-      </View>
+      </MediaRow>
     </View>
   );
 }
@@ -101,7 +114,7 @@ function LastCountRow({ planId, count }: { planId: string; count: Count }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.lg, padding: spacing.lg },
-  verdict: { flexDirection: 'row', gap: spacing.md },
+  verdict: { alignItems: 'flex-start' },
   verdictIcon: {
     width: 40,
     height: 40,
@@ -109,5 +122,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  verdictTexts: { flex: 1, gap: spacing.xxs },
 });

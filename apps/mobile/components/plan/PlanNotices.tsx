@@ -2,18 +2,13 @@ import type { Plan } from '@cranny/api-client';
 
 import { Notice } from '@/components/ui';
 
+import { LegalNotice } from './LegalNotice';
+
 /** The legal box and the warnings, which come before any step. */
 export function PlanNotices({ plan }: { plan: Plan }) {
   return (
     <>
-      {plan.legalNotice && (
-        <Notice
-          tone="legal"
-          title={plan.legalTitle ?? undefined}
-          message={plan.legalNotice}
-          testID="legal-notice"
-        />
-      )}
+      <LegalNotice plan={plan} />
       {plan.warnings.map(({ id, title, text }) => (
         <Notice key={id} tone="warning" title={title} message={text} />
       ))}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, SwitchRow } from '@/components/ui';
+import { Notice, OpenSettingsButton, SwitchRow } from '@/components/ui';
 import { formatTime } from '@/lib/format';
 import { getReminderDate, setRemindersEnabled, useReminderStore } from '@/lib/plans/reminders';
 import { getServices } from '@/lib/services';
@@ -12,8 +12,8 @@ import { spacing } from '@/lib/theme';
 type ReminderSwitchProps = { planId: string; checkTime: string };
 
 export function ReminderSwitch({ planId, checkTime }: ReminderSwitchProps) {
-  const { t } = useTranslation(['plan', 'common']);
-  const { notifications, systemApps } = getServices();
+  const { t } = useTranslation('plan');
+  const { notifications } = getServices();
   const permission = usePermission('notifications', notifications.permission);
   const isEnabled = useReminderStore(({ planIds }) => planIds.includes(planId));
   const [now] = useState(() => new Date());
@@ -38,12 +38,7 @@ export function ReminderSwitch({ planId, checkTime }: ReminderSwitchProps) {
       {isEnabled && permission.state && permission.state !== 'granted' && (
         <View style={styles.notice}>
           <Notice tone="warning" icon="notifications-off" message={t('reminders.denied')}>
-            <Button
-              variant="outline"
-              size="small"
-              label={t('common:openSettings')}
-              onPress={() => systemApps.openSettings()}
-            />
+            <OpenSettingsButton />
           </Notice>
         </View>
       )}

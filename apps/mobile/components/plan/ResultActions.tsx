@@ -1,12 +1,12 @@
 import type { Result } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, Button, IconButton, Text } from '@/components/ui';
 import { useQueuedChanges } from '@/lib/plans/changeQueue';
 import { useIsOnline } from '@/lib/query/connectivity';
-import { spacing } from '@/lib/theme';
+import { spacing, useScaledWidth } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 /** Two labelled buttons need this many points at the default font scale. */
@@ -41,7 +41,7 @@ export function ResultActions({ result, onOpenConversation }: ResultActionsProps
 /** Saving is automatic, so the button says where the result is. */
 function SavedButton() {
   const { t } = useTranslation('plan');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useScaledWidth() < MIN_TWO_LABEL_WIDTH;
 
   function showSavedToast() {
     showToast(t('savedMessage'), {
@@ -50,7 +50,7 @@ function SavedButton() {
     });
   }
 
-  if (width / fontScale < MIN_TWO_LABEL_WIDTH) {
+  if (isNarrow) {
     return <IconButton icon="bookmark" size={52} label={t('saved')} onPress={showSavedToast} />;
   }
   return <Button variant="secondary" icon="bookmark" label={t('saved')} onPress={showSavedToast} />;

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text, ZoomablePicture } from '@/components/ui';
-import { getPlateTilt } from '@/lib/plateTilt';
+import { getPlateProps } from '@/components/pests/plateProps';
+import { HEADER_HEIGHT, Text, ZoomablePicture } from '@/components/ui';
 import { formatSizeRange } from '@/lib/pests/size';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/lib/theme';
 
 export const HERO_HEIGHT = 280;
-export const HEADER_HEIGHT = MIN_TOUCH_SIZE + spacing.md + spacing.sm;
 
 /** The plate with its size, beside the user's photos when there are any. */
 export function ResultHero({ pest, imageUrls }: Pick<Identification, 'pest' | 'imageUrls'>) {
@@ -45,7 +44,12 @@ function PhotoComparison({ pest, imageUrls }: Pick<Identification, 'pest' | 'ima
           </Text>
         </View>
         <View style={styles.half}>
-          <ZoomablePicture {...getPlateProps(pest)} scale={0.9} style={styles.tile} />
+          <ZoomablePicture
+            {...getPlateProps(pest)}
+            label={pest.name}
+            scale={0.9}
+            style={styles.tile}
+          />
           <Text variant="captionStrong" color="onTint" align="center">
             {`${t('reference')} · ${formatSizeRange(pest)}`}
           </Text>
@@ -72,7 +76,12 @@ function Plate({ pest }: { pest: PestSummary }) {
   const styles = useStyles();
   return (
     <View>
-      <ZoomablePicture {...getPlateProps(pest)} scale={0.88} style={styles.plate} />
+      <ZoomablePicture
+        {...getPlateProps(pest)}
+        label={pest.name}
+        scale={0.88}
+        style={styles.plate}
+      />
       <View style={styles.size}>
         <Text variant="captionStrong" color="onTint" align="center">
           {formatSizeRange(pest)}
@@ -81,10 +90,6 @@ function Plate({ pest }: { pest: PestSummary }) {
       </View>
     </View>
   );
-}
-
-function getPlateProps(pest: PestSummary) {
-  return { url: pest.plateUrl, label: pest.name, tint: pest.category, tilt: getPlateTilt(pest) };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

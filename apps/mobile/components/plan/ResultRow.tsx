@@ -2,9 +2,9 @@ import type { Result } from '@cranny/api-client';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { getPlateProps } from '@/components/pests/plateProps';
 import { ConfidenceBadge, ListRow, Thumbnail } from '@/components/ui';
 import { formatRelativeDay } from '@/lib/format';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { useLocalPlan } from '@/lib/plans/changeQueue';
 import { countProgress } from '@/lib/plans/nextTask';
 
@@ -24,7 +24,7 @@ export function ResultRow({ result }: { result: Result }) {
     <ListRow
       title={pest.name}
       subtitle={`${formatRelativeDay(createdAt)} · ${describeState()}`}
-      leading={<Thumbnail url={pest.plateUrl} tint={pest.category} tilt={getPlateTilt(pest)} />}
+      leading={<Thumbnail {...getPlateProps(pest)} />}
       badge={status === 'current' ? <ConfidenceBadge band={confidenceBand} /> : undefined}
       onPress={() => router.push(`/result/${id}`)}
     />

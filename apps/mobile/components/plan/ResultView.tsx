@@ -4,7 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Notice, Screen, ScreenScroll } from '@/components/ui';
+import {
+  HEADER_HEIGHT,
+  HeroHeader,
+  IconButton,
+  Notice,
+  Screen,
+  ScreenScroll,
+} from '@/components/ui';
 import { useLocalPlan } from '@/lib/plans/changeQueue';
 import { useShareReportMutation } from '@/lib/plans/report';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
@@ -15,8 +22,7 @@ import { CorrectionSheet } from './CorrectionSheet';
 import { CurrentPlan } from './CurrentPlan';
 import { PlanNotices } from './PlanNotices';
 import { ResultActions } from './ResultActions';
-import { ResultHeader } from './ResultHeader';
-import { HEADER_HEIGHT, HERO_HEIGHT, ResultHero } from './ResultHero';
+import { HERO_HEIGHT, ResultHero } from './ResultHero';
 import { ResultSummary } from './ResultSummary';
 
 type ResultViewProps = { result: Result; refetch: () => Promise<unknown> };
@@ -46,6 +52,21 @@ export function ResultView({ result, refetch }: ResultViewProps) {
 
   return (
     <Screen>
+      <HeroHeader
+        title={pest.name}
+        isOpaque={isPastHero}
+        action={
+          status === 'current' && (
+            <IconButton
+              icon="share-outline"
+              label={t('report.title')}
+              aria-busy={reportMutation.isPending}
+              disabled={reportMutation.isPending}
+              onPress={shareReport}
+            />
+          )
+        }
+      />
       <ScreenScroll
         isFullBleed
         refresh={refresh}
@@ -72,21 +93,6 @@ export function ResultView({ result, refetch }: ResultViewProps) {
           )}
         </View>
       </ScreenScroll>
-      <ResultHeader
-        title={pest.name}
-        isOpaque={isPastHero}
-        action={
-          status === 'current' && (
-            <IconButton
-              icon="share-outline"
-              label={t('report.title')}
-              aria-busy={reportMutation.isPending}
-              disabled={reportMutation.isPending}
-              onPress={shareReport}
-            />
-          )
-        }
-      />
       <ResultActions result={result} onOpenConversation={openConversation} />
       {isCorrecting && (
         <CorrectionSheet

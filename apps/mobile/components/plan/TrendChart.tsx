@@ -10,12 +10,12 @@ const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 const MIN_COLUMN_WIDTH = 62;
 const HORIZONTAL_MARGINS = 2 * (spacing.screen + spacing.lg);
-const MIN_SHOWN_RATE = 0.1;
+const MIN_DISPLAYED_RATE = 0.1;
 
 /** A rate above zero never reads as "0", which would mean that nothing was found. */
 function formatRate(rate: number): string {
-  const isBelowMinimum = rate > 0 && rate < MIN_SHOWN_RATE;
-  return isBelowMinimum ? `<${formatNumber(MIN_SHOWN_RATE)}` : formatNumber(rate);
+  const isBelowMinimum = rate > 0 && rate < MIN_DISPLAYED_RATE;
+  return isBelowMinimum ? `<${formatNumber(MIN_DISPLAYED_RATE)}` : formatNumber(rate);
 }
 
 /** One bar for each of the latest checks that fit. A screen reader reads each bar as a sentence. */
@@ -24,19 +24,22 @@ export function TrendChart({ periods }: { periods: Period[] }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.floor((width - HORIZONTAL_MARGINS) / (MIN_COLUMN_WIDTH * fontScale));
-  const shownPeriods = periods.slice(-Math.max(2, columnCount));
-  const maxRate = Math.max(MIN_SHOWN_RATE, ...shownPeriods.map((period) => period.countPerDay));
+  const visiblePeriods = periods.slice(-Math.max(2, columnCount));
+  const maxRate = Math.max(
+    MIN_DISPLAYED_RATE,
+    ...visiblePeriods.map((period) => period.countPerDay),
+  );
   return (
     <View style={styles.chart}>
       <Text variant="captionStrong" color="textMuted">
         {t('followUp.chartTitle')}
       </Text>
       <View style={styles.columns}>
-        {shownPeriods.map(({ end, count, countPerDay }, index) => {
+        {visiblePeriods.map(({ end, count, countPerDay }, index) => {
           const date = formatDayAndMonth(end);
           const rate = formatRate(countPerDay);
           const height = Math.max(MIN_BAR_HEIGHT, (countPerDay / maxRate) * MAX_BAR_HEIGHT);
-          const isLatest = index === shownPeriods.length - 1;
+          const isLatest = index === visiblePeriods.length - 1;
           return (
             <View
               key={end}

@@ -8,7 +8,7 @@ import { ActionBar, Button } from '@/components/ui';
 import { addToCart, getMaxQuantity } from '@/lib/cart/actions';
 import { formatMoney } from '@/lib/format';
 import { getServices } from '@/lib/services';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 import { QuantityStepper } from './QuantityStepper';
@@ -16,6 +16,7 @@ import { QuantityStepper } from './QuantityStepper';
 export function AddToCartBar({ product, variant }: { product: Product; variant: Variant }) {
   const { t } = useTranslation('shop');
   const [requestedQuantity, setRequestedQuantity] = useState(1);
+  const isLargeText = useIsLargeText();
   const maxQuantity = getMaxQuantity(variant);
   const quantity = Math.min(requestedQuantity, maxQuantity);
 
@@ -38,10 +39,9 @@ export function AddToCartBar({ product, variant }: { product: Product; variant: 
     );
   }
   // Only the server multiplies prices, so the label names the price of a single item only.
-  const label =
-    quantity === 1
-      ? t('product.addOne', { price: formatMoney(variant.effectivePriceCents) })
-      : t('product.addSeveral', { count: quantity });
+  const price = formatMoney(variant.effectivePriceCents);
+  const singleItemLabel = isLargeText ? t('product.add') : t('product.addOne', { price });
+  const label = quantity === 1 ? singleItemLabel : t('product.addSeveral', { count: quantity });
   return (
     <ActionBar>
       <QuantityStepper

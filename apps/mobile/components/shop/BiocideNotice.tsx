@@ -15,7 +15,7 @@ export function BiocideNotice({ text, productName }: BiocideNoticeProps) {
   if (!text) return null;
   return (
     <View style={styles.notice}>
-      <Text variant="caption" android_hyphenationFrequency="normal">
+      <Text variant="caption">
         {productName ? <Text variant="captionStrong">{productName}: </Text> : null}
         {text}
       </Text>

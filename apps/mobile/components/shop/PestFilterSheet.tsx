@@ -2,10 +2,11 @@ import type { Pest } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, ListSkeleton, QueryState, Sheet, Text } from '@/components/ui';
+import { getPlateProps } from '@/components/pests/plateProps';
+import { Chip, ChipGroup, ListSkeleton, Picture, QueryState, Sheet, Text } from '@/components/ui';
 import { usePestsQuery } from '@/lib/pests/queries';
 import { CATEGORIES } from '@/lib/pests/search';
-import { spacing } from '@/lib/theme';
+import { radius, spacing } from '@/lib/theme';
 
 type PestFilterSheetProps = { onSelect: (pest: Pest) => void; onClose: () => void };
 
@@ -27,7 +28,12 @@ export function PestFilterSheet({ onSelect, onClose }: PestFilterSheetProps) {
           </Text>
           <ChipGroup>
             {options.map((pest) => (
-              <Chip key={pest.id} label={pest.name} onPress={() => onSelect(pest)} />
+              <Chip
+                key={pest.id}
+                label={pest.name}
+                leading={<Picture {...getPlateProps(pest)} width={192} style={styles.plate} />}
+                onPress={() => onSelect(pest)}
+              />
             ))}
           </ChipGroup>
         </View>
@@ -44,4 +50,7 @@ export function PestFilterSheet({ onSelect, onClose }: PestFilterSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ category: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  category: { gap: spacing.sm },
+  plate: { width: 32, height: 32, borderRadius: radius.full },
+});

@@ -3,28 +3,28 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, GridRow, Picture, Skeleton, Text } from '@/components/ui';
+import { Badge, Card, CardSkeleton, GridRow, Picture, Text } from '@/components/ui';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { selectVariant } from '@/lib/shop/variants';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 import { BiocideNotice } from './BiocideNotice';
 import { Price } from './Price';
 
 const PICTURE_HEIGHT = 136;
+const FULL_WIDTH_PICTURE_HEIGHT = 200;
 
 function ProductCard({ product }: { product: Product }) {
   const { t } = useTranslation('shop');
   const variant = selectVariant(product);
+  const pictureHeight = useIsLargeText() ? FULL_WIDTH_PICTURE_HEIGHT : PICTURE_HEIGHT;
   const isSoldOut = variant.stock === 0;
   return (
     <Card onPress={() => router.push(`/product/${product.id}`)} style={styles.card}>
-      <Picture url={product.images[0]} scale={0.96} style={styles.picture} />
+      <Picture url={product.images[0]} scale={0.96} style={{ height: pictureHeight }} />
       <View style={styles.texts}>
         <View>
-          <Text variant="bodyStrong" android_hyphenationFrequency="normal">
-            {hyphenateName(product.name)}
-          </Text>
+          <Text variant="bodyStrong">{hyphenateName(product.name)}</Text>
           <Text variant="caption" color="textMuted">
             {variant.sizeLabel}
           </Text>
@@ -60,21 +60,12 @@ export function ProductCardRow({ products }: { products: Product[] }) {
 }
 
 export function ProductCardSkeleton() {
-  return (
-    <Card>
-      <Skeleton height={PICTURE_HEIGHT} borderRadius={0} />
-      <View style={styles.texts}>
-        <Skeleton width="80%" />
-        <Skeleton width="45%" height={12} />
-        <Skeleton width="55%" height={20} />
-      </View>
-    </Card>
-  );
+  return <CardSkeleton pictureHeight={PICTURE_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  picture: { height: PICTURE_HEIGHT },
+
   texts: { gap: spacing.sm, padding: spacing.md },
   notice: { marginTop: -spacing.xs, marginBottom: spacing.md },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },

@@ -25,11 +25,12 @@ export function ProductGrid({ products, query, filterKey, emptyState }: ProductG
   const listRef = useRef<FlashListRef<Product[]>>(null);
   const rows = useGridRows(products);
   const refresh = usePullToRefresh(query.refetch);
-  const hasProducts = products.length > 0;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
+
+  if (products.length === 0) return emptyState;
 
   const footer = query.hasNextPage ? <NextPageStatus query={query} /> : <LegalRows />;
   return (
@@ -39,9 +40,9 @@ export function ProductGrid({ products, query, filterKey, emptyState }: ProductG
       data={rows}
       renderItem={({ item }) => <ProductCardRow products={item} />}
       onEndReached={() => loadNextPage(query)}
-      ListHeaderComponent={hasProducts ? <VatNote /> : null}
-      ListFooterComponent={hasProducts ? footer : null}
-      ListEmptyComponent={emptyState}
+      ListHeaderComponent={<VatNote />}
+      ListFooterComponent={footer}
+
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

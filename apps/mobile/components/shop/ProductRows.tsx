@@ -5,16 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Badge,
-  Button,
-  Icon,
+  Chevron,
+  ErrorNotice,
   ListCard,
   ListSkeleton,
+  LoadingRegion,
+  MediaRow,
   Notice,
   Text,
   Thumbnail,
   Touchable,
 } from '@/components/ui';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { useIsOnline } from '@/lib/query/connectivity';
 import { useProductsByIdQuery } from '@/lib/shop/queries';
@@ -27,7 +28,7 @@ import { VatNote } from './VatNote';
 
 /** The products that a plan or a pest sheet recommends. */
 export function ProductRows({ productIds }: { productIds: string[] }) {
-  const { t } = useTranslation(['shop', 'common']);
+  const { t } = useTranslation('shop');
   const isOnline = useIsOnline();
   const { data: products, error, isFetching, refetch } = useProductsByIdQuery(productIds);
   if (productIds.length === 0 || products?.length === 0) return null;
@@ -44,12 +45,14 @@ export function ProductRows({ productIds }: { productIds: string[] }) {
     );
   }
   if (!isOnline) return <Notice icon="cloud-offline-outline" message={t('productsOffline')} />;
-  if (!error || isFetching) return <ListSkeleton rowCount={productIds.length} />;
-  return (
-    <Notice tone="warning" message={getErrorMessage(error)}>
-      <Button variant="outline" size="small" label={t('common:retry')} onPress={() => refetch()} />
-    </Notice>
-  );
+  if (!error || isFetching) {
+    return (
+      <LoadingRegion>
+        <ListSkeleton rowCount={productIds.length} />
+      </LoadingRegion>
+    );
+  }
+  return <ErrorNotice error={error} onRetry={refetch} />;
 }
 
 function ProductRow({ product }: { product: Product }) {
@@ -57,18 +60,14 @@ function ProductRow({ product }: { product: Product }) {
   const variant = selectVariant(product);
   return (
     <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.container}>
-      <View style={styles.row}>
-        <Thumbnail url={product.images[0]} size={72} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{hyphenateName(product.name)}</Text>
-          <Text variant="caption" color="textMuted">
-            {variant.sizeLabel}
-          </Text>
-          <Price variant={variant} />
-          {variant.stock === 0 && <Badge label={t('soldOut')} style={styles.badge} />}
-        </View>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </View>
+      <MediaRow leading={<Thumbnail url={product.images[0]} size={72} />} trailing={<Chevron />}>
+        <Text variant="bodyStrong">{hyphenateName(product.name)}</Text>
+        <Text variant="caption" color="textMuted">
+          {variant.sizeLabel}
+        </Text>
+        <Price variant={variant} />
+        {variant.stock === 0 && <Badge label={t('soldOut')} style={styles.badge} />}
+      </MediaRow>
       <BiocideNotice text={product.biocideNotice} />
     </Touchable>
   );
@@ -76,7 +75,5 @@ function ProductRow({ product }: { product: Product }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
   badge: { alignSelf: 'flex-start' },
 });

@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
-import { CartButton, QueryState, Screen, Skeleton, StackHeader } from '@/components/ui';
+import { CartButton, DetailSkeleton, QueryState, Screen, StackHeader } from '@/components/ui';
 import { hasErrorCode } from '@/lib/api/errors';
 import { useProductQuery } from '@/lib/shop/queries';
-import { radius, spacing } from '@/lib/theme';
 
 import { ProductView } from './ProductView';
 
@@ -17,24 +15,9 @@ export function ProductScreen() {
   return (
     <Screen>
       <StackHeader action={<CartButton />} />
-      <QueryState query={productQuery} skeleton={<ProductSkeleton />}>
+      <QueryState query={productQuery} skeleton={<DetailSkeleton />}>
         {() => null}
       </QueryState>
     </Screen>
   );
 }
-
-function ProductSkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton height={250} borderRadius={radius.hero} />
-      <Skeleton width="65%" height={26} />
-      <Skeleton width="35%" height={30} />
-      <Skeleton height={58} borderRadius={radius.thumbnail} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg, paddingHorizontal: spacing.screen },
-});

@@ -3,8 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ResultHeader } from '@/components/plan/ResultHeader';
-import { CartButton, Screen, ScreenScroll, Section, Text } from '@/components/ui';
+import {
+  CartButton,
+  HEADER_HEIGHT,
+  HeroHeader,
+  Screen,
+  ScreenScroll,
+  Section,
+  Text,
+} from '@/components/ui';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { selectVariant } from '@/lib/shop/variants';
 import { spacing } from '@/lib/theme';
@@ -18,7 +25,7 @@ import { VariantPicker } from './VariantPicker';
 import { VatNote } from './VatNote';
 
 const LOW_STOCK_COUNT = 5;
-const OPAQUE_HEADER_OFFSET = GALLERY_HEIGHT - 64;
+const OPAQUE_HEADER_OFFSET = GALLERY_HEIGHT - HEADER_HEIGHT;
 
 export function ProductView({ product }: { product: Product }) {
   const { t } = useTranslation('shop');
@@ -28,6 +35,7 @@ export function ProductView({ product }: { product: Product }) {
   const { safetyNotes, registrationNumber, manufacturerContact } = product;
   return (
     <Screen>
+      <HeroHeader title={product.name} isOpaque={isHeaderOpaque} action={<CartButton />} />
       <ScreenScroll
         isFullBleed
         onScroll={({ nativeEvent }) =>
@@ -37,7 +45,7 @@ export function ProductView({ product }: { product: Product }) {
         <ProductGallery product={product} />
         <View style={styles.content} testID="product">
           <View style={styles.title}>
-            <Text variant="title" role="heading" android_hyphenationFrequency="normal">
+            <Text variant="title" role="heading">
               {hyphenateName(product.name)}
             </Text>
             <Text color="textMuted">{t(`methods.${product.method}`)}</Text>
@@ -78,7 +86,6 @@ export function ProductView({ product }: { product: Product }) {
           ) : null}
         </View>
       </ScreenScroll>
-      <ResultHeader title={product.name} isOpaque={isHeaderOpaque} action={<CartButton />} />
       <AddToCartBar product={product} variant={variant} />
     </Screen>
   );

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getPlateProps } from '@/components/pests/plateProps';
 import { Button, Text, Thumbnail, Touchable } from '@/components/ui';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { usePests } from '@/lib/pests/queries';
-import { getPlateTilt } from '@/lib/plateTilt';
 import { spacing } from '@/lib/theme';
 
 const COLLAPSED_COUNT = 4;
@@ -32,12 +32,7 @@ export function TargetPests({ pestIds }: { pestIds: string[] }) {
             onPress={() => router.push(`/pest/${pest.id}`)}
             style={[styles.pest, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
           >
-            <Thumbnail
-              url={pest.plateUrl}
-              tint={pest.category}
-              tilt={getPlateTilt(pest)}
-              size={44}
-            />
+            <Thumbnail {...getPlateProps(pest)} size={44} />
             <Text style={styles.name}>{hyphenateName(pest.name)}</Text>
           </Touchable>
         ))}

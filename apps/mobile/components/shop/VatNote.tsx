@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
+import { spacing } from '@/lib/theme';
 
 import { ShippingSheet } from './ShippingSheet';
 
@@ -25,4 +26,6 @@ export function VatNote() {
   );
 }
 
-const styles = StyleSheet.create({ note: { alignSelf: 'flex-start', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  note: { alignSelf: 'flex-start', justifyContent: 'center', paddingVertical: spacing.md },
+});

@@ -21,7 +21,7 @@ export function CartButton() {
       />
       {count > 0 && (
         <View aria-hidden style={styles.count}>
-          <Text variant="tab" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          <Text variant="tab" color="onPrimary">
             {count}
           </Text>
         </View>

@@ -11,12 +11,13 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** A small picture, in place of `icon`. */
+  leading?: ReactNode;
   /** When set, the chip is one option of a single choice. Otherwise it is a button. */
   isSelected?: boolean;
-  disabled?: boolean;
 };
 
-export function Chip({ label, onPress, icon, isSelected, disabled }: ChipProps) {
+export function Chip({ label, onPress, icon, leading, isSelected }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -24,10 +25,15 @@ export function Chip({ label, onPress, icon, isSelected, disabled }: ChipProps) 
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      disabled={disabled}
+
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        Boolean(leading) && styles.chipWithPicture,
+        isSelected && styles.selected,
+      ]}
     >
+      {leading}
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="bodyStrong" color={color} style={styles.label}>
         {label}
@@ -73,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  chipWithPicture: { paddingLeft: 5, paddingVertical: 5 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

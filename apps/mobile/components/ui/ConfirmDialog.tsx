@@ -4,7 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
 type ConfirmDialogProps = {
@@ -16,7 +16,7 @@ type ConfirmDialogProps = {
   /** The confirmed action is running. */
   isLoading?: boolean;
   /** Why the confirmed action failed. */
-  error?: string;
+  error?: Error | null;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -50,7 +50,7 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>
-          {error ? <Notice tone="danger" message={error} /> : null}
+          <ErrorNotice error={error} />
           <View style={styles.actions}>
             <Button
               label={confirmLabel}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { spacing } from '@/lib/theme';
@@ -21,7 +21,11 @@ type EmptyStateProps = {
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const { height, fontScale } = useWindowDimensions();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={illustration} />}
       <View style={styles.texts}>
         <Text variant="heading" role="heading" align="center">
@@ -31,8 +35,10 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
           {message}
         </Text>
       </View>
-      {action && <Button label={action.label} onPress={() => action.onPress()} />}
-    </View>
+      {action && (
+        <Button label={action.label} onPress={() => action.onPress()} style={styles.action} />
+      )}
+    </ScrollView>
   );
 }
 
@@ -64,4 +70,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   texts: { gap: spacing.sm, maxWidth: 320 },
+  action: { minWidth: 160 },
 });

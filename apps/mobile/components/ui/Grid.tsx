@@ -1,13 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/lib/theme';
-
-const MIN_COLUMN_WIDTH = 125;
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width >= 2 * MIN_COLUMN_WIDTH * fontScale ? 2 : 1;
+  return useIsLargeText() ? 1 : 2;
 }
 
 /** Whole rows, as list items: with `numColumns`, cards keep unequal heights after filtering. */

@@ -11,6 +11,9 @@ import { CartButton } from './CartButton';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Without the status bar. */
+export const HEADER_HEIGHT = spacing.md + MIN_TOUCH_SIZE + spacing.sm;
+
 /** The header of a tab: a large title, Cart and Account. */
 export function TabHeader({ title }: { title: string }) {
   const { t } = useTranslation();
@@ -34,31 +37,22 @@ type StackHeaderProps = {
   title?: string;
   /** An `IconButton` or a `CartButton`. */
   action?: ReactNode;
-  /** Lays the buttons over the content. Render a floating header after that content. */
-  isFloating?: boolean;
-  onBack?: () => void;
 };
 
 /** The header of a pushed screen: Back, a centred title and one action. */
-export function StackHeader({ title, action, isFloating, onBack = goBack }: StackHeaderProps) {
+export function StackHeader({ title, action }: StackHeaderProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.header,
-        isFloating && styles.floating,
-        { paddingTop: insets.top + spacing.md },
-      ]}
-    >
-      <IconButton icon="chevron-back" label={t('back')} onPress={() => onBack()} />
+    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+      <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />
       {title ? (
         <Text
-          variant="bodyLargeStrong"
+          variant="navigationTitle"
           role="heading"
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+
           style={styles.title}
         >
           {title}
@@ -79,7 +73,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
+
   title: { flex: 1 },
   action: { flexDirection: 'row', gap: spacing.sm, minWidth: MIN_TOUCH_SIZE },
 });

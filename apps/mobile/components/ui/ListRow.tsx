@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText, useScaledWidth } from '@/lib/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Chevron, Icon, type IconName } from './Icon';
+import { MediaRow } from './MediaRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Below this window width, divided by the font scale, a badge at the end squeezes the title.
+// Below this scaled width, a badge at the end squeezes the title.
 const MIN_TRAILING_BADGE_WIDTH = 360;
 
 type ListRowProps = {
@@ -39,52 +40,47 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TRAILING_BADGE_WIDTH;
+  const isNarrow = useScaledWidth() < MIN_TRAILING_BADGE_WIDTH;
+  const isLargeText = useIsLargeText();
   const trailingBadge = isNarrow ? undefined : badge;
-  const rowStyle = [styles.row, Boolean(leading) && styles.rowWithThumbnail];
-  const content = (
-    <>
-      {leading}
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'link'} />}
-      <View style={styles.texts}>
-        <Text
-          variant="bodyStrong"
-          color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {isNarrow && badge ? <View style={styles.badgeLine}>{badge}</View> : null}
-      </View>
-      {trailing ??
-        trailingBadge ??
-        (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
-    </>
+  const iconElement = icon && !isLargeText && (
+    <Icon name={icon} color={isDestructive ? 'danger' : 'link'} />
   );
-  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  const row = (
+    <MediaRow
+      leading={leading ?? iconElement}
+      trailing={trailing ?? trailingBadge ?? (onPress && <Chevron />)}
+      style={[styles.row, Boolean(leading) && styles.rowWithThumbnail]}
+    >
+      <Text
+        variant="bodyStrong"
+        color={isDestructive ? 'danger' : 'text'}
+        numberOfLines={numberOfLines}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      ) : null}
+      {isNarrow && badge ? <View style={styles.badgeLine}>{badge}</View> : null}
+    </MediaRow>
+  );
+  if (!onPress) return row;
   return (
-    <Touchable disabled={disabled} onPress={onPress} style={rowStyle}>
-      {content}
+    <Touchable disabled={disabled} onPress={onPress}>
+      {row}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
   rowWithThumbnail: { paddingHorizontal: spacing.md },
   badgeLine: { flexDirection: 'row', marginTop: spacing.xxs },
-  texts: { flex: 1, gap: spacing.xxs },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useTheme, type ColorName } from '@/lib/theme';
 
-import { Icon, type IconName } from './Icon';
+import { FirstLineIcon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { fill: 'neutralFill', accent: 'neutral', icon: 'information-circle' },
@@ -27,6 +28,7 @@ type NoticeProps = {
 export function Notice({ tone = 'info', icon, title, message, children, testID }: NoticeProps) {
   const { colors } = useTheme();
   const { fill, accent, icon: defaultIcon } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -34,7 +36,7 @@ export function Notice({ tone = 'info', icon, title, message, children, testID }
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <View style={styles.firstLine}>
-        <Icon name={icon ?? defaultIcon} color={accent} />
+        <FirstLineIcon name={icon ?? defaultIcon} color={accent} />
         <Text variant={title ? 'bodyStrong' : 'body'} style={styles.text}>
           {title || message}
         </Text>

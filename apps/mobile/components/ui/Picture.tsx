@@ -11,6 +11,8 @@ import { radius, useTheme, type TintName } from '@/lib/theme';
 
 import { Icon } from './Icon';
 
+const DEFAULT_WIDTH = 512;
+
 export type PictureProps = {
   /** A server picture (`/assets/…`), a user's photo (`/media/…`) or a local file's URI. */
   url: string | null | undefined;
@@ -40,7 +42,7 @@ function useImageSource(url: PictureProps['url'], width: PictureWidth): ImageSou
 
 export function Picture({
   url,
-  width = 512,
+  width = DEFAULT_WIDTH,
   label,
   tint = 'plain',
   tilt = 0,
@@ -50,6 +52,7 @@ export function Picture({
 }: PictureProps) {
   const { tints } = useTheme();
   const requestedSource = useImageSource(url, width);
+  const previewSource = useImageSource(width > DEFAULT_WIDTH ? url : null, DEFAULT_WIDTH);
   const storedUri = useStoredPictureUri(url);
   const isOnline = useIsOnline();
   // A failure holds for one URL and connection state, so reconnecting loads the picture again.
@@ -72,7 +75,7 @@ export function Picture({
           recyclingKey={url}
           cachePolicy="memory-disk"
           contentFit={fit}
-          placeholder={showsStoredCopy ? undefined : storedUri}
+          placeholder={showsStoredCopy ? undefined : (storedUri ?? previewSource)}
           placeholderContentFit={fit}
           onError={() => setFailedAttemptKey(attemptKey)}
           style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${tilt}deg` }, { scale }] }]}

@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useIsOnline } from '@/lib/query/connectivity';
 
 import { ErrorState, OfflineState } from './EmptyState';
+import { LoadingRegion } from './Skeleton';
 
 type QueryStateProps<Data> = {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
@@ -16,16 +15,11 @@ type QueryStateProps<Data> = {
 
 /** Renders a query's data, even when stale. Without data: the offline, error or loading state. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) return <OfflineState />;
   if (query.error && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
-  return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
-      {skeleton}
-    </View>
-  );
+  return <LoadingRegion>{skeleton}</LoadingRegion>;
 }

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createThemedStyles, radius, spacing, typography, useTheme } from '@/lib/theme';
+import {
+  createThemedStyles,
+  radius,
+  spacing,
+  typography,
+  useIsLargeText,
+  useTheme,
+} from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -14,16 +21,18 @@ type SearchFieldProps = {
   onChangeText: (text: string) => void;
 };
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, placeholder, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <Icon name="search-outline" size={20} color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={label}
+        placeholder={isLargeText ? t('search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -37,10 +37,12 @@ export function Section({ title, action, detail, children }: SectionProps) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md },
 });

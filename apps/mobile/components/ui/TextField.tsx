@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, radius, spacing, typography, useTheme } from '@/lib/theme';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -24,6 +25,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="bodyStrong">{label}</Text>
@@ -44,7 +46,7 @@ export function TextField({
         {...props}
       />
       {error ? (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text variant="caption" color="danger" role="alert">
           {error}
         </Text>
       ) : null}

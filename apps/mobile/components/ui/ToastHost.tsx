@@ -65,13 +65,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.hero,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: { justifyContent: 'center' },
 }));

@@ -39,7 +39,7 @@ function ZoomViewer({ url, width, label, tint = 'plain', onClose }: ZoomViewerPr
   const { t } = useTranslation();
   const { tints } = useTheme();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   // Offline, only the width that the screen already shows is in the cache.
   const zoomWidth = useIsOnline() ? 1280 : width;
   return (
@@ -51,7 +51,7 @@ function ZoomViewer({ url, width, label, tint = 'plain', onClose }: ZoomViewerPr
             width={zoomWidth}
             label={label}
             tint={tint}
-            style={{ width: window.width, height: window.height * 0.75 }}
+            style={{ width: windowSize.width, height: windowSize.height * 0.75 }}
           />
         </ResumableZoom>
         <View style={[styles.header, { top: insets.top + spacing.md }]}>

@@ -2,20 +2,19 @@ import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { expect, test, type APIRequestContext, type Page } from '@playwright/test';
+import { expect, test, type APIRequestContext } from '@playwright/test';
 
 import { apiUrl } from '../support/environment';
 import { getVariants, LANGUAGES, outputDirectory } from './variants';
 
-const COLUMN_COUNT = 12;
-const CELL_WIDTH = 240;
+const PICTURES_PER_ROW = 10;
 
 type Cell = { caption: string; url: string };
 
-/** Writes `<name>.html` and its rendering `<name>.png`, and fails on an image that does not load. */
-async function writeContactSheet(page: Page, name: string, cells: Cell[]): Promise<void> {
+/** Writes `<name>.html`, a grid of captioned images, and returns its path. */
+function writeContactSheet(name: string, cells: Cell[], columnCount: number): string {
   const figures = cells.map(
-    ({ caption, url }) => `<a href="${url}"><img src="${url}" alt="">${caption}</a>`,
+    ({ caption, url }) => `<a href="${url}">${caption}<img src="${url}" alt=""></a>`,
   );
   const htmlPath = path.join(outputDirectory, `${name}.html`);
   mkdirSync(outputDirectory, { recursive: true });
@@ -23,18 +22,12 @@ async function writeContactSheet(page: Page, name: string, cells: Cell[]): Promi
     htmlPath,
     `<!doctype html><title>${name}</title>
     <style>
-      body { display: grid; grid-template-columns: repeat(${COLUMN_COUNT}, ${CELL_WIDTH}px); gap: 16px; background: #dde2d5 }
+      body { display: grid; grid-template-columns: repeat(${columnCount}, 260px); gap: 16px; background: #dde2d5 }
       a { color: #15211b; font: 13px sans-serif }
-      img { display: block; width: 100%; margin-bottom: 4px }
+      img { display: block; width: 100%; margin-top: 4px }
     </style>${figures.join('')}`,
   );
-  await page.goto(pathToFileURL(htmlPath).href);
-  const brokenUrls = await page.evaluate(() =>
-    [...document.images].filter((image) => image.naturalWidth === 0).map((image) => image.src),
-  );
-  expect(brokenUrls).toEqual([]);
-  const imagePath = path.join(outputDirectory, `${name}.png`);
-  await page.screenshot({ path: imagePath, fullPage: true, scale: 'css' });
+  return htmlPath;
 }
 
 /** Each picture once, captioned with the id of the first pest, product or guide that shows it. */
@@ -57,18 +50,36 @@ async function fetchPictureCells(request: APIRequestContext): Promise<Cell[]> {
   }));
 }
 
-for (const { name } of LANGUAGES.flatMap(getVariants)) {
-  test(`contact sheet of ${name}`, async ({ page }) => {
-    const directory = path.join(outputDirectory, name);
-    test.skip(!existsSync(directory), `No scene was captured in ${directory}.`);
-    const captions = readdirSync(directory).map((fileName) => path.parse(fileName).name);
-    const cells = captions.sort().map((caption) => ({ caption, url: `${name}/${caption}.png` }));
-    await writeContactSheet(page, name, cells);
-  });
-}
+test('contact sheet of the scenes', () => {
+  const variantNames = LANGUAGES.flatMap(getVariants).map(({ name }) => name);
+  const sceneNames = variantNames
+    .map((variantName) => path.join(outputDirectory, variantName))
+    .filter(existsSync)
+    .flatMap((directory) => readdirSync(directory).map((fileName) => path.parse(fileName).name));
+  expect(sceneNames).not.toEqual([]);
+
+  const cells = [...new Set(sceneNames)].sort().flatMap((sceneName) =>
+    variantNames.map((variantName) => ({
+      caption: `${sceneName}, ${variantName}`,
+      url: `${variantName}/${sceneName}.png`,
+    })),
+  );
+  writeContactSheet('scenes', cells, variantNames.length);
+});
 
 test('contact sheet of the plates, packshots and covers', async ({ page, request }) => {
   // The server renders each picture at its first request.
   test.slow();
-  await writeContactSheet(page, 'pictures', await fetchPictureCells(request));
+  const htmlPath = writeContactSheet(
+    'pictures',
+    await fetchPictureCells(request),
+    PICTURES_PER_ROW,
+  );
+  await page.goto(pathToFileURL(htmlPath).href);
+  const brokenUrls = await page.evaluate(() =>
+    [...document.images].filter((image) => image.naturalWidth === 0).map((image) => image.src),
+  );
+  expect(brokenUrls).toEqual([]);
+  const imagePath = path.join(outputDirectory, 'pictures.png');
+  await page.screenshot({ path: imagePath, fullPage: true, scale: 'css' });
 });

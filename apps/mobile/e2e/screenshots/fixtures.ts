@@ -2,7 +2,7 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 
 import { apiUrl, previewUrl } from '../support/environment';
 import { seedUsers, type Seed } from './seed';
-import type { Language } from './variants';
+import { DEFAULT_VIEWPORT, type Language } from './variants';
 
 type WorkerFixtures = { language: Language; seed: Seed; sharedContext: BrowserContext };
 
@@ -23,8 +23,8 @@ export const test = baseTest.extend<object, WorkerFixtures>({
     async ({ browser, language }, use) => {
       const context = await browser.newContext({
         baseURL: previewUrl,
-        viewport: { width: 390, height: 844 },
-        deviceScaleFactor: 1.5,
+        viewport: DEFAULT_VIEWPORT,
+        deviceScaleFactor: 1,
         hasTouch: true,
         locale: `${language}-DE`,
         timezoneId: 'Europe/Berlin',

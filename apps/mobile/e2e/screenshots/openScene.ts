@@ -12,8 +12,8 @@ import type { Language } from './variants';
 
 const STRINGS = { en: english, de: german };
 
-/** Longer than a list's layout pass and an image's fade-in. */
-const RENDER_DELAY_MS = 300;
+/** Longer than a list's layout pass. */
+const RENDER_DELAY_MS = 200;
 
 async function simulateNetwork(page: Page, network: Scene['network']): Promise<void> {
   const apiPattern = `${apiUrl}/**`;
@@ -44,7 +44,7 @@ export async function openScene(page: Page, scene: Scene, seed: Seed, language: 
   await page.addInitScript((values) => Object.assign(localStorage, values), {
     [API_URL_KEY]: apiUrl,
     [SKIP_PICTURE_DOWNLOADS_KEY]: 'true',
-    'cranny.token': seed.tokens[user],
+    ...(user !== 'newGuest' && { 'cranny.token': seed.tokens[user] }),
     ...(deniedPermission && { [getPermissionKey(deniedPermission)]: 'denied' }),
   });
   await playDictationIntoMicrophone(page);
@@ -53,7 +53,7 @@ export async function openScene(page: Page, scene: Scene, seed: Seed, language: 
   await page.goto(typeof path === 'string' ? path : path(seed.records));
   await page.getByRole('button').first().waitFor();
   for (const step of steps) await step(page, strings);
-  if (network === 'loading') return;
+  if (network === 'loading' || scene.hasPendingRequest) return;
 
   await waitForRender(page);
   await expect(page.getByRole('progressbar', { name: strings.common.loading })).toHaveCount(0);

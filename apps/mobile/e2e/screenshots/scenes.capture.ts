@@ -2,13 +2,13 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { FONT_SCALE_KEY } from '../../dev/storageKeys';
 import { expect, expectNoSeriousAccessibilityViolations } from '../support/fixtures';
 import { test } from './fixtures';
+import { findBrokenWords, findSmallTargets, MIN_TARGET_SIZE } from './layoutChecks';
 import { openScene, waitForRender } from './openScene';
-import { scenes } from './scenes';
-import { getVariants, outputDirectory } from './variants';
-
-const MIN_TARGET_SIZE = 44;
+import { scenes, type Scene } from './scenes';
+import { DEFAULT_VIEWPORT, getVariants, outputDirectory, type Variant } from './variants';
 
 /** Scrolls to a screenful of the visible scroll view. Returns false when there is none left. */
 function scrollToPage(page: Page, pageIndex: number): Promise<boolean> {
@@ -25,45 +25,42 @@ function scrollToPage(page: Page, pageIndex: number): Promise<boolean> {
   }, pageIndex);
 }
 
-function findSmallTargets(page: Page): Promise<string[]> {
-  const controls = page.locator(
-    'button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=link]',
-  );
-  return controls.filter({ visible: true }).evaluateAll(
-    (elements, minSize) =>
-      elements
-        .filter((element) => {
-          const { width, height } = element.getBoundingClientRect();
-          return Math.round(Math.min(width, height)) < minSize;
-        })
-        .map((element) => element.ariaLabel ?? element.textContent ?? ''),
-    MIN_TARGET_SIZE,
-  );
+async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Variant) {
+  await page.evaluate((values) => void Object.assign(localStorage, values), {
+    [FONT_SCALE_KEY]: fontScale,
+  });
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+}
+
+async function capturePages(page: Page, { name, pageCount = 1 }: Scene, variant: Variant) {
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    if (pageIndex > 0 && !(await scrollToPage(page, pageIndex))) break;
+    await waitForRender(page);
+    const fileName = pageIndex === 0 ? `${name}.png` : `${name}.${pageIndex + 1}.png`;
+    await page.screenshot({ path: path.join(outputDirectory, variant.name, fileName) });
+  }
 }
 
 for (const scene of scenes) {
   test(scene.name, async ({ page, seed, language }) => {
-    const { name, pageCount = 1 } = scene;
-    const variants = getVariants(language);
     await openScene(page, scene, seed, language);
 
-    for (const { name: variantName, colorScheme, viewport } of variants) {
-      await page.emulateMedia({ colorScheme });
-      await page.setViewportSize(viewport);
-      for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-        if (pageIndex > 0 && !(await scrollToPage(page, pageIndex))) break;
-        await waitForRender(page);
-        const fileName = pageIndex === 0 ? `${name}.png` : `${name}.${pageIndex + 1}.png`;
-        await page.screenshot({ path: path.join(outputDirectory, variantName, fileName) });
-      }
-      if (pageCount > 1) await scrollToPage(page, 0);
-    }
+    for (const variant of getVariants(language)) {
+      await applyVariant(page, variant);
+      await capturePages(page, scene, variant);
 
-    expect.soft(await findSmallTargets(page), `controls under ${MIN_TARGET_SIZE} pt`).toEqual([]);
-    for (const colorScheme of new Set(variants.map((variant) => variant.colorScheme))) {
-      await page.emulateMedia({ colorScheme });
-      await waitForRender(page);
-      await expectNoSeriousAccessibilityViolations(page);
+      const smallTargets = await findSmallTargets(page);
+      expect
+        .soft(smallTargets, `${variant.name}: controls under ${MIN_TARGET_SIZE} pt`)
+        .toEqual([]);
+      // At 200%, an e-mail address or a German compound can be wider than the screen.
+      if (variant.fontScale === 1) {
+        expect.soft(await findBrokenWords(page), `${variant.name}: broken words`).toEqual([]);
+      }
+      // Roles, names and contrast do not depend on the size.
+      if (variant.viewport === DEFAULT_VIEWPORT) await expectNoSeriousAccessibilityViolations(page);
+      if (scene.pageCount) await scrollToPage(page, 0);
     }
   });
 }

@@ -7,13 +7,13 @@ import { ADDRESS } from '../../tests/shop';
 import { createEmail } from '../support/account';
 import { getComposer } from '../support/chat';
 import { goOffline } from '../support/fixtures';
-import { BUYER_EMAIL } from '../support/shop';
+import { ACCEPTED_CARD, BUYER_EMAIL, openProviderPage, payWithCard } from '../support/shop';
 
 export type Strings = typeof english;
 export type Step = (page: Page, strings: Strings) => Promise<unknown>;
 type SelectString = (strings: Strings) => string;
 
-const PHOTO_PATH = path.join(__dirname, '../../assets/icon.png');
+const PHOTO_PATH = path.join(__dirname, '../../assets/hero-beetle.webp');
 
 /** The part of a translation before its first interpolation. */
 function getPrefix(translation: string): string {
@@ -22,7 +22,7 @@ function getPrefix(translation: string): string {
 
 export function press(
   selectLabel: SelectString,
-  role: 'button' | 'tab' | 'radio' = 'button',
+  role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
 ): Step {
   return (page, strings) =>
     page
@@ -49,9 +49,32 @@ export const disconnect: Step = goOffline;
 
 export const openChat = press((strings) => strings.home.identify.text);
 
-export function sendMessage(text: string): Step[] {
-  return [(page) => getComposer(page).fill(text), press((strings) => strings.chat.composer.send)];
+export function typeMessage(text: string): Step {
+  return (page) => getComposer(page).fill(text);
 }
+
+export function sendMessage(text: string): Step[] {
+  return [typeMessage(text), press((strings) => strings.chat.composer.send)];
+}
+
+/** A route that is never fulfilled leaves its request pending. */
+export function suspendRequests(urlPattern: string): Step {
+  return (page) => page.route(urlPattern, () => {});
+}
+
+export function failRequests(urlPattern: string): Step {
+  return (page) => page.route(urlPattern, (route) => route.fulfill({ status: 500 }));
+}
+
+export const unpublishLegalPages: Step = (page) =>
+  page.route('**/legal-pages?*', async (route) => {
+    const response = await route.fetch();
+    const { items }: { items: object[] } = await response.json();
+    await route.fulfill({
+      response,
+      json: { items: items.map((item) => ({ ...item, content: null })) },
+    });
+  });
 
 export const failNextMessage: Step = (page) =>
   page.route('**/messages', (route) => route.abort('failed'));
@@ -64,7 +87,7 @@ export const attachPhoto: Step = async (page, strings) => {
   await page.getByText(strings.chat.welcome.photoTitle).waitFor();
 };
 
-export const addToCart = press((strings) => strings.shop.product.addOne);
+export const addToCart = press((strings) => strings.shop.product.add);
 
 export const openCart = [addToCart, press((strings) => strings.shop.product.viewCart)];
 
@@ -79,6 +102,16 @@ export const fillCheckout = [
   fill((strings) => strings.checkout.fields.city, ADDRESS.city),
   fill((strings) => strings.checkout.fields.email, BUYER_EMAIL),
 ];
+
+export const abandonPayment: Step = async (page, strings) => {
+  const providerPage = await openProviderPage(page, strings.checkout.sheet.order);
+  await providerPage.close();
+};
+
+export const payOrder: Step = async (page, strings) => {
+  await payWithCard(await openProviderPage(page, strings.checkout.sheet.order), ACCEPTED_CARD);
+  await page.getByText(strings.orders.confirmation.title).waitFor();
+};
 
 export const requestCode: Step = async (page, strings) => {
   await page.getByRole('textbox', { name: strings.account.signIn.email }).fill(createEmail());

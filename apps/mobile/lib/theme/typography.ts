@@ -20,6 +20,7 @@ export const typography = {
   display: defineStyle('BricolageGrotesque_700Bold', 30, 34),
   title: defineStyle('BricolageGrotesque_700Bold', 26, 30),
   heading: defineStyle('BricolageGrotesque_700Bold', 20, 24),
+  navigationTitle: defineStyle('Figtree_600SemiBold', 17, 22),
   bodyLarge: defineStyle('Figtree_400Regular', 17, 24),
   bodyLargeStrong: defineStyle('Figtree_600SemiBold', 17, 24),
   body: defineStyle('Figtree_400Regular', 15, 21),
@@ -33,3 +34,17 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+// Titles start large and bars have little room, so both scale less, as the system's own do.
+const REDUCED_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  navigationTitle: 1.3,
+  tab: 1,
+};
+
+/** The largest system font scale that `variant` follows. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return REDUCED_MAX_FONT_SCALES[variant] ?? 2;
+}

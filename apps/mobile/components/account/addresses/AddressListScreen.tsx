@@ -21,7 +21,6 @@ import {
 } from '@/components/ui';
 import { formatAddress } from '@/lib/addresses/format';
 import { useAddressesQuery, useDeleteAddressMutation } from '@/lib/addresses/queries';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 import { usePullToRefresh } from '@/lib/query/usePullToRefresh';
 import { useShippingQuery } from '@/lib/shop/queries';
 import { spacing } from '@/lib/theme';
@@ -94,7 +93,7 @@ function AddressRow({ address }: { address: SavedAddress }) {
           message={`${address.name}, ${addressLine}`}
           confirmLabel={t('common:delete')}
           isLoading={isPending}
-          error={error ? getErrorMessage(error) : undefined}
+          error={error}
           onConfirm={() => deleteAddress(address.id, { onSuccess: closeDialog })}
           onCancel={closeDialog}
         />

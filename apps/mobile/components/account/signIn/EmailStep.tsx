@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EmailField } from '@/components/checkout/EmailField';
-import { ActionBar, Button, Notice, ScreenScroll } from '@/components/ui';
+import { ActionBar, Button, ErrorNotice, ScreenScroll } from '@/components/ui';
 import { requestCode } from '@/lib/account/authentication';
 import { createEmailSchema } from '@/lib/addresses/schema';
-import { getErrorMessage } from '@/lib/api/errorMessage';
 
 import { StepHeading } from './StepHeading';
 
@@ -54,7 +53,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         />
       </ScreenScroll>
       <ActionBar isStacked>
-        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+        <ErrorNotice error={error} />
         <Button label={t('signIn.sendCode')} isLoading={isPending} onPress={() => submitEmail()} />
       </ActionBar>
     </>

@@ -13,7 +13,14 @@ import {
 import { formatNumber } from '@/lib/format';
 import type { ChatParams } from '@/lib/navigation';
 import { sendDraft } from '@/lib/outbox/actions';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing, typography, useTheme } from '@/lib/theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  spacing,
+  typography,
+  useIsLargeText,
+  useTheme,
+} from '@/lib/theme';
 import { useDictation } from '@/lib/voice/useDictation';
 
 import { runSend } from '../runSend';
@@ -25,6 +32,8 @@ import { usePhotoInput } from './usePhotoInput';
 import { VoiceHint } from './VoiceHint';
 
 const LENGTH_WARNING_THRESHOLD = 1800;
+// A longer text does not fit between three buttons, so it takes a line of its own above them.
+const MAX_INLINE_LENGTH = 12;
 
 type ComposerProps = { conversationId: string; initialInput: ChatParams['input'] };
 
@@ -52,7 +61,19 @@ export function Composer({ conversationId, initialInput }: ComposerProps) {
   const hasContent = length > 0 || hasPhotos;
   const isTyping = voice.state.status === 'idle' || voice.state.status === 'failed';
 
-  function send() {
+  const isStacked = useIsLargeText() || length > MAX_INLINE_LENGTH;
+
+  const photoButton = isTyping && (
+    <IconButton
+      icon="camera-outline"
+      label={t('photos.add')}
+      disabled={photoInput.isAttaching}
+      onPress={photoInput.openSheet}
+      style={styles.photoButton}
+    />
+  );
+
+  function sendMessage() {
     Keyboard.dismiss();
     voice.clearBlocker();
     runSend(sendDraft(conversationId));
@@ -79,14 +100,7 @@ export function Composer({ conversationId, initialInput }: ComposerProps) {
           <RecordingBar dictation={voice.dictation} {...voice.state} />
         )}
         {voice.state.status === 'transcribing' && <TranscribingBar />}
-        {isTyping && (
-          <IconButton
-            icon="camera-outline"
-            label={t('photos.add')}
-            disabled={photoInput.isAttaching}
-            onPress={photoInput.openSheet}
-          />
-        )}
+        {!isStacked && photoButton}
         <TextInput
           multiline
           autoFocus={initialInput === 'text'}
@@ -101,18 +115,17 @@ export function Composer({ conversationId, initialInput }: ComposerProps) {
               audioTranscript: draft.audioTranscript && text !== '',
             })
           }
-          style={[styles.input, !isTyping && styles.hidden]}
+          style={[styles.input, isStacked && styles.fullLine, !isTyping && styles.hidden]}
         />
-        {!voice.isDenied && (length === 0 || !isTyping) && (
-          <MicrophoneButton voice={voice} isPrimary={!hasContent} />
-        )}
+        {isStacked && photoButton}
+        {!voice.isDenied && <MicrophoneButton voice={voice} isPrimary={!hasContent} />}
         {isTyping && (hasContent || voice.isDenied) && (
           <IconButton
             variant="primary"
             icon="arrow-up"
             label={t('composer.send')}
             disabled={!hasContent || isTooLong || photoInput.isAttaching}
-            onPress={send}
+            onPress={sendMessage}
           />
         )}
       </View>
@@ -130,10 +143,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     ...typography.input,
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
@@ -144,5 +158,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
     color: colors.text,
   },
+  fullLine: { flexBasis: '100%' },
+  photoButton: { marginRight: 'auto' },
   hidden: { display: 'none' },
 }));

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListCard, ListRow, Notice, Sheet } from '@/components/ui';
-import { getServices } from '@/lib/services';
+import { Button, ListCard, ListRow, Notice, OpenSettingsButton, Sheet } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import type { PhotoInput } from './usePhotoInput';
@@ -14,8 +13,8 @@ const TIPS = [
 ] as const;
 
 export function PhotoSheet({ photoInput }: { photoInput: PhotoInput }) {
-  const { t } = useTranslation(['chat', 'common']);
-  const { isCameraDenied, attach, closeSheet } = photoInput;
+  const { t } = useTranslation('chat');
+  const { isCameraDenied, attachFromSource, closeSheet } = photoInput;
   return (
     <Sheet title={t('photos.add')} onClose={closeSheet}>
       <ListCard>
@@ -31,21 +30,20 @@ export function PhotoSheet({ photoInput }: { photoInput: PhotoInput }) {
       <View style={styles.actions}>
         {isCameraDenied ? (
           <Notice icon="camera-outline" message={t('photos.cameraDenied')}>
-            <Button
-              variant="outline"
-              size="small"
-              label={t('common:openSettings')}
-              onPress={() => getServices().systemApps.openSettings()}
-            />
+            <OpenSettingsButton />
           </Notice>
         ) : (
-          <Button icon="camera" label={t('photos.camera')} onPress={() => attach('camera')} />
+          <Button
+            icon="camera"
+            label={t('photos.camera')}
+            onPress={() => attachFromSource('camera')}
+          />
         )}
         <Button
           variant={isCameraDenied ? 'primary' : 'outline'}
           icon="images-outline"
           label={t('photos.gallery')}
-          onPress={() => attach('gallery')}
+          onPress={() => attachFromSource('gallery')}
         />
       </View>
     </Sheet>

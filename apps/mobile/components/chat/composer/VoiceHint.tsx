@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, IconButton, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Text, useAnnouncement } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { getServices } from '@/lib/services';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 import type { VoiceInput } from '@/lib/voice/useDictation';
 
 import { ConsentDialog } from '../HostedConsent';
@@ -21,9 +21,8 @@ export function VoiceHint({ voice }: { voice: VoiceInput }) {
         <Button
           variant="link"
           size="small"
-          label={t('common:openSettings')}
+          label={t('voice.openSettings')}
           onPress={() => getServices().systemApps.openSettings()}
-          style={styles.action}
         />
       </Hint>
     );
@@ -34,13 +33,7 @@ export function VoiceHint({ voice }: { voice: VoiceInput }) {
     return (
       <Hint message={getErrorMessage(state.error)} onClose={dictation.dismiss}>
         {state.retryUri && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('common:retry')}
-            onPress={dictation.retry}
-            style={styles.action}
-          />
+          <Button variant="link" size="small" label={t('common:retry')} onPress={dictation.retry} />
         )}
       </Hint>
     );
@@ -55,14 +48,17 @@ type HintProps = { message: string; onClose?: () => void; children?: ReactNode }
 
 function Hint({ message, onClose, children }: HintProps) {
   const { t } = useTranslation();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const isLargeText = useIsLargeText();
+  useAnnouncement(message);
   return (
     <View style={styles.hint}>
-      <Icon name="mic-off-outline" size={20} color="textMuted" />
-      <Text variant="caption" color="textMuted" style={styles.message}>
-        {message}
-      </Text>
-      {children}
+      {!isLargeText && <Icon name="mic-off-outline" size={20} color="textMuted" />}
+      <View style={[styles.content, !isLargeText && styles.row]}>
+        <Text variant="caption" color="textMuted" style={!isLargeText && styles.message}>
+          {message}
+        </Text>
+        {children}
+      </View>
       {onClose && <IconButton variant="plain" icon="close" label={t('close')} onPress={onClose} />}
     </View>
   );
@@ -71,5 +67,6 @@ function Hint({ message, onClose, children }: HintProps) {
 const styles = StyleSheet.create({
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.xs },
   message: { flex: 1 },
-  action: { maxWidth: '40%' },
+  content: { flex: 1, alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

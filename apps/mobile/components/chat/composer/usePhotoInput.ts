@@ -24,7 +24,7 @@ export function usePhotoInput(conversationId: string) {
     else setIsSheetOpen(true);
   }
 
-  async function attach(source: PhotoSource) {
+  async function attachFromSource(source: PhotoSource) {
     const needsPermission = source === 'camera' && permission.state !== 'granted';
     // After a refusal the sheet stays open and offers the gallery.
     if (needsPermission && (await permission.request()) !== 'granted') return;
@@ -43,7 +43,8 @@ export function usePhotoInput(conversationId: string) {
   /** Skips the sheet once the user has seen its tips and allowed the camera. */
   function openCamera() {
     const { hasSeenPhotoTips } = usePromptStore.getState();
-    if (hasSeenPhotoTips && permission.state === 'granted' && !isDraftFull()) void attach('camera');
+    if (hasSeenPhotoTips && permission.state === 'granted' && !isDraftFull())
+      void attachFromSource('camera');
     else openSheet();
   }
 
@@ -55,7 +56,7 @@ export function usePhotoInput(conversationId: string) {
     openSheet,
     closeSheet: () => setIsSheetOpen(false),
     openCamera,
-    attach,
+    attachFromSource,
   };
 }
 

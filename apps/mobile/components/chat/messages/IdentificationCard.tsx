@@ -4,14 +4,15 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getPlateProps } from '@/components/pests/plateProps';
 import { CorrectionSheet } from '@/components/plan/CorrectionSheet';
 import {
   Badge,
   Button,
   Card,
+  Chevron,
   ConfidenceBadge,
   Divider,
-  Icon,
   ListRow,
   Text,
   Thumbnail,
@@ -19,8 +20,7 @@ import {
 } from '@/components/ui';
 import { formatPercent } from '@/lib/format';
 import { hyphenateName } from '@/lib/pests/hyphenation';
-import { getPlateTilt } from '@/lib/plateTilt';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 import { IdentificationPictures } from './IdentificationPictures';
 
@@ -39,6 +39,8 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
       identification.isMostLikely ||
       alternative.confidence >= MIN_ALTERNATIVE_CONFIDENCE,
   );
+  const photoUrl = identification.imageUrls.at(-1);
+  const hasRoomOnPlate = !useIsLargeText() && !photoUrl;
   const openSheet = () => router.push(`/pest/${pest.id}`);
 
   if (status !== 'current') {
@@ -47,14 +49,7 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
         <ListRow
           title={pest.name}
           subtitle={t(`identification.${status}`)}
-          leading={
-            <Thumbnail
-              url={pest.plateUrl}
-              tint={pest.category}
-              size={44}
-              tilt={getPlateTilt(pest)}
-            />
-          }
+          leading={<Thumbnail {...getPlateProps(pest)} size={44} />}
           onPress={openSheet}
         />
       </Card>
@@ -63,8 +58,8 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
 
   return (
     <Card testID="identification">
-      <IdentificationPictures pest={pest} photoUrl={identification.imageUrls.at(-1)} />
-      <View style={styles.badges}>
+      <IdentificationPictures pest={pest} photoUrl={photoUrl} />
+      <View style={[styles.badges, hasRoomOnPlate && styles.overlay]}>
         <ConfidenceBadge band={confidenceBand} confidence={confidence} />
         {identification.isMostLikely && <Badge tone="neutral" label={t('common:mostLikely')} />}
       </View>
@@ -80,7 +75,7 @@ export function IdentificationCard({ identification, text }: IdentificationCardP
               {pest.scientificName}
             </Text>
           </View>
-          <Icon name="chevron-forward" size={20} color="textMuted" />
+          <Chevron />
         </Touchable>
         <Text>{pest.summary}</Text>
         <Text variant="caption" color="textMuted">
@@ -134,9 +129,7 @@ function AlternativeRow({ alternative }: { alternative: Alternative }) {
     <ListRow
       title={t('identification.alternative', { name: pest.name })}
       subtitle={difference}
-      leading={
-        <Thumbnail url={pest.plateUrl} tint={pest.category} size={44} tilt={getPlateTilt(pest)} />
-      }
+      leading={<Thumbnail {...getPlateProps(pest)} size={44} />}
       trailing={
         <Text variant="bodyStrong" color="textMuted">
           {confidence < 0.01 ? `<${formatPercent(0.01)}` : formatPercent(confidence)}
@@ -149,15 +142,13 @@ function AlternativeRow({ alternative }: { alternative: Alternative }) {
 
 const styles = StyleSheet.create({
   badges: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
-    pointerEvents: 'none',
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
   },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   body: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   actions: {

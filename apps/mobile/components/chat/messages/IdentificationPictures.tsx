@@ -2,8 +2,8 @@ import type { PestSummary } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, ZoomablePicture } from '@/components/ui';
-import { getPlateTilt } from '@/lib/plateTilt';
+import { getPlateProps } from '@/components/pests/plateProps';
+import { Text, ZoomablePicture } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 type IdentificationPicturesProps = { pest: PestSummary; photoUrl: string | undefined };
@@ -13,36 +13,39 @@ export function IdentificationPictures({ pest, photoUrl }: IdentificationPicture
   const { t } = useTranslation('chat');
   const plate = (
     <ZoomablePicture
-      url={pest.plateUrl}
+      {...getPlateProps(pest)}
       label={pest.name}
-      tint={pest.category}
-      tilt={getPlateTilt(pest)}
       scale={photoUrl ? 0.82 : 0.96}
-      style={styles.fill}
+      style={styles.picture}
     />
   );
-  if (!photoUrl) return <View style={styles.row}>{plate}</View>;
+  if (!photoUrl) return plate;
+
   return (
     <View style={styles.row}>
-      <View style={styles.fill}>
+      <View style={styles.column}>
         <ZoomablePicture
           url={photoUrl}
           label={t('identification.yourPhoto')}
           fit="cover"
-          style={styles.fill}
+          style={styles.picture}
         />
-        <Badge label={t('identification.yourPhoto')} style={styles.caption} />
+        <Text variant="captionStrong" color="textMuted" align="center">
+          {t('identification.yourPhoto')}
+        </Text>
       </View>
-      <View style={styles.fill}>
+      <View style={styles.column}>
         {plate}
-        <Badge label={t('identification.reference')} style={styles.caption} />
+        <Text variant="captionStrong" color="textMuted" align="center">
+          {t('identification.reference')}
+        </Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xxs, height: 176 },
-  fill: { flex: 1 },
-  caption: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: spacing.xxs },
+  column: { flex: 1, gap: spacing.xs },
+  picture: { height: 176 },
 });

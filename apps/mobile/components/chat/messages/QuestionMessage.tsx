@@ -1,15 +1,14 @@
 import type { AnswerOption, Question } from '@cranny/api-client';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Picture, Text } from '@/components/ui';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText, useScaledWidth } from '@/lib/theme';
 
 import { QuickReplies } from './QuickReplies';
 
-// Below these window widths, divided by the font scale, captions do not fit in that many columns.
+// Below this scaled width, captions do not fit in three columns.
 const MIN_THREE_COLUMN_WIDTH = 375;
-const MIN_TWO_COLUMN_WIDTH = 250;
 
 type QuestionMessageProps = {
   question: Question;
@@ -44,9 +43,9 @@ export function QuestionMessage({ question, onReply }: QuestionMessageProps) {
 type PictureOptionsProps = { options: AnswerOption[]; onReply: (text: string) => void };
 
 function PictureOptions({ options, onReply }: PictureOptionsProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isDense = options.length > 4 && width / fontScale >= MIN_THREE_COLUMN_WIDTH;
-  const wideStyle = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? styles.half : styles.full;
+  const scaledWidth = useScaledWidth();
+  const isDense = options.length > 4 && scaledWidth >= MIN_THREE_COLUMN_WIDTH;
+  const wideStyle = useIsLargeText() ? styles.full : styles.half;
   return (
     <View style={styles.grid}>
       {options.map(({ text, plateUrl, category }) => (

@@ -36,7 +36,7 @@ export const StoredMessage = memo(function StoredMessage({
   if (message.isEmergency) return <EmergencyCard text={text} phoneNumbers={message.phoneNumbers} />;
   if (message.kind === 'error') {
     return (
-      <Notice tone="danger" message={text}>
+      <Notice tone="warning" message={text}>
         {isCurrent && prompt && (
           <Button
             variant="outline"

@@ -74,6 +74,9 @@ function DeliveryStatus({ entry, isNextInQueue }: UnsentMessageProps) {
   }
   return (
     <View accessible role="progressbar" aria-label={t('delivery.thinking')} style={styles.thinking}>
+      <Text variant="captionStrong" color="textMuted">
+        {t('delivery.thinking')}
+      </Text>
       <Skeleton width="80%" />
       <Skeleton width="50%" />
     </View>

@@ -19,7 +19,7 @@ export function LookupForm() {
     defaultValues: { orderNumber: '', orderEmail: '' },
   });
   const lookup = useOrderLookupMutation();
-  const submit = handleSubmit((values) => lookup.mutate(values));
+  const submitLookup = handleSubmit((values) => lookup.mutate(values));
 
   if (lookup.isSuccess) {
     const { data: order, variables } = lookup;
@@ -51,7 +51,7 @@ export function LookupForm() {
           control={control}
           name="orderEmail"
           label={t('withdrawal.orderEmail')}
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitLookup()}
         />
       </ScreenScroll>
       <ActionBar isStacked>
@@ -59,7 +59,7 @@ export function LookupForm() {
         <Button
           label={t('withdrawal.find')}
           isLoading={lookup.isPending}
-          onPress={() => submit()}
+          onPress={() => submitLookup()}
         />
       </ActionBar>
     </>

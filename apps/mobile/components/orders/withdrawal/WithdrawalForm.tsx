@@ -52,7 +52,7 @@ export function WithdrawalForm({ order, reference, name, email }: WithdrawalForm
   });
   const { field, fieldState } = useController({ control, name: 'quantities' });
 
-  const submit = handleSubmit(({ quantities, ...sender }) => {
+  const submitWithdrawal = handleSubmit(({ quantities, ...sender }) => {
     const lines = order.lines
       .map(({ variantId }, index) => ({ variantId, quantity: quantities[index] ?? 0 }))
       .filter(({ quantity }) => quantity > 0);
@@ -116,7 +116,7 @@ export function WithdrawalForm({ order, reference, name, email }: WithdrawalForm
         <Button
           label={t('withdrawal.confirm')}
           isLoading={mutation.isPending}
-          onPress={() => submit()}
+          onPress={() => submitWithdrawal()}
         />
       </ActionBar>
     </>

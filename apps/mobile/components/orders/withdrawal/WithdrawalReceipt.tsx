@@ -23,7 +23,7 @@ export function WithdrawalReceipt({ order, withdrawal, email }: WithdrawalReceip
         <SuccessHeader
           title={t('withdrawal.receiptTitle')}
           message={t('withdrawal.receiptMessage', { date, email })}
-          reference={t('number', { number: order.number })}
+          orderNumber={order.number}
         />
         <ListCard>
           {withdrawal.lines.map(({ variantId, quantity }) => {

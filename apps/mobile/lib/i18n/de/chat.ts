@@ -89,6 +89,7 @@ export const chat: typeof english = {
     slideToCancel: 'Wischen verwirft',
     transcribing: 'Wird aufgeschrieben …',
     denied: 'Der Mikrofonzugriff ist aus, daher können Sie nicht diktieren.',
+    openSettings: 'Einstellungen',
     tooShort:
       'Das war zu kurz. Halten Sie das Mikrofon beim Sprechen oder tippen Sie es einmal an.',
     recorderFailed: 'Es wurde nichts aufgenommen. Vielleicht nutzt eine andere App das Mikrofon.',

@@ -13,6 +13,7 @@ export const common: typeof english = {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   seeAll: 'Alle',
+  search: 'Suchen',
   clearSearch: 'Suche löschen',
   openSettings: 'Einstellungen öffnen',
   loading: 'Wird geladen',

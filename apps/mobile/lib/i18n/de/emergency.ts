@@ -8,7 +8,7 @@ export const emergency: typeof english = {
   callLabelled: '{{label}}: {{number}}',
   callFailed: 'Dieses Gerät kann nicht anrufen. Wählen Sie die {{number}} an einem Telefon.',
   cardTitle: 'Holen Sie jetzt Hilfe',
-  outOfHoursDoctor: 'Ärztlicher Bereitschaftsdienst',
+  outOfHoursDoctor: 'Ärztlicher Bereitschafts\u00addienst',
   poisonCentres: 'Giftnotruf',
   poisonAdvice:
     'Wenn ein Mittel verschluckt oder eingeatmet wurde oder ins Auge kam. Halten Sie die Packung bereit und lösen Sie kein Erbrechen aus.',

@@ -3,7 +3,7 @@ import type { legal as english } from '../en/legal';
 export const legal: typeof english = {
   pages: {
     terms: 'AGB',
-    withdrawal: 'Widerrufsbelehrung',
+    withdrawal: 'Widerrufs\u00adbelehrung',
     privacy: 'Datenschutz',
     imprint: 'Impressum',
   },

@@ -33,7 +33,7 @@ export const plan: typeof english = {
   professionalHelp: 'Wann Fachleute helfen sollten',
   report: {
     title: 'PDF-Bericht teilen',
-    subtitle: 'Für Vermieter oder Schädlingsbekämpfer',
+    subtitle: 'Für Vermieter oder Schädlings\u00adbekämpfer',
     fileName: 'cranny-bericht.pdf',
   },
   followUp: {

@@ -2,7 +2,7 @@ import type { shop as english } from '../en/shop';
 
 export const shop: typeof english = {
   search: { label: 'Im Shop suchen', placeholder: 'Fallen, Gitter, Gläser' },
-  filters: { label: 'Produkte filtern', all: 'Alle', offers: 'Angebote', pest: 'Nach Schädling' },
+  filters: { label: 'Produkte filtern', all: 'Alle', offers: 'Angebote', pest: 'Nach Tier' },
   pestSheetTitle: 'Welches Tier ist es?',
   noResults: {
     title: 'Keine Produkte gefunden',
@@ -57,6 +57,7 @@ export const shop: typeof english = {
     registrationNumber: 'Registriernummer: {{number}}',
     manufacturer: 'Hersteller: {{contact}}',
     picture: '{{name}}, Bild {{number}}',
+    add: 'In den Warenkorb',
     addOne: 'In den Warenkorb',
     addSeveral: '{{count}} in den Warenkorb',
     added: 'Liegt im Warenkorb',

@@ -81,6 +81,7 @@ export const chat = {
     slideToCancel: 'Slide to cancel',
     transcribing: 'Writing it down…',
     denied: 'Microphone access is off, so you can’t dictate.',
+    openSettings: 'Open settings',
     tooShort: 'That was too short. Hold the microphone while you speak, or tap it once.',
     recorderFailed: 'Nothing was recorded. Another app may be using the microphone.',
     offline: 'Dictation needs a connection. The microphone on your keyboard may still work.',

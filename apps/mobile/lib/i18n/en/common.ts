@@ -11,6 +11,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   seeAll: 'See all',
+  search: 'Search',
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   loading: 'Loading',

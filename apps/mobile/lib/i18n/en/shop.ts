@@ -55,6 +55,7 @@ export const shop = {
     registrationNumber: 'Registration number: {{number}}',
     manufacturer: 'Manufacturer: {{contact}}',
     picture: '{{name}}, picture {{number}}',
+    add: 'Add to cart',
     addOne: 'Add to cart · {{price}}',
     addSeveral: 'Add {{count}} to cart',
     added: 'Added to your cart',

@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StackHeader } from '@/components/ui';
 import { createThemedStyles } from '@/lib/theme';
 
-type ResultHeaderProps = { title: string; isOpaque: boolean; action: ReactNode };
+import { StackHeader } from './Header';
+
+type HeroHeaderProps = { title: string; isOpaque: boolean; action?: ReactNode };
 
 /** Floats over the hero, and turns opaque so that scrolled text stays clear of the status bar. */
-export function ResultHeader({ title, isOpaque, action }: ResultHeaderProps) {
+export function HeroHeader({ title, isOpaque, action }: HeroHeaderProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   return (
@@ -22,7 +23,7 @@ export function ResultHeader({ title, isOpaque, action }: ResultHeaderProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   opaque: {
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

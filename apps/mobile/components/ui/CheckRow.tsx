@@ -2,8 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable } from '@/components/ui';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
+
+import { ListCard } from './Card';
+import { FirstLineIcon } from './Icon';
+import { MediaRow } from './MediaRow';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const MARKS = {
   step: { role: 'checkbox', checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
@@ -16,40 +21,47 @@ type CheckRowProps = {
   title: string;
   detail?: string;
   isChecked: boolean;
-  /** A thumbnail, shown at the end of the row. */
-  trailing?: ReactNode;
+  thumbnail?: ReactNode;
   onPress: () => void;
 };
 
 /** A row that is one checkbox or radio button. */
-export function CheckRow({ kind, title, detail, isChecked, trailing, onPress }: CheckRowProps) {
+export function CheckRow({ kind, title, detail, isChecked, thumbnail, onPress }: CheckRowProps) {
   const { role, checked, unchecked } = MARKS[kind];
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable
-      role={role}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={[styles.row, !detail && styles.singleLine]}
-    >
+    <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={styles.row}>
       <LayoutAnimationConfig skipEntering>
         {isChecked ? (
           <Animated.View entering={ZoomIn.duration(160)}>
-            <Icon name={checked} size={26} color="link" />
+            <FirstLineIcon name={checked} size={26} color="link" />
           </Animated.View>
         ) : (
-          <Icon name={unchecked} size={26} color="textMuted" />
+          <FirstLineIcon name={unchecked} size={26} color="textMuted" />
         )}
       </LayoutAnimationConfig>
-      <View style={styles.texts}>
+      <MediaRow
+        leading={isLargeText && thumbnail}
+        trailing={!isLargeText && thumbnail}
+        style={styles.texts}
+      >
         <Text variant="bodyStrong">{title}</Text>
         {detail ? (
           <Text variant="caption" color="textMuted">
             {detail}
           </Text>
         ) : null}
-      </View>
-      {trailing}
+      </MediaRow>
     </Touchable>
+  );
+}
+
+/** A card of `CheckRow` options. */
+export function RadioGroup({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ListCard>{children}</ListCard>
+    </View>
   );
 }
 
@@ -61,6 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  singleLine: { alignItems: 'center' },
-  texts: { flex: 1, gap: spacing.xxs, paddingTop: spacing.xxs },
+
+  texts: { flex: 1, alignItems: 'flex-start', paddingTop: 3 },
 });
