@@ -8,6 +8,7 @@ import { switchUser } from '@/lib/session/session';
 import { mockApi } from '@/tests/api';
 import { createDocuments } from '@/tests/documents';
 import { createPendingFiles } from '@/tests/pendingFiles';
+import { createResult } from '@/tests/plans';
 import { provideTestServices } from '@/tests/services';
 
 // The router's test helper mocks Reanimated incompletely; screens must load after this line.
@@ -38,7 +39,10 @@ function createMessage(id: string, fields: Partial<Message>): Message {
 }
 
 /** Opens a chat that holds `messages`, newest first, and returns the texts that the user sends. */
-async function renderChat(messages: Message[]): Promise<string[]> {
+async function renderChat(
+  messages: Message[],
+  reply = createMessage('How large is it?', {}),
+): Promise<string[]> {
   const permission: Permission = { get: async () => 'granted', request: async () => 'granted' };
   const recorder = { start: jest.fn(), stop: jest.fn(), getLevel: jest.fn() };
   provideTestServices({
@@ -56,7 +60,7 @@ async function renderChat(messages: Message[]): Promise<string[]> {
     async 'POST /conversations/chat-1/messages'(request) {
       const { id, text } = await request.json();
       const userMessage = createMessage(id, { role: 'user', text });
-      const reply = createMessage('How large is it?', {});
+
       sentTexts.push(text);
       messages.unshift(reply, userMessage);
       return { userMessage, messages: [reply] };
@@ -97,6 +101,20 @@ test('the reply to a first message is announced', async () => {
   await waitFor(
     () =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('How large is it?'),
+    WAIT_OPTIONS,
+  );
+});
+
+test('an identification is announced with the name of the pest', async () => {
+  const identification = createResult();
+  await renderChat([], createMessage('A clear match.', { kind: 'identification', identification }));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'a moth');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await waitFor(
+    () =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        `${identification.pest.name}. A clear match.`,
+      ),
     WAIT_OPTIONS,
   );
 });

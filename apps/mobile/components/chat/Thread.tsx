@@ -1,3 +1,4 @@
+import type { Message } from '@cranny/api-client';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,8 +75,14 @@ function getEndKey(items: ThreadItem[]): string {
   return `${lastItem?.id} ${lastItem?.type === 'unsent' && lastItem.entry.failure !== null}`;
 }
 
+function getSpokenText({ identification, text }: Message): string {
+  return identification ? `${identification.pest.name}. ${text}` : text;
+}
+
 function announceReplies(replies: ThreadItem[]) {
-  const texts = replies.flatMap((item) => (item.type === 'message' ? [item.message.text] : []));
+  const texts = replies.flatMap((item) =>
+    item.type === 'message' ? [getSpokenText(item.message)] : [],
+  );
   if (texts.length > 0) AccessibilityInfo.announceForAccessibility(texts.join(' '));
 }
 
