@@ -118,3 +118,5 @@ export const requestCode: Step = async (page, strings) => {
   await page.getByRole('button', { name: strings.account.signIn.sendCode }).click();
   await page.getByText(strings.account.signIn.codeTitle).waitFor();
 };
+
+export const identifyPhoto = [openChat, attachPhoto, ...sendMessage('Anthrenus verbasci')];

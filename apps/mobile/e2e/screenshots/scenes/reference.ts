@@ -1,0 +1,28 @@
+import { fill, press } from '../steps';
+import { addNetworkStates, UNMATCHED_QUERY, type Scene } from './scene';
+
+export const referenceScenes: Scene[] = [
+  ...addNetworkStates({ name: 'pests', path: '/pests' }),
+  {
+    name: 'pests-empty',
+    path: '/pests',
+    steps: [fill((strings) => strings.pests.search.label, UNMATCHED_QUERY)],
+  },
+  ...addNetworkStates({ name: 'pest', path: '/pest/european-hornet', pageCount: 4 }),
+  {
+    name: 'pest-zoom',
+    path: '/pest/european-hornet',
+    steps: [press((strings) => strings.common.enlarge)],
+  },
+  { name: 'pest-not-found', path: '/pest/unknown' },
+  { name: 'pest-long-name', path: '/pest/brown-marmorated-stink-bug' },
+  ...addNetworkStates({ name: 'guides', path: '/guides' }),
+  {
+    name: 'guides-ebooks',
+    path: '/guides',
+    steps: [press((strings) => strings.guides.tabs.ebook, 'tab')],
+  },
+  ...addNetworkStates({ name: 'article', path: '/article/bed-bug-check-after-travel' }),
+  { name: 'article-not-found', path: '/article/unknown' },
+  { name: 'ebook', path: '/article/bed-bug-handbook' },
+];
