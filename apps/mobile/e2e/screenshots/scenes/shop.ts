@@ -15,7 +15,6 @@ import {
 } from '../steps';
 import { addNetworkStates, UNKNOWN_ID, UNMATCHED_QUERY, type Scene } from './scene';
 
-const placeOrder = [...openCheckout, ...fillCheckout, submitCheckout, payOrder];
 const PRODUCT_PATH = '/product/cedar-repellent';
 const placeOrder = [...openCheckout, ...fillCheckout, submitCheckout, payOrder];
 
