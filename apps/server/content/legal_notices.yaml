@@ -4,8 +4,8 @@ notices:
   strict:
     title: { en: Strictly protected in Germany, de: In Deutschland streng geschützt }
     germany:
-      en: Harming these animals or their roost can be a criminal offence (§§ 44, 71 BNatSchG). Speak to your nature conservation authority before you seal a gap or start building work.
-      de: Wer diesen Tieren oder ihrem Quartier schadet, kann eine Straftat begehen (§§ 44, 71 BNatSchG). Sprechen Sie mit der Unteren Naturschutzbehörde, bevor Sie Spalten verschließen oder bauen.
+      en: Catching or harming these animals, or damaging their roost, can be a criminal offence (§§ 44, 71 BNatSchG). Speak to your nature conservation authority before you seal a gap or start building work.
+      de: Wer diese Tiere fängt oder ihnen oder ihrem Quartier schadet, kann eine Straftat begehen (§§ 44, 71 BNatSchG). Sprechen Sie mit der Unteren Naturschutzbehörde, bevor Sie Spalten verschließen oder bauen.
     elsewhere:
       en: This species is strictly protected in Germany and in many other countries. Check your local rules before you disturb it or its roost.
       de: Diese Art ist in Deutschland und vielen anderen Ländern streng geschützt. Prüfen Sie die Regeln vor Ort, bevor Sie die Tiere oder ihr Quartier stören.
@@ -92,8 +92,8 @@ notices:
   report-school:
     title: { en: Tell the school or day care, de: Schule oder Kita informieren }
     germany:
-      en: Parents must inform the school or day care straight away. The child may return once it can no longer spread (§ 34 IfSG).
-      de: Eltern müssen Schule oder Kita sofort informieren. Das Kind darf wieder hin, sobald keine Weitergabe mehr zu befürchten ist (§ 34 IfSG).
+      en: Parents must inform the school or day care straight away. The child may return once there is no longer a risk of passing it on (§ 34 IfSG).
+      de: Eltern müssen Schule oder Kita sofort informieren. Das Kind darf die Einrichtung wieder besuchen, sobald keine Ansteckung mehr zu befürchten ist (§ 34 IfSG).
     elsewhere:
       en: In Germany, parents must inform the school or day care. Check your local rules and let them know.
       de: In Deutschland müssen Eltern Schule oder Kita informieren. Prüfen Sie die Regeln vor Ort und geben Sie Bescheid.

@@ -32,8 +32,8 @@ control:
   en: Clean wet, remove food and keep it out. Use no poison or glue. Protected wood mice share the same sheds.
   de: Reinigen Sie feucht, entziehen Sie Futter und sperren Sie sie aus. Kein Gift, kein Leim. Geschützte Waldmäuse nutzen dieselben Schuppen.
 risk_to_people:
-  en: Fever with head and body aches 2–4 weeks after contact needs a doctor. Mention the droppings.
-  de: Gehen Sie bei Fieber mit Kopf- und Gliederschmerzen 2–4 Wochen nach Kontakt zum Arzt und erwähnen Sie den Kot.
+  en: A hantavirus infection usually starts 2–4 weeks after contact, with fever and head and body aches. See a doctor that day and mention the droppings.
+  de: Eine Hantavirus-Infektion beginnt meist 2–4 Wochen nach dem Kontakt mit Fieber, Kopf- und Gliederschmerzen. Gehen Sie dann am selben Tag zum Arzt und erwähnen Sie den Kot.
 risk_to_pets:
   en: Pets that eat voles can pick up tapeworms.
   de: Tiere, die Wühlmäuse fressen, können Bandwürmer bekommen.
@@ -59,7 +59,7 @@ immediate_steps:
     detail: { en: "Wait outside, then put on rubber gloves and an FFP3 mask.", de: Warten Sie draußen und legen Sie dann Gummihandschuhe und FFP3-Maske an. }
   - id: clean-up-wet
     title: { en: Clean up wet, de: Feucht reinigen }
-    detail: { en: "Soak droppings with household cleaner, seal them in a bag, wipe down and wash your hands.", de: "Kot mit Haushaltsreiniger tränken, im Beutel verschließen, nachwischen und Hände waschen." }
+    detail: { en: "Soak droppings with household cleaner, seal them in a bag, wipe down and wash your hands. Never sweep or vacuum.", de: "Kot mit Haushaltsreiniger tränken, im Beutel verschließen, nachwischen und Hände waschen. Nie fegen oder saugen." }
   - id: lock-away-seed
     title: { en: Lock away seed, de: Futter wegschließen }
     detail: { en: Put bird food and bulbs in metal bins., de: Lagern Sie Vogelfutter und Blumenzwiebeln in Metalltonnen. }

@@ -55,7 +55,7 @@ immediate_steps:
     detail: { en: "If anyone was bitten or scratched, or slept in the room, ask a doctor today, before letting the bat out.", de: "Wurde jemand gebissen oder gekratzt oder schlief im Raum, fragen Sie heute einen Arzt, bevor Sie das Tier hinauslassen." }
   - id: open-window-at-dusk
     title: { en: Open the window at dusk, de: Abends das Fenster öffnen }
-    detail: { en: "Turn off the light, close the door and keep children and pets out.", de: "Löschen Sie das Licht, schließen Sie die Tür und halten Sie Kinder und Tiere fern." }
+    detail: { en: "Turn off the light, close the door and keep children and pets out. In winter, call a bat helpline instead.", de: "Löschen Sie das Licht, schließen Sie die Tür und halten Sie Kinder und Tiere fern. Rufen Sie im Winter stattdessen den Fledermausschutz an." }
 prevention_steps:
   - id: screen-bedroom-windows
     title: { en: Screen bedroom windows, de: Schlafzimmerfenster schützen }

@@ -59,7 +59,7 @@ immediate_steps:
     detail: { en: "Catch one on clear tape and photograph the black dots.", de: "Sichern Sie eines mit Klebefilm und fotografieren Sie die Punkte." }
   - id: call-professional
     title: { en: Book a professional, de: Fachbetrieb beauftragen }
-    detail: { en: "Tell your landlord today if you rent.", de: "Melden Sie es heute dem Vermieter, wenn Sie zur Miete wohnen." }
+    detail: { en: "If you rent, write to your landlord today, before you book anyone yourself.", de: "Wohnen Sie zur Miete, schreiben Sie heute dem Vermieter, bevor Sie selbst jemanden beauftragen." }
   - id: treat-textiles
     title: { en: Wash at 60 °C, de: Bei 60 °C waschen }
     detail: { en: "Carry laundry in sealed bags and use a long cycle. Freeze delicates for 4 days at −18 °C.", de: "Tragen Sie Wäsche in dichten Säcken und waschen Sie im Langprogramm. Empfindliches kommt 4 Tage bei −18 °C ins Gefrierfach." }

@@ -79,5 +79,5 @@ follow_up:
     en: Count the ants that pass the entry point in one minute.
     de: Zählen Sie die Ameisen, die in einer Minute am Zugang vorbeilaufen.
   next_step:
-    en: Look for a second gap, then put an enclosed bait beside the trail.
-    de: Suchen Sie einen zweiten Spalt und stellen Sie dann eine Köderdose an die Straße.
+    en: Look for a second gap, then put an enclosed bait beside the trail, away from children and pets.
+    de: Suchen Sie einen zweiten Spalt und stellen Sie dann eine Köderdose an die Ameisenstraße, fern von Kindern und Haustieren.

@@ -31,8 +31,8 @@ control:
   en: Remove attached ticks, then involve both a vet and a pest controller. Foggers miss the cracks.
   de: Entfernen Sie festsitzende Zecken und schalten Sie Tierarzt und Schädlingsbekämpfer ein. Vernebler erreichen die Ritzen nicht.
 risk_to_people:
-  en: It sometimes bites people and can carry spotted fever. See a doctor for fever or a rash.
-  de: Sie sticht gelegentlich Menschen und kann Rickettsien übertragen. Gehen Sie bei Fieber oder Ausschlag zum Arzt.
+  en: It sometimes bites people and can carry spotted fever. See a doctor the same day for fever or a rash.
+  de: Sie sticht gelegentlich Menschen und kann Rickettsien übertragen. Gehen Sie bei Fieber oder Ausschlag am selben Tag zum Arzt.
 risk_to_pets:
   en: It passes ehrlichiosis and babesiosis to dogs. Never use a dog's permethrin product on or near a cat.
   de: Sie überträgt Ehrlichiose und Babesiose auf Hunde. Permethrin für Hunde nie bei Katzen oder in ihrer Nähe anwenden.

@@ -58,7 +58,7 @@ look_alikes:
 immediate_steps:
   - id: report-rats
     title: { en: Report the rats, de: Ratten melden }
-    detail: { en: "Tell your landlord and the local authority, and arrange a pest controller.", de: "Informieren Sie Vermieter und Ordnungsamt und lassen Sie einen Fachbetrieb kommen." }
+    detail: { en: "Tell your landlord and the local authority. If you own the home, book a pest controller.", de: "Informieren Sie Vermieter und Ordnungs- oder Gesundheitsamt. Als Eigentümer beauftragen Sie selbst einen Fachbetrieb." }
   - id: remove-food
     title: { en: Remove their food, de: Futterquellen entfernen }
     detail: { en: "Stop feeding birds, lock up pet food and shut the bins.", de: "Füttern Sie keine Vögel, schließen Sie Tierfutter weg und halten Sie Tonnen zu." }

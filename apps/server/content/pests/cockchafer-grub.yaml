@@ -52,7 +52,7 @@ look_alikes:
 immediate_steps:
   - id: watch-it-crawl
     title: { en: Watch it crawl, de: Kriechen beobachten }
-    detail: { en: A grub that crawls on its back is a protected rose chafer. Leave it be., de: "Kriecht die Larve auf dem Rücken, ist es ein geschützter Rosenkäfer. Lassen Sie sie in Ruhe." }
+    detail: { en: "A grub that crawls on its back is a rose chafer. Leave it be, and any grub in compost or rotten wood too: rose chafers, rhinoceros beetles and stag beetles are protected in Germany.", de: "Kriecht die Larve auf dem Rücken, ist es ein Rosenkäfer. Schonen Sie sie und alle Engerlinge in Kompost oder morschem Holz: Rosen-, Nashorn- und Hirschkäfer sind in Deutschland geschützt." }
   - id: collect-grubs
     title: { en: Collect the grubs, de: Larven absammeln }
     detail: { en: "Fold back loose turf, pick them out and press it down again.", de: "Klappen Sie losen Rasen hoch, sammeln Sie sie ab und treten Sie ihn fest." }

@@ -32,8 +32,8 @@ control:
   en: Distance and screens usually get you through the season. Never block, flood, burn, foam or vacuum a nest. Skip bottle traps, which also kill protected hornets.
   de: Mit Abstand und Fliegengittern kommen Sie meist durch die Saison. Ein Nest nie verschließen, fluten, anzünden, ausschäumen oder absaugen. Flaschenfallen töten auch geschützte Hornissen.
 risk_to_people:
-  en: Stings hurt and can cause a severe allergy. Call 112 (911 in North America) for breathlessness, faintness, a swollen face or a sting in the mouth.
-  de: Stiche schmerzen und können schwere Allergien auslösen. Rufen Sie die 112 bei Atemnot, Schwindel, geschwollenem Gesicht oder einem Stich im Mund.
+  en: Stings hurt and can cause a severe allergic reaction. Call 112 (911 in North America) for breathlessness, faintness, a swollen face or a sting in the mouth.
+  de: Stiche schmerzen und können schwere allergische Reaktionen auslösen. Rufen Sie die 112 bei Atemnot, Schwindel, geschwollenem Gesicht oder einem Stich im Mund.
 risk_to_pets:
   en: A sting in the mouth, or many stings, needs a vet at once.
   de: Bei einem Stich im Maul oder vielen Stichen muss Ihr Tier sofort zum Tierarzt.

@@ -74,5 +74,5 @@ follow_up:
     en: Count the new gnats on the yellow cards.
     de: Zählen Sie die neuen Mücken auf den Gelbtafeln.
   next_step:
-    en: Repot the worst plant and apply nematodes to all the pots on the same day.
-    de: Topfen Sie die am stärksten befallene Pflanze um und geben Sie am selben Tag Nematoden in alle Töpfe.
+    en: Repot the worst plant and apply nematodes to all the pots on the same day. They need slightly moist soil, so stop drying it out.
+    de: Topfen Sie die am stärksten befallene Pflanze um und geben Sie am selben Tag Nematoden in alle Töpfe. Diese brauchen leicht feuchte Erde, lassen Sie sie also nicht mehr austrocknen.

@@ -29,7 +29,7 @@ signs:
   de: Jucken hinter den Ohren und im Nacken. Die Eier kleben nah am Ansatz und lassen sich anders als Schuppen nicht abstreifen.
 control:
   en: Use a lice treatment from the pharmacy twice, with wet combing. Insect spray, pet treatments and petrol must never go on hair or skin. Your home needs no spraying.
-  de: Wenden Sie ein Läusemittel aus der Apotheke zweimal an und kämmen Sie nass aus. Insektenspray, Tiermittel oder Benzin gehören nie auf Menschen. Die Wohnung braucht kein Spray.
+  de: Wenden Sie ein Läusemittel aus der Apotheke zweimal an und kämmen Sie nass aus. Insektenspray, Tiermittel oder Benzin gehören nie auf Haar oder Haut. Die Wohnung braucht kein Spray.
 risk_to_people:
   en: They itch but spread no disease in Europe or North America. Scratched skin can become infected.
   de: Sie jucken, übertragen in Europa und Nordamerika aber keine Krankheiten. Aufgekratzte Haut kann sich entzünden.
@@ -58,7 +58,7 @@ immediate_steps:
     detail: { en: "Comb wet hair with conditioner and a lice comb. Repeat every 4 days for 2 weeks.", de: "Kämmen Sie nasses Haar mit Spülung und Läusekamm. Wiederholen Sie das 2 Wochen lang alle 4 Tage." }
   - id: treat-today
     title: { en: Treat today, de: Heute behandeln }
-    detail: { en: "Follow the leaflet. Some products are flammable, so avoid flames and hairdryers.", de: "Folgen Sie dem Beipackzettel. Manche Mittel sind entflammbar, meiden Sie Flammen und Föhn." }
+    detail: { en: "Treat everyone who has lice, as the leaflet says. Some products are flammable, so avoid flames and hairdryers.", de: "Behandeln Sie alle Betroffenen nach dem Beipackzettel. Manche Mittel sind entflammbar, meiden Sie Flammen und Föhn." }
   - id: tell-school
     title: { en: Tell the school or nursery, de: Schule oder Kita informieren }
     detail: { en: "Let close contacts know as well.", de: "Sagen Sie auch engen Kontaktpersonen Bescheid." }

@@ -32,8 +32,8 @@ control:
   en: Remove food, close gaps and use snap traps in closed boxes. Use no glue boards or poison. A brown mouse with a white belly may be a wood mouse, which is protected in Germany and must not be trapped there.
   de: Entfernen Sie Futter, schließen Sie Lücken und nutzen Sie Schlagfallen in geschlossenen Boxen. Keine Klebefallen, kein Gift. Eine braune Maus mit weißem Bauch ist wohl eine Waldmaus. Sie ist in Deutschland geschützt und darf nicht gefangen werden.
 risk_to_people:
-  en: Droppings and urine can carry germs. See a doctor for fever in the weeks after cleaning up, and mention the mice.
-  de: Kot und Urin können Erreger enthalten. Gehen Sie bei Fieber in den Wochen nach dem Reinigen zum Arzt und erwähnen Sie die Mäuse.
+  en: Droppings and urine can carry germs. If you get a fever in the weeks after cleaning up, see a doctor that day and mention the mice.
+  de: Kot und Urin können Erreger enthalten. Bekommen Sie in den Wochen nach dem Reinigen Fieber, gehen Sie am selben Tag zum Arzt und erwähnen Sie die Mäuse.
 risk_to_pets:
   en: Pets can catch worms from mice. Call a vet at once if yours eats bait or a poisoned mouse.
   de: Haustiere können sich mit Würmern anstecken. Rufen Sie sofort den Tierarzt, wenn Ihres Köder oder eine vergiftete Maus frisst.
@@ -61,10 +61,10 @@ immediate_steps:
     detail: { en: "Use glass or metal, and discard anything gnawed.", de: "Nehmen Sie Glas oder Metall und entsorgen Sie Angenagtes." }
   - id: wet-clean
     title: { en: Wipe up droppings wet, de: Kot feucht entfernen }
-    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak them with cleaner, bag them and wash your hands.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und FFP3-Maske, tränken Sie den Kot mit Reiniger und tüten Sie ihn ein. Waschen Sie danach die Hände." }
+    detail: { en: "Air for 30 minutes. In gloves and an FFP3 mask, soak them with cleaner, bag them and wash your hands. Never sweep or vacuum.", de: "Lüften Sie 30 Minuten. Tragen Sie Handschuhe und FFP3-Maske, tränken Sie den Kot mit Reiniger und tüten Sie ihn ein. Waschen Sie danach die Hände. Nie fegen oder saugen." }
   - id: set-traps
     title: { en: Set boxed snap traps, de: Schlagfallen in Boxen stellen }
-    detail: { en: "Once you are sure of the species, place them along indoor walls and check them daily.", de: "Wenn die Art sicher ist, stellen Sie sie innen an die Wände und prüfen Sie sie täglich." }
+    detail: { en: "Only once you have ruled out wood mice and shrews, which are protected in Germany. Place the traps along indoor walls and check them daily.", de: "Erst wenn die in Deutschland geschützten Wald- und Spitzmäuse ausgeschlossen sind. Stellen Sie die Fallen innen an die Wände und prüfen Sie sie täglich." }
 prevention_steps:
   - id: seal-gaps
     title: { en: Close gaps from 6 mm, de: Spalten ab 6 mm schließen }

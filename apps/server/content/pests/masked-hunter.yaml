@@ -42,8 +42,8 @@ duration:
   en: It is usually a one-off find.
   de: Meist bleibt es bei einem Einzelfund.
 professional_help:
-  en: If you find many, have someone look for what they are eating.
-  de: Finden Sie viele, lassen Sie nach ihrer Beute suchen.
+  en: If you find many, have someone look for what they are eating. In the Americas, have one with a straight beak or orange-striped edges identified, as it may be a kissing bug.
+  de: Finden Sie viele, lassen Sie nach ihrer Beute suchen. Lassen Sie in Amerika Tiere mit geradem Rüssel oder orange gestreiftem Rand bestimmen, denn es können blutsaugende Raubwanzen sein.
 look_alikes:
   - pest_id: bed-bug
     difference: { en: "Far smaller, flat and red-brown", de: "Viel kleiner, flach und rotbraun" }

@@ -31,8 +31,8 @@ control:
   en: Pull it out and check for more. Never use oil or glue. The home needs no treatment.
   de: Ziehen Sie sie heraus und suchen Sie nach weiteren. Nie Öl oder Klebstoff verwenden. Die Wohnung braucht keine Behandlung.
 risk_to_people:
-  en: It can carry spotted fevers and, rarely, tick-borne encephalitis. See a doctor for fever or a rash within six weeks.
-  de: Sie kann Rickettsien und selten FSME übertragen. Gehen Sie bei Fieber oder Ausschlag binnen sechs Wochen zum Arzt.
+  en: It can carry spotted fevers and, rarely, tick-borne encephalitis. If you get a fever or a rash in the next six weeks, see a doctor that day.
+  de: Sie kann Rickettsien und selten FSME übertragen. Bekommen Sie in den nächsten sechs Wochen Fieber oder Ausschlag, gehen Sie am selben Tag zum Arzt.
 risk_to_pets:
   en: It can give dogs babesiosis, which can be fatal if untreated.
   de: Sie kann Babesiose auf Hunde übertragen, die unbehandelt tödlich sein kann.

@@ -57,7 +57,7 @@ immediate_steps:
     detail: { en: "Discard infested sacks and freeze the rest for 7 days at −18 °C.", de: "Entsorgen Sie befallene Säcke und frieren Sie den Rest 7 Tage bei −18 °C ein." }
   - id: look-for-old-nests
     title: { en: Look for old nests, de: Nach alten Nestern sehen }
-    detail: { en: "Check above the room. Leave nests in use alone, and ask before removing any that birds return to.", de: "Sehen Sie über dem Raum nach. Lassen Sie genutzte Nester in Ruhe und fragen Sie bei jährlich bezogenen die Naturschutzbehörde." }
+    detail: { en: "Check above the room. Leave nests in use alone, and ask the conservation authority before removing any that birds return to.", de: "Sehen Sie über dem Raum nach. Lassen Sie genutzte Nester in Ruhe und fragen Sie bei jährlich bezogenen die Naturschutzbehörde." }
 prevention_steps:
   - id: keep-feed-dry
     title: { en: Keep feed dry, de: Futter trocken lagern }

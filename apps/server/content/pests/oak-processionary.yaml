@@ -31,8 +31,8 @@ control:
   en: Leave the nest to a specialist. Never touch, sweep, hose, burn or vacuum one, as that spreads the hairs.
   de: Nur ein Fachbetrieb sollte Nester entfernen. Nie anfassen, abkehren, abspritzen, abbrennen oder absaugen, denn das verteilt die Haare.
 risk_to_people:
-  en: Wind-borne hairs cause a rash and coughing. See a doctor for a reaction, at once for the eyes. Call 112 for breathlessness.
-  de: Verwehte Haare lösen Ausschlag und Husten aus. Gehen Sie bei Beschwerden zum Arzt, bei den Augen sofort. Rufen Sie bei Atemnot die 112.
+  en: Wind-borne hairs cause a rash and coughing. See a doctor for any reaction, and at once for hairs in an eye. Call 112 for breathlessness.
+  de: Verwehte Haare lösen Ausschlag und Husten aus. Gehen Sie bei Beschwerden zum Arzt, bei Brennhaaren im Auge sofort. Rufen Sie bei Atemnot die 112.
 risk_to_pets:
   en: A dog that drools or has a swollen tongue after contact needs a vet at once.
   de: Speichelt ein Hund nach dem Kontakt oder schwillt die Zunge, muss er sofort zum Tierarzt.
@@ -56,7 +56,7 @@ immediate_steps:
     detail: { en: "Keep children and dogs out of the area, shut nearby windows and do not mow.", de: "Halten Sie Kinder und Hunde fern, schließen Sie nahe Fenster und mähen Sie dort nicht." }
   - id: wash-after-contact
     title: { en: Wash after contact, de: Nach Kontakt waschen }
-    detail: { en: "Change, lift hairs with tape, shower, wash your hair and rinse your eyes. Wash clothes at 60 °C.", de: "Ziehen Sie sich um, nehmen Sie Haare mit Klebeband ab, duschen Sie samt Haarwäsche und spülen Sie die Augen. Kleidung bei 60 °C waschen." }
+    detail: { en: "Change your clothes, lift the hairs off your skin with tape, shower, wash your hair and rinse your eyes. Wash clothes at 60 °C.", de: "Ziehen Sie sich um, nehmen Sie die Brennhaare mit Klebeband von der Haut ab, duschen Sie, waschen Sie die Haare und spülen Sie die Augen. Kleidung bei 60 °C waschen." }
   - id: have-nest-removed
     title: { en: Have the nest removed, de: Nest entfernen lassen }
     detail: { en: "Tell the council on public land. On private land, the owner hires a specialist.", de: "Melden Sie es auf öffentlichem Grund der Gemeinde. Auf Privatgrund beauftragt der Eigentümer einen Fachbetrieb." }

@@ -15,8 +15,8 @@ search_terms:
   de: [Tauben, Dachwohnung, Altbau, nächtliche Stiche]
 tagline: { en: From pigeon roosts, de: Aus Taubennestern }
 summary:
-  en: Its bites can cause severe allergy. Call a professional.
-  de: Ihre Stiche können schwere Allergien auslösen. Holen Sie Fachleute.
+  en: Its bites can cause a severe allergic reaction. Call a professional.
+  de: Ihre Stiche können schwere allergische Reaktionen auslösen. Holen Sie Fachleute.
 appearance:
   en: A flat, leathery, grey-brown oval of 4–10 mm with eight legs. The head is hidden underneath.
   de: Ein flaches, ledriges, graubraunes Oval von 4–10 mm mit acht Beinen. Der Kopf liegt verdeckt auf der Unterseite.

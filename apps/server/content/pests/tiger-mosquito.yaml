@@ -31,8 +31,8 @@ control:
   en: Remove its breeding water every week, together with your neighbours. Garden sprays and UV zappers mostly kill other insects.
   de: Beseitigen Sie wöchentlich das Brutwasser, gemeinsam mit den Nachbarn. Sprays und UV-Fallen töten im Garten vor allem andere Insekten.
 risk_to_people:
-  en: It can pass on dengue or chikungunya, though rarely in central Europe. See a doctor for fever, rash or joint pain within two weeks.
-  de: Sie kann Dengue oder Chikungunya übertragen, in Mitteleuropa bisher selten. Gehen Sie bei Fieber, Ausschlag oder Gelenkschmerzen binnen zwei Wochen zum Arzt.
+  en: It can pass on dengue or chikungunya, though rarely in central Europe. If fever, a rash or joint pain follows in the two weeks after a bite, see a doctor promptly.
+  de: Sie kann Dengue oder Chikungunya übertragen, in Mitteleuropa bisher selten. Treten in den zwei Wochen nach einem Stich Fieber, Ausschlag oder Gelenkschmerzen auf, gehen Sie zügig zum Arzt.
 risk_to_pets:
   en: In warm regions it can transmit heartworm. Never use your own repellent or a dog's product on a cat.
   de: In warmen Regionen kann sie Herzwürmer übertragen. Nutzen Sie Mittel für Menschen oder Hunde nie bei Katzen.
@@ -56,7 +56,7 @@ immediate_steps:
     detail: { en: "Tip the water onto dry ground and brush the walls to remove eggs.", de: "Kippen Sie das Wasser auf trockenen Boden und bürsten Sie die Eier von den Wänden." }
   - id: report-find
     title: { en: Report the find, de: Fund melden }
-    detail: { en: "Send a photo or an uncrushed specimen to your health office or mosquito survey.", de: "Senden Sie ein Foto oder ein unzerdrücktes Tier an das Gesundheitsamt oder den Mückenatlas." }
+    detail: { en: "Send a photo or an uncrushed specimen to your health office or mosquito survey.", de: "Senden Sie ein Foto an das Gesundheitsamt oder ein unzerdrücktes Tier an den Mückenatlas." }
   - id: cover-skin
     title: { en: Cover your skin, de: Haut bedecken }
     detail: { en: "Wear long, loose clothes and socks outdoors, and screen the windows.", de: "Tragen Sie draußen lange, weite Kleidung und Socken und nutzen Sie Fliegengitter." }

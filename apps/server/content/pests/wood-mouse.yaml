@@ -32,8 +32,8 @@ control:
   en: Take away food and close gaps once it has left. In Germany, poison and all traps, including live ones, are banned without a permit.
   de: Entziehen Sie Futter und schließen Sie Lücken nach dem Auszug. Gift und alle Fallen, auch Lebendfallen, sind in Deutschland ohne Genehmigung verboten.
 risk_to_people:
-  en: Dust from droppings can carry hantavirus. See a doctor for fever and aches in the following weeks, and mention the mice.
-  de: Kotstaub kann Hantaviren enthalten. Gehen Sie bei Fieber und Gliederschmerzen in den Folgewochen zum Arzt und erwähnen Sie die Mäuse.
+  en: Dust from droppings can carry hantavirus. If you get a fever and aches in the following weeks, see a doctor that day and mention the mice.
+  de: Kotstaub kann Hantaviren enthalten. Bekommen Sie in den Folgewochen Fieber und Gliederschmerzen, gehen Sie am selben Tag zum Arzt und erwähnen Sie die Mäuse.
 risk_to_pets:
   en: Cats that eat mice can pick up worms. Ask your vet about worming.
   de: Katzen, die Mäuse fressen, können Würmer bekommen. Fragen Sie den Tierarzt nach einer Wurmkur.
