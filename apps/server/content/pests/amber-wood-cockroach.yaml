@@ -24,7 +24,7 @@ life_cycle:
   en: It grows up outdoors on decaying leaves. Adults are about from early summer to autumn.
   de: Sie wächst draußen heran und frisst welkes Laub. Erwachsene Tiere sieht man vom Frühsommer bis zum Herbst.
 signs:
-  en: Single animals near open windows or lamps, with no droppings or smell.
+  en: Single insects near open windows or lamps, with no droppings or smell.
   de: Einzelne Tiere an offenen Fenstern oder Lampen, ohne Kotspuren und Geruch.
 control:
   en: No treatment is needed. It finds no food indoors.

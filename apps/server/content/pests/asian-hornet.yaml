@@ -27,7 +27,7 @@ life_cycle:
   de: Im Frühjahr baut die Königin ein kleines, geschütztes Nest. Im Sommer zieht das Volk oft in eine Baumkrone, im Frühwinter stirbt es.
 signs:
   en: Dark hornets hovering in front of beehives, or a paper ball up to 80 cm across with a side entrance.
-  de: Dunkle Hornissen lauern vor Bienenstöcken, oder es hängt eine bis 80 cm große Papierkugel mit seitlichem Eingang.
+  de: Dunkle Hornissen, die vor Bienenstöcken lauern, oder eine bis 80 cm große Papierkugel mit seitlichem Eingang.
 control:
   en: Report it and leave the nest to a specialist. Never spray, hose or block it. Bottle traps mostly kill native insects.
   de: Melden Sie den Fund und überlassen Sie das Nest Fachleuten. Nie besprühen, abspritzen oder verschließen. Flaschenfallen töten vor allem heimische Insekten.

@@ -61,7 +61,7 @@ prevention_steps:
     title: { en: Cover water butts, de: Regentonnen abdecken }
     detail: { en: Use a tight lid or fine mesh., de: Nehmen Sie einen dichten Deckel oder ein feines Netz. }
   - id: screen-cellar-windows
-    title: { en: Screen cellar windows, de: Kellerfenster vergittern }
+    title: { en: Screen cellar windows, de: Kellerfenster schützen }
     detail: { en: Fit mesh before they seek shelter in autumn., de: "Bringen Sie Gaze an, bevor die Tiere im Herbst Schutz suchen." }
 follow_up:
   count_method: sighting

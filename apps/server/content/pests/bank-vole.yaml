@@ -44,7 +44,7 @@ duration:
   en: Allow 2–4 weeks. Droppings stay infectious for weeks.
   de: Rechnen Sie mit 2–4 Wochen. Der Kot bleibt wochenlang ansteckend.
 professional_help:
-  en: Call a pest controller for heavy soiling or voles in living rooms.
+  en: Call a pest controller for heavy soiling or voles in your living space.
   de: Rufen Sie bei starker Verschmutzung oder Tieren in Wohnräumen einen Schädlingsbekämpfer.
 look_alikes:
   - pest_id: wood-mouse

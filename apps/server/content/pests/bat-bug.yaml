@@ -57,7 +57,7 @@ immediate_steps:
     detail: { en: Black dots in the seams suggest bed bugs. Wash bedding at 60 °C., de: Schwarze Punkte in den Nähten sprechen für Bettwanzen. Waschen Sie Bettzeug bei 60 °C. }
   - id: vacuum-up-strays
     title: { en: Vacuum up strays, de: Irrläufer absaugen }
-    detail: { en: "Do so in living rooms only, and bin the sealed bag outside.", de: Saugen Sie nur in Wohnräumen und entsorgen Sie den Beutel verschlossen draußen. }
+    detail: { en: "Do so only in your living space, never at the roost, and bin the sealed bag outside.", de: "Saugen Sie nur in Wohnräumen, nie am Quartier, und entsorgen Sie den Beutel verschlossen draußen." }
 prevention_steps:
   - id: seal-room-side
     title: { en: Seal the room side, de: Raumseite abdichten }

@@ -16,7 +16,7 @@ search_terms:
 tagline: { en: In dried pulses, de: In Hülsenfrüchten }
 summary:
   en: Find the bag of pulses and you have found the source.
-  de: Mit der Tüte Hülsenfrüchte haben Sie die Quelle gefunden.
+  de: Die Quelle ist meist eine einzige Tüte Hülsenfrüchte.
 appearance:
   en: A mottled, grey-brown teardrop of 3–4 mm with no snout. The wing cases leave the tip of the body bare.
   de: Ein graubraun gescheckter, tropfenförmiger Käfer von 3–4 mm ohne Rüssel. Die Flügeldecken lassen das Körperende frei.

@@ -77,5 +77,5 @@ follow_up:
     en: Count fresh droppings on a cleaned patch without touching them.
     de: Zählen Sie frischen Kot auf einer gereinigten Fläche, ohne ihn zu berühren.
   next_step:
-    en: Ask the controller to check adjoining roofs.
+    en: Ask the pest controller to check adjoining roofs.
     de: Bitten Sie den Fachbetrieb, angrenzende Dächer zu prüfen.

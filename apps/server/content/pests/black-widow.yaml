@@ -14,7 +14,7 @@ aliases:
 search_terms:
   en: [red hourglass, garage, woodpile, bite]
   de: [rote Sanduhr, Garage, Holzstapel, Biss]
-tagline: { en: "Venomous, keep clear", de: "Giftig, Abstand" }
+tagline: { en: "Venomous, keep clear", de: "Giftige Spinne" }
 summary:
   en: Do not touch it. A bite needs medical help at once.
   de: Nicht anfassen. Ein Biss braucht sofort ärztliche Hilfe.
@@ -23,7 +23,7 @@ appearance:
   de: Das Weibchen ist kugelig, glänzend schwarz, 8–13 mm, mit roter Sanduhr am Bauch. Männchen und Junge sind kleiner und gestreift.
 life_cycle:
   en: Females guard papery sacs of about 200 eggs, which hatch in 2–4 weeks.
-  de: Die Weibchen bewachen papierartige Kokons mit etwa 200 Eiern, die nach 2–4 Wochen schlüpfen.
+  de: Die Weibchen bewachen papierartige Kokons mit etwa 200 Eiern, aus denen nach 2–4 Wochen die Jungen schlüpfen.
 signs:
   en: A tough, tangled web near the ground, with the spider hanging upside down at night.
   de: Ein zähes, wirres Netz in Bodennähe, in dem die Spinne nachts bauchoben hängt.

@@ -48,7 +48,7 @@ look_alikes:
   - pest_id: bed-bug
     difference: { en: "Young ones are rounder, near black dots", de: "Jungtiere runder, daneben schwarze Punkte" }
   - pest_id: springtail
-    difference: { en: "Jumps high when disturbed", de: "Springt bei Störung weit weg" }
+    difference: { en: "Jumps high when disturbed", de: "Springt bei Störung hoch" }
   - pest_id: flour-mite
     difference: { en: "Smaller still, like moving dust", de: "Noch kleiner, wie wandernder Staub" }
 immediate_steps:

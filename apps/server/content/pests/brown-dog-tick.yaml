@@ -57,7 +57,7 @@ immediate_steps:
     title: { en: Remove attached ticks, de: Zecken entfernen }
     detail: { en: "Grip at the skin with tweezers, pull slowly and disinfect. Use no oil.", de: "Hautnah mit der Pinzette fassen, langsam ziehen und desinfizieren. Kein Öl verwenden." }
   - id: call-vet-and-controller
-    title: { en: Call vet and controller, de: Tierarzt und Profi rufen }
+    title: { en: Call a vet and a pest controller, de: Tierarzt und Fachbetrieb anrufen }
     detail: { en: Keep a tick in a sealed jar and mention any travel., de: Heben Sie eine Zecke im Schraubglas auf und nennen Sie Reisen. }
   - id: wash-and-vacuum
     title: { en: Wash and vacuum, de: Waschen und saugen }

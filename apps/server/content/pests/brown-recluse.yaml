@@ -17,7 +17,7 @@ search_terms:
 tagline: { en: Shy but venomous, de: "Scheu, aber giftig" }
 summary:
   en: Bites are rare but need a doctor. It lives in the south-central USA.
-  de: Bisse sind selten, gehören aber zum Arzt. Sie lebt im mittleren Süden der USA.
+  de: Bisse sind selten, brauchen aber ärztliche Hilfe. Sie lebt im mittleren Süden der USA.
 appearance:
   en: Plain tan, 6–12 mm, with a dark violin behind the head, six eyes and unbanded legs without spines.
   de: Einfarbig hellbraun, 6–12 mm, mit dunkler Geige auf dem Vorderkörper, sechs Augen und ungeringelten Beinen ohne Stacheln.

@@ -60,7 +60,7 @@ immediate_steps:
     detail: { en: "Check window frames, gutters and wood near pipes.", de: "Prüfen Sie Fensterrahmen, Rinnen und Holz an Leitungen." }
   - id: have-timber-checked
     title: { en: Have the timber checked, de: Holz prüfen lassen }
-    detail: { en: "Keep ants and shavings for the surveyor, and tell your landlord.", de: Heben Sie Tiere und Späne für den Gutachter auf und informieren Sie den Vermieter. }
+    detail: { en: "Keep ants and shavings for the surveyor, and tell your landlord.", de: Heben Sie Tiere und Späne für den Sachverständigen auf und informieren Sie den Vermieter. }
 prevention_steps:
   - id: replace-rotten-wood
     title: { en: Replace rotten wood, de: Morsches Holz ersetzen }

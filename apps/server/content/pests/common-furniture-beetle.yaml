@@ -43,7 +43,7 @@ duration:
   de: Wärme wirkt an einem Tag, Trocknen braucht Jahre. Ein Sommer ohne neue Löcher ist ein gutes Zeichen.
 professional_help:
   en: Ask an independent timber surveyor about any load-bearing wood or oval holes.
-  de: Fragen Sie bei tragendem Holz oder ovalen Löchern einen unabhängigen Holzschutzgutachter.
+  de: Fragen Sie bei tragendem Holz oder ovalen Löchern einen unabhängigen Holzsachverständigen.
 look_alikes:
   - pest_id: house-longhorn
     difference: { en: "Oval holes of 5–10 mm in softwood", de: "Ovale Löcher von 5–10 mm in Nadelholz" }

@@ -61,10 +61,10 @@ immediate_steps:
     detail: { en: "Do not mow near it or move a shutter that holds it.", de: "Mähen Sie dort nicht und bewegen Sie einen besetzten Rollladen nicht." }
   - id: cover-food
     title: { en: Cover food and drinks, de: Essen und Getränke abdecken }
-    detail: { en: "Use a straw, and do not swat or blow at wasps.", de: "Trinken Sie mit Strohhalm. Schlagen und pusten Sie nicht." }
+    detail: { en: "Use a straw, and do not swat or blow at wasps.", de: "Trinken Sie mit Strohhalm. Schlagen Sie nicht nach Wespen und pusten Sie sie nicht an." }
   - id: fit-screens
     title: { en: Screen the windows, de: Fliegengitter anbringen }
-    detail: { en: "Fit them from inside and leave the flight path open.", de: "Montieren Sie von innen und lassen Sie die Flugbahn frei." }
+    detail: { en: "Fit them from inside and leave the flight path open.", de: "Montieren Sie die Gitter von innen und lassen Sie die Flugbahn frei." }
 prevention_steps:
   - id: seal-in-winter
     title: { en: Close gaps in winter, de: Spalten im Winter schließen }

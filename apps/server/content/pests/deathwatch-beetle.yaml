@@ -76,4 +76,4 @@ follow_up:
     de: Zählen Sie neue Löcher im Papier und Käfer unter den Balken.
   next_step:
     en: Ask the surveyor about replacement or professional heat treatment.
-    de: Fragen Sie den Gutachter nach Austausch oder fachgerechter Hitzebehandlung.
+    de: Fragen Sie den Sachverständigen nach Austausch oder fachgerechter Hitzebehandlung.

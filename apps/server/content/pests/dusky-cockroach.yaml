@@ -24,7 +24,7 @@ life_cycle:
   en: It develops over two years in leaf litter. Adults appear from May to September.
   de: Sie entwickelt sich zwei Jahre lang im Falllaub. Erwachsene gibt es von Mai bis September.
 signs:
-  en: Single animals in plain view near windows, with no droppings or egg cases.
+  en: Single insects in plain view near windows, with no droppings or egg cases.
   de: Einzelne Tiere offen in Fensternähe, ohne Kotspuren oder Eipakete.
 control:
   en: No treatment is needed. Indoors it dries out within days.

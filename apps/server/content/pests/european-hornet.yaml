@@ -64,5 +64,5 @@ immediate_steps:
     detail: { en: "A hornet in the room then finds its own way out.", de: "So findet eine Hornisse im Zimmer selbst hinaus." }
 prevention_steps:
   - id: fit-screens
-    title: { en: Screen lit windows, de: Helle Fenster vergittern }
-    detail: { en: "Switch off outdoor lamps on late summer nights.", de: "Schalten Sie Außenlampen in Spätsommernächten aus." }
+    title: { en: Screen lit windows, de: Fliegengitter anbringen }
+    detail: { en: "Switch off outdoor lamps on late summer nights.", de: "Beginnen Sie mit beleuchteten Fenstern und schalten Sie Außenlampen in Spätsommernächten aus." }

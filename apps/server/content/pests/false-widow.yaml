@@ -34,7 +34,7 @@ risk_to_people:
   de: Ein seltener Biss ähnelt einem Wespenstich. Waschen und kühlen Sie die Stelle.
 risk_to_pets:
   en: A bite may cause brief swelling. Ask a vet if the pet seems unwell.
-  de: Ein Biss kann kurz anschwellen. Fragen Sie bei Unwohlsein den Tierarzt.
+  de: Die Bissstelle kann kurz anschwellen. Fragen Sie den Tierarzt, wenn Ihr Tier krank wirkt.
 cause:
   en: Dry, sheltered corners with insects to catch.
   de: Trockene, geschützte Ecken mit Beute.

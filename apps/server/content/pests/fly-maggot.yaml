@@ -41,7 +41,7 @@ cause:
   de: Fliegen sind an Fleischreste, Nassfutter oder ein totes Tier gelangt.
 duration:
   en: The maggots go within days. A few flies may hatch for up to 3 weeks.
-  de: Die Maden sind in Tagen weg. Einzelne Fliegen können noch bis zu 3 Wochen schlüpfen.
+  de: Die Maden sind nach wenigen Tagen weg. Einzelne Fliegen können noch bis zu 3 Wochen schlüpfen.
 professional_help:
   en: Get help if they drop from a ceiling or vent. Call the police if the smell comes from a flat where nobody answers.
   de: Holen Sie Hilfe, wenn sie aus Decke oder Lüftung fallen. Rufen Sie die Polizei, wenn der Geruch aus einer Wohnung kommt, in der niemand öffnet.

@@ -43,7 +43,7 @@ duration:
   de: Wenige Stunden bis 2 Tage.
 professional_help:
   en: If they emerge from indoor timber or have no waist, keep a few and ask a timber surveyor.
-  de: Kommen sie aus Holz im Haus oder fehlt die Taille, bewahren Sie einige auf und fragen Sie einen Holzschutzgutachter.
+  de: Kommen sie aus Holz im Haus oder fehlt die Taille, bewahren Sie einige auf und fragen Sie einen Holzsachverständigen.
 look_alikes:
   - pest_id: subterranean-termite
     difference: { en: "No waist, and four equal wings", de: "Ohne Taille, vier gleich lange Flügel" }

@@ -24,7 +24,7 @@ life_cycle:
   en: It breeds slowly all year in heated buildings. The young resemble the adults.
   de: Es vermehrt sich in beheizten Gebäuden ganzjährig langsam. Die Jungen gleichen den Erwachsenen.
 signs:
-  en: Pale, quick animals on floors at night, also in living rooms.
+  en: Pale, quick insects on floors at night, in living rooms and bedrooms too.
   de: Blasse, flinke Tiere nachts auf dem Boden, auch in Wohnräumen.
 control:
   en: Take away dust and cardboard, and keep rooms cooler and drier. Airing alone is rarely enough.
@@ -72,7 +72,7 @@ follow_up:
   clear_after_days: 56
   escalate_after_days: 150
   instruction:
-    en: Count the new white animals on each trap.
+    en: Count the new white insects on each trap.
     de: Zählen Sie die neuen weißen Tiere auf jeder Falle.
   next_step:
     en: Ask the neighbours, as they spread along pipe shafts.

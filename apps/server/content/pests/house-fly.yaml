@@ -28,7 +28,7 @@ signs:
   de: Fliegen, die immer an dieselbe Stelle zurückkehren, und dunkle Pünktchen auf Lampen und Rahmen.
 control:
   en: Remove the waste they breed in and screen the windows. A swatter or an indoor sticky strip deals with the rest.
-  de: Entfernen Sie den Abfall, in dem sie brüten, und vergittern Sie die Fenster. Den Rest erledigen Klatsche oder Klebestreifen im Raum.
+  de: Entfernen Sie den Abfall, in dem sie brüten, und bringen Sie Fliegengitter an. Den Rest erledigen Klatsche oder Klebestreifen im Raum.
 risk_to_people:
   en: They cannot bite, but they carry gut bacteria from waste to food.
   de: Sie stechen nicht, tragen aber Darmkeime vom Abfall aufs Essen.
@@ -58,7 +58,7 @@ immediate_steps:
     detail: { en: "Let it dry before you put in a new bag.", de: "Lassen Sie ihn trocknen, bevor ein neuer Beutel hineinkommt." }
 prevention_steps:
   - id: fit-screens
-    title: { en: Screen the kitchen, de: Küche vergittern }
+    title: { en: Screen the kitchen, de: Fliegengitter in der Küche }
     detail: { en: "Add a strip curtain to the garden door.", de: "Hängen Sie an die Gartentür einen Streifenvorhang." }
   - id: move-bins
     title: { en: Keep bins in the shade, de: Tonnen in den Schatten stellen }

@@ -37,7 +37,7 @@ risk_to_pets:
   de: Keine. Er frisst nur Holz.
 cause:
   en: Females lay eggs in cracks in pine, spruce or fir, above all in warm roofs less than about 60 years old.
-  de: Die Weibchen legen Eier in Risse von Kiefer, Fichte oder Tanne, vor allem in warmen Dachstühlen unter etwa 60 Jahren.
+  de: Die Weibchen legen Eier in Risse von Kiefer, Fichte oder Tanne, vor allem in warmen Dachstühlen, die jünger als etwa 60 Jahre sind.
 duration:
   en: Heat treatment takes a day or two. Watch for new holes over the next two summers.
   de: Die Hitzebehandlung dauert ein bis zwei Tage. Achten Sie zwei Sommer lang auf neue Löcher.

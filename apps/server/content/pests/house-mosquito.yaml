@@ -28,9 +28,9 @@ signs:
   de: Hohes Sirren in der Nacht und zappelnde Larven unter der Oberfläche der Regentonne.
 control:
   en: Empty or cover standing water and screen the bedroom. Ultrasound does not work, and UV zappers mostly kill harmless insects.
-  de: Leeren Sie stehendes Wasser oder decken Sie es ab und vergittern Sie das Schlafzimmer. Ultraschall wirkt nicht, UV-Lampen töten vor allem harmlose Insekten.
+  de: Leeren Sie stehendes Wasser oder decken Sie es ab und bringen Sie im Schlafzimmer Fliegengitter an. Ultraschall wirkt nicht, UV-Lampen töten vor allem harmlose Insekten.
 risk_to_people:
-  en: Bites itch, and rarely pass on West Nile virus. See a doctor for fever or spreading redness.
+  en: Bites itch. In rare cases they pass on West Nile virus. See a doctor for fever or spreading redness.
   de: Die Stiche jucken und übertragen selten das West-Nil-Virus. Gehen Sie bei Fieber oder wachsender Rötung zum Arzt.
 risk_to_pets:
   en: In warm regions they can pass heartworm to dogs. Never put your own repellent on a pet.

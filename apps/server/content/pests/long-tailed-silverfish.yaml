@@ -24,7 +24,7 @@ life_cycle:
   en: It takes up to 3 years to mature, lives for several more and can fast for months.
   de: Es braucht bis zu 3 Jahre bis zur Geschlechtsreife, lebt mehrere weitere und kann monatelang hungern.
 signs:
-  en: Animals in dry rooms at night. Scraped patches and holes in books, photos and wallpaper.
+  en: Insects in dry rooms at night. Scraped patches and holes in books, photos and wallpaper.
   de: Nachts Tiere in trockenen Räumen. Schabespuren und Löcher in Büchern, Fotos und Tapeten.
 control:
   en: Remove crumbs and cardboard, box up valuables and map them with traps. A settled population usually needs gel bait from a professional.
@@ -74,7 +74,7 @@ follow_up:
   clear_after_days: 56
   escalate_after_days: 150
   instruction:
-    en: Count the new animals on all the sticky traps.
+    en: Count the new insects on all the sticky traps.
     de: Zählen Sie die neuen Tiere auf allen Klebefallen.
   next_step:
     en: Ask the neighbours whether they have them, and discuss gel baiting with a pest controller.

@@ -34,7 +34,7 @@ risk_to_people:
   de: Er beißt nicht. Werfen Sie verunreinigte Lebensmittel weg.
 risk_to_pets:
   en: Low. Do not use wild ones as feed, since they can carry parasites.
-  de: Gering. Verfüttern Sie keine wilden Tiere, da sie Parasiten tragen können.
+  de: Gering. Verfüttern Sie keine gefundenen Käfer, da sie Parasiten tragen können.
 cause:
   en: Damp grain, old pigeon or sparrow nests, or escaped live food.
   de: Feuchtes Getreide, alte Tauben- oder Spatzennester oder entkommene Futtertiere.

@@ -57,5 +57,5 @@ immediate_steps:
     detail: { en: "Keep the card on the glass, as it can climb smooth sides.", de: "Lassen Sie die Karte auf dem Glas, denn sie klettert an glatten Wänden." }
 prevention_steps:
   - id: fit-screens
-    title: { en: Screen windows in autumn, de: Im Herbst Fenster vergittern }
+    title: { en: Screen windows in autumn, de: Im Herbst Fliegengitter nutzen }
     detail: { en: "Check balcony plants before you bring them in.", de: "Prüfen Sie Balkonpflanzen, bevor Sie sie hereinholen." }

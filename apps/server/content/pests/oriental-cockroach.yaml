@@ -24,11 +24,11 @@ life_cycle:
   en: Each egg case holds about 16 eggs and hatches after two months. The young take 6–18 months to mature.
   de: Ein Eipaket enthält etwa 16 Eier, aus denen nach zwei Monaten Junge schlüpfen. Sie sind nach 6–18 Monaten ausgewachsen.
 signs:
-  en: Animals on the floor at night, a musty smell, and dark egg cases about 10 mm long.
+  en: Insects on the floor at night, a musty smell, and dark egg cases about 10 mm long.
   de: Nachts Tiere am Boden, muffiger Geruch und dunkle, etwa 10 mm lange Eipakete.
 control:
-  en: Professional gel baiting with repairs to drains. Sprays and foggers scatter them and spoil the bait.
-  de: Fachgerechte Gelköder und eine Reparatur der Abflüsse. Sprays und Vernebler zerstreuen die Tiere und verderben die Köder.
+  en: Have gel bait applied professionally and broken drains repaired. Sprays and foggers scatter them and spoil the bait.
+  de: Lassen Sie Gelköder ausbringen und defekte Abflüsse reparieren. Sprays und Vernebler verteilen die Tiere und verderben die Köder.
 risk_to_people:
   en: They carry germs such as salmonella from drains to food, and can worsen asthma.
   de: Sie tragen Keime wie Salmonellen vom Abfluss auf Lebensmittel und können Asthma verschlimmern.

@@ -18,7 +18,7 @@ summary:
   en: Do not spray. The whole building needs professional baiting.
   de: Nicht sprühen. Das ganze Haus braucht eine fachgerechte Köderbehandlung.
 appearance:
-  en: Only about 2 mm long and amber-yellow, with a darker tip to the abdomen and two knots at the waist.
+  en: Only about 2 mm long and amber-yellow, with a darker tip to the abdomen and two nodes at the waist.
   de: Nur etwa 2 mm lang und bernsteingelb, mit dunklerer Hinterleibsspitze und zwei Knoten an der Taille.
 life_cycle:
   en: Colonies have many queens and breed all year, taking about six weeks from egg to worker. A disturbed colony splits into new ones.

@@ -59,7 +59,7 @@ immediate_steps:
     detail: { en: "Bites alone prove nothing. Double-sided tape around the window also holds them back.", de: "Stiche allein beweisen nichts. Doppelseitiges Klebeband ums Fenster hält sie zudem auf." }
   - id: clear-source
     title: { en: Clear the source, de: Quelle beseitigen }
-    detail: { en: "In gloves and a mask, dampen and bag an abandoned nest if that is allowed. Steam a coop with the hens out.", de: "Tüten Sie ein verlassenes Nest, sofern erlaubt, feucht ein, mit Handschuhen und Maske. Dampfen Sie den Stall ohne Hühner aus." }
+    detail: { en: "In gloves and a mask, dampen and bag an abandoned nest if that is allowed. Steam a coop with the hens out.", de: "Tüten Sie ein verlassenes Nest, sofern erlaubt, feucht ein, mit Handschuhen und Maske. Reinigen Sie den leeren Hühnerstall mit Dampf." }
   - id: wash-and-vacuum
     title: { en: Wash and vacuum, de: Waschen und saugen }
     detail: { en: "Wash bedding at 60 °C. Vacuum the room daily and empty the vacuum outdoors.", de: "Waschen Sie Bettwäsche bei 60 °C. Saugen Sie das Zimmer täglich und leeren Sie den Sauger draußen." }

@@ -63,4 +63,4 @@ immediate_steps:
 prevention_steps:
   - id: tidy-up-in-winter
     title: { en: Tidy up in winter, de: Im Winter aufräumen }
-    detail: { en: "Take down the empty nest and screen the shed window before April.", de: "Nehmen Sie das leere Nest ab und vergittern Sie das Schuppenfenster vor April." }
+    detail: { en: "Take down the empty nest and screen the shed window before April.", de: "Nehmen Sie das leere Nest ab und bringen Sie vor April ein Fliegengitter am Schuppenfenster an." }

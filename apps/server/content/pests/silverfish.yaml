@@ -22,7 +22,7 @@ life_cycle:
   en: Eggs are laid in damp cracks. The young look like small, pale adults and take about a year to mature. Adults can live for several years.
   de: Die Eier liegen in feuchten Ritzen. Die Jungtiere sehen aus wie kleine, blasse Erwachsene und sind nach etwa einem Jahr ausgewachsen. Sie können mehrere Jahre alt werden.
 signs:
-  en: Single animals on the floor at night, or trapped in the bath. Large numbers leave tiny shed skins and scrape the surface of damp wallpaper.
+  en: Single insects on the floor at night, or trapped in the bath. Large numbers leave tiny shed skins and scrape the surface of damp wallpaper.
   de: Einzelne Tiere nachts auf dem Boden oder gefangen in der Wanne. Bei vielen Tieren finden sich winzige Häute und Schabespuren an feuchter Tapete.
 control:
   en: Dry air does most of the work. Keep the humidity below 55%, vacuum along the edges and seal the joints they hide in. You do not need an insecticide.

@@ -78,4 +78,4 @@ follow_up:
     de: Klopfen Sie drei Blätter über weißem Papier ab und zählen Sie die laufenden Pünktchen.
   next_step:
     en: Release predatory mites at 20 °C or more, or part with the worst plant.
-    de: Setzen Sie ab 20 °C Raubmilben aus oder trennen Sie sich von der schlimmsten Pflanze.
+    de: Setzen Sie ab 20 °C Raubmilben aus oder trennen Sie sich von der am stärksten befallenen Pflanze.

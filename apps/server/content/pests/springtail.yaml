@@ -28,7 +28,7 @@ signs:
   de: Pünktchen hüpfen beim Gießen auf der Erde oder treiben im Untersetzer.
 control:
   en: No treatment is needed. They eat fungi and dead plant matter, and vanish as things dry.
-  de: Eine Bekämpfung ist nicht nötig. Sie fressen Pilze und Pflanzenreste und verschwinden mit der Feuchte.
+  de: Eine Bekämpfung ist nicht nötig. Sie fressen Pilze und Pflanzenreste und verschwinden, sobald es trockener wird.
 risk_to_people:
   en: None. They cannot bite or live on skin.
   de: Keine. Sie können weder beißen noch auf der Haut leben.

@@ -54,7 +54,7 @@ look_alikes:
 immediate_steps:
   - id: separate-affected-plants
     title: { en: Separate affected plants, de: Befallene Pflanzen trennen }
-    detail: { en: "Cut off the worst leaves and bag them, along with the eggs inside.", de: "Schneiden Sie die schlimmsten Blätter ab und tüten Sie sie samt den Eiern darin ein." }
+    detail: { en: "Cut off the worst leaves and bag them, along with the eggs inside.", de: "Schneiden Sie die am stärksten befallenen Blätter ab und tüten Sie sie samt den Eiern darin ein." }
   - id: rinse-twice-week
     title: { en: Rinse twice a week, de: Zweimal pro Woche abbrausen }
     detail: { en: "Cover the pot and wash both sides of every leaf.", de: "Decken Sie den Topf ab und waschen Sie jedes Blatt von beiden Seiten." }

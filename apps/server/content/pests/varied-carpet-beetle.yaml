@@ -28,7 +28,7 @@ signs:
   de: Käfer auf der Fensterbank und borstige Larvenhäute in dunklen Ecken in der Nähe.
 control:
   en: One beetle may have flown in. If there are more, find the larvae, vacuum and freeze what they feed on. Moth products do not help.
-  de: Ein einzelner Käfer kann zugeflogen sein. Bei mehreren suchen Sie die Larven, saugen gründlich und frieren Befallenes ein. Mottenfallen helfen nicht.
+  de: Ein einzelner Käfer kann zugeflogen sein. Bei mehreren suchen Sie die Larven, saugen gründlich und frieren Befallenes ein. Mottenmittel helfen nicht.
 risk_to_people:
   en: The beetles do not bite. Larval bristles sometimes irritate skin.
   de: Die Käfer beißen nicht. Die Borsten der Larven reizen manchmal die Haut.

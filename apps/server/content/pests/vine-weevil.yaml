@@ -33,7 +33,7 @@ risk_to_people:
   en: None. It does not bite or go for stored food.
   de: Keine. Er beißt nicht und geht nicht an Vorräte.
 risk_to_pets:
-  en: None, and nor do the nematodes affect pets.
+  en: None. The nematodes do not affect pets either.
   de: Keine. Auch die Nematoden befallen keine Haustiere.
 cause:
   en: It usually arrives in the root ball of a bought plant.
@@ -52,7 +52,7 @@ look_alikes:
 immediate_steps:
   - id: collect-after-dark
     title: { en: Collect after dark, de: Nachts absammeln }
-    detail: { en: Shake branches over a pale cloth by torchlight., de: Schütteln Sie die Zweige mit Taschenlampe über einem hellen Tuch aus. }
+    detail: { en: Shake branches over a pale cloth by torchlight., de: Schütteln Sie die Zweige im Licht einer Taschenlampe über einem hellen Tuch aus. }
   - id: repot-wilting-plants
     title: { en: Repot wilting plants, de: Welke Pflanzen umtopfen }
     detail: { en: Rinse the roots and use fresh soil., de: Spülen Sie die Wurzeln ab und nehmen Sie frische Erde. }

@@ -17,7 +17,7 @@ search_terms:
   de: [Wurzeln, Gänge, Erdhaufen, Blumenzwiebeln, Obstbaum]
 tagline: { en: Eats roots, de: Frisst Wurzeln }
 summary:
-  en: It eats roots and bulbs. First rule out the mole, protected in Germany.
+  en: It eats roots and bulbs. First rule out the mole, which is protected in Germany.
   de: Sie frisst Wurzeln und Zwiebeln. Schließen Sie zuerst den geschützten Maulwurf aus.
 appearance:
   en: Plump and brown, 13–20 cm long, with a blunt head, ears hidden in the fur and a short, hairy tail.

@@ -44,7 +44,7 @@ duration:
   en: Without food it often leaves within weeks, and by spring at the latest.
   de: Ohne Futter geht sie oft binnen Wochen, spätestens im Frühjahr.
 professional_help:
-  en: Ask the conservation authority if it settles in living rooms or gnaws cables.
+  en: Ask the conservation authority if it settles in your living space or gnaws cables.
   de: Fragen Sie die Naturschutzbehörde, wenn sie in Wohnräumen bleibt oder Kabel annagt.
 look_alikes:
   - pest_id: house-mouse
