@@ -21,7 +21,7 @@ import {
 } from './support/plan';
 
 const CLOTHES_MOTH = 'small plain golden moths in my wardrobe, holes and webbing in wool jumpers';
-const CARPET_BEETLE = 'tiny round beetle with white, brown and yellow patches on the windowsill';
+const CASE_BEARING_MOTH = 'case-bearing clothes moths, cases like rice grains on my wool rug';
 const HORNET = 'a huge brown and yellow hornet, 3 cm long, flies to the lamp at night';
 
 async function expectCountsOnServer(page: Page, expectedCounts: number[]): Promise<void> {
@@ -71,7 +71,7 @@ test('a clothes moth case goes from the description to "gone" and the report', a
 });
 
 test('a household with a cat gets a different plan', async ({ page }) => {
-  await openResult(page, CARPET_BEETLE);
+  await openResult(page, CASE_BEARING_MOTH);
   const screen = getResultScreen(page);
   const repellentRow = screen.getByRole('button', { name: /Cedar repellent/ });
   await expect(repellentRow.first()).toBeVisible();

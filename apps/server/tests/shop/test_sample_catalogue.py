@@ -59,7 +59,7 @@ def test_products_link_only_to_harmful_pests(guest):
 @pytest.mark.parametrize(
     ("text", "repellent_id"),
     [
-        ("varied carpet beetles, small round mottled beetles on my wool rug", "cedar-repellent"),
+        ("case-bearing clothes moths, cases like rice grains on my wool rug", "cedar-repellent"),
         ("black garden ants, a trail from the terrace to the sugar", "ant-repellent"),
     ],
 )

@@ -12,7 +12,7 @@ description:
 safety_notes:
   en: Keep away from flames. Hang it out of reach of babies, who could become entangled.
   de: Von Flammen fernhalten. Außer Reichweite von Babys aufhängen, da sie sich verfangen können.
-pest_ids: [house-mosquito, tiger-mosquito, banded-mosquito]
+pest_ids: [house-mosquito, banded-mosquito]
 variants:
   - id: bed-net-single
     product_id: bed-net

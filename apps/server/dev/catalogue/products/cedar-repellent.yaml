@@ -16,7 +16,7 @@ safety_notes:
     und Flammen fernhalten. Kann allergische Hautreaktionen verursachen.
 is_biocide: true
 active_substances: [cedarwood oil]
-pest_ids: [webbing-clothes-moth, case-bearing-clothes-moth, varied-carpet-beetle]
+pest_ids: [webbing-clothes-moth, case-bearing-clothes-moth]
 variants:
   - id: cedar-repellent-100
     product_id: cedar-repellent

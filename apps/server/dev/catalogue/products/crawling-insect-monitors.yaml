@@ -14,7 +14,7 @@ safety_notes:
   de: Nur für Innenräume. So platzieren, dass Kinder und Haustiere den Leim nicht berühren.
 pest_ids: [varied-carpet-beetle, fur-beetle, berlin-beetle, bean-weevil, biscuit-beetle,
   cigarette-beetle, flour-beetle, grain-weevil, larder-beetle, mealworm-beetle,
-  saw-toothed-grain-beetle, spider-beetle, pharaoh-ant, brown-recluse, case-bearing-clothes-moth,
+  saw-toothed-grain-beetle, spider-beetle, brown-recluse, case-bearing-clothes-moth,
   brown-house-moth]
 variants:
   - id: crawling-insect-monitors-6

@@ -11,12 +11,12 @@ description:
     Larven von Dickmaulrüssler und Gartenlaubkäfer, aber kaum gegen Maikäfer.
 safety_notes:
   en: Contains live organisms. Use on the day of delivery, and not together with insecticides or scented oils.
-    Do not use on compost or on grubs that crawl on their backs. Those are rose chafers, which are
-    protected in Germany.
+    Do not use on compost, on rotten wood or on grubs that crawl on their backs. Rose chafers,
+    rhinoceros beetles and stag beetles are protected in Germany.
   de: Enthält lebende Organismen. Am Tag der Lieferung ausbringen und nicht zusammen mit Insektiziden
     oder Duftölen verwenden.
-    Nicht im Kompost oder bei Larven einsetzen, die auf dem Rücken kriechen. Das sind Rosenkäfer,
-    die in Deutschland geschützt sind.
+    Nicht im Kompost, an morschem Holz oder bei Larven einsetzen, die auf dem Rücken kriechen.
+    Rosen-, Nashorn- und Hirschkäfer sind in Deutschland geschützt.
 pest_ids: [vine-weevil, cockchafer-grub]
 variants:
   - id: grub-nematodes-10

@@ -10,9 +10,10 @@ description:
   de: Zeigt Luftfeuchte und Temperatur auf einen Blick. Silberfischchen, Staubläuse und Milben brauchen
     feuchte Luft. So wissen Sie, wann Heizen und Lüften nötig ist. Mit Batterie.
 safety_notes:
-  en: Contains a button cell. Keep it away from children, and see a doctor at once if it is swallowed.
-  de: Enthält eine Knopfzelle. Von Kindern fernhalten und bei Verschlucken sofort ärztliche Hilfe
-    holen.
+  en: Contains a button cell. Keep it away from children, and call the emergency number at
+    once if it is swallowed.
+  de: Enthält eine Knopfzelle. Von Kindern fernhalten und bei Verschlucken sofort den Notruf
+    wählen.
 pest_ids: [silverfish, ghost-silverfish, booklouse, flour-mite, house-dust-mite, brown-house-moth]
 variants:
   - id: hygrometer-1

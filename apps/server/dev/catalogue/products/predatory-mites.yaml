@@ -5,10 +5,11 @@ name:
   en: Predatory mites
   de: Raubmilben
 description:
-  en: Sachets of Amblyseius mites to hang on house plants. They emerge over four weeks and feed on
-    spider mites and young thrips. They need warm, fairly moist air.
-  de: Tütchen mit Amblyseius-Raubmilben zum Einhängen in Zimmerpflanzen. Sie wandern vier Wochen lang
-    aus und fressen Spinnmilben und junge Thripse. Sie brauchen warme, eher feuchte Luft.
+  en: Sachets to hang on house plants, from which the mites emerge over four weeks. Amblyseius
+    californicus feeds on spider mites and A. cucumeris on young thrips. They need warm, fairly moist air.
+  de: Tütchen zum Einhängen in Zimmerpflanzen, aus denen die Raubmilben vier Wochen lang auswandern.
+    Amblyseius californicus frisst Spinnmilben, A. cucumeris junge Thripse.
+    Sie brauchen warme, eher feuchte Luft.
 safety_notes:
   en: Contains live organisms. Use on the day of delivery, and not together with insecticides or scented
     oils.

@@ -10,7 +10,7 @@ description:
     For martens and raccoons, that rules out March to August.
   de: Verzinktes 5-mm-Gitter, 50 cm breit, für Lüftungen, Lichtschächte und Löcher an der Traufe.
     Erst anbringen, wenn das Tier fort ist, und nicht, solange Junge im Versteck sein können.
-    Bei Marder und Waschbär gilt das von März bis August.
+    Bei Marder und Waschbär deshalb nie von März bis August anbringen.
 safety_notes:
   en: Before closing an opening, make sure that no animal is inside. Never block an occupied nest
     or roost.
