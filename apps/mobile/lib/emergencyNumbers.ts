@@ -13,6 +13,11 @@ const EMERGENCY_NUMBERS: Record<string, string> = {
 
 const POISON_CENTRES: Record<string, PoisonCentre[]> = {
   AT: [{ name: 'Wien', number: '01 406 43 43' }],
+  AU: [{ name: 'Poisons Information Centre', number: '13 11 26' }],
+  CA: [
+    { name: 'Canada', number: '1-844-764-7669' },
+    { name: 'Québec', number: '1-800-463-5060' },
+  ],
   CH: [{ name: 'Tox Info Suisse', number: '145' }],
   DE: [
     { name: 'Berlin', number: '030 19240' },
@@ -24,6 +29,7 @@ const POISON_CENTRES: Record<string, PoisonCentre[]> = {
     { name: 'München', number: '089 19240' },
   ],
   GB: [{ name: 'NHS', number: '111' }],
+  NZ: [{ name: 'National Poisons Centre', number: '0800 764 766' }],
   US: [{ name: 'Poison Help', number: '1-800-222-1222' }],
 };
 

@@ -30,7 +30,7 @@ rules:
       en: >-
         This could be an emergency. Call {emergency_number} now.
 
-        If there is an adrenaline pen, use it.
+        Use the adrenaline pen if one was prescribed.
 
         Someone who is short of breath should sit up; someone who feels faint should lie with legs
         raised. Do not walk or drive.
@@ -42,8 +42,8 @@ rules:
 
         Benutzen Sie den Adrenalin-Pen, falls einer verschrieben wurde.
 
-        Bei Atemnot aufrecht sitzen, bei Schwäche hinlegen und die Beine hochlagern. Nicht gehen
-        oder selbst fahren.
+        Bei Atemnot aufrecht sitzen, bei Schwäche hinlegen und die Beine hochlagern. Nicht
+        umherlaufen und nicht selbst fahren.
 
         Bei Bewusstlosigkeit: stabile Seitenlage, ohne normale Atmung sofort Herzdruckmassage.
   sting-risk:
@@ -126,20 +126,24 @@ rules:
     text:
       en: >-
         Wash the wound with soap and water and see a doctor today. Such bites get infected easily,
-        and your tetanus protection should be checked.
+        and your tetanus protection should be checked. Say which animal it was and where, because
+        some can carry rabies.
       de: >-
         Waschen Sie die Wunde mit Wasser und Seife und gehen Sie noch heute zum Arzt. Solche Bisse
-        entzünden sich leicht, und Ihr Tetanusschutz sollte geprüft werden.
+        entzünden sich leicht, und Ihr Tetanusschutz sollte geprüft werden. Sagen Sie, welches Tier
+        es war und wo, denn manche können Tollwut übertragen.
   illness-after-droppings:
     when: [[fever, droppings-mentioned]]
     services: [doctor]
     text:
       en: >-
         Please see a doctor today and mention the droppings. Fever with aches a few weeks after
-        contact can be a hantavirus infection. Do not sweep or vacuum any that remain.
+        contact can be a hantavirus infection. Call {emergency_number} for trouble breathing. Do not
+        sweep or vacuum any droppings that remain.
       de: >-
         Bitte gehen Sie heute zum Arzt und erwähnen Sie den Kot. Fieber mit Gliederschmerzen einige
-        Wochen nach dem Kontakt kann eine Hantavirus-Infektion sein. Reste nicht fegen oder saugen.
+        Wochen nach dem Kontakt kann eine Hantavirus-Infektion sein. Rufen Sie bei Atemnot die
+        {emergency_number} an. Kotreste nicht fegen oder saugen.
   illness-after-tick:
     when: [[tick-mentioned, red-ring], [tick-mentioned, fever]]
     services: [doctor]
@@ -158,13 +162,13 @@ rules:
       en: >-
         If the tick is attached, remove it first. Take pointed tweezers or a tick card, catch it as
         close to the skin as you can, and draw it straight out. Do not turn or crush it. Disinfect the spot.
-        Use no oil, glue or nail
-        varnish. See a doctor for a red ring or a fever in the next six weeks.
+        Use no oil, glue or nail varnish. If a red ring or a fever appears in the next six weeks, see
+        a doctor promptly.
       de: >-
         Wenn die Zecke festsitzt, entfernen Sie sie zuerst. Mit einer feinen Pinzette oder Zeckenkarte
         direkt an der Haut fassen, langsam ohne Drehen und Quetschen herausziehen, dann desinfizieren.
-        Kein Öl, Klebstoff oder Nagellack. Bei einem roten Ring oder Fieber in den nächsten sechs
-        Wochen zum Arzt.
+        Kein Öl, Klebstoff oder Nagellack. Zeigt sich in den nächsten sechs Wochen ein roter Ring
+        oder Fieber, gehen Sie zügig zum Arzt.
   sting-care:
     when: [[was-stung]]
     is_emergency: false
@@ -185,7 +189,7 @@ rules:
         eyes. Wash the clothes at 60 °C. Hairs in an eye or a strong rash need a doctor; for trouble
         breathing call {emergency_number}.
       de: >-
-        Wechseln Sie zuerst die Kleidung, nehmen Sie die Haare mit Klebeband von der Haut ab, duschen
+        Wechseln Sie zuerst die Kleidung, nehmen Sie die Brennhaare mit Klebeband von der Haut ab, duschen
         Sie und spülen Sie die Augen. Kleidung bei 60 °C waschen. Bei Haaren im Auge oder starkem
         Ausschlag zum Arzt, bei Atemnot die {emergency_number} anrufen.
 
@@ -217,9 +221,15 @@ contacts:
   US:
     emergency: &north-america [{ label: *emergency, number: "911" }]
     poison: [{ label: { en: Poison Help line, de: Giftnotruf }, number: "1-800-222-1222" }]
-  CA: { emergency: *north-america }
+  CA:
+    emergency: *north-america
+    poison:
+      - { label: &poison { en: Poison centre, de: Giftnotruf }, number: "1-844-764-7669" }
+      - { label: { en: Poison centre Quebec, de: Giftnotruf Québec }, number: "1-800-463-5060" }
   MX: { emergency: *north-america }
   AU:
     emergency: [{ label: *emergency, number: "000" }]
+    poison: [{ label: *poison, number: "13 11 26" }]
   NZ:
     emergency: [{ label: *emergency, number: "111" }]
+    poison: [{ label: *poison, number: "0800 764 766" }]
