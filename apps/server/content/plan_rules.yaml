@@ -1,5 +1,6 @@
 # A warning shows when its `household` flag is set (or it has none) and the plan matches one of
-# its `hazards`, `verdicts` or `methods` (of the recommended products).
+# its `hazards`, `verdicts` or `methods` (of the recommended products), unless its pest is in
+# `excluded_pest_ids`.
 warnings:
   - id: sting-allergy
     household: has_sting_allergy
@@ -66,6 +67,9 @@ warnings:
   - id: renting
     household: is_renting
     verdicts: [act_soon, act_today]
+    # Parasites caught elsewhere and pests of the tenant's own plants are no defect of the home.
+    excluded_pest_ids: [head-louse, scabies-mite, castor-bean-tick, meadow-tick, aphid, mealybug,
+      spider-mite, thrips, vine-weevil, spanish-slug]
     title: { en: Tell your landlord in writing, de: Vermieter schriftlich informieren }
     text:
       en: If the home itself is affected, send the report from this plan with a deadline before you hire anyone. A tenants' association can advise on costs.
@@ -131,7 +135,7 @@ trend_texts:
     title: { en: Not improving, de: Keine Besserung }
     text: { en: "{next_step}", de: "{next_step}" }
   needs_professional:
-    title: { en: Not improving, de: Keine Besserung }
+    title: { en: "Not improving: get help", de: "Keine Besserung: Hilfe holen" }
     text:
-      en: It is time to get professional help. {professional_help}
-      de: Jetzt ist fachliche Hilfe sinnvoll. {professional_help}
+      en: "{next_step} When to call a professional: {professional_help}"
+      de: "{next_step} Wann Fachleute helfen sollten: {professional_help}"

@@ -136,6 +136,7 @@ def select_warnings(
         rule
         for rule in PLAN_RULES.warnings
         if (rule.household is None or getattr(household, rule.household))
+        and sheet.id not in rule.excluded_pest_ids
         and (
             sheet.verdict in rule.verdicts
             or not rule.hazards.isdisjoint(sheet.hazards)

@@ -21,6 +21,7 @@ class WarningRule(ContentModel):
     hazards: frozenset[Hazard] = frozenset()
     verdicts: frozenset[Verdict] = frozenset()
     methods: frozenset[ProductMethod] = frozenset()
+    excluded_pest_ids: frozenset[Slug] = frozenset()
     title: LocalizedText
     text: LocalizedText
 

@@ -6,6 +6,7 @@ from cranny.accounts.household import Household
 from cranny.content_files import CONTENT_DIRECTORY, read_content_file
 from cranny.pests.sheet import PestSheet
 from cranny.plans.product_rules import Diagnosis, select_products, select_warnings
+from cranny.plans.rules import PLAN_RULES
 from cranny.shop.models import Product, ProductMethod
 from cranny.shop.recommendations import ProductRange
 
@@ -111,3 +112,20 @@ def test_stinging_insect_always_carries_the_emergency_advice():
     warnings = select_warnings(read_sheet("common-wasp"), [], Household())
 
     assert [warning.id for warning in warnings] == ["sting-emergency"]
+
+
+@pytest.mark.parametrize(
+    ("pest_id", "expected_ids"), [("bed-bug", ["renting"]), ("scabies-mite", []), ("aphid", [])]
+)
+def test_landlord_warning_skips_excluded_pests(pest_id, expected_ids):
+    warnings = select_warnings(read_sheet(pest_id), [], Household(is_renting=True))
+
+    assert [warning.id for warning in warnings] == expected_ids
+
+
+def test_plan_rules_refer_only_to_existing_pests():
+    pest_ids = PLAN_RULES.scattering_pest_ids.union(
+        *(rule.excluded_pest_ids for rule in PLAN_RULES.warnings)
+    )
+
+    assert pest_ids <= {path.stem for path in (CONTENT_DIRECTORY / "pests").glob("*.yaml")}
