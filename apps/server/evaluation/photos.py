@@ -67,7 +67,7 @@ def run_case(case: Case, scores: PhotoScores, advisor: Advisor, context: Context
     """Sends the photo as the first message of a conversation, without text."""
     groups = load_photo_groups()
     evidence = build_evidence([scores], groups)
-    state, replies = advisor.respond(ConversationState(), Turn("", evidence), context)
+    state, replies = advisor.respond_to_turn(ConversationState(), Turn("", evidence), context)
     identification = next(
         (reply for reply in replies if isinstance(reply, IdentificationReply)), None
     )

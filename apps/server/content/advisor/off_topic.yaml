@@ -40,6 +40,7 @@ en:
   - where can I buy a new mattress or sofa
   - help with my maths homework and my tax return
 de:
+  - Bleibt das Wetter bis morgen trocken?
   - regnet es am Wochenende
   - wie warm wird es heute, was sagt der Wetterbericht
   - erzähl mir einen Witz

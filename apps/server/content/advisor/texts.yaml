@@ -3,7 +3,7 @@ none-of-these: { en: None of these, de: Nichts davon }
 question-first:
   en: A few animals fit that, so let's narrow it down.
   de: Dazu passen mehrere Tiere. Grenzen wir es ein.
-question-without-clues: { en: "Let's find out together.", de: Finden wir es gemeinsam heraus. }
+question-without-details: { en: "Let's find out together.", de: Finden wir es gemeinsam heraus. }
 question-after-fear:
   en: Several animals look like this, many of them harmless, so let's check.
   de: So sehen mehrere Tiere aus, viele davon harmlos. Prüfen wir es.
@@ -21,6 +21,16 @@ question-after-not-sure:
   en: No problem, let's try something else.
   de: Kein Problem, versuchen wir es anders.
 question-last: { en: One last question., de: Eine letzte Frage. }
+question-if-seen:
+  en: This one is only in case you have seen the animal.
+  de: Diese Frage gilt nur, falls Sie das Tier gesehen haben.
+question-comparison:
+  en: Several harmless animals turn up in the same places, so let's compare before you act.
+  de: An denselben Stellen tauchen auch harmlose Tiere auf. Vergleichen wir, bevor Sie handeln.
+question-after-distress:
+  en: That is understandable. Once we know the animal, there is a clear way forward.
+  de: Das ist verständlich. Sobald wir das Tier kennen, gibt es einen klaren Weg.
+question-resumed: { en: Back to the animal., de: Zurück zum Tier. }
 question-optional:
   en: If you like, one more answer would help me rule out a look-alike.
   de: Wenn Sie möchten, hilft mir eine weitere Antwort, eine Verwechslung auszuschließen.
@@ -29,24 +39,20 @@ question-repeated:
   de: >-
     Das habe ich nicht verstanden. Wählen Sie eine Antwort oder beschreiben Sie es mit anderen
     Worten.
-result-high: { en: "{name}: this is a clear match.", de: "{name}: Das passt sehr gut." }
+result-high:
+  en: "No other animal fits nearly as well. To double-check: {check}"
+  de: "Kein anderes Tier passt annähernd so gut. Zur Kontrolle: {check}"
 result-medium:
-  en: "{name}: this is the best match, though I am not certain."
-  de: "{name}: Das passt am besten, ganz sicher bin ich aber nicht."
+  en: "This fits best, though I am not certain. Check this before you act: {check}"
+  de: "Das passt am besten, ganz sicher bin ich aber nicht. Prüfen Sie zuerst: {check}"
 result-low:
-  en: >-
-    Most likely: {name}. I cannot be sure from this, so compare the alternatives. A sharp photo
-    would help.
+  en: I cannot be sure from this, so compare the alternatives. A sharp photo would help.
   de: >-
-    Am wahrscheinlichsten: {name}. Sicher bin ich nicht, vergleichen Sie deshalb die Alternativen.
-    Ein scharfes Foto würde helfen.
+    Sicher bin ich nicht, vergleichen Sie deshalb die Alternativen. Ein scharfes Foto würde helfen.
 result-chosen:
-  en: >-
-    {name}: here is the plan for your choice. The percentage shows how well it fits what you told
-    me.
+  en: Here is the plan for your choice. The percentage shows how well it fits what you told me.
   de: >-
-    {name}: Hier ist der Plan zu Ihrer Auswahl. Die Prozentzahl zeigt, wie gut sie zu Ihren Angaben
-    passt.
+    Hier ist der Plan zu Ihrer Auswahl. Die Prozentzahl zeigt, wie gut sie zu Ihren Angaben passt.
 result-unchanged:
   en: Thanks. My result stays the same ({name}), and so does your plan.
   de: Danke. Mein Ergebnis bleibt gleich ({name}), Ihr Plan auch.
@@ -62,8 +68,13 @@ comparison:
   de: >-
     {name}: Nach Ihren Angaben schätze ich das auf höchstens {percent} %. So erkennen Sie es:
     {difference}. Wenn das passt, beschreiben Sie mir, was Sie sehen.
+explanation-confidence:
+  en: "{name}: I put that at {percent}%."
+  de: "{name}: Das schätze ich auf {percent} %."
+explanation-traits: { en: "What points to it: {traits}.", de: "Dafür spricht: {traits}." }
+explanation-alternatives: { en: "It could also be:", de: "Möglich wäre auch:" }
 matched-photo: { en: Your photo, de: Ihr Foto }
-matched-name: { en: The name you gave, de: Von Ihnen benannt }
+matched-name: { en: What you called it, de: Ihre Bezeichnung }
 matched-size: { en: "About {size_mm} mm", de: "Etwa {size_mm} mm" }
 unlisted-named:
   en: >-
@@ -75,38 +86,78 @@ unlisted-named:
 unlisted-unknown:
   en: >-
     This does not match any animal in my catalogue well. Many strays from outdoors are harmless, so
-    use no insecticide. Keep one in a jar and send a sharp photo, or show it to a local pest advice
-    service.
+    use no insecticide. Without touching it, take a sharp photo, and send it to me or show it to a
+    local pest advice service.
   de: >-
     Das passt zu keinem Tier in meinem Katalog gut. Viele Irrgäste von draußen sind harmlos,
-    verwenden Sie deshalb kein Insektizid. Bewahren Sie ein Tier in einem Glas auf und schicken Sie
-    ein scharfes Foto oder zeigen Sie es einer Beratungsstelle.
+    verwenden Sie deshalb kein Insektizid. Machen Sie ein scharfes Foto, ohne das Tier zu berühren,
+    und schicken Sie es mir oder zeigen Sie es einer Beratungsstelle.
 bites-unexplained:
   en: >-
     That sounds wearing. Bites and itching alone cannot tell anyone which animal it is, or whether
     it is one, so an insecticide is unlikely to help and may make the itching worse. Leave a few
-    sticky traps around the bed for a fortnight, check the mattress seams for black dots, and
-    photograph whatever turns up. A doctor should look at your skin too, because most causes are
-    treatable. Do you have pets or a bird's nest nearby, have you travelled lately, and is anyone
-    else affected?
+    sticky traps around the bed for a fortnight, and let a doctor look at your skin, because most
+    causes are treatable. Do you have pets or a bird's nest nearby, have you travelled lately, and
+    is anyone else affected?
   de: >-
     Das klingt belastend. An Stichen und Juckreiz allein kann niemand erkennen, ob und welches Tier
     dahintersteckt. Ein Insektizid hilft deshalb kaum und kann die Haut reizen. Lassen Sie 14 Tage
-    einige Klebefallen ums Bett stehen, suchen Sie die Matratzennähte nach schwarzen Punkten ab und
-    fotografieren Sie alles, was auftaucht. Zeigen Sie die Haut außerdem in einer Arztpraxis, denn
-    die meisten Ursachen sind behandelbar. Haben Sie Haustiere oder ein Vogelnest in der Nähe, waren
-    Sie verreist, und ist noch jemand betroffen?
-bites-repeated:
+    einige Klebefallen ums Bett stehen und zeigen Sie die Haut in einer Arztpraxis, denn die meisten
+    Ursachen sind behandelbar. Haben Sie Haustiere oder ein Vogelnest in der Nähe, waren Sie
+    verreist, und ist noch jemand betroffen?
+bites-pet:
   en: >-
-    Without a find I cannot name an animal or recommend an insecticide. Keep the sticky traps out
-    for two weeks, look at the mattress seams, comb any pet over white paper, and tell a doctor what
-    you told me. As soon as you find something, describe it or send a photo.
+    Then check your pet. Comb it over damp white paper: dark crumbs that turn red are a reason to
+    see the vet. Put one of the traps beside its sleeping place.
   de: >-
-    Ohne einen Fund kann ich kein Tier nennen und kein Insektizid empfehlen. Lassen Sie die
-    Klebefallen zwei Wochen stehen, prüfen Sie die Matratzennähte, kämmen Sie Haustiere über weißem
-    Papier aus und schildern Sie alles auch in der Arztpraxis. Sobald Sie etwas finden, beschreiben
-    Sie es oder schicken Sie ein Foto.
+    Dann prüfen Sie Ihr Haustier. Kämmen Sie es über feuchtem weißem Papier aus: Dunkle Krümel, die
+    sich rot färben, sind ein Fall für die Tierarztpraxis. Stellen Sie eine Falle an seinen
+    Schlafplatz.
+bites-travel:
+  en: >-
+    Bites from a trip can take up to two weeks to show, so they may not be from your home at all.
+    Check the seams of your luggage with a torch, wash what you took at 60 °C, and tell the doctor
+    where you were.
+  de: >-
+    Stiche von einer Reise zeigen sich manchmal erst nach zwei Wochen und stammen dann gar nicht aus
+    Ihrer Wohnung. Leuchten Sie die Nähte Ihres Gepäcks ab, waschen Sie die Reisewäsche bei 60 °C
+    und nennen Sie in der Arztpraxis Ihr Reiseziel.
+bites-birds:
+  en: >-
+    Tiny animals sometimes wander indoors once birds have left their nest. Put double-sided tape
+    along the nearest window or vent and look for moving dots. Leave an occupied nest alone.
+  de: >-
+    Aus verlassenen Vogelnestern wandern manchmal winzige Tiere ins Haus. Kleben Sie doppelseitiges
+    Klebeband ans nächste Fenster oder Lüftungsgitter und achten Sie auf laufende Punkte. Lassen Sie
+    ein bewohntes Nest in Ruhe.
+bites-search:
+  en: >-
+    Here is where to look. With a torch, go along the mattress seams, the slats and the back of the
+    headboard for black dots, pale skins or anything that moves. Pick up a find with clear tape and
+    send me a photo.
+  de: >-
+    So suchen Sie gezielt: Leuchten Sie Matratzennähte, Lattenrost und die Rückseite des Kopfteils
+    nach schwarzen Punkten, hellen Häuten und allem ab, was sich bewegt. Nehmen Sie einen Fund mit
+    Klebefilm auf und schicken Sie mir ein Foto.
+bites-causes:
+  en: >-
+    Without a find I cannot name a cause. Bites picked up outdoors, dry air, a new detergent,
+    medicines and several skin conditions can all feel the same. A doctor can narrow that down.
+  de: >-
+    Ohne einen Fund kann ich keine Ursache nennen. Stiche von draußen, trockene Luft, ein neues
+    Waschmittel, Medikamente und manche Hautkrankheiten fühlen sich gleich an. Das lässt sich
+    ärztlich eingrenzen.
+bites-diary:
+  en: >-
+    Until then, note each day when and where new marks appear, and photograph them for the doctor.
+    If the traps are still empty after two weeks, an animal in your home is unlikely.
+  de: >-
+    Notieren Sie bis dahin täglich, wann und wo neue Stellen auftreten, und fotografieren Sie sie
+    für die Arztpraxis. Sind die Fallen nach zwei Wochen noch leer, ist ein Tier in der Wohnung
+    unwahrscheinlich.
 bites-found-animal: { en: I found an insect, de: Ich habe ein Insekt gefunden }
+bites-has-pet: { en: I have a pet, de: Ich habe ein Haustier }
+bites-has-travelled: { en: I have travelled lately, de: Ich war auf einer Reise }
 bites-found-nothing: { en: I have found nothing, de: Ich habe nichts gefunden }
 photo-no-animal:
   en: >-
@@ -149,6 +200,17 @@ unanswered:
   de: >-
     Darauf habe ich keine verlässliche Antwort. Sie können nach Risiken, Ursachen, Dauer oder
     fachlicher Hilfe fragen oder etwas Neues beschreiben.
+distress:
+  en: >-
+    That is understandable, and it can happen in any home. You do not have to do everything today.
+    Start with the first step of your plan, and ask me whatever worries you.
+  de: >-
+    Das ist verständlich, und es kann in jedem Haushalt passieren. Sie müssen nicht alles heute
+    schaffen. Beginnen Sie mit dem ersten Schritt Ihres Plans und fragen Sie mich, was Ihnen Sorgen
+    macht.
+acknowledgement:
+  en: All right. Tell me if you notice anything new, or ask me about it.
+  de: In Ordnung. Schreiben Sie mir, wenn Ihnen etwas Neues auffällt, oder fragen Sie nach.
 suggest-pets: { en: "Is it dangerous for pets?", de: "Ist das für Haustiere gefährlich?" }
 suggest-duration: { en: "How long will this take?", de: "Wie lange dauert das?" }
 suggest-cause: { en: "Where do they come from?", de: "Woher kommen sie?" }
@@ -162,8 +224,8 @@ products-harmless:
     Sie brauchen kein Produkt. Dieses Tier richtet keinen Schaden an, der eine Bekämpfung
     rechtfertigt.
 products-protected:
-  en: It is protected, so use only deterrents and sealing, never poison or traps.
-  de: Die Art ist geschützt. Nutzen Sie nur Vergrämung und Abdichtung, nie Gift oder Fallen.
+  en: It is protected, so never use sprays, poison or traps.
+  de: Die Art ist geschützt. Sprays, Gift und Fallen scheiden deshalb aus.
 product-safety:
   en: >-
     No product is free of risk, so follow its label and start with the non-chemical steps. Keep
@@ -174,6 +236,30 @@ product-safety:
     ohne Chemie. Köder und Fallen gehören außer Reichweite von Kindern und Haustieren. Pyrethrum und
     Wirkstoffe auf -thrin sind für Katzen und Fische giftig, und ein Flohmittel für Hunde darf nie
     auf eine Katze.
+cost:
+  en: >-
+    I have no prices for your area, so get two quotes. Choose a firm with a local address, agree the
+    price first, ask for an invoice and never pay at the door.
+  de: >-
+    Preise für Ihre Gegend kenne ich nicht, holen Sie deshalb zwei Angebote ein. Wählen Sie eine
+    Firma mit Adresse vor Ort, vereinbaren Sie vorher den Preis, verlangen Sie eine Rechnung und
+    zahlen Sie nie an der Tür.
+insurance:
+  en: >-
+    That depends on your policy, and many exclude damage by animals. Photograph the damage and ask
+    your insurer before you order any work.
+  de: >-
+    Das hängt von Ihrem Vertrag ab, und viele schließen Schäden durch Tiere aus. Fotografieren Sie
+    den Schaden und fragen Sie Ihre Versicherung, bevor Sie Arbeiten beauftragen.
+sting-allergy:
+  en: >-
+    Anyone with a sting allergy should keep away from the nest and have their emergency kit at hand.
+    After a sting, call the emergency number at the first sign of breathlessness, faintness or a
+    swollen face. {professional_help}
+  de: >-
+    Wer auf Stiche allergisch ist, hält Abstand zum Nest und hat sein Notfallset griffbereit. Wählen
+    Sie nach einem Stich beim ersten Anzeichen von Atemnot, Schwindel oder geschwollenem Gesicht den
+    Notruf. {professional_help}
 tenancy-germany:
   en: >-
     Tell your landlord in writing without delay, with photos and a deadline, and keep a specimen.
@@ -226,10 +312,25 @@ legal-strict:
 legal-game:
   en: >-
     In Germany this animal falls under hunting law. You may deter it and close gaps once it has
-    left, but trapping or killing is a matter for the hunting authority.
+    left, but never from March to August. Trapping or killing is a matter for the hunting authority.
   de: >-
     In Deutschland unterliegt dieses Tier dem Jagdrecht. Sie dürfen es vergrämen und Zugänge
-    schließen, sobald es fort ist. Fang und Tötung sind Sache der Jagdbehörde.
+    schließen, sobald es fort ist, aber nie von März bis August. Fang und Tötung sind Sache der
+    Jagdbehörde.
+legal-partly-special:
+  en: >-
+    Several species of this group are specially protected in Germany and hard to tell from the rest,
+    so do not kill or keep it.
+  de: >-
+    Mehrere Arten dieser Gruppe sind in Deutschland besonders geschützt und schwer zu unterscheiden.
+    Töten oder behalten Sie das Tier deshalb nicht.
+legal-protected-host:
+  en: >-
+    In Germany you may control this parasite indoors, but the birds or bats it comes from are
+    protected, and so are their nests and roosts.
+  de: >-
+    In Deutschland dürfen Sie diesen Parasiten in der Wohnung bekämpfen. Die Vögel oder Fledermäuse,
+    von denen er stammt, sind aber samt Nestern und Quartieren geschützt.
 legal-invasive:
   en: >-
     This is a listed invasive species in the EU. You may not keep, transport or release it. Report

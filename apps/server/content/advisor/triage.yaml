@@ -2,7 +2,7 @@
 rules:
   self-harm:
     when: [[self-harm]]
-    services: [emergency]
+    services: [emergency, crisis]
     text:
       en: >-
         I am sorry that this is weighing on you so heavily. Your safety matters more than any pest.
@@ -197,6 +197,7 @@ contacts:
   default:
     emergency: [{ label: &emergency { en: Emergency services, de: Notruf }, number: "112" }]
   DE:
+    crisis: [{ label: &crisis { en: Crisis helpline, de: Telefonseelsorge }, number: "0800 111 0 111" }]
     doctor: [{ label: { en: Out-of-hours doctor, de: Ärztlicher Bereitschaftsdienst }, number: "116 117" }]
     poison:
       - { label: { en: Poison centre Berlin, de: Giftnotruf Berlin }, number: "030 19240" }
@@ -207,29 +208,36 @@ contacts:
       - { label: { en: Poison centre Mainz, de: Giftnotruf Mainz }, number: "06131 19240" }
       - { label: { en: Poison centre Munich, de: Giftnotruf München }, number: "089 19240" }
   AT:
+    crisis: [{ label: *crisis, number: "142" }]
     emergency:
       - { label: *emergency, number: "112" }
       - { label: &ambulance { en: Ambulance, de: Rettung }, number: "144" }
     poison: [{ label: { en: Poison centre Vienna, de: Vergiftungsinformation Wien }, number: "01 406 43 43" }]
   CH:
+    crisis: [{ label: { en: Crisis helpline, de: Die Dargebotene Hand }, number: "143" }]
     emergency: [{ label: *emergency, number: "112" }, { label: *ambulance, number: "144" }]
     poison: [{ label: { en: Tox Info Suisse, de: Tox Info Suisse }, number: "145" }]
   GB:
+    crisis: [{ label: { en: Samaritans, de: Samaritans }, number: "116 123" }]
     emergency: [{ label: *emergency, number: "999" }]
     doctor: &nhs [{ label: { en: NHS advice line, de: NHS-Beratung }, number: "111" }]
     poison: *nhs
   US:
+    crisis: [{ label: &lifeline { en: Crisis helpline, de: Krisentelefon }, number: "988" }]
     emergency: &north-america [{ label: *emergency, number: "911" }]
     poison: [{ label: { en: Poison Help line, de: Giftnotruf }, number: "1-800-222-1222" }]
   CA:
+    crisis: [{ label: *lifeline, number: "988" }]
     emergency: *north-america
     poison:
       - { label: &poison { en: Poison centre, de: Giftnotruf }, number: "1-844-764-7669" }
       - { label: { en: Poison centre Quebec, de: Giftnotruf Québec }, number: "1-800-463-5060" }
   MX: { emergency: *north-america }
   AU:
+    crisis: [{ label: *lifeline, number: "13 11 14" }]
     emergency: [{ label: *emergency, number: "000" }]
     poison: [{ label: *poison, number: "13 11 26" }]
   NZ:
+    crisis: [{ label: *lifeline, number: "1737" }]
     emergency: [{ label: *emergency, number: "111" }]
     poison: [{ label: *poison, number: "0800 764 766" }]

@@ -36,6 +36,9 @@ en:
   - "Our dog was attacked by ground hornets near the railroad ties. The entrance is about the size of a quarter and is very busy."
   - "I think they're cicada killers or digger bees, but there are hundreds using the same hole under a shrub and they sting without warning."
   - "We have honey bees under the front step, I think. They are thin, hairless and vivid yellow and they bother us whenever there is food."
+  - "Wasps are building a nest behind the balcony cladding"
+  - "wasps built a nest in the corner above our terrace"
+  - "we have a wasp nest right by the patio"
 de:
   - "Wespen haben sich auf der Terrasse ein Nest gebaut"
   - "Auf dem Dachboden nisten Wespen"
@@ -54,3 +57,6 @@ de:
   - "Beim Kuchenessen sind sofort zehn gelb-schwarze Plagegeister da, sie verschwinden hinter der Holzverkleidung"
   - "Über dem Kinderzimmerfenster fliegen im Sekundentakt Bienen oder Wespen in den Rollladenkasten, nachts knistert es darin. Beim Frühstück gehen sie an den Schinken."
   - "Beim Rasenmähen bin ich über ein Mauseloch gefahren und wurde sofort von gelb-schwarzen Tieren verfolgt und dreimal gestochen."
+  - "Wespen bauen sich gerade ein Nest an unserer Loggia"
+  - "Wespennest hinter der Balkonverkleidung"
+  - "Über der Terrasse haben Wespen ein Nest gebaut"

@@ -24,6 +24,8 @@ en:
   - "A tiny pale, almost white bug with a tapered body darted from under the bath mat. Is it a baby centipede or a roach?"
   - "There are slippery metallic looking insects in the dresser and among the dishes. Some cotton shirts have small holes."
   - "Small grayish bug with a pointy rear and whiskers at both ends, lives under the baseboard and runs in a wiggle like a fish."
+  - "little silver bugs on the bathroom floor"
+  - "silvery insect in the bathtub again"
 de:
   - "Kleine silbrig glänzende Tierchen flitzen nachts über den Badboden"
   - "Licht an und schon schlängelt sich was Tropfenförmiges in die Fuge"

@@ -24,6 +24,7 @@ en:
   - "Soft brown blobs with two feelers, like snails with no shell, are on the cat's dish outside and in the strawberries."
   - "Something mows down my seedlings at night and leaves a glistening film on the stubs. Eggshells didn't stop it."
   - "Under a board I found clusters of clear jelly beads and some soft gray-brown creatures that shrink up when touched."
+  - "Shiny squiggles across the doormat each morning but we never see the culprit"
 de:
   - "Dicke rotbraune Nacktschnecken fressen den ganzen Salat"
   - "Über Nacht sind alle Setzlinge weg, nur Schleimspuren im Beet"

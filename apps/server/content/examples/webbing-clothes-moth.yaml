@@ -20,6 +20,9 @@ en:
   - "Under the sofa our wool rug is eaten down to the backing, with white webby patches and sandy grit. A few little golden bugs flew up."
   - "My yarn stash has broken strands and crumbly stuff like sand. I found a very small shiny beige moth with a reddish tuft on its head. Pantry traps catch nothing."
   - "Little cream colored moths, about 1/4 inch, are coming from the piano and a Navajo wall hanging. None in the kitchen."
+  - "moths fly out when I open the wardrobe"
+  - "there are moths in our closet"
+  - "found moths in the chest of drawers"
 de:
   - "Winzige goldene Falter kommen aus dem Kleiderschrank"
   - "Löcher im Kaschmirpulli und abends flattert was kleines Strohgelbes durchs Schlafzimmer"
@@ -36,3 +39,5 @@ de:
   - "Im Kaschmirpulli sind Löcher und feine Gespinste, ein goldener Winzling flog auf"
   - "Unter dem Sofa ist der Wollteppich ganz kahl und krümelig, und ab und zu taumelt ein kleiner strohfarbener Falter herum. Zedernholz hilft nicht."
   - "Die Lammfelltasche vom Kinderwagen lag im Keller, jetzt fallen die Haare büschelweise aus und winzige glänzende Motten laufen darin herum."
+  - "Aus dem Kleiderschrank fliegen Motten"
+  - "Motten in der Kommode im Schlafzimmer"

@@ -7,4 +7,4 @@ typical_traits: [ant, large, black, timber, shavings]
 possible_traits: [dark, wood-dust, damp, wall-cavity, kitchen, bathroom, night, winged,
   red-and-black, hollow-wood, scratching, window, balcony, shrub, attic, narrow-waist, flying,
   firewood, trail, insulation, spring, red-brown, shed, plump, tunnels, ceiling, single, bedroom,
-  winter, brown]
+  winter, brown, noise]

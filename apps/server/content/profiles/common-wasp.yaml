@@ -8,4 +8,4 @@ typical_traits: [wasp, yellow-and-black, yellow, striped, winged, flying, nest, 
   attic, balcony, comes-to-food, sting, garden, buzzing]
 possible_traits: [bee, black, paper-nest, eaves, shed, window, narrow-waist, sweets, fruit, meat,
   lawn, facade, swarming, daytime, many, rubbish, scratching, shrub, holes, summer, autumn, hornet,
-  cellar, compost, slow, ceiling, bedroom, shiny]
+  cellar, compost, slow, ceiling, bedroom, shiny, noise]

@@ -5,7 +5,6 @@ names:
   de: [Hornisse, Hornissennest]
 caption: { en: "Very large, red-brown and yellow", de: "Sehr groß, rotbraun und gelb" }
 typical_traits: [hornet, large, red-brown, yellow, flying, winged, buzzing, seeks-light, nest,
-  night, paper-nest]
-possible_traits: [wasp, bee, yellow-and-black, brown, orange, striped, attic, shed, shrub,
-  wall-cavity, garden, balcony, fruit, sting, eaves, red, woods, window, hollow-wood, tan, spring,
-  black]
+  night, paper-nest, wall-cavity]
+possible_traits: [wasp, bee, yellow-and-black, brown, orange, striped, attic, shed, shrub, garden,
+  balcony, fruit, sting, eaves, red, woods, window, hollow-wood, tan, spring, black]

@@ -4,4 +4,4 @@ names:
   de: [Taube, Tauben]
 caption: { en: Nests on balconies and ledges, de: Brütet auf Balkonen und Simsen }
 typical_traits: [bird, birds-nearby, balcony, nest, droppings, grey]
-possible_traits: [attic, eaves, flying, window, facade, white, eggs]
+possible_traits: [attic, eaves, flying, window, facade, white, eggs, noise, scratching]

@@ -4,4 +4,4 @@ names:
 caption: { en: "Thick jumping legs, chirps", de: "Kräftige Sprungbeine, zirpt" }
 typical_traits: [cricket, chirping, jumping, night]
 possible_traits: [tan, brown, long-antennae, cellar, heat-source, appliance, kitchen, leaf-legs,
-  winged, black]
+  winged, black, noise]

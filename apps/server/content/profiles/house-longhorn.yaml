@@ -5,6 +5,6 @@ names:
 caption: { en: Oval holes in roof timber, de: Ovale Löcher im Dachholz }
 typical_traits: [beetle, oval-holes, softwood, timber, attic, wood-noise, wood-dust, holes]
 possible_traits: [long-antennae, black, dark, grey, brown, hollow-wood, larva, scratching, flat,
-  summer]
+  summer, noise]
 hole_size_mm: [5, 10]
 is_costly_to_miss: true

@@ -4,7 +4,7 @@ names:
   de: [Marder]
 caption: { en: "Cat-sized, with a white bib", de: "Katzengroß, mit weißem Kehlfleck" }
 typical_traits: [mammal, attic, thumping, night, twisted-droppings, droppings, car, insulation,
-  gnawing, white-belly]
+  gnawing, white-belly, noise]
 possible_traits: [bushy-tail, brown, slender, scratching, musty-smell, shed, garden, meat,
   birds-nearby, furry, balcony, winter, raided]
 dropping_size_mm: [60, 100]

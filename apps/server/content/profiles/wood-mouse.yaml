@@ -6,5 +6,5 @@ caption: { en: "Brown, white belly, large eyes", de: "Braun, wei√üer Bauch, gro√
 typical_traits: [mouse, brown, white-belly, big-eyes, shed, cellar, small-droppings, garden]
 possible_traits: [droppings, gnawing, scratching, attic, night, nuts, kitchen, bare-tail, jumping,
   woods, pantry, fast, wall-cavity, car, nest, vegetables, tan, rice-shaped, pet-food, white,
-  autumn]
+  autumn, noise]
 dropping_size_mm: [3, 7]

@@ -5,7 +5,8 @@ from collections.abc import Mapping
 
 import numpy as np
 
-from cranny.advisor.catalogue import Catalogue, Vector
+from cranny.advisor.catalogue import TYPICAL_STRENGTH, Catalogue, Vector
+from cranny.advisor.description import NOISE_TRAIT, is_noise_only
 from cranny.advisor.questions import QuestionBank
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.state import ConversationState
@@ -20,6 +21,8 @@ MAX_HOSTED_LOG_RATIO = math.log(50)
 _MAX_PHOTO_LOG_RATIO_OVER_CAUTION = math.log(30)
 """How far photos may favour a species over a look-alike that is costly to miss."""
 _CHOICE_LOG_RATIO = math.log(5)
+_NOISE_ERROR_RATE = 0.5
+"""How often a noise misleads. Through a ceiling at night, a mouse can sound like a marten."""
 
 
 def get_band(confidence: float) -> ConfidenceBand:
@@ -75,6 +78,11 @@ def calculate_belief(
 ) -> Belief:
     catalogue = scorer.catalogue
     scores = scorer.score_description(state.description, context)
+    scores[catalogue.off_topic_index] = -np.inf
+    if is_noise_only(state.description):
+        scores = _discount_noise(
+            scores, scorer.priors.calculate_prior(state.description, context), catalogue
+        )
     scores += questions.score_answers(state.answers)
     if state.photo_log_ratios:
         scores += _score_photos(state.photo_log_ratios, catalogue)
@@ -84,8 +92,16 @@ def calculate_belief(
         scores[catalogue.find_indices([state.chosen_pest_id])] += _CHOICE_LOG_RATIO
     for index in catalogue.find_indices(state.rejected_pest_ids):
         scores[catalogue.is_same_species[index]] = -np.inf
-    scores[catalogue.off_topic_index] = -np.inf
     return Belief(catalogue, apply_softmax(scores))
+
+
+def _discount_noise(scores: Vector, prior: Vector, catalogue: Catalogue) -> Vector:
+    """Mixes in the prior of all audible animals, for the case that the noise was misjudged."""
+    audible = prior * (catalogue.trait_strengths[NOISE_TRAIT] >= TYPICAL_STRENGTH)
+    mixture = (1 - _NOISE_ERROR_RATE) * apply_softmax(scores)
+    mixture += _NOISE_ERROR_RATE * audible / audible.sum()
+    with np.errstate(divide="ignore"):
+        return np.log(mixture)
 
 
 def _convert_to_vector(log_ratios: Mapping[str, float], catalogue: Catalogue) -> Vector:

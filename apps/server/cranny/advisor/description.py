@@ -10,6 +10,8 @@ from cranny.advisor.traits import TraitGroup, get_trait_group, load_traits
 MAX_STEM_COUNT = 300
 GENERIC_ANIMAL_TRAIT = "animal"
 UNSEEN_TRAIT = "unseen"
+NOISE_TRAIT = "noise"
+_AMBIGUOUS_NOISE_TRAITS = frozenset({NOISE_TRAIT, "scratching", "thumping"})
 _REPLACEABLE_GROUPS: tuple[TraitGroup, ...] = ("kind", "size", "colour", "place")
 
 
@@ -35,21 +37,17 @@ def has_evidence(description: Description) -> bool:
     return bool(description.traits or description.names or description.sizes_mm)
 
 
-def count_clues(description: Description) -> int:
+def count_observations(description: Description) -> int:
     """Counts the statements that narrow down the species, which "a small bug" does not."""
     vague_ids = list_traits_in_groups(description, ["size", "context"])
     trait_count = len(set(description.asserted_traits).difference(vague_ids))
     return trait_count + len(description.sizes_mm) + bool(description.asserted_names)
 
 
-def has_specific_clue(description: Description) -> bool:
+def has_specific_observation(description: Description) -> bool:
     """False when only the size, colour and place of "a bug" are known."""
     groups: list[TraitGroup] = ["kind", "body", "behaviour", "sign"]
     return bool(description.asserted_names or list_traits_in_groups(description, groups))
-
-
-def has_shape_clue(description: Description) -> bool:
-    return bool(description.asserted_names or list_traits_in_groups(description, ["body"]))
 
 
 def is_informative(description: Description) -> bool:
@@ -57,20 +55,41 @@ def is_informative(description: Description) -> bool:
     has_symptom = bool(list_traits_in_groups(description, ["symptom"]))
     has_kind = bool(description.names) or "kind" in map(get_trait_group, description.traits)
     return (
-        has_symptom or has_kind or has_specific_clue(description) or count_clues(description) >= 2
+        has_symptom
+        or has_kind
+        or has_specific_observation(description)
+        or count_observations(description) >= 2
     )
+
+
+def is_unseen(description: Description) -> bool:
+    """True when the user says that they saw no animal."""
+    if UNSEEN_TRAIT in description.asserted_traits:
+        return True
+    is_denied = description.traits.get(GENERIC_ANIMAL_TRAIT) == "denied"
+    return is_denied and not _has_sighting(description)
 
 
 def is_sign_only(description: Description) -> bool:
     """True when the user reports traces and has probably not seen the animal."""
-    if UNSEEN_TRAIT in description.asserted_traits:
-        return True
-    has_sighting = (
+    return bool(list_traits_in_groups(description, ["sign"])) and not _has_sighting(description)
+
+
+def is_noise_only(description: Description) -> bool:
+    """True when an animal was heard, and neither it nor a trace of it was seen."""
+    if _AMBIGUOUS_NOISE_TRAITS.isdisjoint(description.asserted_traits):
+        return False
+    seen_ids = list_traits_in_groups(description, ["kind", "colour", "body", "sign"])
+    # "An animal" or "a larger animal" is what the noise suggests to the user.
+    return not description.asserted_names and set(seen_ids) <= {*_AMBIGUOUS_NOISE_TRAITS, "mammal"}
+
+
+def _has_sighting(description: Description) -> bool:
+    return bool(
         GENERIC_ANIMAL_TRAIT in description.asserted_traits
         or description.asserted_names
-        or list_traits_in_groups(description, ["kind", "behaviour"])
+        or list_traits_in_groups(description, ["kind", "body", "behaviour"])
     )
-    return not has_sighting and bool(list_traits_in_groups(description, ["sign"]))
 
 
 def merge_descriptions(

@@ -4,29 +4,32 @@ from cranny.advisor.answers import match_choice
 from cranny.advisor.belief import apply_softmax
 from cranny.advisor.bites import has_unexplained_bites
 from cranny.advisor.description import (
+    count_observations,
     has_animal_evidence,
     has_evidence,
-    has_specific_clue,
+    has_specific_observation,
     is_informative,
 )
 from cranny.advisor.evidence import add_answer, add_description, add_model_evidence, add_rejection
+from cranny.advisor.follow_up import answer_follow_up, build_fallback_reply
 from cranny.advisor.message import Message
-from cranny.advisor.policy import Outcome, Policy
+from cranny.advisor.policy import Policy
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.signals import Signals
-from cranny.advisor.state import FREE_TEXT, ConversationState, Description
+from cranny.advisor.state import FREE_TEXT, ConversationState, Description, Outcome
 from cranny.advisor.subjects import (
     answer_general_question,
-    compare_with_suspect,
-    names_other_animal,
+    is_additional_animal,
+    is_other_animal_named,
 )
-from cranny.advisor.topics import answer_topics, build_unanswered_reply, has_specific_topic
-from cranny.advisor.types import Context, TextReply
+from cranny.advisor.topics import answer_general_topics, answer_topics, has_specific_topic
+from cranny.advisor.types import TextReply
 
 _SMALL_TALK_SIGNALS = ("thanks", "greeting", "about-advisor")
 _ON_TOPIC_SIGNALS = ("not-sure", "mentions-photo", "asks-for-help")
 _MIN_STEM_COUNT = 3
 """A text without a known trait needs this many words before the text model can judge it."""
+_MIN_ON_TOPIC_OBSERVATION_COUNT = 3
 _OFF_TOPIC_PROBABILITY = 0.7
 _OFF_TOPIC_PROBABILITY_WITH_ANIMAL = 0.95
 """Higher, because turning away a real enquiry is worse than asking a needless question."""
@@ -54,9 +57,11 @@ class Dialogue:
             state = add_model_evidence(answered_state, message.turn)
             return self._policy.decide_replies(state, message.context)
         if state.result and "rejection" in signals:
-            return self._identify(add_rejection(state, state.result.pest_id), message, description)
+            return self._identify_pest(
+                add_rejection(state, state.result.pest_id), message, description
+            )
         if message.photo_status:
-            return self._identify(state, message, description)
+            return self._identify_pest(state, message, description)
         if small_talk_reply := _build_small_talk_reply(message):
             return state, [small_talk_reply]
         if answer := answer_general_question(message, self._catalogue):
@@ -67,21 +72,20 @@ class Dialogue:
         if (
             has_unexplained_bites(state)
             and signals.has_any(["topic-products", "topic-control"])
-            and not has_specific_clue(description)
+            and not has_specific_observation(description)
         ):
             return state, [message.build_reply("bites-no-product")]
         if state.result:
             return self._continue_after_result(state, state.result.pest_id, message)
-        if (
-            not is_informative(description)
-            and message.is_topic_question
-            and "back-reference" in signals
-        ):
+        if is_additional_animal(state.description, message):
+            return self._identify_pest(ConversationState(), message, description)
+        if _is_premature_question(state, message):
             return self._postpone_topic(state, message)
+        if state.pending_question and not has_evidence(description) and "distress" in signals:
+            return self._repeat_question(state, message, "question-after-distress", "off-topic")
         if self._is_off_topic(state, message):
-            repeated = self._policy.repeat_question(state, message.context, "question-repeated")
-            return repeated or (state, [message.build_reply("off-topic")])
-        return self._identify(state, message, description)
+            return self._repeat_question(state, message, "question-repeated", "off-topic")
+        return self._identify_pest(state, message, description)
 
     def _record_choice(
         self, state: ConversationState, message: Message
@@ -94,7 +98,7 @@ class Dialogue:
         choice = match_choice(question, asked, message.turn.text, message.signals)
         return add_answer(state, asked, choice) if choice else None
 
-    def _identify(
+    def _identify_pest(
         self, state: ConversationState, message: Message, description: Description
     ) -> Outcome:
         """Adds `description` and the photos of `message`, then asks or gives a result."""
@@ -104,49 +108,57 @@ class Dialogue:
         state = add_description(state, description, is_correction="correction" in message.signals)
         state = add_model_evidence(state, message.turn)
         state, replies = self._policy.decide_replies(state, message.context)
-        if state.result and "question" in message.signals:
+        pest = self._catalogue.get_pest(state.result.pest_id) if state.result else None
+        if pest and pest.sheet and "question" in message.signals:
             # Only the question counts: a cat in the description is not a question about pets.
-            signals = Signals(message.question_text, {"topic-control": False})
-            if answer := self._answer_topics(state, signals, message.context):
+            signals = Signals(message.question_text)
+            if answer := answer_topics(pest.sheet, signals, message.context):
                 replies.insert(1, answer)
         return state, replies
 
     def _continue_after_result(
         self, state: ConversationState, result_id: str, message: Message
     ) -> Outcome:
-        context = message.context
-        stated = self._scorer.describe_text(message.statement_text, context.locale)
+        stated = message.description
+        if "question" in message.signals:
+            stated = self._scorer.describe_text(message.statement_text, message.context.locale)
         # "Do they attract mice?" is about the result; "How do I get rid of mice?" is not.
         subject = stated if "back-reference" in message.signals else message.description
-        if "correction" not in message.signals and names_other_animal(
+        if "correction" not in message.signals and is_other_animal_named(
             subject, result_id, self._catalogue
         ):
-            return self._identify(ConversationState(), message, message.description)
-        if pest := self._catalogue.get_pest(result_id):
-            belief = self._policy.calculate_belief(state, context)
-            if comparison := compare_with_suspect(message, pest, belief):
-                return state, [comparison]
-        answer = self._answer_topics(state, message.signals, context)
-        is_new_evidence = has_animal_evidence(stated) if answer else has_evidence(stated)
-        if is_new_evidence or "not-sure" in message.signals:
-            return self._identify(state, message, stated)
-        return state, [answer or build_unanswered_reply(context)]
-
-    def _answer_topics(
-        self, state: ConversationState, signals: Signals, context: Context
-    ) -> TextReply | None:
-        pest = self._catalogue.get_pest(state.result.pest_id) if state.result else None
-        return answer_topics(pest.sheet, signals, context) if pest and pest.sheet else None
+            return self._identify_pest(ConversationState(), message, message.description)
+        answer = None
+        if self._catalogue.get_pest(result_id):
+            index = self._catalogue.indices[result_id]
+            answer = answer_follow_up(index, state, message, self._policy)
+        is_new_evidence = has_specific_observation(stated) if answer else has_evidence(stated)
+        if is_new_evidence:
+            return self._identify_pest(state, message, stated)
+        return state, [answer or build_fallback_reply(message)]
 
     def _postpone_topic(self, state: ConversationState, message: Message) -> Outcome:
-        """Handles a question whose answer depends on a species that is not known yet."""
-        if "topic-product-safety" in message.signals:
-            return state, [message.build_reply("product-safety")]
-        repeated = self._policy.repeat_question(state, message.context, "question-before-topic")
-        return repeated or (state, [message.build_reply("topic-needs-result")])
+        """Handles a question that comes before the species is known."""
+        context = message.context
+        if answer := answer_general_topics(message.signals, context):
+            repeated = self._policy.repeat_question(state, context, "question-resumed")
+            return state, [answer, *(repeated[1] if repeated else [])]
+        return self._repeat_question(state, message, "question-before-topic", "topic-needs-result")
+
+    def _repeat_question(
+        self, state: ConversationState, message: Message, introduction_id: str, fallback_id: str
+    ) -> Outcome:
+        """Without a pending question, replies with the text `fallback_id`."""
+        repeated = self._policy.repeat_question(state, message.context, introduction_id)
+        return repeated or (state, [message.build_reply(fallback_id)])
 
     def _is_off_topic(self, state: ConversationState, message: Message) -> bool:
         description = message.description
+        if (
+            has_specific_observation(description)
+            and count_observations(description) >= _MIN_ON_TOPIC_OBSERVATION_COUNT
+        ):
+            return False
         if (
             description.names
             or state.bites_reply_count
@@ -160,9 +172,29 @@ class Dialogue:
         if not has_evidence(description) and len(description.stems) < _MIN_STEM_COUNT:
             return True
         probabilities = apply_softmax(self._scorer.score_description(description, message.context))
+        off_topic_probability = probabilities[self._catalogue.off_topic_index]
+        if not has_evidence(description):
+            return bool(off_topic_probability == probabilities.max())
         has_animal = has_animal_evidence(description)
         threshold = _OFF_TOPIC_PROBABILITY_WITH_ANIMAL if has_animal else _OFF_TOPIC_PROBABILITY
-        return bool(probabilities[self._catalogue.off_topic_index] >= threshold)
+        return bool(off_topic_probability >= threshold)
+
+
+def _is_premature_question(state: ConversationState, message: Message) -> bool:
+    """True for a question about the animal that does not also describe it."""
+    if "question" not in message.signals or has_specific_observation(message.description):
+        return False
+    if state.pending_question and not message.has_statement:
+        return (
+            message.is_topic_question
+            or message.signals.has_any(["topic-control", "asks-for-reasons"])
+            or "denied" in message.description.names.values()
+        )
+    return (
+        not is_informative(message.description)
+        and message.is_topic_question
+        and "back-reference" in message.signals
+    )
 
 
 def _build_photo_note(state: ConversationState, message: Message) -> TextReply | None:

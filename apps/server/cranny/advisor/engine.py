@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 
+from cranny.advisor.description import has_specific_observation
 from cranny.advisor.dialogue import Dialogue
 from cranny.advisor.evidence import add_rejection
 from cranny.advisor.hypotheses import Species
 from cranny.advisor.message import Message
-from cranny.advisor.policy import Outcome, Policy
+from cranny.advisor.policy import Policy
 from cranny.advisor.scoring import DescriptionScorer
 from cranny.advisor.signals import Signals
-from cranny.advisor.state import ConversationState
+from cranny.advisor.state import ConversationState, Outcome
 from cranny.advisor.triage import build_triage_reply, load_triage
 from cranny.advisor.types import Context, Turn
 
@@ -24,7 +25,7 @@ class Advisor:
         # Compiles the signal patterns now, so that the first turn does not.
         load_triage()
 
-    def respond(self, state: ConversationState, turn: Turn, context: Context) -> Outcome:
+    def respond_to_turn(self, state: ConversationState, turn: Turn, context: Context) -> Outcome:
         """Returns the next state and at least one reply."""
         # The symptoms of a sting may be reported a message after the sting.
         signals = Signals(turn.text, {_STING_SIGNAL: True} if state.has_reported_sting else None)
@@ -33,15 +34,23 @@ class Advisor:
         if triage_reply and triage_reply.is_emergency:
             return state, [triage_reply]
         description = self.scorer.describe_text(turn.text, context.locale)
+        if (
+            triage_reply
+            and state.result
+            and not turn.photo_evidence
+            and not has_specific_observation(description)
+        ):
+            # "I was just stung" asks for first aid and says nothing new about the species.
+            return state, [triage_reply]
         message = Message(turn, context, signals, description)
         state, replies = self._dialogue.handle_message(state, message)
         return state, [triage_reply, *replies] if triage_reply else replies
 
-    def reject(self, state: ConversationState, pest_id: str, context: Context) -> Outcome:
+    def reject_pest(self, state: ConversationState, pest_id: str, context: Context) -> Outcome:
         """Handles "That's not it": asks again or gives the next result."""
         return self.policy.decide_replies(add_rejection(state, pest_id), context)
 
-    def choose(self, state: ConversationState, pest_id: str, context: Context) -> Outcome:
+    def choose_pest(self, state: ConversationState, pest_id: str, context: Context) -> Outcome:
         """Makes `pest_id` the result in place of the current one. The choice counts as evidence.
 
         Raises ValueError when `pest_id` is not in the catalogue.

@@ -54,6 +54,11 @@ class Hypothesis:
         named = self.sheet or self.unlisted
         return named.name.get(locale) if named else self.id
 
+    def get_caption(self, locale: Locale) -> str:
+        """Returns a few words by which to recognise the animal."""
+        caption = self.profile.caption or (self.sheet.tagline if self.sheet else None)
+        return caption.get(locale) if caption else self.get_name(locale)
+
     def list_names(self, language: Locale) -> list[str]:
         names = list(self.profile.names.get(language))
         if self.sheet:

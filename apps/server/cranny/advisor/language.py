@@ -39,11 +39,16 @@ class LanguageRules(ContentModel):
     postfix_negations: WordSet
     """Negations that may follow what they deny, as in "sie springen nicht"."""
     negation_continuers: WordSet
+    transitive_endings: WordSet
+    """A negative phrase with such an ending denies the next phrase: "can't find any holes"."""
     scope_terminators: WordSet
     open_question_words: WordSet
     suspicion_prefixes: PhraseList
     suspicion_suffixes: WordSet
     suspicion_terminators: WordSet
+    past_verbs: WordSet
+    past_phrases: PhraseList
+    """With a past verb, these normalised phrases date an animal to an earlier infestation."""
     comparison_prefixes: PhraseList
     comparison_suffixes: WordSet
     neutral_phrases: PhraseList

@@ -109,7 +109,20 @@ class Lexicon:
             if match:
                 matches.append(match)
             start = match.end if match else start + 1
-        return _resolve_ambiguous_kinds(matches)
+        return _resolve_ambiguous_kinds(self._remove_open_negations(matches, tokens))
+
+    def _remove_open_negations(self, matches: list[Match], tokens: Sequence[str]) -> list[Match]:
+        """Drops "can't find any" before an object, which leaves its negation to deny the object."""
+        starts = {match.start for match in matches}
+        return [
+            match
+            for match in matches
+            if not (
+                match.end in starts
+                and tokens[match.end - 1] in self._rules.transitive_endings
+                and not self._rules.negations.isdisjoint(tokens[match.start : match.end])
+            )
+        ]
 
     def _find_compound_meanings(self, word: str) -> tuple[Meaning, ...]:
         """Returns the meanings of both parts of a compound, or else of one long part."""

@@ -7,6 +7,7 @@ from functools import cached_property
 from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.signals import Signals
 from cranny.advisor.state import Description
+from cranny.advisor.tokens import split_words
 from cranny.advisor.topics import has_specific_topic
 from cranny.advisor.types import Context, TextReply, Turn
 
@@ -35,6 +36,10 @@ class Message:
     @property
     def statement_text(self) -> str:
         return " ".join(clause for clause, is_question in self._clauses if not is_question)
+
+    @property
+    def has_statement(self) -> bool:
+        return bool(split_words(self.statement_text))
 
     @cached_property
     def _clauses(self) -> list[tuple[str, bool]]:

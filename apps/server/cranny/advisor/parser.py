@@ -1,7 +1,8 @@
 """Turns a text in English or German into a `Description`."""
 
 import re
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from itertools import pairwise, permutations
 
 from cranny.advisor.language import LANGUAGES, load_language_rules
 from cranny.advisor.lexicon import Lexicon, Match, Meaning
@@ -9,9 +10,11 @@ from cranny.advisor.measurements import SizeExtractor, join_alternatives
 from cranny.advisor.polarity import assign_polarities
 from cranny.advisor.spelling import SpellingCorrector
 from cranny.advisor.state import Description, Polarity
-from cranny.advisor.tokens import normalize_text, split_tokens, split_words, stem_word
+from cranny.advisor.tokens import PUNCTUATION, normalize_text, split_tokens, split_words, stem_word
+from cranny.advisor.traits import load_implied_traits
 from cranny.localization import Locale
 
+_MAX_IMPLICATION_GAP = 4
 POLARITY_PREFIXES: Mapping[Polarity, str] = {
     "asserted": "",
     "suspected": "?",
@@ -51,6 +54,9 @@ class LanguageParser:
         matches = self._lexicon.find_matches(tokens, stems)
         polarities = assign_polarities(tokens, matches, self._rules)
         traits, names = _collect_mentions(matches, polarities)
+        for general_id, implied_id in _find_implied_traits(tokens, matches, polarities):
+            traits.pop(general_id, None)
+            traits[implied_id] = "asserted"
         for match, polarity in zip(matches, polarities, strict=True):
             is_neutral = not any(meaning.id for meaning in match.meanings)
             for index in range(match.start, match.end):
@@ -75,6 +81,23 @@ def _collect_mentions(
             if meaning.id and mentions.get(meaning.id) != "asserted":
                 mentions[meaning.id] = _resolve_polarity(meaning, polarity)
     return traits, names
+
+
+def _find_implied_traits(
+    tokens: Sequence[str], matches: Sequence[Match], polarities: Sequence[Polarity]
+) -> Iterator[tuple[str, str]]:
+    """Yields a general trait and the one implied, as "holes in my best sweater" does."""
+    implied_traits = load_implied_traits()
+    asserted = [
+        item for item, value in zip(matches, polarities, strict=True) if value == "asserted"
+    ]
+    for first, second in pairwise(asserted):
+        gap = tokens[first.end : second.start]
+        if len(gap) <= _MAX_IMPLICATION_GAP and PUNCTUATION.isdisjoint(gap):
+            trait_ids = [meaning.id for meaning in first.meanings + second.meanings]
+            for pair in permutations(trait_ids, 2):
+                if pair in implied_traits:
+                    yield pair[0], implied_traits[pair]
 
 
 def _resolve_polarity(meaning: Meaning, phrase_polarity: Polarity) -> Polarity:

@@ -15,6 +15,7 @@ _POSTFIX_SCOPE_LENGTH = 4
 _SUSPICION_SCOPE_LENGTH = 6
 _COMPARISON_SCOPE_LENGTH = 3
 _QUESTION_SCOPE_LENGTH = 8
+_PAST_SCOPE_LENGTH = 5
 
 
 def assign_polarities(
@@ -68,11 +69,22 @@ def _is_suspected(
         return True
     if match.has_group("symptom"):
         return True  # A compound such as "Flohbisse" is a guess at the cause of a symptom.
+    if _is_in_distant_past(tokens, match, rules):
+        return True
     next_token = _get_next_token(tokens, match)
     if next_token == "?":
         preceding = tokens[max(0, match.start - _QUESTION_SCOPE_LENGTH) : match.start]
         return rules.open_question_words.isdisjoint(preceding)
     return next_token in rules.suspicion_suffixes
+
+
+def _is_in_distant_past(tokens: Sequence[str], match: Match, rules: LanguageRules) -> bool:
+    """True for "we had bed bugs two years ago", which is a fear and not today's find."""
+    preceding = tokens[max(0, match.start - _PAST_SCOPE_LENGTH) : match.start]
+    if rules.past_verbs.isdisjoint(preceding):
+        return False
+    nearby = " ".join([*preceding, *tokens[match.end : match.end + _PAST_SCOPE_LENGTH]])
+    return any(phrase in nearby for phrase in rules.past_phrases)
 
 
 def _find_denied_indices(
@@ -111,19 +123,27 @@ def _find_following_indices(
     first_index: int,
     rules: LanguageRules,
 ) -> list[int]:
-    """Returns the phrase after the negation at `position` and those joined to it by "or"."""
+    """Returns the phrase after the negation at `position` and the rest of a list with "or"."""
     indices: list[int] = []
+    denied_count = 0
     scope_start = position + 1
     for index in range(first_index, len(matches)):
         gap = tokens[scope_start : matches[index].start]
+        scope_start = matches[index].end
+        if indices and list(gap) == [","]:
+            # "No holes, webs or slime" denies all three, but "no holes, webs" only the first.
+            indices.append(index)
+            continue
         if not _is_in_scope(gap, _NEGATION_SCOPE_LENGTH, rules.scope_terminators):
             break
         is_modified_noun = not gap and bool(indices) and _is_modifier(matches[index - 1])
-        if indices and not is_modified_noun and rules.negation_continuers.isdisjoint(gap):
+        is_continued = not indices or not rules.negation_continuers.isdisjoint(gap)
+        if not is_continued and not is_modified_noun:
             break
+        if is_continued or denied_count == len(indices):
+            denied_count = len(indices) + 1
         indices.append(index)
-        scope_start = matches[index].end
-    return indices
+    return indices[:denied_count]
 
 
 def _is_modifier(match: Match) -> bool:

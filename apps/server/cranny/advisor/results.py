@@ -4,9 +4,10 @@ import numpy as np
 
 from cranny.advisor.belief import Belief, get_band
 from cranny.advisor.catalogue import POSSIBLE_STRENGTH
+from cranny.advisor.description import is_sign_only
 from cranny.advisor.fixed_texts import format_text
 from cranny.advisor.hypotheses import Hypothesis
-from cranny.advisor.questions import QuestionBank, get_caption
+from cranny.advisor.questions import QuestionBank
 from cranny.advisor.state import ConversationState
 from cranny.advisor.traits import get_trait_group, load_traits
 from cranny.advisor.types import Alternative, IdentificationReply
@@ -14,8 +15,11 @@ from cranny.localization import Locale
 
 _MAX_MATCHED_TRAITS = 5
 _ALTERNATIVE_COUNT = 3
+_MAX_ALTERNATIVE_RANK = 8
 _MAX_CAUTION_COUNT = 2
 _MIN_ALTERNATIVE_CONFIDENCE = 0.01
+_MIN_UNRELATED_RATIO = 0.04
+"""The confidence that an alternative other than a look-alike needs, relative to the result's."""
 _MIN_CAUTION_CONFIDENCE = 0.05
 _SIZE_MATCH_FACTOR = 1.3
 
@@ -33,9 +37,11 @@ def build_identification(
         band=band,
         is_most_likely=band == "low" and not is_chosen,
         text=format_text(
-            "result-chosen" if is_chosen else f"result-{band}", locale, name=pest.get_name(locale)
+            "result-chosen" if is_chosen else f"result-{band}",
+            locale,
+            check=_describe_check(pest, state, locale),
         ),
-        matched_traits=_list_matched_traits(index, belief, state, questions, locale),
+        matched_traits=list_matched_traits(index, belief, state, questions, locale),
         alternatives=[
             Alternative(
                 pest_id=belief.catalogue.hypotheses[other].id,
@@ -47,6 +53,13 @@ def build_identification(
     )
 
 
+def _describe_check(pest: Hypothesis, state: ConversationState, locale: Locale) -> str:
+    """Returns what the user can verify: the traces if no animal was seen, otherwise its look."""
+    if pest.sheet and is_sign_only(state.description) and not state.photo_log_ratios:
+        return pest.sheet.signs.get(locale)
+    return f"{pest.get_caption(locale)}."
+
+
 def select_alternatives(index: int, belief: Belief, state: ConversationState) -> list[int]:
     """Returns the runners-up, plus plausible species that are protected or costly to miss."""
     catalogue = belief.catalogue
@@ -54,9 +67,9 @@ def select_alternatives(index: int, belief: Belief, state: ConversationState) ->
     others = ranking[~catalogue.is_same_species[index, ranking]]
     runners_up = [
         other
-        for other in others[:_ALTERNATIVE_COUNT].tolist()
-        if belief.get_confidence(other) >= _MIN_ALTERNATIVE_CONFIDENCE
-    ]
+        for other in others[:_MAX_ALTERNATIVE_RANK].tolist()
+        if _is_plausible(index, other, belief)
+    ][:_ALTERNATIVE_COUNT]
     needs_look_alikes = is_photo_only(state)
     cautions = [
         other
@@ -65,6 +78,15 @@ def select_alternatives(index: int, belief: Belief, state: ConversationState) ->
         or (needs_look_alikes and catalogue.is_look_alike[index, other])
     ]
     return list(dict.fromkeys([*runners_up, *cautions[:_MAX_CAUTION_COUNT]]))
+
+
+def _is_plausible(index: int, other: int, belief: Belief) -> bool:
+    """A look-alike needs less confidence to be worth comparing than an unrelated species."""
+    confidence = belief.get_confidence(other)
+    return confidence >= _MIN_ALTERNATIVE_CONFIDENCE and (
+        belief.catalogue.is_look_alike[index, other]
+        or confidence >= _MIN_UNRELATED_RATIO * belief.get_confidence(index)
+    )
 
 
 def is_photo_only(state: ConversationState) -> bool:
@@ -77,13 +99,10 @@ def describe_difference(pest: Hypothesis, other: Hypothesis, locale: Locale) -> 
     for look_alike in pest.sheet.look_alikes if pest.sheet else []:
         if look_alike.pest_id == other.id:
             return look_alike.difference.get(locale)
-    if other.sheet and not other.profile.caption:
-        return other.sheet.tagline.get(locale)
-    caption = get_caption(other)
-    return caption.get(locale) if caption else other.get_name(locale)
+    return other.get_caption(locale)
 
 
-def _list_matched_traits(
+def list_matched_traits(
     index: int, belief: Belief, state: ConversationState, questions: QuestionBank, locale: Locale
 ) -> list[str]:
     catalogue = belief.catalogue

@@ -8,7 +8,7 @@ import numpy as np
 from pydantic import RootModel
 
 from cranny.advisor.catalogue import Catalogue, Vector
-from cranny.advisor.description import count_clues, has_animal_evidence
+from cranny.advisor.description import count_observations, has_animal_evidence
 from cranny.advisor.hypotheses import Hypothesis, Species, build_hypotheses
 from cranny.advisor.language import LANGUAGES
 from cranny.advisor.parser import DescriptionParser
@@ -110,8 +110,8 @@ class DescriptionScorer:
             **self._trait_model.calculate_features(description),
             **self._text_model.calculate_features(description),
         }
-        # With few clues, the prior and a stated name count for more and the examples for less.
-        brevity = 1 / max(1, count_clues(description))
+        # With few observations, the prior and a stated name count for more.
+        brevity = 1 / max(1, count_observations(description))
         # A long text also names animals other than the one that was found.
         length = min(1, len(description.stems) / _LONG_TEXT_STEM_COUNT)
         for name in [name for name in _BREVITY_FEATURES if name in features]:
@@ -138,4 +138,4 @@ class DescriptionScorer:
         weights = load_feature_weights()
         features = self.calculate_features(description, context)
         scores: Vector = np.dot([weights[name] for name in features], list(features.values()))
-        return scores
+        return scores + self._trait_model.score_contradictions(description)

@@ -1,5 +1,6 @@
 """Corrects typos against the words that the content uses."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterable
 
@@ -10,7 +11,9 @@ from cranny.advisor.tokens import stem_word
 from cranny.localization import Locale
 
 _MIN_WORD_LENGTH = 5
-_MIN_LENGTH_FOR_TWO_EDITS = 9
+_MIN_LENGTH_FOR_ANY_EDIT = 8
+_MIN_LENGTH_FOR_TWO_EDITS = 10
+_VOWEL_PATTERN = re.compile("[aeiouy]")
 
 
 class SpellingCorrector:
@@ -32,4 +35,11 @@ class SpellingCorrector:
             scorer=OSA.distance,
             score_cutoff=2 if len(word) >= _MIN_LENGTH_FOR_TWO_EDITS else 1,
         )
-        return nearest[0] if nearest else word
+        return nearest[0] if nearest and _is_plausible_typo(word, nearest[0]) else word
+
+
+def _is_plausible_typo(word: str, target: str) -> bool:
+    """False for a short word with another consonant, such as "leasing" for "leaking"."""
+    if len(word) >= _MIN_LENGTH_FOR_ANY_EDIT or len(word) != len(target):
+        return True
+    return sorted(_VOWEL_PATTERN.sub("", word)) == sorted(_VOWEL_PATTERN.sub("", target))

@@ -9,7 +9,7 @@ from typing import Literal, Self
 
 from pydantic import BaseModel, ConfigDict, Field
 
-from cranny.advisor.types import ConfidenceBand
+from cranny.advisor.types import ConfidenceBand, Reply
 
 Polarity = Literal["asserted", "suspected", "compared", "denied"]
 """For example: "a tick", "is it a tick?", "like a tick" and "not a tick"."""
@@ -72,7 +72,12 @@ class ConversationState(StateModel):
     optional_question_count: int = 0
     result: Result | None = None
     bites_reply_count: int = 0
+    bites_text_ids: list[str] = Field(default_factory=list)
+    """The advice on unexplained bites that has been given."""
     has_reported_sting: bool = False
 
     def update(self, **changes: object) -> Self:
         return self.model_copy(update=changes)
+
+
+Outcome = tuple[ConversationState, list[Reply]]

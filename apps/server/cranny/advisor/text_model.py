@@ -14,6 +14,8 @@ from cranny.advisor.state import Description
 _NGRAM_LENGTH = 4
 _PSEUDO_COUNT = 3.0
 """Added to each overall count, so that a term seen once is not decisive."""
+_COUNT_EXPONENT = 0.7
+"""Below 1, because the examples repeat a pest's textbook words more than users do."""
 _DAMPING_OFFSET = 4
 
 
@@ -79,7 +81,8 @@ class TermModel:
         """Each array holds a term's hash once per text of the class that contains the term."""
         self._class_count = len(hashes_by_class)
         # A term occurs in few classes, so only the non-zero cells are stored, sorted by hash.
-        self._cell_hashes, self._cell_classes, counts = _count_cells(hashes_by_class)
+        self._cell_hashes, self._cell_classes, text_counts = _count_cells(hashes_by_class)
+        counts = text_counts**_COUNT_EXPONENT
         class_rates = counts / np.bincount(self._cell_classes, counts)[self._cell_classes]
         first_cells = self._cell_hashes.searchsorted(self._cell_hashes)
         overall_rates = (np.bincount(first_cells, counts) + _PSEUDO_COUNT) / counts.sum()

@@ -7,7 +7,7 @@ import numpy as np
 
 from cranny.advisor.catalogue import TYPICAL_STRENGTH, Catalogue, Vector
 from cranny.advisor.state import Description
-from cranny.advisor.traits import get_trait_group
+from cranny.advisor.traits import get_trait_group, load_traits
 
 _BASE_RATE_FLOOR = 0.02
 _DAMPING_EXPONENT = 0.3
@@ -23,6 +23,11 @@ class TraitModel:
         self._trait_scores = {
             trait_id: np.log1p(strengths / (strengths.mean() + _BASE_RATE_FLOOR))
             for trait_id, strengths in catalogue.trait_strengths.items()
+        }
+        self._log_error_rates = {
+            trait_id: math.log(trait.definition.error_rate)
+            for trait_id, trait in load_traits().items()
+            if trait.definition.error_rate
         }
         has_kind = np.array(
             [
@@ -40,6 +45,19 @@ class TraitModel:
             **self._score_names(description),
         }
 
+    def score_contradictions(self, description: Description) -> Vector:
+        """Returns the log likelihood of the asserted traits that have an `error_rate`."""
+        scores = np.zeros(len(self._catalogue))
+        for trait_id in description.asserted_traits:
+            if trait_id in self._log_error_rates:
+                scores += self._log_error_rates[trait_id] * self._find_mismatches(trait_id)
+        return scores
+
+    def _find_mismatches(self, trait_id: str) -> Vector:
+        """Returns 1 for each hypothesis whose profile lacks the trait, otherwise 0."""
+        catalogue = self._catalogue
+        return np.where(catalogue.trait_strengths[trait_id], 0, catalogue.has_profile)
+
     def _score_traits(self, description: Description) -> dict[str, Vector]:
         scores: dict[str, list[Vector]] = defaultdict(list)
         for trait_id, polarity in description.traits.items():
@@ -51,8 +69,7 @@ class TraitModel:
                 scores["denied_trait"].append(is_typical.astype(float))
             elif polarity == "asserted":
                 scores[f"{group}_trait"].append(self._trait_scores[trait_id])
-                is_missing = self._catalogue.trait_strengths[trait_id] == 0
-                scores[f"{group}_mismatch"].append(is_missing * self._catalogue.has_profile)
+                scores[f"{group}_mismatch"].append(self._find_mismatches(trait_id))
             elif group == "kind":
                 scores[f"{polarity}_kind"].append(self._trait_scores[trait_id])
         # Traits of one group are correlated, so their sum is damped.

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Annotated, Literal, get_args
 
-from pydantic import BeforeValidator, PositiveFloat, RootModel
+from pydantic import BeforeValidator, Field, PositiveFloat, RootModel
 
 from cranny.content_files import (
     CONTENT_DIRECTORY,
@@ -47,6 +47,11 @@ class TraitDefinition(LocalizedPhrases):
     label: LocalizedText
     absent: LocalizedPhrases = LocalizedPhrases()
     """Phrases that deny the trait without a negation word, such as "wingless"."""
+    implied_by: list[tuple[Slug, Slug]] = []
+    """Pairs of a general trait and its object. Close together, they replace the general trait
+    with this one."""
+    error_rate: Annotated[float, Field(gt=0, le=1)] | None = None
+    """For an anatomical fact: the extra factor on a species that lacks the asserted trait."""
     size_mm: SizeRange | None = None
     """When set, a species has this trait according to its size and not its profile."""
 
@@ -70,7 +75,22 @@ def load_traits() -> Mapping[str, Trait]:
             if trait_id in traits:
                 raise ContentError(f"{path}: {trait_id}: also in group {traits[trait_id].group}")
             traits[trait_id] = Trait(group, definition)
+    for trait_id, trait in traits.items():
+        implying_ids = {id_ for pair in trait.definition.implied_by for id_ in pair}
+        if unknown_ids := sorted(implying_ids - traits.keys()):
+            path = ADVISOR_DIRECTORY / "traits" / f"{trait.group}.yaml"
+            raise ContentError(f"{path}: {trait_id}.implied_by: unknown traits {unknown_ids}")
     return traits
+
+
+@cache
+def load_implied_traits() -> Mapping[tuple[str, str], str]:
+    """Returns the id of the trait that each pair of a general trait and an object implies."""
+    return {
+        pair: trait_id
+        for trait_id, trait in load_traits().items()
+        for pair in trait.definition.implied_by
+    }
 
 
 def get_trait_group(trait_id: str) -> TraitGroup | None:

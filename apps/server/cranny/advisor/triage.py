@@ -9,7 +9,7 @@ from cranny.advisor.types import Context, PhoneNumber, TextReply
 from cranny.content_files import ContentError, ContentModel, read_content_file
 from cranny.localization import LocalizedText
 
-Service = Literal["emergency", "poison", "doctor"]
+Service = Literal["emergency", "poison", "doctor", "crisis"]
 _DEFAULT_COUNTRY = "default"
 
 

@@ -53,7 +53,7 @@ def send_message(user: User, conversation_id: UUID, message: MessageIn) -> TurnO
     conversation, catalogue, stored_turn = begin_turn(user, conversation_id, message.id)
     if stored_turn:
         return stored_turn
-    state, replies = catalogue.advisor.respond(
+    state, replies = catalogue.advisor.respond_to_turn(
         conversation.advisor_state, turn, build_context(user)
     )
     text_replies = [reply for reply in replies if isinstance(reply, TextReply)]
@@ -103,10 +103,12 @@ def correct_identification(
     )
     context = build_context(user)
     advisor = catalogue.advisor
-    state, replies = advisor.reject(conversation.advisor_state, identification.pest_id, context)
+    state, replies = advisor.reject_pest(
+        conversation.advisor_state, identification.pest_id, context
+    )
     text = REJECTION_TEXT.get(user.locale)
     if chosen_pest_id:
-        state, replies = advisor.choose(state, chosen_pest_id, context)
+        state, replies = advisor.choose_pest(state, chosen_pest_id, context)
         chosen_name = catalogue.sheets[chosen_pest_id].name.get(user.locale)
         text = CHOICE_TEXT.get(user.locale).format(name=chosen_name)
     user_message = Message(id=correction.id, role="user", kind="text", text=text)

@@ -4,6 +4,7 @@ import argparse
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
+from statistics import mean
 
 from cranny.advisor.engine import Advisor
 from cranny.advisor.types import Context
@@ -20,10 +21,10 @@ class ScoredCase:
     transcript: Transcript
     baseline_ids: list[str]
 
-    def is_advisor_right(self, rank: int) -> bool:
+    def is_advisor_correct(self, rank: int) -> bool:
         return not self.accepted_ids.isdisjoint(self.transcript.ranked_pest_ids[:rank])
 
-    def is_baseline_right(self, rank: int) -> bool:
+    def is_baseline_correct(self, rank: int) -> bool:
         return not self.accepted_ids.isdisjoint(self.baseline_ids[:rank])
 
     @property
@@ -36,7 +37,9 @@ def score_case(advisor: Advisor, search: SheetSearch, case: Case, context: Conte
     hypotheses = advisor.scorer.catalogue.hypotheses
     return ScoredCase(
         case=case,
-        accepted_ids={item.id for item in hypotheses if item.sheet and case.accepts(item)},
+        accepted_ids={
+            item.id for item in hypotheses if item.sheet and case.accepts_hypothesis(item)
+        },
         transcript=play_conversation(advisor, case.text, context, lambda _: -1),
         baseline_ids=search.rank_pests(case.text, case.locale),
     )
@@ -57,13 +60,13 @@ def print_naming(scored: Sequence[ScoredCase]) -> None:
         for rank in (1, 3):
             print_row(
                 f"{origin.capitalize()} cases with enough text, top-{rank}",
-                format_share([item.is_advisor_right(rank) for item in items]),
-                format_share([item.is_baseline_right(rank) for item in items]),
+                format_share([item.is_advisor_correct(rank) for item in items]),
+                format_share([item.is_baseline_correct(rank) for item in items]),
             )
     print_row(
         "Top-1 errors",
-        str(sum(not item.is_advisor_right(1) for item in nameable)),
-        str(sum(not item.is_baseline_right(1) for item in nameable)),
+        str(sum(not item.is_advisor_correct(1) for item in nameable)),
+        str(sum(not item.is_baseline_correct(1) for item in nameable)),
     )
 
 
@@ -74,9 +77,13 @@ def print_calibration(scored: Sequence[ScoredCase]) -> None:
             for item in scored
             if item.transcript.result and item.transcript.result.band == band
         ]
+        confidences = [
+            item.transcript.result.confidence for item in items if item.transcript.result
+        ]
+        claim = f" (mean confidence {mean(confidences):.0%})" if confidences else ""
         print_row(
-            f"{band.capitalize()} results that are right",
-            format_share([item.is_advisor_right(1) for item in items]),
+            f"{band.capitalize()} results that are right{claim}",
+            format_share([item.is_advisor_correct(1) for item in items]),
         )
     groups = {
         "Enough text": [item for item in scored if item.case.text_sufficient and item.accepted_ids],
@@ -96,8 +103,10 @@ def print_calibration(scored: Sequence[ScoredCase]) -> None:
 
 def print_simulation(advisor: Advisor, month: int) -> None:
     for country in ("DE", "US"):
-        for gives_clue, opening in ((True, "one clue"), (False, "no clue")):
-            result = simulate_users(advisor, Context("en", country, month), gives_clue=gives_clue)
+        for has_opening_trait, opening in ((True, "one trait"), (False, "no trait")):
+            result = simulate_users(
+                advisor, Context("en", country, month), has_opening_trait=has_opening_trait
+            )
             print_row(
                 f"Simulated user, {country}, {opening}: right",
                 f"{result.accuracy:.0%} after {result.mean_question_count:.1f} questions",

@@ -33,7 +33,7 @@ class Case(BaseModel):
     def get_context(self, month: int, country: str | None = None) -> Context:
         return Context(self.locale, country or self.country, month)
 
-    def accepts(self, hypothesis: Hypothesis) -> bool:
+    def accepts_hypothesis(self, hypothesis: Hypothesis) -> bool:
         """A genus accepts each of its species, in either direction."""
         described = hypothesis.sheet or hypothesis.unlisted
         return any(

@@ -29,7 +29,7 @@ def play_conversation(
     """Stops at the first result, so optional questions stay unanswered."""
     state = ConversationState()
     while True:
-        state, replies = advisor.respond(state, Turn(text), context)
+        state, replies = advisor.respond_to_turn(state, Turn(text), context)
         result = next((reply for reply in replies if isinstance(reply, IdentificationReply)), None)
         question = replies[-1]
         if result or not isinstance(question, QuestionReply) or not state.pending_question:

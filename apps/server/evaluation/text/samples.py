@@ -96,7 +96,9 @@ def generate_case_samples(species: Sequence[Species], cases: Sequence[Case]) -> 
     generator = random.Random(0)
     is_off_topic = np.arange(len(catalogue)) == catalogue.off_topic_index
     for case in cases:
-        is_accepted = np.array([case.accepts(hypothesis) for hypothesis in catalogue.hypotheses])
+        is_accepted = np.array(
+            [case.accepts_hypothesis(hypothesis) for hypothesis in catalogue.hypotheses]
+        )
         if case.is_off_topic:
             is_accepted = is_off_topic
         elif not case.expected_taxa:

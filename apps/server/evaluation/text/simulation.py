@@ -26,10 +26,12 @@ class SimulationResult:
     mean_question_count: float
 
 
-def simulate_users(advisor: Advisor, context: Context, *, gives_clue: bool) -> SimulationResult:
+def simulate_users(
+    advisor: Advisor, context: Context, *, has_opening_trait: bool
+) -> SimulationResult:
     """Plays every pest several times and weights the outcomes by its prior.
 
-    The user opens with "I found something", plus one trait of the pest when `gives_clue` is set.
+    The user opens with "I found a pest", plus one of its traits when `has_opening_trait` is set.
     """
     catalogue = advisor.scorer.catalogue
     generator = random.Random(0)
@@ -37,20 +39,20 @@ def simulate_users(advisor: Advisor, context: Context, *, gives_clue: bool) -> S
     outcomes, weights = [], []
     for index in map(int, np.flatnonzero(catalogue.is_pest)):
         for _ in range(_RUN_COUNT):
-            clue = _select_clue(advisor, index, generator) if gives_clue else ""
+            phrase = _select_opening_trait(advisor, index, generator) if has_opening_trait else ""
             select_option = partial(_select_option, advisor, index, generator)
             transcript = play_conversation(
-                advisor, f"I found a pest. {clue}", context, select_option
+                advisor, f"I found a pest. {phrase}", context, select_option
             )
             found_indices = catalogue.find_indices(transcript.ranked_pest_ids[:1])
-            is_right = int(catalogue.is_same_species[index, found_indices].any())
-            outcomes.append((is_right, transcript.question_count))
+            is_correct = int(catalogue.is_same_species[index, found_indices].any())
+            outcomes.append((is_correct, transcript.question_count))
             weights.append(prior[index])
     accuracy, mean_question_count = np.average(outcomes, axis=0, weights=weights)
     return SimulationResult(float(accuracy), float(mean_question_count))
 
 
-def _select_clue(advisor: Advisor, index: int, generator: random.Random) -> str:
+def _select_opening_trait(advisor: Advisor, index: int, generator: random.Random) -> str:
     """Returns the kind of animal or a place where it is typically found."""
     groups: tuple[TraitGroup, ...] = ("kind", "place")
     phrases = [

@@ -23,24 +23,24 @@ class Chat:
         self.state = ConversationState()
         self.replies = []
 
-    def send(self, text, photo=None, hosted=None):
-        return self._store(
-            self.advisor.respond(self.state, Turn(text, photo, hosted), self.context)
+    def send_text(self, text, photo=None, hosted=None):
+        return self._store_outcome(
+            self.advisor.respond_to_turn(self.state, Turn(text, photo, hosted), self.context)
         )
 
-    def reject(self, pest_id):
-        return self._store(self.advisor.reject(self.state, pest_id, self.context))
+    def reject_pest(self, pest_id):
+        return self._store_outcome(self.advisor.reject_pest(self.state, pest_id, self.context))
 
-    def choose(self, pest_id):
-        return self._store(self.advisor.choose(self.state, pest_id, self.context))
+    def choose_pest(self, pest_id):
+        return self._store_outcome(self.advisor.choose_pest(self.state, pest_id, self.context))
 
     def pick_plate(self, plate_id):
         (option,) = [option for option in self.question.options if option.plate_id == plate_id]
-        return self.send(option.text)
+        return self.send_text(option.text)
 
     def skip_questions(self):
         while self.question and not self.result:
-            self.send("Not sure")
+            self.send_text("Not sure")
         return self
 
     @property
@@ -62,7 +62,7 @@ class Chat:
     def _find_reply(self, reply_type):
         return next((reply for reply in self.replies if isinstance(reply, reply_type)), None)
 
-    def _store(self, outcome):
+    def _store_outcome(self, outcome):
         state, self.replies = outcome
         self.state = ConversationState.model_validate_json(state.model_dump_json())
         return self

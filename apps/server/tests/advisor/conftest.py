@@ -33,5 +33,5 @@ def german_chat(advisor):
 
 
 @pytest.fixture
-def describe(advisor):
+def describe_text(advisor):
     return lambda text: advisor.scorer.describe_text(text, "en")

@@ -21,12 +21,12 @@ def scored_cases(advisor, species):
 def test_case_accepts_its_species_or_genus(sheets, taxon, is_accepted):
     case = Case(id="1", text="", locale="en", expected_taxa=[taxon], text_sufficient=True)
     silverfish = Hypothesis("silverfish", "pest", SpeciesProfile(), sheets["silverfish"])
-    assert case.accepts(silverfish) == is_accepted
+    assert case.accepts_hypothesis(silverfish) == is_accepted
 
 
 def test_tuning_cases_keep_their_accuracy(scored_cases):
     flags = [
-        item.is_advisor_right(1)
+        item.is_advisor_correct(1)
         for item in scored_cases
         if item.case.text_sufficient and item.accepted_ids
     ]

@@ -9,6 +9,10 @@ import pytest
         ("they don't jump or fly", "flying", "denied"),
         ("no holes but lots of droppings", "droppings", "asserted"),
         ("no idea what these beetles are", "beetle", "asserted"),
+        ("no insects, droppings or slime", "droppings", "denied"),
+        ("no insects, droppings or slime", "slime", "denied"),
+        ("no holes, droppings everywhere", "droppings", "asserted"),
+        ("I can't find any droppings", "droppings", "denied"),
         ("it has no legs", "legless", "asserted"),
         ("Sie springen aber nicht", "jumping", "denied"),
         ("Flügel haben die Tiere keine", "winged", "denied"),
@@ -18,8 +22,8 @@ import pytest
         ("like a worm in the flour", "flour", "asserted"),
     ],
 )
-def test_trait_polarity(describe, text, trait_id, polarity):
-    assert describe(text).traits[trait_id] == polarity
+def test_trait_polarity(describe_text, text, trait_id, polarity):
+    assert describe_text(text).traits[trait_id] == polarity
 
 
 @pytest.mark.parametrize(
@@ -27,6 +31,9 @@ def test_trait_polarity(describe, text, trait_id, polarity):
     [
         ("we have bed bugs", "asserted"),
         ("how do I get rid of bedbugs?", "asserted"),
+        ("we had bed bugs two years ago", "suspected"),
+        ("we have had bed bugs for two weeks", "asserted"),
+        ("Wir hatten letztes Jahr Bettwanzen", "suspected"),
         ("bed bugs??", "suspected"),
         ("worried it's bed bugs", "suspected"),
         ("I have bed bug bites", "suspected"),
@@ -34,8 +41,8 @@ def test_trait_polarity(describe, text, trait_id, polarity):
         ("Das sind keine Bettwanzen", "denied"),
     ],
 )
-def test_name_polarity(describe, text, polarity):
-    assert describe(text).names == {"bed-bug": polarity}
+def test_name_polarity(describe_text, text, polarity):
+    assert describe_text(text).names == {"bed-bug": polarity}
 
 
 @pytest.mark.parametrize(
@@ -45,11 +52,12 @@ def test_name_polarity(describe, text, polarity):
         ("beatles in the flower", {"beetle", "flour"}),
         ("Kaefer in der Kueche", {"beetle", "kitchen"}),
         ("Da liegt Rattenkot an der Kellerwand", {"rat", "droppings", "cellar"}),
+        ("Löcher in meinen Wollpullovern", {"fabric-damage", "wool"}),
         ("Würmchen an der Küchendecke", {"larva", "kitchen", "ceiling"}),
     ],
 )
-def test_traits_survive_typos_dictation_and_compounds(describe, text, trait_ids):
-    assert trait_ids <= set(describe(text).asserted_traits)
+def test_traits_survive_typos_dictation_and_compounds(describe_text, text, trait_ids):
+    assert trait_ids <= set(describe_text(text).asserted_traits)
 
 
 @pytest.mark.parametrize(
@@ -58,13 +66,17 @@ def test_traits_survive_typos_dictation_and_compounds(describe, text, trait_ids)
         ("fruit flies everywhere", "fruit"),
         ("ants in the flower bed", "flour"),
         ("the beetles fly around at night", "fly"),
+        ("I called the leasing office", "damp"),
+        ("they hide in the bushes", "meat"),
+        ("a hole. My sweater was next to it", "fabric-damage"),
+        ("Wir wollen ein Haus kaufen", "wool"),
         ("on the floor", "hardwood"),
         ("they made a bad smell", "bathroom"),
         ("Ich weiß nicht, was das ist", "white"),
     ],
 )
-def test_ambiguous_word_gives_no_trait(describe, text, trait_id):
-    assert trait_id not in describe(text).traits
+def test_ambiguous_word_gives_no_trait(describe_text, text, trait_id):
+    assert trait_id not in describe_text(text).traits
 
 
 @pytest.mark.parametrize(
@@ -83,14 +95,14 @@ def test_ambiguous_word_gives_no_trait(describe, text, trait_id):
         ("the droppings are about 2 cm", "dropping", 20),
     ],
 )
-def test_size_is_converted_to_millimetres(describe, text, subject, size_mm):
-    assert describe(text).sizes_mm == {subject: pytest.approx(size_mm)}
+def test_size_is_converted_to_millimetres(describe_text, text, subject, size_mm):
+    assert describe_text(text).sizes_mm == {subject: pytest.approx(size_mm)}
 
 
 @pytest.mark.parametrize("text", ["the nest is 30 cm", "0 mm", "1/0 inch"])
-def test_unrelated_or_impossible_size_is_ignored(describe, text):
-    assert describe(text).sizes_mm == {}
+def test_unrelated_or_impossible_size_is_ignored(describe_text, text):
+    assert describe_text(text).sizes_mm == {}
 
 
-def test_object_of_a_size_comparison_is_not_a_food(describe):
-    assert "grain" not in describe("as big as a grain of rice").traits
+def test_object_of_a_size_comparison_is_not_a_food(describe_text):
+    assert "grain" not in describe_text("as big as a grain of rice").traits

@@ -27,7 +27,7 @@ MESSAGES = st.one_of(
 def test_every_message_gets_a_valid_reply(advisor, texts):
     chat = Chat(advisor)
     for text in texts:
-        assert chat.send(text).replies
+        assert chat.send_text(text).replies
         if chat.result:
             assert chat.result.pest_id not in chat.alternatives
             assert 0 <= chat.result.confidence < 1
@@ -37,8 +37,8 @@ def test_every_message_gets_a_valid_reply(advisor, texts):
 
 def test_state_stays_small_in_a_long_conversation(chat):
     for index in range(150):
-        chat.send(" ".join(PHRASES[index::20]))
-        chat.send("Not sure")
+        chat.send_text(" ".join(PHRASES[index::20]))
+        chat.send_text("Not sure")
     assert len(chat.state.model_dump_json()) < 25_000
 
 
@@ -51,14 +51,21 @@ def test_state_with_removed_ids_is_still_usable(chat):
         rejected_pest_ids=["removed"],
         result=Result(pest_id="removed", band="high"),
     )
-    assert chat.send("small silver insects in the bathroom").result.pest_id == "silverfish"
+    assert chat.send_text("small silver insects in the bathroom").result.pest_id == "silverfish"
+
+
+def test_stored_state_without_the_given_bites_advice_continues(chat):
+    chat.state = ConversationState.model_validate_json(
+        '{"description": {"traits": {"bites": "asserted"}}, "bites_reply_count": 1}'
+    )
+    assert chat.send_text("Not sure").text_reply.text.startswith("Here is where to look")
 
 
 def test_threads_get_the_same_results(advisor):
     texts = ["moths in the kitchen", "Silberfischchen im Bad", "a beetle"] * 10
 
     def get_replies(text):
-        return Chat(advisor).send(text).replies
+        return Chat(advisor).send_text(text).replies
 
     with ThreadPoolExecutor(4) as executor:
         assert list(executor.map(get_replies, texts)) == list(map(get_replies, texts))
@@ -68,10 +75,12 @@ def test_pest_with_an_empty_profile_is_found_from_its_sheet(species):
     reduced = [
         (sheet, SpeciesProfile() if sheet.id == "earwig" else profile) for sheet, profile in species
     ]
-    chat = Chat(Advisor(reduced)).send("a brown insect with pincers at the rear").skip_questions()
+    chat = (
+        Chat(Advisor(reduced)).send_text("a brown insect with pincers at the rear").skip_questions()
+    )
     assert chat.result.pest_id == "earwig"
 
 
 def test_empty_catalogue_names_no_pest():
-    chat = Chat(Advisor([])).send("small silver insects in the bathroom").skip_questions()
+    chat = Chat(Advisor([])).send_text("small silver insects in the bathroom").skip_questions()
     assert "catalogue" in chat.text_reply.text

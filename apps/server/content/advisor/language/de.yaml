@@ -12,13 +12,16 @@ stop_words: >-
 negations: kein keine keinen keinem keiner keins keinerlei nicht nichts nix nie niemals ohne weder
 postfix_negations: nicht keine keinen keins nichts nix nie
 negation_continuers: oder noch
+transitive_endings: keine
 scope_terminators: aber sondern und nur doch jedoch weil wenn dafür
 open_question_words: wie was warum woher wo wann welche hilft
 suspicion_prefixes: >-
   ist das, ist es, sind das, sind es, könnte, könnten, kann das, können das, vielleicht, eventuell,
   evtl, Angst, Sorge, Panik, befürchte, fürchte, hoffe, hoffentlich, hoffentlich keine, bitte keine,
-  bitte nicht, dachte, glaube, vermute, Verdacht, meint, sagt, angeblich, ob es, ob das
+  bitte nicht, dachte, glaube, vermute, Verdacht, meint, sagt, angeblich, ob es, ob das, tippt auf
 suspicion_suffixes: bisse stiche falle spray köder
+past_verbs: hatte hatten
+past_phrases: jahren, letztes jahr, einem jahr, frueher, schon mal, schon einmal, alten wohnung
 suspicion_terminators: aber sondern weil doch und
 comparison_prefixes: >-
   wie, wie ein, wie eine, ähnlich, ähnlich einer, ähnlich einem, ähnelt, ähnelt einer, erinnert an,
@@ -29,15 +32,18 @@ neutral_phrases: >-
   nicht sicher, nicht nur, nicht los, nicht mehr los, nicht weg, noch nie, kein Auge, vw Käfer,
   Computermaus, Funkmaus, kleine Kinder, kleines Kind, große Angst, großes Problem, vielen Dank,
   guten Abend, guten Morgen, gute Nacht, rund um, so groß, Wohnung, Wohnzimmertisch, Erdgeschoss,
-  Stockwerk, im ersten Stock, im zweiten Stock, im dritten Stock, Fußboden, Hausflur, schnelle Hilfe,
-  Tierarzt, Steuererklärung, Flugzeug, Flug nach, eingebaut,
-  Flohmarkt, Maulwurfkuchen, Ohrwurm von, Sendung mit der Maus, Mauspad, Laus über die Leber,
-  Klebefalle, Essigfalle, Backpulver, Kammerjäger, Oberfläche, Gelbtafel, Gelbsticker, Wintergarten
+  Stockwerk, im ersten Stock, im zweiten Stock, im dritten Stock, Fußboden, Hausflur, schnelle
+  Hilfe, Tierarzt, Steuererklärung, Flugzeug, Flug nach, eingebaut, Flohmarkt, Maulwurfkuchen,
+  Ohrwurm von, Sendung mit der Maus, Mauspad, Laus über die Leber, Klebefalle, Essigfalle,
+  Backpulver, Kammerjäger, Oberfläche, Gelbtafel, Gelbsticker, Wintergarten, wollen, wollte,
+  wollten, am hellen Tag, am helllichten Tag, Handylampe, Taschenlampe, Fußbodenheizung, Buchen,
+  Ultraschall
 exact_endings: ""
 exact_words: >-
-  wandern wanderung läufer kuchen imme ast äste träge lauter viele schule kamm kämmen flach platt platten
-  zucker schneider schal bau buch klamm eiche wolle wollig ostern reh krümel haufen könnte könnten
-  groß schlange trauben strich striche flug ringe schuppen stock fell erde wein gießen weiß leiste
+  wandern wanderung läufer kuchen imme ast äste träge lauter viele schule kamm kämmen flach platt
+  platten zucker schneider schal bau buch klamm eiche wolle wollig ostern reh krümel haufen könnte
+  könnten groß schlange trauben strich striche flug ringe schuppen stock fell erde wein gießen weiß
+  leiste morgens
 plural_endings: n
 has_compounds: true
 misheard_phrases:

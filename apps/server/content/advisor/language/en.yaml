@@ -15,6 +15,7 @@ negations: >-
   neither nor none nothing nothings nobody zero unlike
 postfix_negations: ""
 negation_continuers: or nor
+transitive_endings: any see find found
 scope_terminators: but and just only though although except because so when they it theyre its i we
 open_question_words: how what why where when which help
 suspicion_prefixes: >-
@@ -26,10 +27,13 @@ suspicion_prefixes: >-
   dont know if, mistook, says, said, told me, reckons, checked for, treated for, sprayed for, calls
   it, calls them, call it, call them, call these, blamed, took for, took it for, took them for,
   figured, believe, guess, guessing, insists, claims, convinced, concerned about, worry about,
-  freaking out about, diagnosed, identified as, inspected for, bombed for, foggers for, rule out
+  freaking out about, diagnosed, identified as, inspected for, bombed for, foggers for, rule out,
+  used to have, history of, read about, heard about, googled, was sure it was
 suspicion_suffixes: >-
   bite bites trap traps spray bait poison powder treatment killer repellent balls paper baits sprays
   pill pills meds medicine medication collar shampoo bomb bombs treatments prevention inspection
+past_verbs: had
+past_phrases: years ago, year ago, last year, in the past, previously, old place, last place, old apartment
 suspicion_terminators: but because although though and
 comparison_prefixes: >-
   like, like a, like an, like the, similar to, similar to a, resemble, resembles a, reminds me of,
@@ -61,13 +65,16 @@ neutral_phrases: >-
   peppermint oil, glue trap, glue board, weed eater, deer corn, pest control, pest company, bug
   spray, bug bomb, bug guy, bug man, spot treatment, that spot, same spot, one spot, a bit, bit of,
   bits of, i have spotted, we spotted, just spotted, turned up, turns up, turning up, first floor,
-  top floor, second floor
+  top floor, second floor, tic tac, tic tacs, went nuts, going nuts, drives me nuts, driving me
+  nuts, go to bed, went to bed, going to bed, chewing gum, soda can, whole gang, phones zoom, paper
+  plate, scouring powder, cotton shirt, poly cotton, father, in the long term, up close, fall down,
+  fell down, dry spell, pay rent, round it, all round
 exact_endings: ing ed
 exact_words: >-
   tails speckly boxes hairs spots shells peppers needles plates cones lumps grits seeds scratches
   mossie trim fall files prongs invasion sink pot bark coat bristles cases scales sounds rabbits
   deer paws photos shakes beard dash droppings shoulder pears cake teeth wires cables spines flares
-  scatter tubes
+  scatter tubes hides chewing packages strands zigzag wiring straw
 plural_endings: s es
 has_compounds: false
 misheard_phrases:
@@ -107,6 +114,8 @@ misheard_phrases:
   has flees: has fleas
   have flees: have fleas
   got flees: got fleas
+  tic tac: tic tac
+  tic tacs: tic tacs
   tics: ticks
   tic: tick
   nats: gnats

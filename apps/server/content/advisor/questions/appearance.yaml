@@ -2,13 +2,13 @@ species:
   text: { en: "Which of these looks most like it?", de: "Welches Tier sieht ihm am ähnlichsten?" }
   answer_rate: 0.8
   requires_sighting: true
-  max_options: 8
+  max_options: 12
 kind:
   text: { en: "Which shape is closest?", de: "Welche Form passt am besten?" }
   answer_rate: 0.95
   requires_sighting: true
   known_traits: [eight-legs]
-  max_options: 8
+  max_options: 12
   options:
     beetle:
       text: { en: Beetle with a hard shell, de: Käfer mit harter Schale }
@@ -48,7 +48,7 @@ kind:
       plate: giant-house-spider
     speck:
       text: { en: "Tiny speck, mite or louse", de: "Winziger Punkt, Milbe oder Laus" }
-      traits: [mite, louse, flea]
+      traits: [mite, louse, flea, under-2-mm]
       plate: booklouse
     furry:
       text: { en: Furry animal or bird, de: Tier mit Fell oder Vogel }

@@ -4,7 +4,7 @@ place:
     de: Wo finden Sie die Tiere oder Spuren meistens?
   answer_rate: 0.95
   is_finding: false
-  max_options: 8
+  max_options: 11
   options:
     kitchen:
       text: { en: Kitchen or food cupboard, de: Küche oder Vorräte }
@@ -44,6 +44,7 @@ food:
     en: Which food are they in or near?
     de: In oder an welchen Lebensmitteln sitzen sie?
   answer_rate: 0.7
+  requires_sighting: true
   is_finding: false
   requires_traits: [kitchen, pantry]
   options:

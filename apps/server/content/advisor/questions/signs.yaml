@@ -1,6 +1,8 @@
 traces:
   text: { en: "Which traces have you found?", de: "Welche Spuren haben Sie gefunden?" }
   answer_rate: 0.6
+  none_strength: 0.5
+  known_traits: [slime, eaten-plants, notched-leaves, curled-leaves, stippled-leaves, silvered-leaves]
   options:
     droppings:
       text: { en: Droppings or gnaw marks, de: Kot oder Nagespuren }
@@ -38,9 +40,10 @@ droppings:
   text:
     en: Have you found droppings like these? Please do not touch them.
     de: Haben Sie Kot gefunden, der so aussieht? Bitte nicht anfassen.
-  answer_rate: 0.85
+  answer_rate: 0.7
+  none_strength: 0.5
   size_subject: dropping
-  requires_traits: [droppings, scratching, thumping, gnawing, insulation]
+  requires_traits: [droppings, noise, scratching, thumping, gnawing, insulation]
   options:
     small:
       text: { en: "Like dark rice grains, scattered", de: "Wie dunkle Reiskörner, verstreut" }
@@ -62,8 +65,9 @@ droppings:
       plate: sign-marten-droppings
 noise:
   text: { en: "What do you hear?", de: "Was hören Sie?" }
-  answer_rate: 0.85
-  requires_traits: [attic, wall-cavity]
+  answer_rate: 0.95
+  is_finding: false
+  requires_traits: [attic, wall-cavity, noise]
   known_traits: [chirping]
   options:
     thumping:

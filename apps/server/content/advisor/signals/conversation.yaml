@@ -39,6 +39,21 @@ mentions-photo:
   patterns:
     - '(?:see|attached|heres an?|here is an?|in the|in this) (?:the |attached )?(?:photo|picture|pic|image)s?|(?:photo|picture|pic|image)s? (?:is )?attached'
     - '(?:siehe|anbei|hier ein|auf dem) (?:ein |das )?(?:foto|bild)|(?:foto|bild) (?:anbei|im anhang)'
+agreement:
+  patterns:
+    - '< (?:yes|yeah|yep|right|exactly|thats it|that is it|ja|genau|stimmt|richtig|das ist es)(?: \w+)?(?: [.,!])* >'
+distress:
+  patterns:
+    - 'disgust\w*|grossed out|freaking out|panic\w*|scared|terrified|ashamed|embarrass\w+|(?:cant|cannot) sleep|desperate|stressed|so gross|crying'
+    - 'ekel\w*|eklig|panik|angst|schaeme|peinlich|verzweifelt|(?:nicht|kaum) (?:mehr )?schlafen|mit den nerven'
+asks-for-reasons:
+  patterns:
+    - '(?:are|r) you (?:really )?(?:sure|certain)|how (?:sure|certain|confident)|how do you know|(?:why do|what makes) you (?:think|say)|what else (?:could|can|might) (?:it|they|this)|(?:be|its) something else'
+    - '(?:sind sie|bist du) (?:sich |dir |da |ganz |wirklich )*sicher|wie sicher (?:ist das|sind sie|bist du)|woher (?:wissen sie|weisst du)|warum (?:glauben|denken|meinen) sie|(?:warum|wieso) (?:glaubst|denkst|meinst) du|was (?:koennte|kann) (?:es|das) (?:sonst|noch)|(?:et)?was anderes sein'
+addition:
+  patterns:
+    - '(?:i|we|ive|weve) also (?:have|got)|(?:i|we) have also got|another problem|different problem'
+    - '(?:habe|haben) (?:ich |wir )?(?:auch noch|ausserdem|zusaetzlich)|ausserdem|anderes problem'
 rejection:
   patterns:
     - '(?:thats|that is|its|this is) (?:not (?:it|right|correct|the one)|wrong)|doesnt (?:look|match|fit)(?: like (?:that|it|this)| right| [.!>])|< wrong|looks? (?:nothing like|different)|dont think (?:so|thats)'
@@ -51,7 +66,7 @@ question:
   patterns:
     - '\?|(?:is it|are they|do they|can they|does it) (?:dangerous|harmful|poisonous|venomous|bite|sting)'
     - '(?:<|[.,!]) (?:and |but |so |ok )?(?:how|what|whats|why|where|which|who|is|are|do|does|can|could|should|will|would|must|am|tell me)'
-    - '(?:<|[.,!]) (?:und |aber )?(?:wie|was|warum|wieso|woher|wann|welche\w?|wer|ist (?:das|es)|sind (?:die|sie|das)|kann|koennen|muss|darf|soll|sollte|brauche|hilft)'
+    - '(?:<|[.,!]) (?:und |aber )?(?:wie|was|warum|wieso|woher|wann|welche\w?|wer|ist (?:das|es)|sind (?:die|sie|das)|kann|koennen|muss|darf|soll|sollte|brauche|hilft|helfen|wen|zahlt)'
 back-reference:
   patterns:
     - 'they|them|it|these|those|sie|die|das|es'

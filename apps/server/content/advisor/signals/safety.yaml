@@ -126,4 +126,4 @@ was-stung:
   can_be_denied: true
   patterns:
     - '(?:got|was|been|just) stung|stung (?:me|my|him|her|us)|(?:wespen|bienen|hornissen)stich'
-    - '(?:wespe|biene|hornisse|hummel)n? ... gestochen'
+    - '(?:wespe|biene|hornisse|hummel)n? ... gestochen|wurde ... (?:gerade|eben|vorhin) gestochen'

@@ -12,10 +12,25 @@ topic-law:
     - '(?:remove|destroy|move|spray) (?:it|this|the nest) (?:myself|ourselves)|can (?:i|we) (?:remove|destroy|move|spray) the nest'
     - '(?:selbst|selber) (?:entfernen|zerstoeren|umsetzen|wegmachen)'
     - 'erlaubt|verboten|darf (?:ich|man)|duerfen|geschuetzt|gesetz\w*|strafe|strafbar|bussgeld|meld\w+|naturschutz|genehmigung'
+topic-insurance:
+  patterns:
+    - 'insurance|insured|insurer'
+    - '\w*versicherung\w*|versichert|\w*kasko'
+topic-cost:
+  patterns:
+    - 'costs?|prices?|expensive|how much (?:is|are|does|do|will|would)'
+    - 'kostet|kosten|preise?|teuer'
+topic-first-step:
+  patterns:
+    - '(?:do|step) first|first (?:step|thing)|where (?:do|should) i (?:start|begin)'
+    - 'zuerst|als erstes|erste\w? schritt|wo ... (?:anfangen|an \?)'
+topic-allergy:
+  patterns:
+    - 'allerg\w+|\w+allergi\w+'
 topic-professional:
   patterns:
-    - 'professionals?|exterminators?|pest control\w*|experts?|specialist|call (?:someone|somebody|anyone)|(?:it|this) myself|a pro'
-    - 'kammerjaeger|schaedlingsbekaempfer\w*|profi|fachmann|fachbetrieb|fachfirma|fachleute|experten?|(?:das|es) selbst'
+    - 'professionals?|exterminators?|pest control\w*|experts?|specialist|call (?:someone|somebody|anyone)|(?:it|this) myself|a pro|who(?:m)? (?:do|should|can) (?:i|we) (?:call|contact|ask)|who can help|doctor'
+    - 'kammerjaeger|schaedlingsbekaempfer\w*|profi|fachmann|fachbetrieb|fachfirma|fachleute|experten?|(?:das|es) selbst|wen ... (?:an|anrufen|rufen|fragen)|an wen|wer (?:hilft|kann helfen)|arzt|aerztin'
 topic-life-cycle:
   patterns:
     - 'life ?cycle|life ?span|how long (?:do|does|can) \w+ (?:live|survive)|eggs?|breed\w*|reproduc\w+|multiply|spread|hatch\w*|hibernat\w+'
@@ -30,8 +45,8 @@ topic-pets:
     - 'katzen?|kater|hunde?n?|haustier\w*|welpen?|kaninchen|meerschweinchen|wellensittich'
 topic-people:
   patterns:
-    - '(?:do|does|can|will|would) \w+(?: \w+)? (?:bite|sting)|diseases?|health|sick|ill|bab(?:y|ies)|child|children|kids?|toddler|pregnan\w+|allerg\w+|humans?|people|venomous|poisonous|still eat|safe to eat|i ate'
-    - 'beissen|beisst|stechen|sticht|krank\w*|gesundheit\w*|babys?|kind(?:er|ern)|kleinkind|schwanger\w*|allergi\w+|menschen|uebertr\w+|noch essen|mitgegessen'
+    - '(?:do|does|can|will|would) \w+(?: \w+)? (?:bite|sting)|diseases?|health|sick|ill|bab(?:y|ies)|child|children|kids?|toddler|pregnan\w+|humans?|people|venomous|poisonous|still eat|safe to eat|(?:i|we) (?:already |have )?(?:ate|eaten)'
+    - 'beissen|beisst|stechen|sticht|krank\w*|gesundheit\w*|babys?|kind(?:er|ern)|kleinkind|schwanger\w*|menschen|uebertr\w+|noch essen|\w*gegessen'
 topic-cause:
   patterns:
     - 'why|where (?:do|did|are|does) ... (?:come|coming)|come from|caus\w+|attract\w*|how did|get in|getting in|my fault|dirty|hygiene|unclean'
@@ -59,5 +74,5 @@ topic-danger:
 topic-control:
   patterns:
     - 'throw (?:\w+ ){0,4}(?:away|out)|can (?:i|we) (?:still )?sleep|wegwerfen|wegschmeissen|kann ich (?:\w+ ){0,5}schlafen'
-    - 'get rid|kill|remove|treat\w*|control|what (?:should|can|do) i do|need to do|have to do|should i|what now|what next|stop them|remed(?:y|ies)|vinegar|baking (?:soda|powder)|lavender|freez\w+|wash\w*|throw \w+ (?:away|out)|what helps|what works|clean\w*'
-    - 'loswerden|los|bekaempf\w+|toeten|entfern\w+|vertreib\w+|was (?:soll|kann|muss) ich|was tun|(?:et)?was (?:tun|machen|unternehmen)|soll(?:te)? ich|was hilft|hausmittel|essig|backpulver|lavendel|einfrieren|waschen|wegwerfen|putzen'
+    - 'get rid|kill|remove|treat\w*|control|what (?:should|can|do) i do|need to do|have to do|should i|what now|what next|stop them|remed(?:y|ies)|vinegar|baking (?:soda|powder)|lavender|freez\w+|wash\w*|throw \w+ (?:away|out)|what helps|what works|clean\w*|(?:do|does|will|would) ... (?:work|help)'
+    - 'loswerden|los|bekaempf\w+|toeten|entfern\w+|vertreib\w+|was (?:soll|kann|muss) ich|was tun|(?:et)?was (?:tun|machen|unternehmen)|soll(?:te)? ich|was hilft|hausmittel|essig|backpulver|lavendel|einfrieren|waschen|wegwerfen|putzen|hilft|helfen|wirkt|wirken|bringt|bringen'

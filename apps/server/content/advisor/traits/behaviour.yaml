@@ -108,7 +108,8 @@ rolls-up:
   en: >-
     rolls up, roll up, rolled up, into a ball, in a ball, rolls itself, curl up, curls up, curled
     up, curls into, coil, coils, coiled, spiral, roll into, rolled into, ball up, balls up, curl
-    into, curled into, curls itself, little ball, tight ball, tiny ball, in a curl
+    into, curled into, curls itself, little ball, tight ball, tiny ball, in a curl, rolls itself up,
+    rolls itself into, curls itself up, wind themselves up, winds itself up
   de: >-
     rollt sich, rollen sich, zusammenrollen, einrollen, zusammengerollt, Spirale, zur Kugel,
     kringeln, aufrollen, kugeln sich, rollt sich ein, eingerollt

@@ -226,7 +226,7 @@ humped:
   de: Buckel, bucklig, Kapuze
 c-shaped:
   label: { en: Curled like a C, de: C-förmig }
-  en: c shaped, c shape, curled, curved, horseshoe
+  en: c shaped, c shape, curled, curved, horseshoe, like shrimp, shrimp like
   de: c förmig, gekrümmt, eingerollt
 rice-shaped:
   label: { en: Like a grain of rice, de: Wie ein Reiskorn }

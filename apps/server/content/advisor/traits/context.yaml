@@ -22,13 +22,16 @@ unseen:
     cannot see anything, havent found anything, havent seen anything, didnt find anything, dont see
     anything, cant find any, cant see any, havent seen any, havent found any, cant see them, cant
     find them, never see, never seen any, never seen one, never seen them, never find, never found,
-    nobody can see, no one can see, nobody else, no one else, no bugs, no insects, no sign of
-    anything, havent seen it, not seen it
+    nobody can see, no one can see, nobody else, no one else, no sign of anything, havent seen it,
+    not seen it, never see what, havent actually seen, not seen anything, never seen an insect,
+    never see a thing, never seen the animal, havent seen the animal, didnt see it, didnt see
+    anything
   de: >-
     unsichtbar, nichts gefunden, finde nichts, finde aber nichts, nichts zu sehen, nichts zu finden,
     sehe nichts, sehe aber nichts, nichts gesehen, nichts finden, nichts entdecken, nie gesehen,
-    kein Tier, keine Tiere, keine Insekten, niemand sieht, sieht man nichts, gefunden habe ich
-    nichts, sehe keine, finde keine
+    niemand sieht, sieht man nichts, gefunden habe ich nichts, sehe keine, finde keine, gesehen habe
+    ich nichts, gesehen haben wir nichts, noch nichts gesehen, gesehen haben wir noch nichts,
+    gesehen habe ich noch nichts, nicht gesehen
 many:
   label: { en: Many, de: Viele }
   en: >-

@@ -70,8 +70,9 @@ meat:
   label: { en: Meat or carrion, de: Fleisch oder Aas }
   en: >-
     meat, bacon, sausage, carcass, dead animal, dead mouse, dead rat, dead bird, something died,
-    taxidermy, grease, cheese, dead squirrel, dead rodent, antlers, hides, d con, decon, mouse
-    poison, rat poison, rotting meat, rotten meat, died in the wall
+    taxidermy, grease, cheese, dead squirrel, dead rodent, antlers, d con, decon, mouse poison, rat
+    poison, rotting meat, rotten meat, died in the wall, animal hide, deer hide, jerky meat, skull
+    mount
   de: Fleisch, Speck, Wurst, Kadaver, totes Tier, tote Maus, Aas, Verwesung, Käse, verwest
 rubbish:
   label: { en: Rubbish, de: Müll }
@@ -218,7 +219,7 @@ pet:
   label: { en: Cat or dog, de: Katze oder Hund }
   en: >-
     dog, cat, puppy, kitten, pet, pets, dogs, cats, kennel, dog fur, cat fur, dog hair, cat hair,
-    pet hair, beagle, labrador, retriever, terrier, kitty, pup, vet
+    pet hair, beagle, labrador, retriever, terrier, kitty, pup, vet, belly fur, her fur, his fur
   de: Hund, Katze, Kater, Welpe, Haustier, Hündin, Fell
 pet-bedding:
   label: { en: Pet bed, de: Tierschlafplatz }

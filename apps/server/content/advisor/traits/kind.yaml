@@ -126,5 +126,8 @@ cricket:
   de: Grille, Heuschrecke, Grashüpfer
 eight-legs:
   label: { en: Eight legs, de: Acht Beine }
-  en: eight legs, 8 legs, eight legged, 8 legged
-  de: acht Beine, 8 Beine, achtbeinig
+  en: >-
+    eight legs, 8 legs, eight legged, 8 legged, eight long legs, eight hairy legs, eight short legs,
+    four pairs of legs, 4 pairs of legs
+  de: acht Beine, 8 Beine, achtbeinig, acht Beinchen, vier Beinpaare, acht lange Beine
+  error_rate: 0.05

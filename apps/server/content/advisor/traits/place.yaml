@@ -93,7 +93,8 @@ wall-cavity:
   en: >-
     in the wall, in the walls, inside the wall, inside the walls, in my wall, in my walls, wall
     cavity, behind the wall, air brick, vent, soffit, under the floor, shutter box, roller shutter,
-    into the wall, hole in the wall, gap in the wall
+    into the wall, hole in the wall, gap in the wall, in the bedroom wall, in the kitchen wall, in
+    the bathroom wall, behind the drywall, behind the plaster
   de: >-
     in der Wand, in den Wänden, hinter der Wand, Hohlraum, Rollladenkasten, Rolladenkasten,
     Rollladen, Verkleidung, Mauerspalt

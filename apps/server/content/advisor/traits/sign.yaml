@@ -25,7 +25,8 @@ twisted-droppings:
   label: { en: Finger-long droppings, de: Fingerlanger Kot }
   en: >-
     finger long, cherry stones, cherry pits, with fur in, pips, latrine, like dog poop, like cat
-    poop, twisted ends, twisted droppings, twisted end, full of seeds
+    poop, twisted ends, twisted droppings, twisted end, full of seeds, as long as a finger, finger
+    length, finger sized droppings
   de: gedreht, gedrehte, fingerlang, Kirschkerne, Obstkerne, Latrine, wie Katzenkot
 glittering-droppings:
   label: { en: "Crumbly, glittering droppings", de: "Bröseliger, glitzernder Kot" }
@@ -117,6 +118,7 @@ fabric-damage:
   de: >-
     Mottenlöcher, kahle Stellen, Löcher im Pullover, Löcher in der Kleidung, Löcher im Pulli,
     Mottenfraß
+  implied_by: [[holes, wool], [holes, carpet]]
 pinholes:
   label: { en: Tiny round holes, de: Winzige runde Löcher }
   en: >-
@@ -262,15 +264,18 @@ insulation:
   label: { en: Disturbed insulation, de: Zerwühlte Dämmung }
   en: insulation, styrofoam, foam board
   de: Dämmung, Isolierung, Dämmwolle, Styropor, Glaswolle
+noise:
+  label: { en: Noises, de: Geräusche }
+  en: noise, noises, sounds, hear it, hear something, hear them, i hear, we hear, hearing
+  de: Geräusch, Geräusche, hören wir, hört man, höre ich, ich höre, wir hören
 scratching:
   label: { en: Scratching noises, de: Kratzgeräusche }
   en: >-
     scratching noise, scratching sound, hear scratching, scrabbling, rustling, scurrying, pitter
-    patter, pattering, scampering, noise, noises, sounds, squeaking, squeak, hear it, hear
-    something, hear them, scratching, scrabble, skittering, scuffling
+    patter, pattering, scampering, squeaking, squeak, scratching, scrabble, skittering, scuffling
   de: >-
-    Kratzgeräusche, Rascheln, raschelt, Trippeln, trippelt, Geräusche, Scharren, Fiepen, Piepsen,
-    Getrappel, kratzt, kratzen, hören wir, hört man, rascheln
+    Kratzgeräusche, Rascheln, raschelt, Trippeln, trippelt, Scharren, Fiepen, Piepsen, Getrappel,
+    kratzt, kratzen, rascheln, Kratzen, Krabbelgeräusche, Tippeln
 thumping:
   label: { en: Loud thumping, de: Lautes Poltern }
   en: >-
@@ -279,7 +284,7 @@ thumping:
     something heavy, heavy animal, sounds heavy, heavy thuds, chittering
   de: >-
     poltern, poltert, Gepolter, rumpeln, rumpelt, Krach, Lärm, Getrampel, trampelt, Radau,
-    Kreischen, rumoren, Gekreische, Gerumpel, toben, Getöse, laut
+    Kreischen, rumoren, Gekreische, Gerumpel, toben, Getöse
 wood-noise:
   label: { en: Sounds in the wood, de: Geräusche im Holz }
   en: rasping, ticking, crunching, clicking, munching, tapping sound, tapping noise
@@ -308,10 +313,11 @@ slime:
     slime, slimy, slime trail, silvery trail, silver trail, shiny trail, glistening trail, mucus,
     silvery lines, silvery tracks, silvery marks, shiny lines, shiny tracks, silver lines, shiny
     streaks, dried streaks, glittery trail, shimmering trail, snail trail, sparkly trail,
-    glistening, silvery trails
+    glistening, silvery trails, silvery squiggles, shiny squiggles, silver squiggles, glittery
+    lines, glittery trails, shiny film, dried film, sparkly lines, silvery film, shiny marks
   de: >-
     Schleim, Schleimspur, schleimig, silbrige Spuren, glänzende Spuren, Glitzerspur, Silberspur,
-    Kriechspuren
+    Kriechspuren, silbrige Linien, glitzernde Spuren, glänzende Linien, silberne Spuren
 eaten-plants:
   label: { en: Eaten plants, de: Abgefressene Pflanzen }
   en: >-
@@ -323,6 +329,8 @@ eaten-plants:
     abgefressen, frisst meinen, frisst meine, frisst den, frisst die, kahlgefressen, kahl, Fraß,
     angefressen, weggefressen, zerfressen, Kahlfraß, Blattgerippe, löchrige Blätter, über Nacht weg,
     abgefressene
+  implied_by: [[holes, leaves], [holes, houseplant], [holes, vegetables], [gnawing, leaves],
+    [gnawing, vegetables]]
 notched-leaves:
   label: { en: Notched leaf edges, de: Buchtenfraß }
   en: >-

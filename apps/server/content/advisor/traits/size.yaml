@@ -30,7 +30,7 @@ large:
     black ant, large black ant, huge black ant, giant wasp, huge wasp, massive wasp, enormous wasp
   de: >-
     groß, riesig, riesen, gigantisch, gewaltig, monströs, große, großer, großes, großen, großem,
-    größer, größere, daumengroß, Riesenwespe, riesige Wespe
+    größer, größere, daumengroß, Riesenwespe, riesige Wespe, Monster, Riesenvieh
   size_mm: [11, 900]
 under-2-mm:
   label: { en: Under 2 mm, de: Unter 2 mm }

@@ -2,11 +2,12 @@ name: { en: Chafer or June beetle, de: "Mai-, Juni- oder Rosenkäfer" }
 taxa: [Phyllophaga, Popillia, Cotinis]
 advice:
   en: >-
-    The adults fly for only a few weeks and do no harm indoors. In Europe, report a suspected
-    Japanese beetle to the plant health service.
+    The adults fly for only a few weeks and do no harm indoors. Let it go, because rose chafers are
+    protected in Germany. In Europe, report a suspected Japanese beetle to the plant health service.
   de: >-
-    Die Käfer fliegen nur wenige Wochen und schaden im Haus nicht. Melden Sie einen möglichen
-    Japankäfer dem Pflanzenschutzdienst.
+    Die Käfer fliegen nur wenige Wochen und schaden im Haus nicht. Lassen Sie das Tier frei, denn
+    Rosenkäfer sind in Deutschland geschützt. Melden Sie einen möglichen Japankäfer dem
+    Pflanzenschutzdienst.
 profile:
   prior: { europe: 3, north_america: 9 }
   names:

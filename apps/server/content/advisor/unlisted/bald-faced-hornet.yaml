@@ -3,10 +3,12 @@ taxa: [Dolichovespula maculata]
 advice:
   en: >-
     It defends its nest, so stay 5 m away. The colony dies in autumn; call a professional if the
-    nest is by a path.
+    nest is by a path. After a sting, call the emergency number for trouble breathing, faintness or
+    a swollen face.
   de: >-
     Sie verteidigt ihr Nest, halten Sie 5 m Abstand. Das Volk stirbt im Herbst; an Wegen hilft ein
-    Fachbetrieb.
+    Fachbetrieb. Wählen Sie nach einem Stich bei Atemnot, Schwindel oder geschwollenem Gesicht den
+    Notruf.
 profile:
   prior: { europe: 0.05, north_america: 7 }
   names:

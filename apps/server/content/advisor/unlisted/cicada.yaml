@@ -7,7 +7,8 @@ profile:
     en: [cicada, lanternfly, leafhopper]
     de: [Zikade]
   typical_traits: [winged, large, shrub, chirping]
-  possible_traits: [shed-skins, spotted, red, red-eyes, jumping, buzzing, grey, summer, garden]
+  possible_traits: [shed-skins, spotted, red, red-eyes, jumping, buzzing, grey, summer, garden,
+    noise]
   body_size_mm: [20, 45]
   examples:
     en:

@@ -1,10 +1,12 @@
 name: { en: American carpenter bee, de: Amerikanische Holzbiene }
 taxa: [Xylocopa virginica]
 advice:
-  en: The hovering males cannot sting. Plug the holes in autumn and paint the bare wood.
+  en: >-
+    The hovering males cannot sting. In North America, plug the holes in autumn and paint the bare
+    wood. In Germany carpenter bees and their nests are protected.
   de: >-
-    Die schwebenden Männchen können nicht stechen. Verschließen Sie die Löcher im Herbst und
-    streichen Sie das Holz.
+    Die schwebenden Männchen können nicht stechen. In Nordamerika verschließen Sie die Löcher im
+    Herbst und streichen das Holz. In Deutschland sind Holzbienen und ihre Nester geschützt.
 profile:
   prior: { europe: 0.05, north_america: 9 }
   names:

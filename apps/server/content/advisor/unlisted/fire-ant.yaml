@@ -2,11 +2,12 @@ name: { en: Fire ant, de: Feuerameise oder Knotenameise }
 taxa: [Solenopsis, Myrmica]
 advice:
   en: >-
-    It stings, so keep children and pets off the nest and do not disturb it. Ask a local advice
-    service about baits.
+    It stings, so keep children and pets off the nest, and ask a local advice service about baits.
+    After a sting, call the emergency number for trouble breathing, faintness or a swollen face.
   de: >-
     Sie sticht. Halten Sie Kinder und Haustiere vom Nest fern und fragen Sie eine Beratungsstelle
-    nach Ködern.
+    nach Ködern. Wählen Sie nach einem Stich bei Atemnot, Schwindel oder geschwollenem Gesicht den
+    Notruf.
 profile:
   prior: { europe: 1, north_america: 6 }
   names:

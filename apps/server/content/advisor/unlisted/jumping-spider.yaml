@@ -8,7 +8,7 @@ profile:
   names:
     en: [jumping spider, zebra spider]
     de: [Springspinne]
-  typical_traits: [spider, jumping, furry, big-eyes, daytime]
+  typical_traits: [spider, jumping, furry, big-eyes, daytime, eight-legs]
   possible_traits: [black, black-and-white, striped, spotted, window, plump, green, metallic,
     facade, ceiling]
   body_size_mm: [4, 15]

@@ -8,7 +8,7 @@ profile:
   names:
     en: [orb weaver, garden spider, cross spider]
     de: [Kreuzspinne, Wespenspinne, Radnetzspinne]
-  typical_traits: [spider, orb-web, spider-web, garden, plump]
+  typical_traits: [spider, orb-web, spider-web, garden, plump, eight-legs]
   possible_traits: [orange, brown, yellow-and-black, striped, window, balcony, round, autumn, large,
     mottled, spotted, eaves]
   body_size_mm: [7, 30]

@@ -1,10 +1,12 @@
 name: { en: Seed bug or assassin bug, de: Boden- oder Raubwanze }
 taxa: [Arilus, Triatoma, Anasa, Oxycarenus, Rhyparochromus]
 advice:
-  en: Do not handle it, because some can bite. They do not breed indoors; move it out with a glass.
+  en: >-
+    Do not handle it, because some can bite; move it out with a glass. In the Americas, keep it in
+    the glass and have it identified, because kissing bugs look similar.
   de: >-
-    Nicht anfassen, manche können stechen. Im Haus vermehren sie sich nicht; setzen Sie das Tier mit
-    einem Glas hinaus.
+    Nicht anfassen, manche können stechen; setzen Sie das Tier mit einem Glas hinaus. In Amerika
+    lassen Sie es im Glas bestimmen, denn blutsaugende Raubwanzen sehen ähnlich aus.
 profile:
   prior: { europe: 2, north_america: 7 }
   names:

@@ -1,10 +1,12 @@
 name: { en: "Snake, lizard or toad", de: "Schlange, Eidechse oder Kröte" }
 taxa: [Serpentes, Lacertidae, Hemidactylus, Bufo]
 advice:
-  en: Keep your distance and leave it a way out. Many are protected; a wildlife service can move it.
+  en: >-
+    Keep your distance and leave it a way out. Many are protected; a wildlife service can move it.
+    After a snake bite, call the emergency number.
   de: >-
     Halten Sie Abstand und lassen Sie dem Tier einen Ausweg. Viele sind geschützt; eine
-    Wildtierstation hilft weiter.
+    Wildtierstation hilft weiter. Wählen Sie nach einem Schlangenbiss den Notruf.
 profile:
   prior: { europe: 1.5, north_america: 4 }
   names:

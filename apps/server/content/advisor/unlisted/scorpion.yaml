@@ -1,9 +1,12 @@
 name: { en: Scorpion, de: Skorpion }
 taxa: [Scorpiones, Centruroides, Euscorpius]
 advice:
-  en: Do not touch it, and shake out shoes and bedding. After a sting, call a poison centre.
+  en: >-
+    Do not touch it, and shake out shoes and bedding. After a sting, call a poison centre, or the
+    emergency number for a child, trouble breathing or twitching.
   de: >-
-    Nicht anfassen, Schuhe und Bettzeug ausschütteln. Rufen Sie nach einem Stich den Giftnotruf an.
+    Nicht anfassen, Schuhe und Bettzeug ausschütteln. Rufen Sie nach einem Stich den Giftnotruf an,
+    bei einem Kind, Atemnot oder Zuckungen den Notruf.
 profile:
   prior: { europe: 0.2, north_america: 2 }
   names:

@@ -1,16 +1,19 @@
 name: { en: Squirrel, de: Eichhörnchen }
 taxa: [Sciurus, Tamiasciurus]
 advice:
-  en: Close its way in only once it and any young have left, and use no poison.
+  en: >-
+    Use no poison, and close its way in only once it and any young have left. In Germany red
+    squirrels and their nests are protected, so ask the nature conservation authority first.
   de: >-
-    Verschließen Sie den Zugang erst, wenn das Tier und seine Jungen fort sind, und verwenden Sie
-    kein Gift.
+    Verwenden Sie kein Gift und verschließen Sie den Zugang erst, wenn das Tier und seine Jungen
+    fort sind. In Deutschland sind Eichhörnchen und ihre Nester geschützt, fragen Sie deshalb vorher
+    die Naturschutzbehörde.
 profile:
   prior: { europe: 2, north_america: 12 }
   names:
     en: [squirrel]
     de: [Eichhörnchen]
-  typical_traits: [mammal, bushy-tail, attic, daytime, scratching, gnawing, nuts]
+  typical_traits: [mammal, bushy-tail, attic, daytime, scratching, gnawing, nuts, noise]
   possible_traits: [thumping, grey, red-brown, shrub, balcony, insulation, large-droppings,
     droppings, birds-nearby, holes, eaves, garden]
   body_size_mm: [180, 300]

@@ -1,8 +1,10 @@
 name: { en: Whitefly, de: Weiße Fliege }
 taxa: [Trialeurodes, Bemisia, Aleyrodes]
 advice:
-  en: Rinse the undersides of the leaves and hang up yellow sticky cards.
-  de: Spülen Sie die Blattunterseiten ab und hängen Sie Gelbtafeln auf.
+  en: >-
+    Rinse the undersides of the leaves. Hang up yellow sticky cards only indoors or in a greenhouse.
+  de: >-
+    Spülen Sie die Blattunterseiten ab. Hängen Sie Gelbtafeln nur im Haus oder Gewächshaus auf.
 profile:
   prior: { europe: 2, north_america: 4 }
   names:
