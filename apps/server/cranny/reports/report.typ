@@ -21,6 +21,11 @@
 #show heading.where(level: 2): set block(above: 7mm, below: 3mm)
 #set table(stroke: (x, y) => (bottom: border), inset: (x: 0pt, y: 5.5pt))
 
+// The fonts have no glyphs for emoji and control characters.
+#show regex("[\\p{Extended_Pictographic}\\p{Emoji_Modifier}\\p{Regional_Indicator}\\x{FE0F}\\x{200D}[\\p{Cc}--\\s]]"): none
+// Lets a word that is longer than its line wrap.
+#show regex("\\S{40,}"): word => word.text.clusters().join(sym.zws)
+
 #let picture(file, caption) = stack(
   spacing: 2mm,
   block(

@@ -8,7 +8,6 @@ from uuid import UUID
 from babel.dates import format_date
 from babel.numbers import format_decimal, format_percent
 from pydantic import RootModel
-from sqlalchemy import select
 
 from cranny.accounts.models import User
 from cranny.assets.service import render_picture
@@ -21,6 +20,7 @@ from cranny.media.service import load_photo, parse_media_url
 from cranny.pests.models import Pest
 from cranny.plans.schemas import ResultOut
 from cranny.plans.service import get_result
+from cranny.reports.description import build_description, fetch_messages_until_result
 from cranny.typesetting import render_pdf
 
 TEMPLATE_PATH = Path(__file__).with_name("report.typ")
@@ -34,12 +34,6 @@ LABELS = read_content_file(
 
 def render_report(user: User, identification_id: UUID, time_zone: tzinfo) -> bytes:
     result = get_result(user, identification_id)
-    first_message = db.session.scalars(
-        select(Message)
-        .filter_by(conversation_id=result.conversation_id)
-        .order_by(Message.created_at)
-        .limit(1)
-    ).one()
     photos = {
         f"photo-{index}.jpg": normalize_photo(load_photo(parse_media_url(url)), PHOTO_EDGE_PIXELS)
         for index, url in enumerate(result.image_urls)
@@ -47,14 +41,14 @@ def render_report(user: User, identification_id: UUID, time_zone: tzinfo) -> byt
     plate = render_picture(
         db.session.get_one(Pest, result.pest_id).plate_asset_id, PLATE_WIDTH_PIXELS
     )
-    data = build_report_data(result, first_message, user.locale, time_zone)
+    data = build_report_data(result, fetch_messages_until_result(result), user.locale, time_zone)
     return render_pdf(
         TEMPLATE_PATH, data | {"photos": list(photos)}, photos | {"plate.webp": plate}
     )
 
 
 def build_report_data(
-    result: ResultOut, first_message: Message, locale: Locale, time_zone: tzinfo
+    result: ResultOut, messages: list[Message], locale: Locale, time_zone: tzinfo
 ) -> dict[str, Any]:
     labels = {key: text.get(locale) for key, text in LABELS.items()}
     plan, follow_up = result.plan, result.plan.follow_up
@@ -66,8 +60,8 @@ def build_report_data(
         return f"{name} ({format_percent(confidence, locale=BABEL_LOCALES[locale])})"
 
     facts = {
-        "first_reported": format_day(first_message.created_at),
-        "description": first_message.text,
+        "first_reported": format_day(messages[0].created_at),
+        "description": build_description(messages),
         "confidence": append_confidence(labels[result.confidence_band], result.confidence),
         "matched_traits": ", ".join(result.matched_traits),
         "alternatives": ", ".join(
