@@ -31,3 +31,11 @@ def test_html_in_a_page_stays_text(app, client):
     page = client.get("/legal-pages?locale=de").json["items"][0]
 
     assert "&lt;script&gt;" in page["content"]["html"]
+
+
+def test_lines_of_an_address_stay_separate(app, client):
+    save_imprint(app, "Teststraße 1\n10115 Berlin")
+
+    page = client.get("/legal-pages?locale=de").json["items"][0]
+
+    assert page["content"]["html"] == "<p>Teststraße 1<br>\n10115 Berlin</p>\n"
