@@ -1,7 +1,7 @@
 """The application factory."""
 
 from apiflask import APIFlask
-from flask import Response, request
+from flask import Response
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.routing import BaseConverter
@@ -25,6 +25,7 @@ from cranny.pests import routes as pest_routes
 from cranny.plans import routes as plan_routes
 from cranny.rate_limits import limiter
 from cranny.reports import routes as report_routes
+from cranny.request_size import limit_request_size
 from cranny.services import Services
 from cranny.settings import SERVER_DIRECTORY, Settings
 from cranny.shop import routes as shop_routes
@@ -33,9 +34,6 @@ from cranny.system import routes as system_routes
 from cranny.system.error_handlers import register_error_handlers
 from cranny.system.openapi import complete_document
 from cranny.vision import commands as model_commands
-
-MAX_UPLOAD_BYTES = 12 * 1024 * 1024
-MAX_BODY_BYTES = 512 * 1024
 
 BLUEPRINTS = [
     system_routes.blueprint,
@@ -92,11 +90,6 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         app.register_blueprint(blueprint)
     register_back_office(app, settings)
     return app
-
-
-def limit_request_size() -> None:
-    is_upload = request.mimetype == "multipart/form-data"
-    request.max_content_length = MAX_UPLOAD_BYTES if is_upload else MAX_BODY_BYTES
 
 
 def add_default_headers(response: Response) -> Response:

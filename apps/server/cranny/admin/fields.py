@@ -4,7 +4,16 @@ import re
 from typing import Any, get_args
 
 from flask_admin.form import Select2Widget
-from wtforms import Form, FormField, SelectChoice, SelectMultipleField, StringField, TextAreaField
+from wtforms import (
+    Form,
+    FormField,
+    IntegerField,
+    SelectChoice,
+    SelectMultipleField,
+    StringField,
+    TextAreaField,
+)
+from wtforms.widgets import TextInput
 
 from cranny.admin.formatting import format_label
 from cranny.pests.catalogue import get_catalogue
@@ -46,6 +55,31 @@ class EuroField(StringField):
             if match is None:
                 raise ValueError("Enter an amount such as 9.99.")
             self.data = int(match[1]) * 100 + int((match[2] or "").ljust(2, "0"))
+
+
+class NumberField(StringField):
+    """A decimal, typed as `2.5` or `2,5`. Chromium's number input would turn `2,5` into 25."""
+
+    data: Any
+
+    def _value(self) -> str:
+        if self.raw_data:
+            return str(self.raw_data[0])
+        return "" if self.data is None else f"{self.data:.15g}"
+
+    def process_formdata(self, valuelist: list[Any]) -> None:
+        self.data = None
+        if text := "".join(valuelist).strip():
+            # Three digits after a separator could be a thousands group, so they are refused.
+            if not re.fullmatch(r"[0-9]{1,7}(?:[.,][0-9]{1,2})?", text):
+                raise ValueError("Enter a number such as 250 or 2.5.")
+            self.data = float(text.replace(",", "."))
+
+
+class WholeNumberField(IntegerField):
+    """A text input, for the same reason as NumberField."""
+
+    widget = TextInput()
 
 
 class ChoicesField(SelectMultipleField):

@@ -13,13 +13,15 @@ from flask.typing import ResponseReturnValue
 from flask_admin import BaseView
 from flask_wtf import FlaskForm
 from pydantic import ValidationError
-from wtforms import FieldList, FormField, HiddenField
+from wtforms import FieldList, HiddenField
 
 from cranny.admin.fields import is_blank
+from cranny.admin.form_errors import attach_error, require_uploads_again
 from cranny.admin.models import AuditEntry
 from cranny.database import db
 from cranny.errors import ApiError, ErrorCode
 from cranny.guides.draft import InvalidArticleError
+from cranny.request_size import MAX_BODY_BYTES, MAX_UPLOAD_BYTES
 
 FormValues = dict[str, Any]
 
@@ -36,18 +38,27 @@ def serve_form(
     action: str,
     record: str = "",
     stored_values: Mapping[str, Any] | None = None,
+    back_url: str | None = None,
     next_url: str | None = None,
     template: str = "back_office/form.html",
     **template_values: Any,
 ) -> ResponseReturnValue:
-    """Shows the form, or passes its values to `save`, which must commit or raise."""
+    """Shows the form, or passes its values to `save`, which must commit or raise.
+
+    `back_url` defaults to the view's list. A save redirects to `next_url`, or else to `back_url`.
+    """
+    back_url = back_url or view.get_url(".index_view")
     stored_values = stored_values or {}
     stored_version = hashlib.sha256(json.dumps(stored_values, default=str).encode()).hexdigest()
     form = form_class(data=stored_values)
-    if form.validate_on_submit():
+    if not form.is_submitted():
+        form.version.data = stored_version
+    elif form.validate():
         values = form.data
         submitted_version = values.pop("version")
         values.pop("csrf_token")
+        # The editor is told of a conflict once, and the next save overwrites.
+        form.version.data = stored_version
         try:
             check_version(submitted_version, stored_version)
             # The service's commit stores the entry, so it exists exactly when the change does.
@@ -65,12 +76,20 @@ def serve_form(
             attach_error(form, error)
         else:
             flash(f"{action}: done.", "success")
-            return redirect(next_url or view.get_url(".index_view"))
-    form.version.data = stored_version
+            return redirect(next_url or back_url)
+    require_uploads_again(form)
     for field in form:
         if isinstance(field, FieldList) and not (field and is_blank(field[-1].data)):
             field.append_entry()
-    page = view.render(template, form=form, action=action, record=record, **template_values)
+    page = view.render(
+        template,
+        form=form,
+        action=action,
+        record=record,
+        back_url=back_url,
+        max_upload_bytes=MAX_UPLOAD_BYTES - MAX_BODY_BYTES,
+        **template_values,
+    )
     return page, 422 if request.method == "POST" else 200
 
 
@@ -87,30 +106,12 @@ def describe_changes(stored_values: Mapping[str, Any], values: FormValues) -> st
         if isinstance(value, list):
             value = [item for item in value if not is_blank(item)]
         if value != stored_value and not (is_blank(value) and is_blank(stored_value)):
-            is_number = isinstance(value, int | float) or isinstance(stored_value, int | float)
-            changes.append(f"{name}: {stored_value} → {value}" if is_number else name)
+            changes.append(describe_change(name, stored_value, value))
     return ", ".join(changes)
 
 
-def attach_error(form: BackOfficeForm, error: Exception) -> None:
-    if isinstance(error, ValidationError):
-        for problem in error.errors():
-            attach_message(form, problem["loc"], problem["msg"].removeprefix("Value error, "))
-    elif isinstance(error, InvalidArticleError):
-        attach_message(form, tuple(error.field.split(".")), error.problem)
-    else:
-        form.form_errors.append(str(error))
-
-
-def attach_message(form: BackOfficeForm, path: tuple[int | str, ...], message: str) -> None:
-    """Shows the message at the field that `path` names, or else above the form."""
-    node: Any = form
-    for key in path:
-        if isinstance(node, FieldList) and isinstance(key, int):
-            node = [entry for entry in node if not is_blank(entry.data)][key]
-        elif isinstance(node, FormField | BackOfficeForm) and key in node.data:
-            node = node[str(key)]
-    if isinstance(node, BackOfficeForm | FormField | FieldList):
-        form.form_errors.append(f"{'.'.join(map(str, path))}: {message}" if path else message)
-    else:
-        node.errors = [*node.errors, message]
+def describe_change(name: str, stored_value: object, value: object) -> str:
+    """Only numbers and switches are quoted, because text could be a customer's data."""
+    if not isinstance(value, int | float) and not isinstance(stored_value, int | float):
+        return name
+    return f"{name}: {value}" if stored_value is None else f"{name}: {stored_value} → {value}"

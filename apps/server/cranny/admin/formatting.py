@@ -21,6 +21,10 @@ def format_euros(cents: int | None) -> str:
     return "" if cents is None else format_price(cents, "en")
 
 
+def format_boolean(value: bool) -> str:
+    return "Yes" if value else "No"
+
+
 def format_link(url: str, text: str) -> Markup:
     return Markup('<a href="{}">{}</a>').format(url, text)
 

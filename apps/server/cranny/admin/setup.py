@@ -8,6 +8,7 @@ from flask_admin.theme import Bootstrap4Theme
 from flask_wtf.csrf import generate_csrf
 
 from cranny.admin import commands, formatting
+from cranny.admin.error_pages import render_error_page
 from cranny.admin.models import AuditEntry, Editor
 from cranny.admin.views import sign_in
 from cranny.admin.views.appointments import AppointmentView
@@ -32,6 +33,7 @@ from cranny.settings import Settings
 from cranny.shop.models import Product, Variant
 
 URL_PREFIX = "/admin"
+MAX_PAGE_INDEX = 1_000_000
 
 # Menu, name, path, view and model.
 LISTS: list[tuple[str, str, str, type[RecordListView], type[Base]]] = [
@@ -67,7 +69,8 @@ def register_back_office(app: Flask, settings: Settings) -> None:
         local_time=formatting.format_time,
         thumbnail=formatting.format_asset_thumbnail,
     )
-    app.before_request(reject_nul_characters)
+    app.before_request(reject_invalid_parameters)
+    app.after_request(replace_json_error)
     app.after_request(forbid_framing)
     app.register_blueprint(sign_in.blueprint)
     app.register_blueprint(commands.blueprint)
@@ -84,10 +87,20 @@ def register_back_office(app: Flask, settings: Settings) -> None:
     )
 
 
-def reject_nul_characters() -> None:
-    """PostgreSQL cannot store NUL. The API's schemas reject it field by field."""
-    if request.path.startswith(URL_PREFIX) and "\x00" in "".join(request.values.values()):
+def reject_invalid_parameters() -> None:
+    """Rejects values that Flask-Admin and WTForms would pass on, and PostgreSQL refuse."""
+    if not request.path.startswith(URL_PREFIX):
+        return
+    if "\x00" in "".join(request.values.values()):
         abort(400, "The request contains a NUL character.")
+    if not 0 <= request.args.get("page", 0, type=int) <= MAX_PAGE_INDEX:
+        abort(404)
+
+
+def replace_json_error(response: Response) -> Response:
+    if response.status_code >= 400 and response.is_json and request.path.startswith(URL_PREFIX):
+        render_error_page(response)
+    return response
 
 
 def forbid_framing(response: Response) -> Response:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from cranny.database import db
 from cranny.errors import ApiError, ErrorCode
+from cranny.localization import format_price
 from cranny.orders.mail import queue_order_mail
 from cranny.orders.models import CancellationReason, Order
 from cranny.orders.refunds import add_refund
@@ -53,7 +54,8 @@ def refund_order(order_id: UUID, amount_cents: int, refund_id: UUID) -> Order:
         if order.status not in PAID_STATUSES or order.payment_ref is None:
             raise OrderStatusError(order.status, "be refunded")
         if not 1 <= amount_cents <= order.refundable_cents:
-            message = f"amount_cents must be 1 to {order.refundable_cents}, got {amount_cents}."
+            maximum = format_price(order.refundable_cents, "en")
+            message = f"amount_cents must be from €0.01 to {maximum}."
             raise ApiError(422, ErrorCode.VALIDATION_FAILED, message)
         add_refund(order, order.payment_ref, amount_cents, refund_id)
     db.session.commit()

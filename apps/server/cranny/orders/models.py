@@ -83,6 +83,10 @@ class Order(Base):
         return Counter({line.variant_id: line.quantity for line in self.lines})
 
     @property
+    def withdrawn_quantities(self) -> Counter[str]:
+        return sum((Counter(withdrawal.quantities) for withdrawal in self.withdrawals), Counter())
+
+    @property
     def settled_quantities(self) -> Counter[str]:
         """The items of settled withdrawals, whose refund and stock are already dealt with."""
         settled = [withdrawal for withdrawal in self.withdrawals if withdrawal.settled_at]

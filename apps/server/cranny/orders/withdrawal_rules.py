@@ -25,7 +25,4 @@ def is_withdrawal_period_over(order: Order) -> bool:
 def get_withdrawable_quantities(order: Order) -> Counter[str]:
     if order.status not in PAID_STATUSES or is_withdrawal_period_over(order):
         return Counter()
-    quantities = order.quantities
-    for withdrawal in order.withdrawals:
-        quantities -= Counter(withdrawal.quantities)
-    return quantities
+    return order.quantities - order.withdrawn_quantities

@@ -1,11 +1,13 @@
 from datetime import datetime
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey
+from sqlalchemy import ColumnElement, ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cranny.advisor.profile import SpeciesProfile
 from cranny.database import Base, PydanticJson, get_utc_now
+from cranny.localization import LocalizedText
 from cranny.pests.sheet import PestSheet
 
 
@@ -28,6 +30,15 @@ class Pest(Base):
     )
     is_edited: Mapped[bool] = mapped_column(default=False, doc="The loader skips an edited pest.")
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_now, onupdate=get_utc_now)
+
+    @hybrid_property
+    def name(self) -> LocalizedText:
+        return self.sheet.name
+
+    @name.inplace.expression
+    @classmethod
+    def _select_name(cls) -> ColumnElement[LocalizedText]:
+        return cls.sheet["name"]
 
 
 class SignPlate(Base):

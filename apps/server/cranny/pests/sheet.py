@@ -1,8 +1,8 @@
 """The schema of a pest sheet, `content/pests/<id>.yaml`."""
 
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, PositiveFloat, PositiveInt, field_validator, model_validator
+from pydantic import Field, PositiveFloat, field_validator, model_validator
 
 from cranny.content_files import ContentModel, Slug
 from cranny.localization import LocalizedTerms, LocalizedText, NonEmptyText
@@ -26,6 +26,7 @@ LegalNoticeId = Literal[
     "report-sighting",
 ]
 Hazard = Literal["sting", "venomous-bite", "droppings", "irritant-hairs", "pet-parasite"]
+DayCount = Annotated[int, Field(ge=1, le=3650)]
 
 PROTECTED_STATUSES: frozenset[LegalStatus] = frozenset({"special", "strict", "game"})
 
@@ -45,9 +46,9 @@ class FollowUp(ContentModel):
     """When to check again, in days after the identification."""
 
     count_method: Literal["trap", "sighting"]
-    check_days: list[PositiveInt] = Field(min_length=2)
-    clear_after_days: PositiveInt = Field(description="Days without a find that mean it is gone.")
-    escalate_after_days: PositiveInt = Field(description="Days after which to call a professional.")
+    check_days: list[DayCount] = Field(min_length=2)
+    clear_after_days: DayCount = Field(description="Days without a find that mean it is gone.")
+    escalate_after_days: DayCount = Field(description="Days after which to call a professional.")
     instruction: LocalizedText = Field(description="What to count, and where.")
     next_step: LocalizedText = Field(description="What to try when the counts do not fall.")
 
@@ -99,6 +100,8 @@ class PestSheet(ContentModel):
         step_ids = [step.id for step in self.immediate_steps + self.prevention_steps]
         if len(step_ids) != len(set(step_ids)):
             raise ValueError(f"step ids must be unique, got {step_ids}")
+        if self.id in (self.adult_id, *(other.pest_id for other in self.look_alikes)):
+            raise ValueError(f"adult_id and look_alikes must not name {self.id} itself")
         if self.min_size_mm > self.max_size_mm:
             raise ValueError(f"min_size_mm {self.min_size_mm} exceeds max_size_mm")
         if self.is_protected and self.legal_status not in self.legal_notice_ids:

@@ -6,6 +6,11 @@
   --muted-surface: #f0f2ea;
 }
 
+html {
+  /* Keeps a focused field clear of the sticky buttons. */
+  scroll-padding-bottom: 6rem;
+}
+
 body {
   padding-bottom: 3rem;
   background: #f6f7f2;
@@ -93,6 +98,22 @@ a,
   vertical-align: middle;
 }
 
+.table-bordered td,
+.table-bordered th {
+  border-inline: none;
+}
+
+.table .col-action,
+.table .col-created_at,
+.table .col-editor_email,
+.table .col-starts_at {
+  white-space: nowrap;
+}
+
+.table .col-conversation_id {
+  min-width: 16rem;
+}
+
 .table-striped tbody tr:nth-of-type(odd) {
   background: none;
 }
@@ -128,6 +149,8 @@ legend {
 .form-actions {
   position: sticky;
   bottom: 0;
+  z-index: 1;
   padding-block: 0.75rem;
+  border-top: 1px solid var(--border);
   background: #ffffff;
 }

@@ -21,7 +21,6 @@ nav {
 header strong,
 h1,
 h2 {
-  font-family: Georgia, serif;
   line-height: 1.2;
 }
 
@@ -59,6 +58,7 @@ button {
   min-width: 0;
   min-height: 3rem;
   padding-inline: 1rem;
+  font-family: inherit;
   font-size: 1rem;
 }
 

@@ -3,10 +3,13 @@ from dev.senders import find_code
 EDITOR_EMAIL = "editor@example.com"
 
 
+def find_main_form(page):
+    return page.forms[max(index for index in page.forms if isinstance(index, int))]
+
+
 def open_form(browser, path, **values):
     """Returns the page's main form, filled in. `name__en` stands for the field `name-en`."""
-    forms = browser.get(path).forms
-    form = forms[max(index for index in forms if isinstance(index, int))]
+    form = find_main_form(browser.get(path))
     for name, value in values.items():
         form[name.replace("__", "-")] = value
     return form

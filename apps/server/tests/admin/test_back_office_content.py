@@ -117,3 +117,19 @@ def test_legal_page_reaches_the_app(editor, client):
         client.get("/legal-pages?locale=de").json["items"][0]["content"]["markdown"]
         == "Impressumstext"
     )
+
+
+def test_pest_is_found_by_its_german_name(editor):
+    assert SILVERFISH_PATH in editor.get("/admin/pests/?search=Silberfischchen")
+
+
+def test_check_day_beyond_ten_years_is_refused(editor):
+    page = submit_form(editor, SILVERFISH_PATH, 422, follow_up__check_days="7\n9999999")
+
+    assert "Enter at most 3650." in page
+
+
+def test_pest_cannot_be_its_own_adult(editor):
+    assert "must not name silverfish" in submit_form(
+        editor, SILVERFISH_PATH, 422, adult_id="silverfish"
+    )

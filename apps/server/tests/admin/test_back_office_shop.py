@@ -22,6 +22,16 @@ def test_price_is_read_as_typed(editor, guest, typed, expected):
     assert get_variant(guest)["priceCents"] == expected
 
 
+def test_content_amount_accepts_a_decimal_comma(editor, guest):
+    submit_form(editor, "/admin/variants/trap/edit", content_amount="2,5")
+
+    assert get_variant(guest)["contentAmount"] == 2.5
+
+
+def test_form_has_no_number_input_that_would_drop_a_comma(editor):
+    assert editor.get("/admin/variants/trap/edit").html.select("input[type=number]") == []
+
+
 def test_ambiguous_price_is_refused(editor):
     assert "such as 9.99" in submit_form(
         editor, "/admin/variants/trap/edit", 422, price_cents="1.234"
@@ -142,3 +152,19 @@ def test_changed_appointment_reaches_the_customer(editor, sign_in):
     submit_form(editor, f"/admin/appointments/{appointment_id}/edit", starts_at="2030-07-02T10:00")
 
     assert user.get("/appointments").json["items"][0]["status"] == "changed"
+
+
+def test_order_page_subtracts_withdrawn_items_from_the_shipment(editor, guest):
+    order_id = place_paid_order(guest, lines=[{"variantId": "trap", "quantity": 3}])
+    withdrawal = {"id": create_id(), "name": "Test Buyer", "receiptEmail": "buyer@example.com"}
+    lines = [{"variantId": "trap", "quantity": 1}]
+
+    guest.post(f"/orders/{order_id}/withdrawals", json=withdrawal | {"lines": lines})
+
+    assert "Ship 2 of 3" in editor.get(f"/admin/orders/{order_id}")
+
+
+def test_order_is_found_by_the_customers_name(editor, guest):
+    order = get_order(guest, place_paid_order(guest))
+
+    assert order["number"] in editor.get("/admin/orders/", {"search": order["address"]["name"]})

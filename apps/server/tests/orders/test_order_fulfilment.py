@@ -105,7 +105,7 @@ def test_refunds_cannot_exceed_the_total(app, guest):
 
     with app.app_context():
         refund_order(order_id, 2000, uuid4())
-        with pytest.raises(ApiError, match="must be 1 to 495"):
+        with pytest.raises(ApiError, match=r"must be from €0\.01 to €4\.95"):
             refund_order(order_id, 496, uuid4())
 
 

@@ -10,7 +10,7 @@ from wtforms.validators import InputRequired
 
 from cranny.accounts.models import User
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
-from cranny.admin.formatting import format_link, format_time
+from cranny.admin.formatting import format_label, format_link, format_time
 from cranny.admin.views.base import (
     FORM_METHODS,
     RecordListView,
@@ -66,6 +66,10 @@ def describe_time_zone() -> str:
     return f"Times are in {get_settings().back_office_time_zone}. The customer is notified."
 
 
+def describe_customer(appointment: Appointment) -> str:
+    return appointment.user.email or "Guest"
+
+
 def format_closing_link(appointment: Appointment, status: str) -> str:
     if appointment.status in CLOSING_ACTIONS:
         return ""
@@ -77,11 +81,13 @@ class AppointmentView(RecordListView):
     add_label = "Add an appointment"
     column_list = ["starts_at", "topic", "user.email", "status", "done", "cancelled"]
     column_labels = {"starts_at": "Starts", "user.email": "Customer", "done": "", "cancelled": ""}
-    column_searchable_list = ["topic"]
+    column_searchable_list = ["topic", "user.email"]
+    search_hint = "Topic or customer"
     column_default_sort = ("starts_at", True)
     column_formatters = {
         "starts_at": create_link_formatter(".edit_record", lambda row: format_time(row.starts_at)),
-        "user.email": create_formatter(lambda row: row.user.email or "Guest"),
+        "user.email": create_formatter(describe_customer),
+        "status": create_formatter(lambda row: format_label(row.status)),
         "done": create_formatter(lambda row: format_closing_link(row, "done")),
         "cancelled": create_formatter(lambda row: format_closing_link(row, "cancelled")),
     }
@@ -105,7 +111,9 @@ class AppointmentView(RecordListView):
             AppointmentForm,
             lambda values: service.change_appointment(record_id, build_draft(values)),
             action="Save appointment",
+            title="Edit appointment",
             record=str(record_id),
+            subtitle=describe_customer(appointment),
             stored_values={
                 "starts_at": local_time.replace(tzinfo=None),
                 "topic": appointment.topic,
@@ -124,5 +132,6 @@ class AppointmentView(RecordListView):
             lambda values: service.close_appointment(record_id, status),
             action=CLOSING_ACTIONS[status],
             record=str(record_id),
+            subtitle=describe_customer(appointment),
             note=f"{format_time(appointment.starts_at)}: {appointment.topic}",
         )

@@ -10,7 +10,7 @@ from flask_admin.contrib.sqla import ModelView, typefmt
 from wtforms import Form
 
 from cranny.admin.editors import find_signed_in_editor
-from cranny.admin.formatting import format_link, format_time
+from cranny.admin.formatting import format_boolean, format_link, format_time
 from cranny.localization import LocalizedText
 
 FORM_METHODS = ("GET", "POST")
@@ -36,12 +36,17 @@ class RecordListView(EditorsOnly, ModelView):
     page_size = 50
     column_type_formatters = {
         **typefmt.DEFAULT_FORMATTERS,
+        bool: lambda view, value, name: format_boolean(value),
         datetime: lambda view, value, name: format_time(value),
         LocalizedText: lambda view, value, name: value.en,
     }
 
     add_label: ClassVar[str | None] = None
     """The label of a button that opens the view's `add_record` page."""
+    search_hint: ClassVar[str] = ""
+
+    def search_placeholder(self) -> str:
+        return self.search_hint
 
 
 def create_formatter(format_row: Callable[[Any], object]) -> Callable[..., Any]:

@@ -20,6 +20,10 @@ class EditableListView(RecordListView):
     def read_values(self, record: Any) -> FormValues:
         raise NotImplementedError
 
+    def list_picture_ids(self, record: Any) -> list[str]:
+        """Returns the assets that the edit page shows beside its file field."""
+        return []
+
     def save_values(self, values: FormValues) -> None:
         """Adds or updates the record with the id `values["id"]`, and commits."""
         raise NotImplementedError
@@ -36,7 +40,8 @@ class EditableListView(RecordListView):
 
     @expose("/<slug:record_id>/edit", FORM_METHODS)
     def edit_record(self, record_id: str) -> ResponseReturnValue:
-        stored_values = self.read_values(db.get_or_404(self.model, record_id))
+        record = db.get_or_404(self.model, record_id)
+        stored_values = self.read_values(record)
         return serve_form(
             self,
             self.edit_form_class,
@@ -44,4 +49,6 @@ class EditableListView(RecordListView):
             action=f"Save {self.record_name}",
             record=record_id,
             stored_values=stored_values,
+            title=f"Edit {self.record_name}",
+            picture_ids=self.list_picture_ids(record),
         )

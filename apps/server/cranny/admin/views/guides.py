@@ -20,12 +20,13 @@ from cranny.guides.models import Article
 from cranny.guides.service import save_article
 from cranny.media.images import normalize_photo
 
+KIND_LABELS = {"article": "Article", "ebook": "E-book"}
 COVER_HINT = "3:2 for an article, A5 portrait for an e-book."
 
 
 class GuideForm(BackOfficeForm):
     kind = SelectField(
-        "Kind", choices=[SelectChoice("article", "Article"), SelectChoice("ebook", "E-book")]
+        "Kind", choices=[SelectChoice(kind, label) for kind, label in KIND_LABELS.items()]
     )
     title = create_title_field("Title")
     summary = create_paragraph_field("Summary")
@@ -54,16 +55,22 @@ class GuideView(EditableListView):
     add_label = "Add a guide"
     column_list = ["cover", "title", "kind", "is_featured", "is_published", "published_at"]
     column_labels = {"is_featured": "Featured", "is_published": "Published", "published_at": "Date"}
-    column_searchable_list = ["id"]
+    column_searchable_list = ["id", "title"]
+    search_hint = "Title"
     column_sortable_list = ["kind", "published_at"]
     column_default_sort = ("published_at", True)
     column_formatters = {
         "cover": create_formatter(lambda guide: format_asset_thumbnail(guide.cover_asset_id)),
         "title": create_link_formatter(".edit_record", lambda guide: guide.title.en),
+        "kind": create_formatter(lambda guide: KIND_LABELS[guide.kind]),
+        "published_at": create_formatter(lambda guide: guide.published_on),
     }
 
     def read_values(self, record: Article) -> FormValues:
         return ArticleDraft.model_validate(record, from_attributes=True).model_dump()
+
+    def list_picture_ids(self, record: Article) -> list[str]:
+        return [record.cover_asset_id]
 
     def save_values(self, values: FormValues) -> None:
         if cover := values.pop("cover"):

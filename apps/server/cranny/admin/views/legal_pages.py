@@ -33,6 +33,8 @@ class LegalPageView(EditorsOnly, BaseView):
             lambda values: save_legal_page(page_id, LocalizedText.model_validate(values)),
             action="Save legal page",
             record=page_id,
+            title="Edit legal page",
+            subtitle=PAGE_TITLES[page_id].en,
             stored_values=page.body.model_dump() if page else None,
             note="Write in Markdown. The app shows the page as soon as you save.",
         )

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -9,7 +10,7 @@ from wtforms import BooleanField, HiddenField, StringField, validators
 
 from cranny.admin.fields import EuroField
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
-from cranny.admin.formatting import format_euros, format_label, format_link
+from cranny.admin.formatting import format_euros, format_label, format_link, format_time
 from cranny.admin.views.base import FORM_METHODS, RecordListView, create_formatter
 from cranny.database import db
 from cranny.orders import fulfilment, withdrawals
@@ -27,12 +28,16 @@ class RefundForm(BackOfficeForm):
 
 
 class SettlementForm(BackOfficeForm):
-    restock = BooleanField("Put the returned items back in stock")
+    restock = BooleanField("Put the items back in stock", default=True)
 
 
 def format_order_link(order_id: UUID) -> str:
     number = db.session.get_one(Order, order_id).number
     return format_link(url_for("office_orders.show_order", order_id=order_id), number)
+
+
+def format_completion(time: datetime | None) -> str:
+    return format_time(time) if time else "Not yet"
 
 
 class OrderListView(RecordListView):
@@ -43,7 +48,8 @@ class OrderListView(RecordListView):
         "total_cents": "Total",
         "tracking_no": "Tracking number",
     }
-    column_searchable_list = ["number", "email"]
+    column_searchable_list = ["number", "email", "address", "tracking_no"]
+    search_hint = "Number, customer or tracking number"
     column_default_sort = ("created_at", True)
     column_formatters = {
         "number": create_formatter(lambda order: format_order_link(order.id)),
@@ -53,6 +59,7 @@ class OrderListView(RecordListView):
 
 
 class ShippingQueueView(OrderListView):
+    column_list = ["number", "created_at", "email", "total_cents"]
     column_default_sort = ("created_at", False)
 
     def get_query(self) -> Any:
@@ -130,7 +137,7 @@ class OrderView(OrderListView):
             save,
             action=action,
             record=db.get_or_404(Order, order_id).number,
-            next_url=url_for(".show_order", order_id=order_id),
+            back_url=url_for(".show_order", order_id=order_id),
             note=note,
         )
 
@@ -139,7 +146,10 @@ class WithdrawalView(RecordListView):
     column_list = ["order_id", "created_at", "settled_at"]
     column_labels = {"order_id": "Order", "created_at": "Received", "settled_at": "Settled"}
     column_default_sort = [("settled_at", True), ("created_at", False)]
-    column_formatters = {"order_id": create_formatter(lambda row: format_order_link(row.order_id))}
+    column_formatters = {
+        "order_id": create_formatter(lambda row: format_order_link(row.order_id)),
+        "settled_at": create_formatter(lambda row: format_completion(row.settled_at)),
+    }
 
 
 class RefundView(RecordListView):
@@ -154,4 +164,5 @@ class RefundView(RecordListView):
     column_formatters = {
         "order_id": create_formatter(lambda refund: format_order_link(refund.order_id)),
         "amount_cents": create_formatter(lambda refund: format_euros(refund.amount_cents)),
+        "completed_at": create_formatter(lambda refund: format_completion(refund.completed_at)),
     }

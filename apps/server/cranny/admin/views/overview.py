@@ -1,10 +1,12 @@
+from datetime import timedelta
+
 from flask import url_for
 from flask_admin import AdminIndexView, expose
 from sqlalchemy import ColumnElement, func, select
 
 from cranny.admin.views.base import EditorsOnly
 from cranny.conversations.models import Message
-from cranny.database import db
+from cranny.database import db, get_utc_now
 from cranny.legal.service import list_missing_page_ids
 from cranny.orders.models import Order, Refund, Withdrawal
 from cranny.shop.models import Variant
@@ -27,7 +29,14 @@ class OverviewView(EditorsOnly, AdminIndexView):
                 "variants",
             ),
             ("Missing legal pages", len(list_missing_page_ids()), "legal_pages"),
-            ("Unanswered questions", count_rows(Message.is_unanswered.expression), "questions"),
+            (
+                "Unanswered questions in the last 7 days",
+                count_rows(
+                    Message.is_unanswered.expression,
+                    Message.created_at > get_utc_now() - timedelta(days=7),
+                ),
+                "questions",
+            ),
         ]
         return self.render(
             "back_office/overview.html",

@@ -1,10 +1,8 @@
 from flask_wtf.file import FileField, FileRequired
 from wtforms import (
     FieldList,
-    FloatField,
     Form,
     FormField,
-    IntegerField,
     SelectChoice,
     SelectField,
     StringField,
@@ -15,7 +13,9 @@ from cranny.admin.fields import (
     Choices,
     ChoicesField,
     LinesField,
+    NumberField,
     TermsForm,
+    WholeNumberField,
     create_paragraph_field,
     create_title_field,
     list_literal_choices,
@@ -58,8 +58,8 @@ class FollowUpForm(Form):
         default="",
     )
     check_days = LinesField("Days on which to check, one a line", render_kw={"rows": 4})
-    clear_after_days = IntegerField("Days without a find until it is gone", [Optional()])
-    escalate_after_days = IntegerField("Days until a professional is due", [Optional()])
+    clear_after_days = WholeNumberField("Days without a find until it is gone", [Optional()])
+    escalate_after_days = WholeNumberField("Days until a professional is due", [Optional()])
     instruction = create_paragraph_field("What to count")
     next_step = create_paragraph_field("Next step when counts do not fall")
 
@@ -74,8 +74,8 @@ class PestForm(BackOfficeForm):
     legal_status = SelectField("Legal status", choices=list_literal_choices(LegalStatus))
     legal_notice_ids = ChoicesField("Legal notices", choices=list_literal_choices(LegalNoticeId))
     hazards = ChoicesField("Hazards", choices=list_literal_choices(Hazard))
-    min_size_mm = FloatField("Smallest size in mm")
-    max_size_mm = FloatField("Largest size in mm")
+    min_size_mm = NumberField("Smallest size in mm")
+    max_size_mm = NumberField("Largest size in mm")
     adult_id = SelectField("Adult, if this is a larva", choices=list_optional_pest_choices)
     tagline = create_title_field("Tagline")
     summary = create_title_field("Verdict in one line")
@@ -103,4 +103,4 @@ class PhotoForm(BackOfficeForm):
     photo = FileField("Photo", [FileRequired()])
     author = StringField("Author")
     licence = StringField("Licence")
-    source_url = StringField("Source address (optional)")
+    source_url = StringField("Source address (optional)", description="It starts with https://.")

@@ -35,7 +35,8 @@ class PestView(EditableListView):
         "sheet.verdict": "Verdict",
         "is_edited": "Edited here",
     }
-    column_searchable_list = ["id"]
+    column_searchable_list = ["id", "name"]
+    search_hint = "Name"
     column_sortable_list = ["id", "is_edited"]
     column_default_sort = "id"
     column_formatters = {
@@ -48,6 +49,9 @@ class PestView(EditableListView):
 
     def read_values(self, record: Pest) -> FormValues:
         return record.sheet.model_dump() | record.profile.model_dump()
+
+    def list_picture_ids(self, record: Pest) -> list[str]:
+        return [record.plate_asset_id]
 
     def save_values(self, values: FormValues) -> None:
         plate = values.pop("plate")
@@ -73,6 +77,8 @@ class PestView(EditableListView):
             record=record_id,
             next_url=url_for(".add_photo", record_id=record_id),
             template="back_office/pest_photos.html",
+            title="Photos",
+            subtitle=pest.sheet.name.en,
             pest=pest,
         )
 
@@ -85,6 +91,6 @@ class PestView(EditableListView):
             lambda values: editing.remove_photo(pest, asset_id),
             action="Remove photo",
             record=record_id,
-            next_url=url_for(".add_photo", record_id=record_id),
+            back_url=url_for(".add_photo", record_id=record_id),
             note=format_asset_thumbnail(asset_id),
         )

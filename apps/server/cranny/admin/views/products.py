@@ -1,11 +1,12 @@
 from flask import url_for
 from flask_wtf.file import MultipleFileField
-from wtforms import BooleanField, IntegerField, SelectField, StringField
+from wtforms import BooleanField, SelectField, StringField
 
 from cranny.admin.fields import (
     ChoicesField,
     LinesField,
     ParagraphField,
+    WholeNumberField,
     create_id_field,
     create_paragraph_field,
     create_title_field,
@@ -45,9 +46,9 @@ class ProductForm(BackOfficeForm):
     registration_number = StringField("Registration number (optional)")
     manufacturer_contact = ParagraphField("Manufacturer's name, address and e-mail")
     permitted_countries = LinesField(
-        "Permitted countries, one code a line", description="Leave empty to permit all."
+        "Permitted countries, one code a line", description="Such as DE. Leave empty to permit all."
     )
-    position = IntegerField("Position in the shop", default=0)
+    position = WholeNumberField("Position in the shop", default=0)
     is_published = BooleanField("Published", default=True)
 
 
@@ -66,9 +67,9 @@ class ProductView(EditableListView):
         "sizes": "Variants",
         "new_size": "",
         "is_orderable": "Orderable",
-        "search_text": "Name",
     }
-    column_searchable_list = ["id", "search_text"]
+    column_searchable_list = ["id", "name"]
+    search_hint = "Name"
     column_sortable_list = ["method", "is_orderable"]
     column_default_sort = [("position", False), ("id", False)]
     column_formatters = {
@@ -87,6 +88,9 @@ class ProductView(EditableListView):
 
     def read_values(self, record: Product) -> FormValues:
         return ProductDraft.model_validate(record, from_attributes=True).model_dump()
+
+    def list_picture_ids(self, record: Product) -> list[str]:
+        return record.image_asset_ids
 
     def save_values(self, values: FormValues) -> None:
         if pictures := values.pop("pictures"):

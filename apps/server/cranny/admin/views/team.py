@@ -50,4 +50,5 @@ class AuditLogView(RecordListView):
     column_list = ["created_at", "editor_email", "action", "record", "changes"]
     column_labels = {"created_at": "Time", "editor_email": "Editor"}
     column_searchable_list = ["editor_email", "action", "record"]
+    search_hint = "Editor, action or record"
     column_default_sort = ("created_at", True)

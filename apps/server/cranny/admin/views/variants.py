@@ -1,9 +1,17 @@
+from typing import get_args
+
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
-from wtforms import BooleanField, DecimalField, IntegerField, SelectField
+from wtforms import BooleanField, SelectChoice, SelectField
 from wtforms.validators import InputRequired
 
-from cranny.admin.fields import EuroField, create_id_field, create_title_field, list_literal_choices
+from cranny.admin.fields import (
+    EuroField,
+    NumberField,
+    WholeNumberField,
+    create_id_field,
+    create_title_field,
+)
 from cranny.admin.form_page import BackOfficeForm, FormValues, serve_form
 from cranny.admin.formatting import format_euros
 from cranny.admin.views.base import FORM_METHODS, create_formatter, create_link_formatter
@@ -11,15 +19,21 @@ from cranny.admin.views.editable import EditableListView
 from cranny.database import db
 from cranny.shop.drafts import VariantDraft
 from cranny.shop.editing import adjust_stock, save_variant
-from cranny.shop.models import Variant
-from cranny.shop.pricing import BasePriceUnit, ContentUnit
+from cranny.shop.models import Product, Variant
+from cranny.shop.pricing import BASE_PRICE_QUANTITIES, ContentUnit
+
+CONTENT_UNIT_CHOICES = [SelectChoice(unit, unit) for unit in get_args(ContentUnit)]
+BASE_PRICE_UNIT_CHOICES = [
+    SelectChoice(unit, f"{amount} {content_unit}")
+    for unit, (amount, content_unit) in BASE_PRICE_QUANTITIES.items()
+]
 
 
 class VariantForm(BackOfficeForm):
     size_label = create_title_field("Size label")
-    content_amount = DecimalField("Content amount")
-    content_unit = SelectField("Content unit", choices=list_literal_choices(ContentUnit))
-    base_price_unit = SelectField("Base price per", choices=list_literal_choices(BasePriceUnit))
+    content_amount = NumberField("Content amount")
+    content_unit = SelectField("Content unit", choices=CONTENT_UNIT_CHOICES)
+    base_price_unit = SelectField("Base price per", choices=BASE_PRICE_UNIT_CHOICES)
     price_cents = EuroField("Price in €, with VAT")
     sale_price_cents = EuroField(
         "Sale price in € (optional)",
@@ -33,7 +47,7 @@ class NewVariantForm(VariantForm):
 
 
 class StockForm(BackOfficeForm):
-    difference = IntegerField(
+    difference = WholeNumberField(
         "Items to add", [InputRequired()], description="A negative number removes items."
     )
 
@@ -52,13 +66,13 @@ class VariantView(EditableListView):
     ]
     column_labels = {
         "product.name": "Product",
-        "product_id": "Product id",
         "size_label": "Size",
         "price_cents": "Price",
         "sale_price_cents": "Sale price",
         "is_published": "Published",
     }
-    column_searchable_list = ["id", "product_id"]
+    column_searchable_list = ["id", "product_id", "product.name"]
+    search_hint = "Product"
     column_sortable_list = ["price_cents", "stock"]
     column_default_sort = [("stock", False), ("id", False)]
     column_formatters = {
@@ -69,7 +83,8 @@ class VariantView(EditableListView):
     }
 
     def read_values(self, record: Variant) -> FormValues:
-        return VariantDraft.model_validate(record, from_attributes=True).model_dump()
+        values = VariantDraft.model_validate(record, from_attributes=True).model_dump()
+        return values | {"content_amount": float(record.content_amount)}
 
     def save_values(self, values: FormValues) -> None:
         save_variant(VariantDraft.model_validate(values))
@@ -83,6 +98,8 @@ class VariantView(EditableListView):
             lambda values: self.create_record(values | {"product_id": record_id}),
             action="Add variant",
             record=record_id,
+            subtitle=db.get_or_404(Product, record_id).name.en,
+            back_url=self.get_url(".index_view", search=record_id),
         )
 
     @expose("/<slug:record_id>/stock", FORM_METHODS)

@@ -8,6 +8,9 @@
       <div class="form-check">{{ field(class="form-check-input") }} {{ field.label }}</div>
     {% else %}
       {{ field.label }}
+      {% if "File" in field.type and picture_ids %}
+        <div class="mb-2">{% for asset_id in picture_ids %}{{ asset_id | thumbnail }} {% endfor %}</div>
+      {% endif %}
       {% set class = "form-control-file" if "File" in field.type else "form-control" %}
       {{ field(class=class ~ (" is-invalid" if field.errors else "")) }}
     {% endif %}

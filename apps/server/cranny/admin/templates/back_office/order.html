@@ -37,7 +37,14 @@
           {% for line in order.lines %}
             <tr>
               <td>{{ line.name.en }}, {{ line.size_label.en }}<br><small class="text-muted">{{ line.variant_id }}</small></td>
-              <td>{{ line.quantity }}</td>
+              <td>
+                {% set withdrawn_quantity = order.withdrawn_quantities[line.variant_id] %}
+                {% if withdrawn_quantity and order.status == "paid" %}
+                  <strong class="text-danger">Ship {{ line.quantity - withdrawn_quantity }} of {{ line.quantity }}</strong>
+                {% else %}
+                  {{ line.quantity }}
+                {% endif %}
+              </td>
               <td class="text-right">{{ line.total_cents | euros }}</td>
             </tr>
           {% endfor %}
