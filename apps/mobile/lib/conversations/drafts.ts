@@ -5,7 +5,7 @@ import { createPersistedStore } from '@/lib/storage/persistedStore';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-export type Draft = {
+type Draft = {
   text: string;
   /** Names in `pendingFiles`. */
   photoNames: string[];
