@@ -22,7 +22,7 @@ question-after-not-sure:
   de: Kein Problem, versuchen wir es anders.
 question-last: { en: One last question., de: Eine letzte Frage. }
 question-if-seen:
-  en: This one is only in case you have seen the animal.
+  en: If you have seen the animal, this will help.
   de: Diese Frage gilt nur, falls Sie das Tier gesehen haben.
 question-comparison:
   en: Several harmless animals turn up in the same places, so let's compare before you act.
@@ -94,7 +94,7 @@ unlisted-unknown:
     und schicken Sie es mir oder zeigen Sie es einer Beratungsstelle.
 bites-unexplained:
   en: >-
-    That sounds wearing. Bites and itching alone cannot tell anyone which animal it is, or whether
+    That sounds exhausting. Bites and itching alone cannot tell anyone which animal it is, or whether
     it is one, so an insecticide is unlikely to help and may make the itching worse. Leave a few
     sticky traps around the bed for a fortnight, and let a doctor look at your skin, because most
     causes are treatable. Do you have pets or a bird's nest nearby, have you travelled lately, and

@@ -65,7 +65,7 @@ immediate_steps:
     detail: { en: "Carry laundry in sealed bags and use a long cycle. Freeze delicates for 4 days at −18 °C.", de: "Tragen Sie Wäsche in dichten Säcken und waschen Sie im Langprogramm. Empfindliches kommt 4 Tage bei −18 °C ins Gefrierfach." }
   - id: stay-in-room
     title: { en: Keep to the same bed, de: Im selben Bett bleiben }
-    detail: { en: "Changing rooms or moving unwrapped furniture spreads them.", de: "Ein Zimmerwechsel oder unverpackt getragene Möbel verbreiten sie." }
+    detail: { en: "Changing rooms or moving furniture spreads them. The mattress can be treated, so do not throw it out.", de: "Zimmerwechsel und Möbeltransporte verbreiten sie. Die Matratze lässt sich behandeln: nicht wegwerfen." }
 prevention_steps:
   - id: check-luggage
     title: { en: Unpack in the bath, de: Koffer in der Wanne auspacken }

@@ -146,3 +146,13 @@ def test_user_without_details_can_pick_every_common_kind(chat):
         "Spider or tick",
         "Furry animal or bird",
     } <= texts
+
+
+def test_nest_in_a_wall_gets_no_question_about_noise(chat):
+    chat.send_text("I think there is a hornet nest in my roller shutter box")
+    assert any(option.plate_id == "european-hornet" for option in chat.question.options)
+
+
+def test_bug_that_rolls_up_is_shown_beside_the_woodlouse(chat):
+    chat.send_text("a bug that rolls itself up in a ball")
+    assert any(option.plate_id == "woodlouse" for option in chat.question.options)

@@ -7,7 +7,7 @@ kind:
   text: { en: "Which shape is closest?", de: "Welche Form passt am besten?" }
   answer_rate: 0.95
   requires_sighting: true
-  known_traits: [eight-legs]
+  known_traits: [eight-legs, rolls-up]
   max_options: 12
   options:
     beetle:
@@ -39,7 +39,7 @@ kind:
       traits: [larva]
       plate: food-moth-larva
     crawler:
-      text: { en: "Long, with tails or many legs", de: "Länglich, mit Anhängen oder vielen Beinen" }
+      text: { en: "Many legs, tails or pincers", de: "Viele Beine, Anhänge oder Zangen" }
       traits: [bristletail, centipede, many-legs, pincers]
       plate: silverfish
     spider:

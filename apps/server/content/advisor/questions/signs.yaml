@@ -68,7 +68,7 @@ noise:
   answer_rate: 0.95
   is_finding: false
   requires_traits: [attic, wall-cavity, noise]
-  known_traits: [chirping]
+  known_traits: [chirping, nest, wasp, hornet, bee]
   options:
     thumping:
       text: { en: Loud thumping and running, de: Lautes Poltern und Rennen }
