@@ -23,6 +23,7 @@ from cranny.vision.classifier import OnnxPhotoClassifier
 from cranny.vision.evidence import PhotoScores, build_evidence
 from cranny.vision.groups import load_photo_groups
 from cranny.vision.head import load_head
+from training.options import EXISTING_DIRECTORY, model_directory_option
 
 HALVES = ("tuning", "held-out")
 MONTH = 7
@@ -91,36 +92,43 @@ def contains_expected_pest(pest_ids: Sequence[str], case: Case) -> bool:
 
 def collect_metrics(results: Sequence[Result]) -> dict[str, list[bool]]:
     """Return each metric's outcomes, one for each photo that the metric covers."""
-    pest_results = [r for r in results if r.case.label not in ("no_animal", "other_animal")]
+    pest_results = [
+        result for result in results if result.case.label not in ("no_animal", "other_animal")
+    ]
     metrics = {}
     for source, is_phone_photo in (("Phone", True), ("Web", False)):
-        subset = [r for r in pest_results if r.case.is_phone_photo == is_phone_photo]
+        subset = [result for result in pest_results if result.case.is_phone_photo == is_phone_photo]
         for rank in (1, 3):
             metrics[f"{source}: classifier, group in top {rank}"] = [
-                r.case.label in r.ranked_groups[:rank] for r in subset
+                result.case.label in result.ranked_groups[:rank] for result in subset
             ]
             metrics[f"{source}: advisor, a pest of the group in top {rank}"] = [
-                contains_expected_pest(r.ranked_pest_ids[:rank], r.case) for r in subset
+                contains_expected_pest(result.ranked_pest_ids[:rank], result.case)
+                for result in subset
             ]
     metrics["Bed bug in the advisor's top 3"] = [
-        "bed-bug" in r.ranked_pest_ids[:3] for r in results if r.case.label == "bed_bug"
+        "bed-bug" in result.ranked_pest_ids[:3]
+        for result in results
+        if result.case.label == "bed_bug"
     ]
     for band in ("high", "medium"):
         metrics[f"{band.capitalize()} results in the right group"] = [
-            contains_expected_pest([r.identification.pest_id], r.case)
-            for r in results
-            if r.identification and r.identification.band == band
+            contains_expected_pest([result.identification.pest_id], result.case)
+            for result in results
+            if result.identification and result.identification.band == band
         ]
-    metrics["Pest photos taken for no animal"] = [not r.ranked_groups for r in pest_results]
-    pest_free_results = [r for r in results if r.case.label == "no_animal"]
+    metrics["Pest photos taken for no animal"] = [
+        not result.ranked_groups for result in pest_results
+    ]
+    pest_free_results = [result for result in results if result.case.label == "no_animal"]
     metrics["Pest-free photos taken for no animal"] = [
-        not r.ranked_groups for r in pest_free_results
+        not result.ranked_groups for result in pest_free_results
     ]
     metrics["Pest-free photos without identification"] = [
-        r.identification is None for r in pest_free_results
+        result.identification is None for result in pest_free_results
     ]
     metrics["Other animals without identification"] = [
-        r.identification is None for r in results if r.case.label == "other_animal"
+        result.identification is None for result in results if result.case.label == "other_animal"
     ]
     return metrics
 
@@ -132,13 +140,8 @@ def print_metrics(results: Sequence[Result]) -> None:
 
 
 @click.command()
-@click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
-@click.option(
-    "--model-directory",
-    envvar="MODEL_DIRECTORY",
-    required=True,
-    type=click.Path(exists=True, file_okay=False, path_type=Path),
-)
+@click.argument("directory", type=EXISTING_DIRECTORY)
+@model_directory_option
 @click.option("--half", type=click.Choice(HALVES), help="Split by the file name's SHA-256.")
 @click.option("--country", default="DE", show_default=True, help="Sets the advisor's prior.")
 def evaluate_photos(directory: Path, model_directory: Path, half: str | None, country: str) -> None:

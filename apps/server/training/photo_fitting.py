@@ -13,19 +13,16 @@ from sklearn.covariance import shrunk_covariance
 from sklearn.linear_model import LogisticRegression
 
 from cranny.vision.backbone import CHANNEL_COUNT_BY_OUTPUT, FloatArray
-from cranny.vision.groups import PhotoGroup
+from cranny.vision.groups import PhotoGroup, list_class_names
 from cranny.vision.head import Head, LinearLayer
 
 IntArray = NDArray[np.intp]
 
 FOLD_COUNT = 5
-COVARIANCE_SHRINKAGE = 0.3
+COVARIANCE_SHRINKAGE = 0.2
 LOGISTIC_INVERSE_REGULARIZATION = 4
 # A label with fewer photos has proportionally less influence on the calibration.
 FULL_WEIGHT_PHOTO_COUNT = 10
-# Simulated phone photos are harder than real ones, so the calibration alone is underconfident.
-# Chosen on the tuning half of the validation photos.
-GROUP_SCORE_SCALE = 1.25
 
 
 @dataclass(frozen=True)
@@ -49,7 +46,6 @@ Fitter = Callable[[Samples, int], FloatArray]
 
 def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
     """The labels of `class_samples` index the classes of `groups`, in order."""
-    class_names = [name for group in groups.values() for name in group.classes]
     group_indices = np.array(
         [index for index, group in enumerate(groups.values()) for _ in group.classes]
     )
@@ -60,7 +56,8 @@ def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
     ]
     shows_animal = np.array([group.shows_animal for group in groups.values()])
 
-    def fit_animal_gate(samples: Samples, label_count: int) -> FloatArray:
+    def fit_animal_log_odds(samples: Samples, label_count: int) -> FloatArray:
+        """Adds the last feature, ImageNet's log odds of an animal, to each group of animals."""
         coefficients = np.zeros((samples.features.shape[1] + 1, label_count), np.float32)
         coefficients[-2] = shows_animal
         return coefficients
@@ -68,30 +65,30 @@ def fit_head(class_samples: Samples, groups: Mapping[str, PhotoGroup]) -> Head:
     def fit_animal_bias(samples: Samples, label_count: int) -> FloatArray:
         return _build_bias(samples, shows_animal.astype(np.float32))
 
-    group_coefficients = GROUP_SCORE_SCALE * _fit_calibrated_sum(
+    group_coefficients = _fit_calibrated_sum(
         group_samples,
-        [*discriminants, _fit_logistic, _fit_count_bias, fit_animal_gate, fit_animal_bias],
-        are_rivals=np.ones((len(groups), len(groups)), np.bool_),
+        [*discriminants, _fit_logistic, _fit_count_bias, fit_animal_log_odds, fit_animal_bias],
+        candidate_mask=np.ones((len(groups), len(groups)), np.bool_),
     )
     class_coefficients = _fit_calibrated_sum(
         class_samples,
         [*discriminants, _fit_count_bias],
-        are_rivals=group_indices[:, np.newaxis] == group_indices,
+        candidate_mask=group_indices[:, np.newaxis] == group_indices,
     )
     return Head(
         LinearLayer(list(groups), group_coefficients[:-1], group_coefficients[-1]),
-        LinearLayer(class_names, class_coefficients[:-1], class_coefficients[-1]),
+        LinearLayer(list_class_names(groups), class_coefficients[:-1], class_coefficients[-1]),
     )
 
 
 def _fit_calibrated_sum(
-    samples: Samples, fitters: list[Fitter], are_rivals: NDArray[np.bool_]
+    samples: Samples, fitters: list[Fitter], candidate_mask: NDArray[np.bool_]
 ) -> FloatArray:
     """Return the weighted sum of `fitters` with the least log loss on held-out photos.
 
-    `are_rivals[i, j]` says whether label j competes with the true label i.
+    `candidate_mask[i, j]` says whether the softmax for the true label i includes label j.
     """
-    label_count = len(are_rivals)
+    label_count = len(candidate_mask)
     scores = np.stack([_cross_validate(samples, fit, label_count) for fit in fitters], axis=-1)
     photo_counts = _count_photos(samples, label_count)
     label_weights = np.minimum(photo_counts, FULL_WEIGHT_PHOTO_COUNT)
@@ -99,7 +96,7 @@ def _fit_calibrated_sum(
     # The only photo of a label cannot be both held out and trained on.
     row_weights[photo_counts[samples.labels] < 2] = 0
     # With the calibration set's prior as a fixed offset, the fitted scores contain no prior.
-    offsets = np.where(are_rivals[samples.labels], np.log(label_weights), -np.inf)
+    offsets = np.where(candidate_mask[samples.labels], np.log(label_weights), -np.inf)
 
     def calculate_log_loss(mixture: FloatArray) -> float:
         log_probabilities = log_softmax(scores @ mixture + offsets, axis=1)
@@ -138,21 +135,21 @@ def _fit_discriminant(samples: Samples, label_count: int, columns: slice) -> Flo
     )
     residuals = embeddings - means[label_indices]
     covariance = (residuals.T * samples.weights) @ residuals / samples.weights.sum()
-    centre = means.mean(axis=0)
-    offsets = (means - centre).T
+    center = means.mean(axis=0)
+    offsets = (means - center).T
     directions = np.linalg.solve(shrunk_covariance(covariance, COVARIANCE_SHRINKAGE), offsets)
     directions /= np.sqrt((directions * offsets).sum(axis=0))
-    return _build_coefficients(samples, label_count, columns, directions, centre)
+    return _build_coefficients(samples, label_count, columns, directions, center)
 
 
 def _fit_logistic(samples: Samples, label_count: int) -> FloatArray:
     columns = slice(sum(CHANNEL_COUNT_BY_OUTPUT.values()))
     embeddings = samples.features[:, columns]
-    centre = embeddings.mean(axis=0)
+    center = embeddings.mean(axis=0)
     weights = _balance_weights(samples)
     model = LogisticRegression(C=LOGISTIC_INVERSE_REGULARIZATION, fit_intercept=False, max_iter=300)
-    model.fit(embeddings - centre, samples.labels, sample_weight=weights * 1000 / weights.sum())
-    return _build_coefficients(samples, label_count, columns, model.coef_.T, centre)
+    model.fit(embeddings - center, samples.labels, sample_weight=weights * 1000 / weights.sum())
+    return _build_coefficients(samples, label_count, columns, model.coef_.T, center)
 
 
 def _fit_count_bias(samples: Samples, label_count: int) -> FloatArray:
@@ -162,13 +159,13 @@ def _fit_count_bias(samples: Samples, label_count: int) -> FloatArray:
 
 
 def _build_coefficients(
-    samples: Samples, label_count: int, columns: slice, directions: FloatArray, centre: FloatArray
+    samples: Samples, label_count: int, columns: slice, directions: FloatArray, center: FloatArray
 ) -> FloatArray:
     """Features outside `columns` and labels absent from `samples` get the coefficient zero."""
     labels = np.unique(samples.labels)
     coefficients = np.zeros((samples.features.shape[1] + 1, label_count), np.float32)
     coefficients[columns, labels] = directions
-    coefficients[-1, labels] = -centre @ directions
+    coefficients[-1, labels] = -center @ directions
     return coefficients
 
 

@@ -17,8 +17,9 @@ from tqdm import tqdm
 
 from cranny.vision.backbone import Backbone, FloatArray
 from cranny.vision.features import decode_photo, extract_features
-from cranny.vision.groups import load_photo_groups
+from cranny.vision.groups import list_class_names, load_photo_groups
 from cranny.vision.head import HEAD_PATH, save_head
+from training.options import EXISTING_DIRECTORY, model_directory_option
 from training.photo_augmentation import simulate_empty_surface, simulate_phone_photo, vary_framing
 from training.photo_dataset import TrainingPhoto, list_training_photos
 from training.photo_fitting import Samples, fit_head
@@ -82,7 +83,7 @@ def extract_all_features(
 
 
 def build_samples(variants: Sequence[Variant], features: FloatArray) -> Samples:
-    class_names = [name for group in load_photo_groups().values() for name in group.classes]
+    class_names = list_class_names(load_photo_groups())
     return Samples(
         features=features,
         labels=np.array([class_names.index(variant.class_name) for variant in variants]),
@@ -92,13 +93,8 @@ def build_samples(variants: Sequence[Variant], features: FloatArray) -> Samples:
 
 
 @click.command()
-@click.argument("photo_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
-@click.option(
-    "--model-directory",
-    envvar="MODEL_DIRECTORY",
-    required=True,
-    type=click.Path(exists=True, file_okay=False, path_type=Path),
-)
+@click.argument("photo_directory", type=EXISTING_DIRECTORY)
+@model_directory_option
 @click.option("--thread-count", default=2, type=click.IntRange(min=1), show_default=True)
 def train_head(photo_directory: Path, model_directory: Path, thread_count: int) -> None:
     """Train the head on PHOTO_DIRECTORY, which contains training/ and display/."""

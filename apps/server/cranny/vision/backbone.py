@@ -18,6 +18,7 @@ BACKBONE_NAME = "efficientnet_lite4"
 CHANNEL_COUNT_BY_OUTPUT = {
     "block21_conv0_relu6": 960,
     "block24_conv1_relu6": 1632,
+    "block27_conv1_relu6": 1632,
     "block29_conv0_relu6": 1632,
     "conv0_relu6": 1280,
 }

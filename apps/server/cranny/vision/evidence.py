@@ -15,7 +15,10 @@ MIN_LIKELIHOOD = 0.001
 # details that a photo often hides: a hornet from a wasp, a shrew from a mouse.
 CLASS_SMOOTHING = 0.1
 # The prior weight of a group without an animal, relative to one group of animals.
-NO_ANIMAL_WEIGHT = 6.0
+NO_ANIMAL_WEIGHT = 3.0
+# A photo that shows no animal is equally likely under every pest. This share of that likelihood
+# is added to the minimum, so that a doubtful photo cannot give a confident result.
+NO_ANIMAL_SHARE = 0.03
 
 
 @dataclass(frozen=True)
@@ -31,19 +34,24 @@ def build_evidence(
     animal_scores = [scores for scores in photo_scores if _shows_animal(scores, groups)]
     if not animal_scores:
         return PhotoEvidence("no_animal")
-    animal_groups = {name: group for name, group in groups.items() if group.shows_animal}
     combined = PhotoScores(
         _combine_scores([scores.by_group for scores in animal_scores]),
         _combine_scores([scores.by_class for scores in animal_scores]),
     )
-    return PhotoEvidence("animal", _calculate_likelihoods(combined, animal_groups))
+    return PhotoEvidence("animal", _calculate_likelihoods(combined, groups))
 
 
 def _shows_animal(scores: PhotoScores, groups: Mapping[str, PhotoGroup]) -> bool:
     likelihoods = _exponentiate_scores(scores.by_group, groups)
-    animal = sum(likelihoods[name] for name, group in groups.items() if group.shows_animal)
-    no_animal = sum(likelihoods.values()) - animal
+    no_animal = _sum_no_animal_likelihoods(likelihoods, groups)
+    animal = sum(likelihoods.values()) - no_animal
     return animal > NO_ANIMAL_WEIGHT * no_animal
+
+
+def _sum_no_animal_likelihoods(
+    likelihoods: Mapping[str, float], groups: Mapping[str, PhotoGroup]
+) -> float:
+    return sum(likelihoods[name] for name, group in groups.items() if not group.shows_animal)
 
 
 def _combine_scores(scores: Sequence[Mapping[str, float]]) -> dict[str, float]:
@@ -55,6 +63,7 @@ def _combine_scores(scores: Sequence[Mapping[str, float]]) -> dict[str, float]:
 
 def _calculate_likelihoods(scores: PhotoScores, groups: Mapping[str, PhotoGroup]) -> Likelihoods:
     by_group = _exponentiate_scores(scores.by_group, groups)
+    min_likelihood = MIN_LIKELIHOOD + NO_ANIMAL_SHARE * _sum_no_animal_likelihoods(by_group, groups)
     class_likelihoods_by_pest_id = defaultdict(list)
     for group_name, group in groups.items():
         by_class = _exponentiate_scores(scores.by_class, group.classes)
@@ -68,10 +77,10 @@ def _calculate_likelihoods(scores: PhotoScores, groups: Mapping[str, PhotoGroup]
     )
     return Likelihoods(
         by_pest_id={
-            pest_id: max(fmean(likelihoods), MIN_LIKELIHOOD)
+            pest_id: max(fmean(likelihoods), min_likelihood)
             for pest_id, likelihoods in class_likelihoods_by_pest_id.items()
         },
-        unlisted=max(unlisted, MIN_LIKELIHOOD),
+        unlisted=max(unlisted, min_likelihood),
     )
 
 

@@ -16,11 +16,13 @@ FRAME_SIZE = 288
 MAX_FRAME_CELL_COUNT = 18
 CROP_SIZE = 224
 CROP_FRACTIONS = (0.55, 0.28)
+# For the frame and each crop. Only the smallest crop resolves a small animal.
+VIEW_WEIGHTS = (1, 1, 1.5)
 # The decoder skips detail beyond this shorter side, which the smallest crop would not resolve.
 DECODED_SIZE = 600
 IMAGENET_ANIMAL_CLASS_COUNT = 398
 # Damps the few very large activations, which would otherwise dominate every distance.
-ACTIVATION_EXPONENT = 0.7
+ACTIVATION_EXPONENT = 0.35
 
 
 @dataclass(frozen=True)
@@ -45,7 +47,7 @@ def extract_features(backbone: Backbone, image: Image.Image) -> FloatArray:
         box = _calculate_crop_box(image, _locate_animal(views[-1].saliency, box), fraction)
         views.append(_analyze_view(backbone, image.resize((CROP_SIZE, CROP_SIZE), box=box)))
     embeddings = [
-        _normalize_vector(np.sum(layer_embeddings, axis=0))
+        _normalize_vector(np.average(layer_embeddings, axis=0, weights=VIEW_WEIGHTS))
         for layer_embeddings in zip(*(view.embeddings for view in views), strict=True)
     ]
     animal_log_odds = max(view.animal_log_odds for view in views)
@@ -98,10 +100,10 @@ def _locate_animal(saliency: FloatArray, box: Box) -> tuple[float, float]:
     )
 
 
-def _calculate_crop_box(image: Image.Image, centre: tuple[float, float], fraction: float) -> Box:
+def _calculate_crop_box(image: Image.Image, center: tuple[float, float], fraction: float) -> Box:
     side = min(fraction * math.sqrt(image.width * image.height), *image.size)
-    left = min(max(centre[0] - side / 2, 0), image.width - side)
-    top = min(max(centre[1] - side / 2, 0), image.height - side)
+    left = min(max(center[0] - side / 2, 0), image.width - side)
+    top = min(max(center[1] - side / 2, 0), image.height - side)
     return left, top, min(left + side, image.width), min(top + side, image.height)
 
 

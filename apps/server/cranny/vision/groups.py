@@ -1,5 +1,6 @@
 """The photo head's groups and classes, and the pests that belong to them."""
 
+from collections.abc import Mapping
 from functools import cache
 
 from pydantic import NonNegativeFloat, RootModel
@@ -18,3 +19,7 @@ class PhotoGroup(ContentModel):
 @cache
 def load_photo_groups() -> dict[str, PhotoGroup]:
     return read_content_file(GROUPS_PATH, RootModel[dict[str, PhotoGroup]]).root
+
+
+def list_class_names(groups: Mapping[str, PhotoGroup]) -> list[str]:
+    return [name for group in groups.values() for name in group.classes]

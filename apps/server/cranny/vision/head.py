@@ -1,7 +1,6 @@
 """The trained linear layers that map a feature vector to scores."""
 
 from dataclasses import dataclass
-from pathlib import Path
 
 import numpy as np
 
@@ -30,8 +29,8 @@ class Head:
     classes: LinearLayer
 
 
-def load_head(path: Path = HEAD_PATH) -> Head:
-    with np.load(path, allow_pickle=False) as arrays:
+def load_head() -> Head:
+    with np.load(HEAD_PATH, allow_pickle=False) as arrays:
         groups, classes = (
             LinearLayer(
                 arrays[f"{layer}_names"].tolist(),
@@ -43,9 +42,9 @@ def load_head(path: Path = HEAD_PATH) -> Head:
     return Head(groups, classes)
 
 
-def save_head(head: Head, path: Path = HEAD_PATH) -> None:
+def save_head(head: Head) -> None:
     np.savez_compressed(
-        path,
+        HEAD_PATH,
         group_names=head.groups.names,
         group_weights=head.groups.weights.astype(np.float16),
         group_bias=head.groups.bias,

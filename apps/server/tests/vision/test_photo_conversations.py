@@ -8,16 +8,18 @@ import pytest
 def send_photo(guest, replace_services, classifier):
     replace_services(photo_classifier=classifier)
 
-    def send(path, text=""):
+    def send_photo_message(path, text=""):
         url = guest.upload(path.read_bytes()).json["url"]
         response = guest.send_message(guest.create_conversation(), text, imageUrls=[url])
         return response.json["messages"]
 
-    return send
+    return send_photo_message
 
 
 def list_identified_pest_ids(messages):
-    return [m["identification"]["pestId"] for m in messages if m["kind"] == "identification"]
+    return [
+        message["identification"]["pestId"] for message in messages if message["identification"]
+    ]
 
 
 @pytest.mark.parametrize("text", ["", "in the wardrobe"])

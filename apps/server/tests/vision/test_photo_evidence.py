@@ -2,11 +2,11 @@ import pytest
 
 from cranny.content_files import CONTENT_DIRECTORY
 from cranny.vision.evidence import MIN_LIKELIHOOD, PhotoScores, build_evidence
-from cranny.vision.groups import load_photo_groups
+from cranny.vision.groups import list_class_names, load_photo_groups
 from cranny.vision.head import load_head
 
 GROUPS = load_photo_groups()
-CLASS_NAMES = [name for group in GROUPS.values() for name in group.classes]
+CLASS_NAMES = list_class_names(GROUPS)
 CERTAIN_SCORE = 50
 
 
@@ -69,6 +69,18 @@ def test_photo_without_an_animal_does_not_weaken_the_others():
     moth, room = build_scores({"moth": 5}), build_scores({"no_animal": CERTAIN_SCORE})
 
     assert calculate_likelihoods(moth, room) == calculate_likelihoods(moth)
+
+
+def test_doubt_about_an_animal_weakens_the_evidence():
+    clear_tick = build_scores({"tick": CERTAIN_SCORE})
+    doubtful_tick = build_scores({"tick": CERTAIN_SCORE, "trace": CERTAIN_SCORE - 2})
+
+    clear, doubtful = (
+        calculate_likelihoods(scores).by_pest_id for scores in (clear_tick, doubtful_tick)
+    )
+
+    assert doubtful["castor-bean-tick"] == clear["castor-bean-tick"]
+    assert doubtful["silverfish"] > clear["silverfish"]
 
 
 def test_second_photo_adds_less_than_independent_evidence():

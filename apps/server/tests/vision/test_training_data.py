@@ -5,7 +5,7 @@ import pytest
 from PIL import Image
 
 from cranny.content_files import read_content_file
-from cranny.vision.groups import load_photo_groups
+from cranny.vision.groups import list_class_names, load_photo_groups
 from training.photo_augmentation import simulate_phone_photo
 from training.photo_dataset import LABELS_PATH, LabelRules, list_training_photos
 from training.photo_head import EMPTY_SURFACE_CLASS, list_variants
@@ -37,9 +37,7 @@ def test_phone_simulation_is_reproducible():
 def test_every_class_has_training_photos(photo_directory):
     class_names = {photo.class_name for photo in list_training_photos(photo_directory)}
 
-    assert class_names | {EMPTY_SURFACE_CLASS} == {
-        name for group in load_photo_groups().values() for name in group.classes
-    }
+    assert class_names | {EMPTY_SURFACE_CLASS} == set(list_class_names(load_photo_groups()))
 
 
 def test_each_photo_has_the_same_total_weight(photo_directory):
