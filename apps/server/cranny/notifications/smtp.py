@@ -7,6 +7,7 @@ from email.message import EmailMessage
 from email.utils import formataddr, formatdate
 from typing import Literal, Self
 
+from email_validator import validate_email
 from pydantic import Field, NameEmail, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -48,13 +49,14 @@ class SmtpMailSender:
 
     def send(self, mail: Mail) -> None:
         try:
-            message = build_message(mail, self._settings.sender)
+            recipient = encode_address(mail.recipient)
+            message = build_message(mail, self._settings.sender, recipient)
         except ValueError:
-            raise MessageRejectedError("The recipient is not a valid header value") from None
+            raise MessageRejectedError("The recipient is not a valid address") from None
         try:
             with closing(self._connect()) as connection:
                 self._start_session(connection)
-                transmit_message(connection, message, mail.recipient)
+                transmit_message(connection, message, recipient)
                 # The mail is accepted, so a failed QUIT must not cause a second delivery.
                 with suppress(OSError):
                     connection.quit()
@@ -76,10 +78,15 @@ class SmtpMailSender:
             connection.login(self._settings.username, self._settings.password.get_secret_value())
 
 
-def build_message(mail: Mail, sender: NameEmail) -> EmailMessage:
+def encode_address(address: str) -> str:
+    """Writes a domain such as müller.de in Punycode, because many servers lack SMTPUTF8."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
+def build_message(mail: Mail, sender: NameEmail, recipient: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = formataddr((sender.name, sender.email))
-    message["To"] = mail.recipient
+    message["To"] = recipient
     message["Subject"] = " ".join(mail.subject.split())
     message["Date"] = formatdate()
     # A repeated delivery has the same id, which lets mailboxes drop the duplicate.

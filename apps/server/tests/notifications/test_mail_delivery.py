@@ -84,6 +84,15 @@ def test_mail_arrives_with_its_text(app, smtp):
     assert (message["Subject"], message.get_content().strip()) == ("Grüße", "Größe: 5 €")
 
 
+def test_umlaut_domain_is_reached_through_a_server_without_smtputf8(app, connect_sender):
+    with SmtpServer(enable_SMTPUTF8=False) as server:
+        connect_sender(server)
+
+        commit_mail(app, recipient="user@müller.example.com")
+
+    assert [message["To"] for message in server.messages] == ["user@xn--mller-kva.example.com"]
+
+
 def test_line_break_in_the_subject_adds_no_header(app, smtp):
     commit_mail(app, subject="Hello\r\nBcc: other@example.com")
 
