@@ -57,6 +57,11 @@ def confirm_deletion() -> Response:
     return render_step("done")
 
 
+@blueprint.errorhandler(429)
+def show_rate_limit(error: Exception) -> Response:
+    return render_step("email", ErrorCode.RATE_LIMITED, 429)
+
+
 def select_locale() -> Locale:
     language = request.args.get("language") or request.accept_languages.best_match(["en", "de"])
     return "de" if language == "de" else "en"

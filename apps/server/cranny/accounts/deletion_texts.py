@@ -43,6 +43,10 @@ ERROR_TEXTS = {
         en="Too many codes have been sent to this address. Please try again later.",
         de="An diese Adresse wurden zu viele Codes gesendet. Bitte versuchen Sie es später erneut.",
     ),
+    ErrorCode.RATE_LIMITED: LocalizedText(
+        en="Too many attempts. Please try again later.",
+        de="Zu viele Versuche. Bitte versuchen Sie es später erneut.",
+    ),
     ErrorCode.INVALID_CODE: LocalizedText(
         en="That code isn’t right. Please check the latest e-mail.",
         de="Dieser Code stimmt nicht. Bitte sehen Sie in der neuesten E-Mail nach.",

@@ -54,3 +54,11 @@ def test_page_follows_the_browsers_language(client):
     page = client.get("/delete-account", headers={"Accept-Language": "de-AT"})
 
     assert "Konto löschen" in page.text
+
+
+def test_ip_address_limit_is_explained(app, client, monkeypatch):
+    monkeypatch.setattr(app.extensions["settings"], "rate_limit_multiplier", 1)
+
+    pages = [request_code(client, "not an address") for _ in range(31)]
+
+    assert (pages[-1].status_code, "Too many attempts" in pages[-1].text) == (429, True)
