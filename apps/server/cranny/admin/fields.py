@@ -85,6 +85,11 @@ class WholeNumberField(IntegerField):
 class ChoicesField(SelectMultipleField):
     widget = Select2Widget(multiple=True)
 
+    def process_formdata(self, valuelist: list[Any]) -> None:
+        """Keeps the stored order. A browser submits the choices in the order of their options."""
+        kept_values = [value for value in self.object_data or [] if value in valuelist]
+        super().process_formdata(list(dict.fromkeys([*kept_values, *valuelist])))
+
 
 class TitleForm(Form):
     en = StringField("English")

@@ -110,8 +110,9 @@ a,
   white-space: nowrap;
 }
 
-.table .col-conversation_id {
-  min-width: 16rem;
+.table .col-conversation_id,
+.table .col-record {
+  min-width: 13rem;
 }
 
 .table-striped tbody tr:nth-of-type(odd) {
