@@ -84,7 +84,7 @@ def _decode_samples(container: InputContainer) -> NDArray[np.float32]:
         raise NoSpeechError("audio has no samples")
     frames += resampler.resample(None)
     samples = np.concatenate([frame.to_ndarray()[0] for frame in frames], dtype=np.float32)
-    return np.clip(np.nan_to_num(samples), -1, 1)
+    return np.clip(np.nan_to_num(samples, copy=False), -1, 1, out=samples)
 
 
 def _check_frame(frame: av.AudioFrame) -> None:

@@ -42,10 +42,10 @@ class MoonshineTranscriber:
         if locale not in self.languages:
             raise ValueError(f"locale must be one of {self.languages}, got {locale!r}")
         samples = decode_recording(audio).samples
-        normalized = samples * (NORMALIZED_PEAK / np.abs(samples).max())
+        samples *= NORMALIZED_PEAK / np.abs(samples).max()
         lines = [
             line
-            for segment in split_at_pauses(normalized)
+            for segment in split_at_pauses(samples)
             for line in self._transcribe_segment(segment)
         ]
         if not lines:
