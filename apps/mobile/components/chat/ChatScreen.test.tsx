@@ -66,8 +66,9 @@ async function renderChat(
       return { userMessage, messages: [reply] };
     },
   });
+  // This turns on fake timers, so the list's own timers fire only inside act().
   renderRouter('./app', { initialUrl: '/chat/chat-1' });
-  jest.useRealTimers();
+
   await screen.findByText('Answers come from an AI and can be wrong.', {}, WAIT_OPTIONS);
   return sentTexts;
 }

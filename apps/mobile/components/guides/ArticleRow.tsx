@@ -8,13 +8,22 @@ import { radius } from '@/lib/theme';
 
 export function ArticleRow({ article }: { article: Article }) {
   const { t } = useTranslation('guides');
+  const isEbook = article.kind === 'ebook';
   const readingTime = t('readingTime', { minutes: article.readingMinutes });
   return (
     <Card onPress={() => router.push(`/article/${article.id}`)} style={styles.row}>
-      <MediaRow leading={<Picture url={article.coverUrl} fit="cover" style={styles.cover} />}>
+      <MediaRow
+        leading={
+          <Picture
+            url={article.coverUrl}
+            fit={isEbook ? 'contain' : 'cover'}
+            style={styles.cover}
+          />
+        }
+      >
         <Text variant="bodyStrong">{article.title}</Text>
         <Text variant="caption" color="textMuted">
-          {article.kind === 'ebook' ? `${t('kinds.ebook')} · ${readingTime}` : readingTime}
+          {isEbook ? `${t('kinds.ebook')} · ${readingTime}` : readingTime}
         </Text>
       </MediaRow>
     </Card>

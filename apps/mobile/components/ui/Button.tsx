@@ -1,6 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, spacing, useTheme, type ColorName } from '@/lib/theme';
+import {
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useIsLargeText,
+  useTheme,
+  type ColorName,
+} from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,6 +44,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { content, fill, border }: ButtonColors = VARIANTS[variant];
   return (
     <Touchable
@@ -53,7 +61,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={size === 'small' ? 'bodyStrong' : 'button'}
         color={content}

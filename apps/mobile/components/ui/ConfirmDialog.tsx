@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '@/lib/theme';
 
@@ -35,6 +36,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -44,7 +46,13 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={() => !isLoading && onCancel()}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={[
+          styles.container,
+          { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl },
+        ]}
+      >
         <View style={styles.dialog}>
           <Text variant="heading" role="heading">
             {title}
@@ -73,7 +81,7 @@ export function ConfirmDialog({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
   dialog: {
     gap: spacing.md,
     padding: spacing.xl,

@@ -25,7 +25,8 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
+  // A rejected form focuses its first invalid field, so only that error is spoken.
+  useAnnouncement(isFocused ? error : undefined);
   return (
     <View style={styles.field}>
       <Text variant="bodyStrong">{label}</Text>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,6 +46,8 @@ function ZoomViewer({ url, width, label, tint = 'plain', onClose }: ZoomViewerPr
   return (
     <Modal animationType="fade" aria-label={label} statusBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: tints[tint] }]}>
+        {/* The tint is light in both themes. */}
+        <StatusBar style="dark" />
         <ResumableZoom maxScale={5}>
           <Picture
             url={url}

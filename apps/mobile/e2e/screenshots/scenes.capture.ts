@@ -33,12 +33,15 @@ async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Va
   await page.setViewportSize(viewport);
 }
 
-async function capturePages(page: Page, { name, pageCount = 1 }: Scene, variant: Variant) {
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+async function capturePages(page: Page, { name, pageCount }: Scene, variant: Variant) {
+  // Text takes an area that grows with the square of its scale.
+  const maxPageCount = pageCount ? pageCount * variant.fontScale ** 2 : 1;
+  for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex++) {
     if (pageIndex > 0 && !(await scrollToPage(page, pageIndex))) break;
     await waitForRender(page);
     const fileName = pageIndex === 0 ? `${name}.png` : `${name}.${pageIndex + 1}.png`;
-    await page.screenshot({ path: path.join(outputDirectory, variant.name, fileName) });
+    const imagePath = path.join(outputDirectory, variant.name, fileName);
+    await page.screenshot({ path: imagePath, animations: 'disabled' });
   }
 }
 

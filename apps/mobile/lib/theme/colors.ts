@@ -38,7 +38,7 @@ const darkColors: Colors = {
   surfaceMuted: '#202C26',
   border: '#2A3830',
   borderStrong: '#46574D',
-  skeleton: '#202C26',
+  skeleton: '#26342D',
   text: '#EDF2EC',
   textMuted: '#A3B1A7',
   primary: '#CDEE6E',

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,9 +15,15 @@ export function VoiceHint({ voice }: { voice: VoiceInput }) {
   const { t } = useTranslation(['chat', 'common']);
   const { dictation, state, blocker, clearBlocker } = voice;
 
+  const isLargeText = useIsLargeText();
+  const [isDenialDismissed, setIsDenialDismissed] = useState(false);
+
   if (voice.isDenied) {
+    if (isDenialDismissed) return null;
+    // With large text, this lasting hint and the keyboard would cover the thread.
+    const onClose = isLargeText ? () => setIsDenialDismissed(true) : undefined;
     return (
-      <Hint message={t('voice.denied')}>
+      <Hint message={t('voice.denied')} onClose={onClose}>
         <Button
           variant="link"
           size="small"

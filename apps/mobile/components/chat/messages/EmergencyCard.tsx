@@ -37,12 +37,14 @@ export function EmergencyCard({
 type CallButtonsProps = { phoneNumbers: PhoneNumber[]; variant?: 'danger' | 'outline' };
 
 export function CallButtons({ phoneNumbers, variant = 'outline' }: CallButtonsProps) {
+  const styles = useStyles();
   const { t } = useTranslation('emergency');
   return phoneNumbers.map(({ label, number }) => (
     <Button
       key={number}
       variant={variant}
       size={variant === 'danger' ? 'regular' : 'small'}
+      style={styles.callButton}
       icon="call"
       label={t('callLabelled', { label, number })}
       onPress={() => callNumber(number)}
@@ -61,4 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  callButton: { paddingHorizontal: spacing.md },
 }));

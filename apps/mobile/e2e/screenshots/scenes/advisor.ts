@@ -27,7 +27,7 @@ export const advisorScenes: Scene[] = [
     pageCount: 3,
   }),
   { name: 'chat-empty', path: '/', steps: [openChat] },
-  { name: 'chat-question', path: ({ question }) => `/chat/${question.id}` },
+  { name: 'chat-question', path: ({ question }) => `/chat/${question.id}`, pageCount: 2 },
   { name: 'chat-protected', path: ({ hornet }) => `/chat/${hornet.conversationId}` },
   { name: 'chat-emergency', path: ({ emergency }) => `/chat/${emergency.id}` },
   { name: 'chat-long-draft', path: '/', steps: [openChat, typeMessage(LONG_TEXT)] },

@@ -18,7 +18,7 @@ export type Scene = {
   steps?: Step[];
   /** The steps leave a request unanswered. */
   hasPendingRequest?: boolean;
-  /** The maximum number of screenfuls to capture of scrolling content. */
+  /** The maximum number of screenfuls to capture of scrolling content, at the default text size. */
   pageCount?: number;
 };
 

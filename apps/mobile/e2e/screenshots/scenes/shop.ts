@@ -97,6 +97,7 @@ export const shopScenes: Scene[] = [
     path: PRODUCT_PATH,
     user: 'guest',
     steps: [...openCheckout, ...fillCheckout, submitCheckout],
+    pageCount: 2,
   },
   ...addNetworkStates({
     name: 'order',

@@ -17,8 +17,8 @@ export const chat = {
   offline: { title: 'You’re offline', message: 'Messages are sent when you reconnect.' },
   composer: {
     label: 'Message',
-    placeholder: 'Describe what you see',
-    photoPlaceholder: 'Where was it?',
+    placeholder: 'What do you see?',
+    photoPlaceholder: 'Where?',
     send: 'Send',
     length: '{{length}} of {{maxLength}} characters',
   },
