@@ -30,11 +30,15 @@ export function Totals({ totals, caption, isStale = false }: TotalsProps) {
       ) : null}
       <View accessible style={styles.row}>
         <Text color="textMuted">{t('totals.subtotal')}</Text>
-        <Text color={color}>{formatMoney(totals.subtotalCents)}</Text>
+        <Text color={color} style={styles.amount}>
+          {formatMoney(totals.subtotalCents)}
+        </Text>
       </View>
       <View accessible style={styles.row}>
         <Text color="textMuted">{t('totals.shipping')}</Text>
-        <Text color={color}>{formatMoney(totals.shippingCents)}</Text>
+        <Text color={color} style={styles.amount}>
+          {formatMoney(totals.shippingCents)}
+        </Text>
       </View>
       <Divider />
       <View accessible style={styles.row}>
@@ -44,7 +48,7 @@ export function Totals({ totals, caption, isStale = false }: TotalsProps) {
             {vatNote}
           </Text>
         </View>
-        <Text variant="heading" color={color}>
+        <Text variant="heading" color={color} style={styles.amount}>
           {formatMoney(totals.totalCents)}
         </Text>
       </View>
@@ -54,11 +58,12 @@ export function Totals({ totals, caption, isStale = false }: TotalsProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  amount: { marginLeft: 'auto' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: spacing.md,
   },
 });

@@ -52,15 +52,21 @@ export function Picture({
 }: PictureProps) {
   const { tints } = useTheme();
   const requestedSource = useImageSource(url, width);
+  // A list or a card has usually cached this width, so it stands in for a larger one.
   const previewSource = useImageSource(width > DEFAULT_WIDTH ? url : null, DEFAULT_WIDTH);
   const storedUri = useStoredPictureUri(url);
   const isOnline = useIsOnline();
   // A failure holds for one URL and connection state, so reconnecting loads the picture again.
-  const attemptKey = `${requestedSource?.uri} ${isOnline}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
-  const hasFailed = failedAttemptKey === attemptKey;
+  const getAttemptKey = ({ uri }: ImageSource) => `${uri} ${isOnline}`;
+  const [failedAttemptKeys, setFailedAttemptKeys] = useState<string[]>([]);
+  const remoteSource = [requestedSource, previewSource].find(
+    (candidate) => candidate && !failedAttemptKeys.includes(getAttemptKey(candidate)),
+  );
+  const hasFailed = remoteSource !== requestedSource;
+
   const showsStoredCopy = storedUri && (width <= STORED_PICTURE_WIDTH || !isOnline || hasFailed);
-  const source = showsStoredCopy ? { uri: storedUri } : !hasFailed && requestedSource;
+  const source = showsStoredCopy ? { uri: storedUri } : remoteSource;
+
   return (
     <View
       {...(label
@@ -77,7 +83,7 @@ export function Picture({
           contentFit={fit}
           placeholder={showsStoredCopy ? undefined : (storedUri ?? previewSource)}
           placeholderContentFit={fit}
-          onError={() => setFailedAttemptKey(attemptKey)}
+          onError={() => setFailedAttemptKeys((keys) => [...keys, getAttemptKey(source)])}
           style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${tilt}deg` }, { scale }] }]}
         />
       ) : (

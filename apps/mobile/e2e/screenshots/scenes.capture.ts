@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { FONT_SCALE_KEY } from '../../dev/storageKeys';
 import { expect, expectNoSeriousAccessibilityViolations } from '../support/fixtures';
+import { applyVariant } from './applyVariant';
 import { test } from './fixtures';
 import { findBrokenWords, findSmallTargets, MIN_TARGET_SIZE } from './layoutChecks';
 import { openScene, waitForRender } from './openScene';
@@ -25,20 +25,14 @@ function scrollToPage(page: Page, pageIndex: number): Promise<boolean> {
   }, pageIndex);
 }
 
-async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Variant) {
-  await page.evaluate((values) => void Object.assign(localStorage, values), {
-    [FONT_SCALE_KEY]: fontScale,
-  });
-  await page.emulateMedia({ colorScheme });
-  await page.setViewportSize(viewport);
-}
-
 async function capturePages(page: Page, { name, pageCount }: Scene, variant: Variant) {
   // Text takes an area that grows with the square of its scale.
   const maxPageCount = pageCount ? pageCount * variant.fontScale ** 2 : 1;
   for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex++) {
-    if (pageIndex > 0 && !(await scrollToPage(page, pageIndex))) break;
-    await waitForRender(page);
+    if (pageIndex > 0) {
+      if (!(await scrollToPage(page, pageIndex))) break;
+      await waitForRender(page);
+    }
     const fileName = pageIndex === 0 ? `${name}.png` : `${name}.${pageIndex + 1}.png`;
     const imagePath = path.join(outputDirectory, variant.name, fileName);
     await page.screenshot({ path: imagePath, animations: 'disabled' });

@@ -7,7 +7,7 @@ export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
 const MEDIUM_VIEWPORT = { width: 360, height: 740 };
 
-// Consecutive entries differ in one property, so each capture needs one render.
+// A font scale applies at a resize, so its viewport differs from the previous entry's.
 const APPEARANCES = [
   { name: 'light-390', colorScheme: 'light', viewport: DEFAULT_VIEWPORT, fontScale: 1 },
   { name: 'dark-390', colorScheme: 'dark', viewport: DEFAULT_VIEWPORT, fontScale: 1 },

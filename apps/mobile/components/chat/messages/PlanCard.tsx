@@ -19,7 +19,7 @@ import {
 } from '@/components/ui';
 import { hyphenateName } from '@/lib/pests/hyphenation';
 import { useProductsByIdQuery } from '@/lib/shop/queries';
-import { spacing } from '@/lib/theme';
+import { spacing, useIsLargeText } from '@/lib/theme';
 
 export function PlanCard({ plan }: { plan: Plan }) {
   const { t } = useTranslation('chat');
@@ -65,6 +65,7 @@ function StepSummary({ icon, plan, section }: StepSummaryProps) {
 function ProductSummary({ productIds }: { productIds: string[] }) {
   const { t } = useTranslation('chat');
   const { data: products = [] } = useProductsByIdQuery(productIds);
+  const isLargeText = useIsLargeText();
   const count = productIds.length;
   return (
     <>
@@ -75,7 +76,10 @@ function ProductSummary({ productIds }: { productIds: string[] }) {
       >
         {products.map(({ id, name, images }) => (
           <Touchable key={id} onPress={() => router.push(`/product/${id}`)} style={styles.product}>
-            <MediaRow leading={<Thumbnail url={images[0]} size={40} />} trailing={<Chevron />}>
+            <MediaRow
+              leading={!isLargeText && <Thumbnail url={images[0]} size={40} />}
+              trailing={<Chevron />}
+            >
               <Text variant="captionStrong">{hyphenateName(name)}</Text>
             </MediaRow>
           </Touchable>
