@@ -49,6 +49,9 @@ export async function openScene(page: Page, scene: Scene, seed: Seed, language: 
   });
   await playDictationIntoMicrophone(page);
   await simulateNetwork(page, network);
+  for (const [apiPath, json] of Object.entries(scene.responses ?? {})) {
+    await page.route(`${apiUrl}${apiPath}`, (route) => route.fulfill({ json }));
+  }
 
   await page.goto(typeof path === 'string' ? path : path(seed.records));
   await page.getByRole('button').first().waitFor();

@@ -1,3 +1,5 @@
+import type { Capabilities } from '@cranny/api-client';
+
 import {
   attachPhoto,
   disconnect,
@@ -15,12 +17,18 @@ import { addNetworkStates, type Scene } from './scene';
 const LONG_TEXT =
   'We moved into an old flat three weeks ago, and every night when I switch on the bathroom light ' +
   'small silver insects with three tails run under the skirting board. Are they dangerous?';
+const HOSTED_CAPABILITIES: Capabilities = {
+  hasHostedModel: true,
+  transcriptionLanguages: [],
+  hostedTranscriptionLanguages: ['en', 'de'],
+};
 const openCamera = press((strings) => strings.home.identify.camera);
 const startDictation = press((strings) => strings.home.identify.voice);
 
 export const advisorScenes: Scene[] = [
   ...addNetworkStates({ name: 'home', path: '/', pageCount: 3 }),
   { name: 'home-empty', path: '/', user: 'guest' },
+  { name: 'crash', path: '/appointments', responses: { '/appointments': { items: [null] } } },
   ...addNetworkStates({
     name: 'chat',
     path: ({ silverfish }) => `/chat/${silverfish.conversationId}`,
@@ -49,6 +57,26 @@ export const advisorScenes: Scene[] = [
   { name: 'chat-photo-draft', path: '/', steps: [openChat, attachPhoto] },
   { name: 'chat-camera-denied', path: '/', deniedPermission: 'camera', steps: [openCamera] },
   { name: 'chat-recording', path: '/', steps: [startDictation] },
+  {
+    name: 'chat-recording-any-language',
+    path: '/',
+    responses: {
+      '/capabilities': { ...HOSTED_CAPABILITIES, transcriptionLanguages: ['en', 'de'] },
+    },
+    steps: [startDictation],
+  },
+  {
+    name: 'chat-consent',
+    path: '/',
+    responses: { '/capabilities': HOSTED_CAPABILITIES },
+    steps: [openChat],
+  },
+  {
+    name: 'chat-dictation-consent',
+    path: '/',
+    responses: { '/capabilities': HOSTED_CAPABILITIES },
+    steps: [startDictation],
+  },
   {
     name: 'chat-microphone-denied',
     path: '/',

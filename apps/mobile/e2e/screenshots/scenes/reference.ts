@@ -1,5 +1,7 @@
-import { fill, press } from '../steps';
+import { failRequests, fill, press, suspendRequests } from '../steps';
 import { addNetworkStates, UNMATCHED_QUERY, type Scene } from './scene';
+
+const downloadEbook = press((strings) => strings.guides.ebook.download);
 
 export const referenceScenes: Scene[] = [
   ...addNetworkStates({ name: 'pests', path: '/pests' }),
@@ -25,4 +27,15 @@ export const referenceScenes: Scene[] = [
   ...addNetworkStates({ name: 'article', path: '/article/bed-bug-check-after-travel' }),
   { name: 'article-not-found', path: '/article/unknown' },
   { name: 'ebook', path: '/article/bed-bug-handbook' },
+  {
+    name: 'ebook-downloading',
+    path: '/article/bed-bug-handbook',
+    steps: [suspendRequests('**/ebooks/**'), downloadEbook],
+    hasPendingRequest: true,
+  },
+  {
+    name: 'ebook-failed',
+    path: '/article/bed-bug-handbook',
+    steps: [failRequests('**/ebooks/**'), downloadEbook],
+  },
 ];

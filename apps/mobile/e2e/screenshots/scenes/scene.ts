@@ -14,6 +14,8 @@ export type Scene = {
   user?: keyof Seed['tokens'] | 'newGuest';
   /** Applies to every API request, from a start with an empty cache. */
   network?: (typeof NETWORK_STATES)[number];
+  /** Replaces the response body of these API paths. */
+  responses?: Record<string, unknown>;
   deniedPermission?: PermissionName;
   steps?: Step[];
   /** The steps leave a request unanswered. */
