@@ -33,7 +33,7 @@ class UnavailableTranscriber:
     def languages(self) -> Collection[Locale]:
         return ()
 
-    def transcribe(self, audio: bytes, locale: Locale) -> str:
+    def transcribe_audio(self, audio: bytes, locale: Locale) -> str:
         raise TranscriberUnavailableError("This process loads no speech model.")
 
 

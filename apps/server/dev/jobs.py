@@ -18,7 +18,7 @@ class ThreadJobQueue:
     def __init__(self) -> None:
         self._executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="job")
 
-    def enqueue(self, job: Job) -> None:
+    def enqueue_job(self, job: Job) -> None:
         self._executor.submit(run_job, self.app, job)
 
 

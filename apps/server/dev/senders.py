@@ -19,7 +19,7 @@ class FakeMailSender:
     def __init__(self) -> None:
         self.sent: list[Mail] = []
 
-    def send(self, mail: Mail) -> None:
+    def send_mail(self, mail: Mail) -> None:
         self.sent.append(mail)
         click.echo(f"Mail to {mail.recipient}: {mail.subject} {find_code(mail.body) or ''}")
 
@@ -28,7 +28,7 @@ class FakePushSender:
     def __init__(self) -> None:
         self.sent: list[Push] = []
 
-    def send(self, push: Push) -> str:
+    def send_push(self, push: Push) -> str:
         self.sent.append(push)
         click.echo(f"Push to {push.token}: {push.title} ({push.path})")
         return str(uuid4())

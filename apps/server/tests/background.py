@@ -4,7 +4,7 @@ from flask import current_app
 
 
 class ImmediateJobQueue:
-    def enqueue(self, job):
+    def enqueue_job(self, job):
         with current_app.app_context():
             job()
 
@@ -13,5 +13,5 @@ class RecordingChangePublisher:
     def __init__(self):
         self.changes = []
 
-    def publish(self, change):
+    def publish_change(self, change):
         self.changes.append(change)

@@ -27,7 +27,7 @@ COUNT = {"count": 3, "countedAt": "2030-01-01T00:00:00Z"}
 def create_records(user):
     """Returns the records' ids by the name that path parameters give them."""
     photo_url = user.upload_photo()
-    identification = user.identify(imageUrls=[photo_url])
+    identification = user.identify_pest(imageUrls=[photo_url])
     plan = identification["plan"]
     ids = {
         "media_id": photo_url.removeprefix("/media/"),

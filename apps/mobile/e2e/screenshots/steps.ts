@@ -20,7 +20,7 @@ function getPrefix(translation: string): string {
   return translation.replace(/\s*{{.*/, '');
 }
 
-export function press(
+export function pressControl(
   selectLabel: SelectString,
   role: 'button' | 'tab' | 'radio' | 'switch' = 'button',
 ): Step {
@@ -31,7 +31,7 @@ export function press(
       .click();
 }
 
-export function fill(selectLabel: SelectString, text: string): Step {
+export function fillField(selectLabel: SelectString, text: string): Step {
   return (page, strings) =>
     page.getByLabel(selectLabel(strings), { exact: true }).filter({ visible: true }).fill(text);
 }
@@ -47,14 +47,14 @@ export function waitForText(selectText: SelectString): Step {
 
 export const disconnect: Step = goOffline;
 
-export const openChat = press((strings) => strings.home.identify.text);
+export const openChat = pressControl((strings) => strings.home.identify.text);
 
 export function typeMessage(text: string): Step {
   return (page) => getComposer(page).fill(text);
 }
 
 export function sendMessage(text: string): Step[] {
-  return [typeMessage(text), press((strings) => strings.chat.composer.send)];
+  return [typeMessage(text), pressControl((strings) => strings.chat.composer.send)];
 }
 
 /** A route that is never fulfilled leaves its request pending. */
@@ -87,20 +87,20 @@ export const attachPhoto: Step = async (page, strings) => {
   await page.getByText(strings.chat.welcome.photoTitle).waitFor();
 };
 
-export const addToCart = press((strings) => strings.shop.product.add);
+export const addToCart = pressControl((strings) => strings.shop.product.add);
 
-export const openCart = [addToCart, press((strings) => strings.shop.product.viewCart)];
+export const openCart = [addToCart, pressControl((strings) => strings.shop.product.viewCart)];
 
-export const openCheckout = [...openCart, press((strings) => strings.cart.checkOut)];
+export const openCheckout = [...openCart, pressControl((strings) => strings.cart.checkOut)];
 
-export const submitCheckout = press((strings) => strings.checkout.continue);
+export const submitCheckout = pressControl((strings) => strings.checkout.continue);
 
 export const fillCheckout = [
-  fill((strings) => strings.checkout.fields.name, ADDRESS.name),
-  fill((strings) => strings.checkout.fields.street, ADDRESS.street),
-  fill((strings) => strings.checkout.fields.postcode, ADDRESS.postcode),
-  fill((strings) => strings.checkout.fields.city, ADDRESS.city),
-  fill((strings) => strings.checkout.fields.email, BUYER_EMAIL),
+  fillField((strings) => strings.checkout.fields.name, ADDRESS.name),
+  fillField((strings) => strings.checkout.fields.street, ADDRESS.street),
+  fillField((strings) => strings.checkout.fields.postcode, ADDRESS.postcode),
+  fillField((strings) => strings.checkout.fields.city, ADDRESS.city),
+  fillField((strings) => strings.checkout.fields.email, BUYER_EMAIL),
 ];
 
 export const abandonPayment: Step = async (page, strings) => {

@@ -22,44 +22,44 @@ function setUpDictation() {
   mockApi({});
   const dictation = createDictation(recorder, onTranscript);
 
-  async function record(durationMs: number) {
-    dictation.start('hold');
+  async function recordAudio(durationMs: number) {
+    dictation.startRecording('hold');
     await jest.advanceTimersByTimeAsync(durationMs);
-    await dictation.finish();
+    await dictation.finishRecording();
   }
 
-  return { dictation, record, recorder, upload, deleteRecording, onTranscript };
+  return { dictation, recordAudio, recorder, upload, deleteRecording, onTranscript };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
 
 test('a recording is transcribed and then deleted', async () => {
-  const { record, onTranscript, deleteRecording } = setUpDictation();
-  await record(5000);
+  const { recordAudio, onTranscript, deleteRecording } = setUpDictation();
+  await recordAudio(5000);
   expect(onTranscript).toHaveBeenCalledWith('a small moth');
   expect(deleteRecording).toHaveBeenCalledWith(RECORDING_URI);
 });
 
 test('a very short recording is discarded with a hint', async () => {
-  const { dictation, record, upload } = setUpDictation();
-  await record(200);
+  const { dictation, recordAudio, upload } = setUpDictation();
+  await recordAudio(200);
   expect(upload).not.toHaveBeenCalled();
   expect(dictation.store.getState()).toEqual({ status: 'idle', problem: 'tooShort' });
 });
 
 test('an empty recording is discarded with a hint', async () => {
-  const { dictation, record, recorder } = setUpDictation();
+  const { dictation, recordAudio, recorder } = setUpDictation();
   recorder.stop.mockResolvedValue(null);
-  await record(5000);
+  await recordAudio(5000);
   expect(dictation.store.getState()).toEqual({ status: 'idle', problem: 'recorderFailed' });
 });
 
 test('a release before the recorder has started stops it afterwards', async () => {
   const { dictation, recorder } = setUpDictation();
   recorder.start.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 300)));
-  dictation.start('hold');
-  const finished = dictation.finish();
+  dictation.startRecording('hold');
+  const finished = dictation.finishRecording();
   await jest.advanceTimersByTimeAsync(299);
   expect(recorder.stop).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
@@ -68,17 +68,17 @@ test('a release before the recorder has started stops it afterwards', async () =
 });
 
 test('a recorder that cannot start leaves the composer usable', async () => {
-  const { dictation, record, recorder } = setUpDictation();
+  const { dictation, recordAudio, recorder } = setUpDictation();
   recorder.start.mockRejectedValue(new Error('The microphone is in use'));
-  await record(1000);
+  await recordAudio(1000);
   expect(dictation.store.getState()).toEqual({ status: 'idle', problem: 'recorderFailed' });
 });
 
 test('a cancelled recording is deleted and not uploaded', async () => {
   const { dictation, upload, deleteRecording } = setUpDictation();
-  dictation.start('hold');
+  dictation.startRecording('hold');
   await jest.advanceTimersByTimeAsync(5000);
-  await dictation.cancel();
+  await dictation.cancelRecording();
   expect(upload).not.toHaveBeenCalled();
   expect(deleteRecording).toHaveBeenCalledWith(RECORDING_URI);
 });
@@ -86,17 +86,17 @@ test('a cancelled recording is deleted and not uploaded', async () => {
 test('the recording stops by itself at the limit', async () => {
   const { dictation, recorder, onTranscript } = setUpDictation();
   const transcript = new Promise((resolve) => onTranscript.mockImplementation(resolve));
-  dictation.start('tap');
+  dictation.startRecording('tap');
   await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS);
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   await expect(transcript).resolves.toBe('a small moth');
 });
 
 test('a failed upload keeps the recording for a retry', async () => {
-  const { dictation, record, upload, deleteRecording, onTranscript } = setUpDictation();
+  const { dictation, recordAudio, upload, deleteRecording, onTranscript } = setUpDictation();
   upload.mockRejectedValueOnce(new TypeError('Network request failed'));
-  await record(5000);
+  await recordAudio(5000);
   expect(deleteRecording).not.toHaveBeenCalled();
-  await dictation.retry();
+  await dictation.retryTranscription();
   expect(onTranscript).toHaveBeenCalledWith('a small moth');
 });

@@ -29,13 +29,13 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
   let lastStop: Promise<unknown> = Promise.resolve();
   let limitTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function start(mode: RecordingMode): void {
+  function startRecording(mode: RecordingMode): void {
     const { status } = store.getState();
     if (status === 'recording' || status === 'transcribing') return;
-    dismiss();
+    dismissError();
     haptics.playTap();
     setState({ status: 'recording', mode, startedAt: Date.now() });
-    limitTimer = setTimeout(finish, MAX_RECORDING_MS);
+    limitTimer = setTimeout(finishRecording, MAX_RECORDING_MS);
     hasStarted = startRecorder();
   }
 
@@ -61,7 +61,7 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
     return stop;
   }
 
-  async function finish(): Promise<void> {
+  async function finishRecording(): Promise<void> {
     const state = store.getState();
     if (state.status !== 'recording') return;
     const isLongEnough = Date.now() - state.startedAt >= MIN_RECORDING_MS;
@@ -72,8 +72,8 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
     setState({ status: 'idle', problem: isLongEnough ? 'recorderFailed' : 'tooShort' });
   }
 
-  async function cancel(): Promise<void> {
-    if (store.getState().status !== 'recording') return dismiss();
+  async function cancelRecording(): Promise<void> {
+    if (store.getState().status !== 'recording') return dismissError();
     setState({ status: 'idle' });
     const uri = await stopRecorder();
     if (uri) microphone.deleteRecording(uri);
@@ -96,19 +96,27 @@ export function createDictation(recorder: Recorder, onTranscript: (text: string)
     microphone.deleteRecording(uri);
   }
 
-  async function retry(): Promise<void> {
+  async function retryTranscription(): Promise<void> {
     const state = store.getState();
     if (state.status === 'failed' && state.retryUri) await transcribeRecording(state.retryUri);
   }
 
   /** Clears a failure or a problem, and deletes the recording that was kept for a retry. */
-  function dismiss(): void {
+  function dismissError(): void {
     const state = store.getState();
     if (state.status === 'failed' && state.retryUri) microphone.deleteRecording(state.retryUri);
     if (state.status === 'failed' || state.status === 'idle') setState({ status: 'idle' });
   }
 
-  return { store, start, finish, cancel, retry, dismiss, getLevel: recorder.getLevel };
+  return {
+    store,
+    startRecording,
+    finishRecording,
+    cancelRecording,
+    retryTranscription,
+    dismissError,
+    getLevel: recorder.getLevel,
+  };
 }
 
 export type Dictation = ReturnType<typeof createDictation>;

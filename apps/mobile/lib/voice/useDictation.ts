@@ -36,12 +36,12 @@ export function useDictation(conversationId: string) {
     [recorder, conversationId],
   );
 
-  useFocusEffect(useCallback(() => () => void dictation.cancel(), [dictation]));
+  useFocusEffect(useCallback(() => () => void dictation.cancelRecording(), [dictation]));
 
   // The system mutes the microphone in the background, so what was said so far is transcribed.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') void dictation.finish();
+      if (appState === 'background') void dictation.finishRecording();
     });
     return () => subscription.remove();
   }, [dictation]);
@@ -58,9 +58,9 @@ export function useDictation(conversationId: string) {
     const foundBlocker = findBlocker();
     setBlocker(foundBlocker);
     if (foundBlocker) return;
-    if (permission.state === 'granted') dictation.start(mode);
+    if (permission.state === 'granted') dictation.startRecording(mode);
     // The system prompt ends the touch, so this recording cannot be held.
-    else if ((await permission.request()) === 'granted') dictation.start('tap');
+    else if ((await permission.request()) === 'granted') dictation.startRecording('tap');
   }
 
   return {

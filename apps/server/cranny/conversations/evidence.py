@@ -17,12 +17,12 @@ def get_hosted_advisor(user: User) -> HostedAdvisor | None:
 def collect_evidence(user: User, text: str, media_ids: list[UUID], catalogue: Catalogue) -> Turn:
     """Raises HostedRefusalError when the hosted model refuses the message."""
     photos = [load_photo(media_id) for media_id in media_ids]
-    photo_evidence = get_services().photo_classifier.classify(photos) if photos else None
+    photo_evidence = get_services().photo_classifier.classify_photos(photos) if photos else None
     hosted_likelihoods = None
     if hosted_advisor := get_hosted_advisor(user):
         pest_names = {
             sheet.id: f"{sheet.name.en} ({sheet.scientific_name})"
             for sheet in catalogue.sheets.values()
         }
-        hosted_likelihoods = hosted_advisor.assess(text, photos, pest_names)
+        hosted_likelihoods = hosted_advisor.assess_evidence(text, photos, pest_names)
     return Turn(text, photo_evidence, hosted_likelihoods)

@@ -59,7 +59,7 @@ class OpenAICompatibleAdvisor:
     def __init__(self, settings: HostedSettings) -> None:
         self._settings = settings
 
-    def assess(
+    def assess_evidence(
         self, text: str, photos: Sequence[bytes], pest_names: Mapping[str, str]
     ) -> Likelihoods | None:
         try:

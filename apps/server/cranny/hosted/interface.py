@@ -9,7 +9,7 @@ class HostedRefusalError(RuntimeError):
 
 
 class HostedAdvisor(Protocol):
-    def assess(
+    def assess_evidence(
         self, text: str, photos: Sequence[bytes], pest_names: Mapping[str, str]
     ) -> Likelihoods | None:
         """Return the evidence in `text` and the JPEGs `photos` over the ids in `pest_names`.

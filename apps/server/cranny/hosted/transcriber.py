@@ -23,7 +23,7 @@ class OpenAICompatibleTranscriber:
     def languages(self) -> Collection[Locale]:
         return get_args(Locale)
 
-    def transcribe(self, audio: bytes, locale: Locale) -> str:
+    def transcribe_audio(self, audio: bytes, locale: Locale) -> str:
         # Decoding rejects silent, invalid and overlong audio before it leaves the server.
         file_type = decode_recording(audio).file_type
         uses_language_list = self._settings.transcription_language_field == "languages"

@@ -28,7 +28,7 @@ class CeleryJobQueue:
         )
         self._caller = BackgroundCaller("jobs", max_pending_count=100)
 
-    def enqueue(self, job: Job) -> None:
+    def enqueue_job(self, job: Job) -> None:
         self._caller.submit(partial(self._celery.send_task, job.__name__))
 
 

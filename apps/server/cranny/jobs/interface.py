@@ -6,5 +6,5 @@ Job = Callable[[], None]
 
 
 class JobQueue(Protocol):
-    def enqueue(self, job: Job) -> None:
+    def enqueue_job(self, job: Job) -> None:
         """Requests an early run of a job in PERIODIC_JOBS. Neither blocks nor raises."""

@@ -15,5 +15,5 @@ class Change:
 
 
 class ChangePublisher(Protocol):
-    def publish(self, change: Change) -> None:
+    def publish_change(self, change: Change) -> None:
         """Tells the user's open sockets. Neither blocks nor raises."""

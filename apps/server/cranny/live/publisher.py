@@ -14,7 +14,7 @@ class SocketChangePublisher:
         self._manager = manager
         self._caller = BackgroundCaller("live", max_pending_count=1000)
 
-    def publish(self, change: Change) -> None:
+    def publish_change(self, change: Change) -> None:
         payload = {"resource": change.resource, "id": str(change.resource_id)}
         room = get_user_room(change.user_id)
         self._caller.submit(partial(self._manager.emit, "change", payload, "/", room))

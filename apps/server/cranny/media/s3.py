@@ -41,15 +41,15 @@ class S3Storage:
             config=CLIENT_CONFIG,
         )
 
-    def save(self, key: str, content: bytes) -> None:
+    def save_file(self, key: str, content: bytes) -> None:
         with translate_errors(key):
             self._client.put_object(Bucket=self._bucket, Key=key, Body=content)
 
-    def load(self, key: str) -> bytes:
+    def load_file(self, key: str) -> bytes:
         with translate_errors(key):
             return bytes(self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read())
 
-    def delete(self, key: str) -> None:
+    def delete_file(self, key: str) -> None:
         with translate_errors(key):
             self._client.delete_object(Bucket=self._bucket, Key=key)
 

@@ -55,7 +55,7 @@ def upload_photo(user: User, content: bytes) -> str:
     # The lock makes an account deletion wait for the file, which it would otherwise miss.
     renew_user_lock(user)
     try:
-        get_services().media_storage.save(get_storage_key(media.id), photo)
+        get_services().media_storage.save_file(get_storage_key(media.id), photo)
     except OSError as error:
         raise report_storage_outage(error) from error
     db.session.commit()
@@ -65,7 +65,7 @@ def upload_photo(user: User, content: bytes) -> str:
 def load_photo(media_id: UUID) -> bytes:
     """Reads a photo whose ownership the caller has checked."""
     try:
-        return get_services().media_storage.load(get_storage_key(media_id))
+        return get_services().media_storage.load_file(get_storage_key(media_id))
     except FileNotFoundError as error:
         raise NotFoundError("media", media_id) from error
     except OSError as error:
@@ -106,7 +106,7 @@ def purge_photos() -> None:
     statement = select(Media).where(or_(Media.user_id.is_(None), is_abandoned))
     for media in db.session.scalars(statement.with_for_update(skip_locked=True)).all():
         try:
-            get_services().media_storage.delete(get_storage_key(media.id))
+            get_services().media_storage.delete_file(get_storage_key(media.id))
         except OSError:
             logger.exception("photo_deletion_failed", media_id=str(media.id))
             break

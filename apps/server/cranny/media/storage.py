@@ -7,12 +7,12 @@ from typing import Protocol
 class MediaStorage(Protocol):
     """Every method raises OSError when the store fails."""
 
-    def save(self, key: str, content: bytes) -> None: ...
+    def save_file(self, key: str, content: bytes) -> None: ...
 
-    def load(self, key: str) -> bytes:
+    def load_file(self, key: str) -> bytes:
         """Raises FileNotFoundError for a missing file."""
 
-    def delete(self, key: str) -> None:
+    def delete_file(self, key: str) -> None:
         """Deletes the file. A missing file is not an error."""
 
 
@@ -21,11 +21,11 @@ class DirectoryStorage:
         self._directory = directory
         directory.mkdir(mode=0o700, parents=True, exist_ok=True)
 
-    def save(self, key: str, content: bytes) -> None:
+    def save_file(self, key: str, content: bytes) -> None:
         (self._directory / key).write_bytes(content)
 
-    def load(self, key: str) -> bytes:
+    def load_file(self, key: str) -> bytes:
         return (self._directory / key).read_bytes()
 
-    def delete(self, key: str) -> None:
+    def delete_file(self, key: str) -> None:
         (self._directory / key).unlink(missing_ok=True)

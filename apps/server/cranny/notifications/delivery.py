@@ -75,13 +75,13 @@ def attempt_delivery(row: RowT, send_row: Callable[[RowT], None]) -> bool:
 
 def send_mail(row: OutgoingMail) -> None:
     mail = Mail(id=row.id, recipient=row.recipient, subject=row.subject, body=row.body)
-    get_services().mail_sender.send(mail)
+    get_services().mail_sender.send_mail(mail)
 
 
 def send_push(row: OutgoingPush) -> None:
     push = Push(token=row.device.push_token, title=row.title, body=row.body, path=row.path)
     try:
-        ticket_id = get_services().push_sender.send(push)
+        ticket_id = get_services().push_sender.send_push(push)
     except DeadTokenError:
         db.session.execute(delete(Device).filter_by(push_token=push.token))
     else:

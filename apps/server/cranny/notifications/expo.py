@@ -40,7 +40,7 @@ class ExpoPushSender:
         if access_token := settings.access_token.get_secret_value():
             self._client.session.headers["Authorization"] = f"Bearer {access_token}"
 
-    def send(self, push: Push) -> str:
+    def send_push(self, push: Push) -> str:
         message = PushMessage(
             to=push.token,
             title=push.title,

@@ -42,13 +42,13 @@ class DeadTokenError(MessageRejectedError):
 
 
 class MailSender(Protocol):
-    def send(self, mail: Mail) -> None:
+    def send_mail(self, mail: Mail) -> None:
         """Raises ServiceUnavailableError, MessageDeferredError or MessageRejectedError."""
 
 
 class PushSender(Protocol):
-    def send(self, push: Push) -> str:
-        """Returns the ticket id. Raises the errors of `MailSender.send`, or DeadTokenError."""
+    def send_push(self, push: Push) -> str:
+        """Returns the ticket id. Raises the errors of `MailSender.send_mail`, or DeadTokenError."""
 
     def fetch_receipts(self, ticket_ids: Collection[str]) -> dict[str, str | None]:
         """Maps each ticket that has a receipt to its error code, or to None for a success.

@@ -44,4 +44,4 @@ def queue_push(user_id: UUID, topic: Topic, title: str, body: str, path: str) ->
 
 
 def enqueue_after_commit(job: Job) -> None:
-    run_after_commit(partial(get_services().job_queue.enqueue, job))
+    run_after_commit(partial(get_services().job_queue.enqueue_job, job))

@@ -47,14 +47,14 @@ class SmtpMailSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
 
-    def send(self, mail: Mail) -> None:
+    def send_mail(self, mail: Mail) -> None:
         try:
             recipient = encode_address(mail.recipient)
             message = build_message(mail, self._settings.sender, recipient)
         except ValueError:
             raise MessageRejectedError("The recipient is not a valid address") from None
         try:
-            with closing(self._connect()) as connection:
+            with closing(self._open_connection()) as connection:
                 self._start_session(connection)
                 transmit_message(connection, message, recipient)
                 # The mail is accepted, so a failed QUIT must not cause a second delivery.
@@ -64,7 +64,7 @@ class SmtpMailSender:
             status = getattr(error, "smtp_code", None)
             raise ServiceUnavailableError(f"{type(error).__name__}, status {status}") from None
 
-    def _connect(self) -> smtplib.SMTP:
+    def _open_connection(self) -> smtplib.SMTP:
         host, port = self._settings.host, self._settings.port
         if self._settings.security == "tls":
             context = ssl.create_default_context()

@@ -25,5 +25,5 @@ class Transcriber(Protocol):
     def languages(self) -> Collection[Locale]:
         """The locales that `transcribe` accepts."""
 
-    def transcribe(self, audio: bytes, locale: Locale) -> str:
+    def transcribe_audio(self, audio: bytes, locale: Locale) -> str:
         """Return the words spoken in the file `audio`, or raise one of this module's errors."""

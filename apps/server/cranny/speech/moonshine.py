@@ -38,7 +38,7 @@ class MoonshineTranscriber:
         return LANGUAGES
 
     @release_freed_memory()
-    def transcribe(self, audio: bytes, locale: Locale) -> str:
+    def transcribe_audio(self, audio: bytes, locale: Locale) -> str:
         if locale not in self.languages:
             raise ValueError(f"locale must be one of {self.languages}, got {locale!r}")
         samples = decode_recording(audio).samples

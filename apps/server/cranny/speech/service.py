@@ -29,7 +29,7 @@ def transcribe_recording(user: User, audio: bytes) -> str:
     db.session.commit()
     for transcriber in transcribers:
         try:
-            return transcriber.transcribe(audio, user.locale)
+            return transcriber.transcribe_audio(audio, user.locale)
         except InvalidAudioError as error:
             raise ApiError(422, ErrorCode.INVALID_AUDIO, f"The {error}.") from error
         except AudioTooLongError as error:

@@ -27,7 +27,7 @@ class OnnxPhotoClassifier:
         self._groups = load_photo_groups()
         self._lock = threading.Lock()
 
-    def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
+    def classify_photos(self, photos: Sequence[bytes]) -> PhotoEvidence:
         # A repeated photo is no further evidence.
         distinct_photos = dict.fromkeys(photos)
         with self._lock:
@@ -43,7 +43,7 @@ class OnnxPhotoClassifier:
 
 
 class UnavailablePhotoClassifier:
-    def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
+    def classify_photos(self, photos: Sequence[bytes]) -> PhotoEvidence:
         return PhotoEvidence("unavailable")
 
 

@@ -5,5 +5,5 @@ from cranny.advisor.types import PhotoEvidence
 
 
 class PhotoClassifier(Protocol):
-    def classify(self, photos: Sequence[bytes]) -> PhotoEvidence:
+    def classify_photos(self, photos: Sequence[bytes]) -> PhotoEvidence:
         """Return the combined evidence of `photos`, which are upright JPEGs of one subject."""

@@ -116,7 +116,9 @@ def test_file_that_could_not_be_deleted_is_deleted_later(
 def test_upload_that_races_with_deletion_leaves_no_file(guest, media_directory):
     expected_files = set(media_directory.iterdir())
 
-    run_concurrently(lambda: guest.delete("/account"), *[lambda: guest.upload(encode_image())] * 6)
+    run_concurrently(
+        lambda: guest.delete("/account"), *[lambda: guest.upload_file(encode_image())] * 6
+    )
 
     assert set(media_directory.iterdir()) == expected_files
 

@@ -85,7 +85,7 @@ def test_nul_in_a_search_is_rejected(editor):
 
 
 def test_users_text_is_escaped(editor, guest):
-    result = guest.identify("<b>small</b> silver insects in the bathroom")
+    result = guest.identify_pest("<b>small</b> silver insects in the bathroom")
     guest.post(f"/identifications/{result['id']}/corrections", json={"id": create_id()})
 
     assert "&lt;b&gt;small" in editor.get("/admin/corrections/").text

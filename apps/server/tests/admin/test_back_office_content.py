@@ -35,11 +35,11 @@ def test_saving_a_sheet_keeps_its_profile(app, editor):
 
 
 def test_edited_sheet_reaches_the_advisor_without_a_restart(editor, guest):
-    guest.identify()
+    guest.identify_pest()
 
     submit_form(editor, SILVERFISH_PATH, name__en="Common silverfish")
 
-    assert guest.identify()["speciesGuess"] == "Common silverfish"
+    assert guest.identify_pest()["speciesGuess"] == "Common silverfish"
 
 
 def test_edit_survives_loading_the_content(app, editor, guest):
@@ -83,7 +83,7 @@ def test_new_pest_is_identified_by_its_name(editor, guest):
 
     form.submit(status=302)
 
-    assert guest.identify("I have khapra beetles")["pestId"] == "khapra-beetle"
+    assert guest.identify_pest("I have khapra beetles")["pestId"] == "khapra-beetle"
 
 
 def test_uploaded_photo_shows_on_the_sheet_with_its_credit(editor, guest):

@@ -16,7 +16,7 @@ def test_creation_with_another_users_id_is_not_found(guest, create_guest):
 
 
 def test_list_shows_the_current_identification(guest):
-    guest.identify()
+    guest.identify_pest()
 
     conversation = guest.get("/conversations").json["items"][0]
 
@@ -25,7 +25,7 @@ def test_list_shows_the_current_identification(guest):
 
 
 def test_list_counts_the_plans_steps(guest):
-    steps = guest.identify()["plan"]["steps"]
+    steps = guest.identify_pest()["plan"]["steps"]
 
     conversation = guest.get("/conversations").json["items"][0]
 
@@ -42,7 +42,7 @@ def test_first_message_is_the_title(guest):
 
 
 def test_later_turn_keeps_the_identification(guest):
-    result = guest.identify()
+    result = guest.identify_pest()
 
     guest.send_message(result["conversationId"], "How long will this take?")
 
@@ -69,7 +69,7 @@ def test_pages_hold_every_conversation_once_and_newest_first(guest):
 
 
 def test_deletion_removes_the_identification(guest):
-    result = guest.identify()
+    result = guest.identify_pest()
 
     guest.delete(f"/conversations/{result['conversationId']}")
 
@@ -79,7 +79,7 @@ def test_deletion_removes_the_identification(guest):
 def test_deletion_removes_the_photo_file(guest, media_directory):
     url = guest.upload_photo()
     photo_path = media_directory / f"{url.removeprefix('/media/')}.jpg"
-    result = guest.identify(imageUrls=[url])
+    result = guest.identify_pest(imageUrls=[url])
     assert photo_path.exists()
 
     guest.delete(f"/conversations/{result['conversationId']}")
@@ -89,8 +89,8 @@ def test_deletion_removes_the_photo_file(guest, media_directory):
 
 def test_deletion_keeps_a_photo_that_another_conversation_shows(guest):
     url = guest.upload_photo()
-    result = guest.identify(imageUrls=[url])
-    guest.identify(imageUrls=[url])
+    result = guest.identify_pest(imageUrls=[url])
+    guest.identify_pest(imageUrls=[url])
 
     guest.delete(f"/conversations/{result['conversationId']}")
 

@@ -16,7 +16,7 @@ def list_corrections(app):
 
 
 def test_choosing_an_alternative_gives_its_plan(guest):
-    response = send_correction(guest, guest.identify(), chosenPestId="firebrat")
+    response = send_correction(guest, guest.identify_pest(), chosenPestId="firebrat")
 
     identification, plan = response.json["messages"][:2]
     assert identification["identification"]["pestId"] == "firebrat"
@@ -24,7 +24,7 @@ def test_choosing_an_alternative_gives_its_plan(guest):
 
 
 def test_rejected_result_leaves_the_open_plans(guest):
-    result = guest.identify()
+    result = guest.identify_pest()
 
     send_correction(guest, result)
 
@@ -33,7 +33,7 @@ def test_rejected_result_leaves_the_open_plans(guest):
 
 
 def test_rejecting_an_earlier_result_also_rejects_later_results_for_its_pest(guest):
-    earlier = guest.identify()
+    earlier = guest.identify_pest()
     replies = send_correction(guest, earlier, chosenPestId="silverfish").json["messages"]
     later_id = replies[0]["identification"]["id"]
 
@@ -43,7 +43,7 @@ def test_rejecting_an_earlier_result_also_rejects_later_results_for_its_pest(gue
 
 
 def test_repeated_correction_is_stored_once(app, guest):
-    result, correction_id = guest.identify(), create_id()
+    result, correction_id = guest.identify_pest(), create_id()
 
     for _ in range(2):
         send_correction(guest, result, id=correction_id, chosenPestId="firebrat")
@@ -54,18 +54,18 @@ def test_repeated_correction_is_stored_once(app, guest):
 
 
 def test_unknown_pest_is_not_found(guest):
-    assert send_correction(guest, guest.identify(), chosenPestId="dragon").status_code == 404
+    assert send_correction(guest, guest.identify_pest(), chosenPestId="dragon").status_code == 404
 
 
 def test_photo_is_not_kept_for_training_without_consent(app, guest):
-    send_correction(guest, guest.identify(imageUrls=[guest.upload_photo()]))
+    send_correction(guest, guest.identify_pest(imageUrls=[guest.upload_photo()]))
 
     assert list_corrections(app)[0].training_media_ids == []
 
 
 def test_photo_given_for_training_outlives_its_conversation(guest):
     url = guest.upload_photo()
-    result = guest.identify(imageUrls=[url])
+    result = guest.identify_pest(imageUrls=[url])
     send_correction(guest, result, allowsPhotoTraining=True)
 
     guest.delete(f"/conversations/{result['conversationId']}")

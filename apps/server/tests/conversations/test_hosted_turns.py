@@ -4,12 +4,12 @@ from cranny.hosted.interface import HostedRefusalError
 
 
 class RefusingAdvisor:
-    def assess(self, text, photos, pest_names):
+    def assess_evidence(self, text, photos, pest_names):
         raise HostedRefusalError
 
 
 class UnavailableAdvisor:
-    def assess(self, text, photos, pest_names):
+    def assess_evidence(self, text, photos, pest_names):
         return None
 
 
@@ -22,13 +22,13 @@ def consenting_guest(guest):
 def test_hosted_model_is_not_called_without_consent(guest, replace_services):
     replace_services(hosted_advisor=RefusingAdvisor())
 
-    assert guest.identify()["pestId"] == "silverfish"
+    assert guest.identify_pest()["pestId"] == "silverfish"
 
 
 def test_outage_falls_back_to_the_built_in_advisor(consenting_guest, replace_services):
     replace_services(hosted_advisor=UnavailableAdvisor())
 
-    assert consenting_guest.identify()["pestId"] == "silverfish"
+    assert consenting_guest.identify_pest()["pestId"] == "silverfish"
 
 
 def test_refusal_gives_an_error_message(consenting_guest, replace_services):

@@ -12,7 +12,7 @@ class InterruptedClassifier:
     def __init__(self, send_request):
         self.send_request = send_request
 
-    def classify(self, photos):
+    def classify_photos(self, photos):
         # An empty context gives the request a database session of its own.
         contextvars.Context().run(self.send_request)
         return PhotoEvidence("unavailable")

@@ -36,7 +36,7 @@ def test_three_unsure_answers_give_the_most_likely_species(guest):
 
 
 def test_replies_use_the_users_language(create_guest):
-    result = create_guest(locale="de").identify("kleine silberne Tierchen nachts im Bad")
+    result = create_guest(locale="de").identify_pest("kleine silberne Tierchen nachts im Bad")
 
     assert result["speciesGuess"] == "Silberfischchen"
 

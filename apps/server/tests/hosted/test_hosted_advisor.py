@@ -20,7 +20,7 @@ def build_ranking(*pest_ids):
 
 def assess_text(mock_api, photos=(), **settings):
     advisor = OpenAICompatibleAdvisor(mock_api.create_settings(**settings))
-    return advisor.assess("silver insects", photos, PEST_NAMES)
+    return advisor.assess_evidence("silver insects", photos, PEST_NAMES)
 
 
 def test_likelihoods_follow_the_ranking_and_exclude_no_pest(mock_api):

@@ -6,7 +6,9 @@ from tests.speech.recordings import DICTATION, encode_audio, generate_silence
 
 
 def transcribe_audio(mock_api, audio=DICTATION, **settings):
-    return OpenAICompatibleTranscriber(mock_api.create_settings(**settings)).transcribe(audio, "de")
+    return OpenAICompatibleTranscriber(mock_api.create_settings(**settings)).transcribe_audio(
+        audio, "de"
+    )
 
 
 def test_returns_the_trimmed_transcript(mock_api):

@@ -23,7 +23,7 @@ def test_deletion_publishes_its_conversation(guest, published_changes):
 
 
 def test_progress_publishes_its_plan(guest, published_changes):
-    plan_id = guest.identify()["plan"]["id"]
+    plan_id = guest.identify_pest()["plan"]["id"]
 
     guest.put(f"/plans/{plan_id}/counts/{create_id()}", json=COUNT)
 

@@ -12,7 +12,7 @@ from tests.api_client import encode_image, get_error_code
 
 
 def upload_and_download(user, content):
-    return user.get(user.upload(content).json["url"]).data
+    return user.get(user.upload_file(content).json["url"]).data
 
 
 def encode_blank_png(edge_pixels):
@@ -46,7 +46,7 @@ def test_orientation_is_applied_when_another_exif_tag_is_damaged(guest):
 
 
 def test_jpeg_of_25_megapixels_is_accepted(guest):
-    assert guest.upload(encode_image((5000, 5000))).status_code == 200
+    assert guest.upload_file(encode_image((5000, 5000))).status_code == 200
 
 
 def test_metadata_is_removed(guest):
@@ -71,13 +71,13 @@ def test_large_png_becomes_a_jpeg_of_1600_pixels(guest):
     ids=["empty", "not_an_image", "truncated", "decompression_bomb", "png_of_25_megapixels"],
 )
 def test_undecodable_file_is_rejected(guest, content):
-    response = guest.upload(content)
+    response = guest.upload_file(content)
 
     assert (response.status_code, get_error_code(response)) == (422, "invalid_image")
 
 
 def test_oversized_file_is_rejected(guest):
-    assert get_error_code(guest.upload(bytes(13 * 1024 * 1024))) == "payload_too_large"
+    assert get_error_code(guest.upload_file(bytes(13 * 1024 * 1024))) == "payload_too_large"
 
 
 def test_photo_is_reduced_to_the_requested_edge():
@@ -96,7 +96,7 @@ def test_photo_is_not_found_for_another_user(guest, create_guest):
 
 def test_purge_deletes_only_uploads_that_no_message_uses(app, guest):
     unused_url, used_url = guest.upload_photo(), guest.upload_photo()
-    guest.identify(imageUrls=[used_url])
+    guest.identify_pest(imageUrls=[used_url])
 
     with time_machine.travel(get_utc_now() + timedelta(days=31)), app.app_context():
         purge_photos()

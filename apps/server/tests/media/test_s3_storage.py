@@ -70,35 +70,35 @@ def storage(settings):
 
 
 def test_saved_content_is_loaded(storage):
-    storage.save("saved.jpg", b"content")
+    storage.save_file("saved.jpg", b"content")
 
-    assert storage.load("saved.jpg") == b"content"
+    assert storage.load_file("saved.jpg") == b"content"
 
 
 def test_deleted_file_is_missing(storage):
-    storage.save("deleted.jpg", b"content")
+    storage.save_file("deleted.jpg", b"content")
 
-    storage.delete("deleted.jpg")
-    storage.delete("deleted.jpg")
+    storage.delete_file("deleted.jpg")
+    storage.delete_file("deleted.jpg")
 
     with pytest.raises(FileNotFoundError):
-        storage.load("deleted.jpg")
+        storage.load_file("deleted.jpg")
 
 
 def test_refused_request_raises_os_error(settings):
     storage = S3Storage(settings.model_copy(update={"access_key_id": "unknown"}))
 
     with pytest.raises(OSError, match="InvalidAccessKeyId"):
-        storage.save("refused.jpg", b"content")
+        storage.save_file("refused.jpg", b"content")
 
 
 def test_uploaded_photo_is_served_and_deleted_with_the_account(guest, storage, replace_services):
     replace_services(media_storage=storage)
     photo_url = guest.upload_photo()
     key = f"{photo_url.removeprefix('/media/')}.jpg"
-    assert guest.get(photo_url).data == storage.load(key)
+    assert guest.get(photo_url).data == storage.load_file(key)
 
     guest.delete("/account")
 
     with pytest.raises(FileNotFoundError):
-        storage.load(key)
+        storage.load_file(key)

@@ -6,10 +6,10 @@ UNAVAILABLE = (503, "service_unavailable")
 
 
 class UnreachableStorage:
-    def save(self, key, content):
+    def save_file(self, key, content):
         raise OSError("private-bucket is unreachable")
 
-    def load(self, key):
+    def load_file(self, key):
         raise OSError("private-bucket is unreachable")
 
 
@@ -24,7 +24,7 @@ def photo_url(guest, replace_services):
 def test_upload_is_unavailable(guest, replace_services):
     replace_services(media_storage=UnreachableStorage())
 
-    response = guest.upload(encode_image())
+    response = guest.upload_file(encode_image())
 
     assert (response.status_code, get_error_code(response)) == UNAVAILABLE
 

@@ -9,7 +9,7 @@ from tests.shop.factories import add_product, build_product_draft, update_varian
 @pytest.fixture
 def get_product_ids(app, guest):
     add_product(app, stock=1, pest_ids=["silverfish"])
-    result = guest.identify()
+    result = guest.identify_pest()
     assert result["plan"]["productIds"] == ["trap"]
     return lambda: guest.get(f"/identifications/{result['id']}").json["plan"]["productIds"]
 

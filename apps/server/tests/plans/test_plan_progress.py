@@ -11,7 +11,7 @@ from tests.api_client import create_id
 def plan(guest):
     """A silverfish plan that began 100 days ago."""
     with time_machine.travel(get_utc_now() - timedelta(days=100)):
-        return guest.identify()["plan"]
+        return guest.identify_pest()["plan"]
 
 
 def format_plan_day(day):

@@ -16,7 +16,7 @@ def extract_text(report):
 
 
 def test_report_states_the_species_and_its_confidence(guest):
-    result = guest.identify()
+    result = guest.identify_pest()
 
     text = extract_text(read_report(guest, result))
 
@@ -27,17 +27,17 @@ def test_report_states_the_species_and_its_confidence(guest):
 def test_report_uses_the_users_language(create_guest):
     user = create_guest(locale="de")
 
-    assert "Maßnahmen" in extract_text(read_report(user, user.identify()))
+    assert "Maßnahmen" in extract_text(read_report(user, user.identify_pest()))
 
 
 def test_report_shows_the_photo_beside_the_plate(guest):
-    result = guest.identify(imageUrls=[guest.upload_photo()])
+    result = guest.identify_pest(imageUrls=[guest.upload_photo()])
 
     assert len(read_report(guest, result).pages[0].images) == 2
 
 
 def test_report_marks_a_ticked_step_as_done(guest):
-    result = guest.identify()
+    result = guest.identify_pest()
     body = {"isDone": True, "changedAt": get_utc_now().isoformat()}
     guest.put(f"/plans/{result['plan']['id']}/steps/air-room", json=body)
 
@@ -47,7 +47,7 @@ def test_report_marks_a_ticked_step_as_done(guest):
 def test_users_text_is_not_read_as_markup(guest):
     markup = "#panic() *bold* $x$"
 
-    result = guest.identify(f"{DESCRIPTION} {markup}")
+    result = guest.identify_pest(f"{DESCRIPTION} {markup}")
 
     assert markup in extract_text(read_report(guest, result))
 
@@ -63,7 +63,7 @@ def test_report_quotes_the_description_and_not_the_greeting(guest):
 
 
 def test_report_omits_a_question_asked_before_a_later_result(guest):
-    conversation_id = guest.identify()["conversationId"]
+    conversation_id = guest.identify_pest()["conversationId"]
     guest.send_message(conversation_id, "Can I withhold rent?")
     turn = guest.send_message(conversation_id, "I also have small black ants in a kitchen trail")
 
@@ -74,13 +74,13 @@ def test_report_omits_a_question_asked_before_a_later_result(guest):
 
 
 def test_report_omits_emoji(guest):
-    result = guest.identify(f"{DESCRIPTION} 😱👍🏽")
+    result = guest.identify_pest(f"{DESCRIPTION} 😱👍🏽")
 
     assert f"{DESCRIPTION} Confidence" in extract_text(read_report(guest, result))
 
 
 def test_very_long_word_wraps(guest):
-    result = guest.identify(f"{DESCRIPTION} {'W' * 150}")
+    result = guest.identify_pest(f"{DESCRIPTION} {'W' * 150}")
 
     lines = read_report(guest, result).pages[0].extract_text().splitlines()
 

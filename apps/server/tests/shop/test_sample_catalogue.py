@@ -64,11 +64,11 @@ def test_products_link_only_to_harmful_pests(guest):
     ],
 )
 def test_cat_removes_the_repellent_from_the_plan(catalogue, guest, text, repellent_id):
-    assert repellent_id in guest.identify(text)["plan"]["productIds"]
+    assert repellent_id in guest.identify_pest(text)["plan"]["productIds"]
 
     guest.patch("/account", json={"household": {"hasCats": True}})
 
-    assert repellent_id not in guest.identify(text)["plan"]["productIds"]
+    assert repellent_id not in guest.identify_pest(text)["plan"]["productIds"]
 
 
 def test_loading_again_keeps_stock_and_edits(app, catalogue, guest):

@@ -11,27 +11,27 @@ HOSTED_TRANSCRIPT = "Kleine Käfer im Mehl"
 class WorkingHostedTranscriber:
     languages = ("en", "de")
 
-    def transcribe(self, audio, locale):
+    def transcribe_audio(self, audio, locale):
         return HOSTED_TRANSCRIPT
 
 
 class UnavailableHostedTranscriber:
     languages = ("en", "de")
 
-    def transcribe(self, audio, locale):
+    def transcribe_audio(self, audio, locale):
         raise TranscriberUnavailableError("hosted transcription failed with TimeoutError")
 
 
 class ConnectionCountingTranscriber:
     languages = ("en",)
 
-    def transcribe(self, audio, locale):
+    def transcribe_audio(self, audio, locale):
         self.connection_count = db.engine.pool.checkedout()
         return "a beetle"
 
 
 def upload_recording(guest, audio=DICTATION):
-    return guest.upload(audio, "/transcribe")
+    return guest.upload_file(audio, "/transcribe")
 
 
 def give_consent(guest):

@@ -51,6 +51,6 @@ def test_unknown_path_uses_the_error_shape(client):
 def test_requests_over_the_limit_are_refused(app, guest, monkeypatch):
     monkeypatch.setattr(app.extensions["settings"], "rate_limit_multiplier", 1)
 
-    responses = [guest.upload(b"not a photo") for _ in range(31)]
+    responses = [guest.upload_file(b"not a photo") for _ in range(31)]
 
     assert [response.status_code for response in responses[-2:]] == [422, 429]

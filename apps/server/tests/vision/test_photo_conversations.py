@@ -9,7 +9,7 @@ def send_photo(guest, replace_services, classifier):
     replace_services(photo_classifier=classifier)
 
     def send_photo_message(path, text=""):
-        url = guest.upload(path.read_bytes()).json["url"]
+        url = guest.upload_file(path.read_bytes()).json["url"]
         response = guest.send_message(guest.create_conversation(), text, imageUrls=[url])
         return response.json["messages"]
 

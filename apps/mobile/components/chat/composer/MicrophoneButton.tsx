@@ -26,10 +26,10 @@ export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPr
     .runOnJS(true)
     .activeOffsetX(-SLIDE_START_DISTANCE)
     .onUpdate(({ translationX }) => {
-      if (translationX < -CANCEL_DISTANCE && isHolding()) void dictation.cancel();
+      if (translationX < -CANCEL_DISTANCE && isHolding()) void dictation.cancelRecording();
     })
     .onFinalize(() => {
-      if (isHolding()) void dictation.finish();
+      if (isHolding()) void dictation.finishRecording();
     });
 
   return (
@@ -43,7 +43,7 @@ export function MicrophoneButton({ voice, isPrimary }: { voice: VoiceInput; isPr
           disabled={state.status === 'transcribing'}
           delayLongPress={HOLD_DELAY_MS}
           onLongPress={isTapRecording ? undefined : () => beginRecording('hold')}
-          onPress={() => (isRecording ? dictation.finish() : beginRecording('tap'))}
+          onPress={() => (isRecording ? dictation.finishRecording() : beginRecording('tap'))}
         />
       </View>
     </GestureDetector>

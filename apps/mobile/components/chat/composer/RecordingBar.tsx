@@ -33,7 +33,11 @@ export function RecordingBar({ dictation, mode, startedAt }: RecordingBarProps) 
   return (
     <>
       {mode === 'tap' && (
-        <IconButton icon="trash-outline" label={t('voice.cancel')} onPress={dictation.cancel} />
+        <IconButton
+          icon="trash-outline"
+          label={t('voice.cancel')}
+          onPress={dictation.cancelRecording}
+        />
       )}
       <View role="timer" aria-label={t('voice.recording')} style={styles.bar}>
         <View style={styles.dot} />

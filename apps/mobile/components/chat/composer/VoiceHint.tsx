@@ -37,15 +37,20 @@ export function VoiceHint({ voice }: { voice: VoiceInput }) {
   if (blocker) return <Hint message={t(`voice.${blocker}`)} onClose={clearBlocker} />;
   if (state.status === 'failed') {
     return (
-      <Hint message={getErrorMessage(state.error)} onClose={dictation.dismiss}>
+      <Hint message={getErrorMessage(state.error)} onClose={dictation.dismissError}>
         {state.retryUri && (
-          <Button variant="link" size="small" label={t('common:retry')} onPress={dictation.retry} />
+          <Button
+            variant="link"
+            size="small"
+            label={t('common:retry')}
+            onPress={dictation.retryTranscription}
+          />
         )}
       </Hint>
     );
   }
   if (state.status === 'idle' && state.problem) {
-    return <Hint message={t(`voice.${state.problem}`)} onClose={dictation.dismiss} />;
+    return <Hint message={t(`voice.${state.problem}`)} onClose={dictation.dismissError} />;
   }
   return null;
 }

@@ -1,10 +1,10 @@
 import { BUYER_EMAIL } from '../../support/shop';
-import { disconnect, fill, press, requestCode, unpublishLegalPages } from '../steps';
+import { disconnect, fillField, pressControl, requestCode, unpublishLegalPages } from '../steps';
 import { addNetworkStates, UNKNOWN_ID, UNMATCHED_QUERY, type Scene } from './scene';
 
-const openIdentifications = press((strings) => strings.history.tabs.identifications, 'tab');
-const openOrders = press((strings) => strings.history.tabs.orders, 'tab');
-const editHistory = press((strings) => strings.history.edit);
+const openIdentifications = pressControl((strings) => strings.history.tabs.identifications, 'tab');
+const openOrders = pressControl((strings) => strings.history.tabs.orders, 'tab');
+const editHistory = pressControl((strings) => strings.history.edit);
 
 export const accountScenes: Scene[] = [
   ...addNetworkStates({ name: 'history', path: '/history' }),
@@ -13,7 +13,7 @@ export const accountScenes: Scene[] = [
   {
     name: 'history-deletion',
     path: '/history',
-    steps: [editHistory, press((strings) => strings.history.deleteConversation)],
+    steps: [editHistory, pressControl((strings) => strings.history.deleteConversation)],
   },
   { name: 'history-results', path: '/history', steps: [openIdentifications] },
   { name: 'history-results-empty', path: '/history', user: 'guest', steps: [openIdentifications] },
@@ -30,16 +30,20 @@ export const accountScenes: Scene[] = [
   {
     name: 'account-sign-out',
     path: '/account',
-    steps: [press((strings) => strings.account.signOut.action)],
+    steps: [pressControl((strings) => strings.account.signOut.action)],
   },
   { name: 'account-deletion', path: '/account/delete' },
-  { name: 'language', path: '/account', steps: [press((strings) => strings.account.language)] },
+  {
+    name: 'language',
+    path: '/account',
+    steps: [pressControl((strings) => strings.account.language)],
+  },
   ...addNetworkStates({ name: 'profile', path: '/account/profile' }),
   { name: 'country', path: '/account/country' },
   {
     name: 'country-empty',
     path: '/account/country',
-    steps: [fill((strings) => strings.account.country.search, UNMATCHED_QUERY)],
+    steps: [fillField((strings) => strings.account.country.search, UNMATCHED_QUERY)],
   },
   ...addNetworkStates({ name: 'addresses', path: '/account/addresses' }),
   { name: 'addresses-empty', path: '/account/addresses', user: 'guest' },
@@ -53,8 +57,8 @@ export const accountScenes: Scene[] = [
     user: 'guest',
     steps: [
       disconnect,
-      fill((strings) => strings.account.signIn.email, BUYER_EMAIL),
-      press((strings) => strings.account.signIn.sendCode),
+      fillField((strings) => strings.account.signIn.email, BUYER_EMAIL),
+      pressControl((strings) => strings.account.signIn.sendCode),
     ],
   },
   { name: 'sign-in-code', path: '/sign-in', user: 'guest', steps: [requestCode] },
@@ -62,7 +66,7 @@ export const accountScenes: Scene[] = [
   {
     name: 'legal-unpublished',
     path: '/account',
-    steps: [unpublishLegalPages, press((strings) => strings.legal.pages.privacy)],
+    steps: [unpublishLegalPages, pressControl((strings) => strings.legal.pages.privacy)],
   },
   { name: 'not-found', path: '/unknown' },
 ];

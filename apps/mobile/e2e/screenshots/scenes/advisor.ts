@@ -6,7 +6,7 @@ import {
   failNextMessage,
   identifyPhoto,
   openChat,
-  press,
+  pressControl,
   sendMessage,
   suspendRequests,
   typeMessage,
@@ -22,8 +22,8 @@ const HOSTED_CAPABILITIES: Capabilities = {
   transcriptionLanguages: [],
   hostedTranscriptionLanguages: ['en', 'de'],
 };
-const openCamera = press((strings) => strings.home.identify.camera);
-const startDictation = press((strings) => strings.home.identify.voice);
+const openCamera = pressControl((strings) => strings.home.identify.camera);
+const startDictation = pressControl((strings) => strings.home.identify.voice);
 
 export const advisorScenes: Scene[] = [
   ...addNetworkStates({ name: 'home', path: '/', pageCount: 3 }),
@@ -99,6 +99,6 @@ export const advisorScenes: Scene[] = [
     name: 'emergency-numbers',
     path: '/',
     user: 'guest',
-    steps: [openChat, press((strings) => strings.emergency.title)],
+    steps: [openChat, pressControl((strings) => strings.emergency.title)],
   },
 ];

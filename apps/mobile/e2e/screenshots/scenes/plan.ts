@@ -1,4 +1,4 @@
-import { identifyPhoto, press } from '../steps';
+import { identifyPhoto, pressControl } from '../steps';
 import { addNetworkStates, type Scene } from './scene';
 
 export const planScenes: Scene[] = [
@@ -8,24 +8,24 @@ export const planScenes: Scene[] = [
     name: 'plan-photo',
     path: '/',
     user: 'newGuest',
-    steps: [...identifyPhoto, press((strings) => strings.chat.plan.open)],
+    steps: [...identifyPhoto, pressControl((strings) => strings.chat.plan.open)],
   },
   {
     name: 'plan-reminders-denied',
     path: ({ moth }) => `/result/${moth.id}`,
     deniedPermission: 'notifications',
-    steps: [press((strings) => strings.plan.reminders.title, 'switch')],
+    steps: [pressControl((strings) => strings.plan.reminders.title, 'switch')],
   },
   { name: 'plan-deleted', path: ({ moth }) => `/result/${moth.id}`, user: 'guest' },
   {
     name: 'plan-count',
     path: ({ moth }) => `/result/${moth.id}`,
-    steps: [press((strings) => strings.plan.followUp.log.trap)],
+    steps: [pressControl((strings) => strings.plan.followUp.log.trap)],
   },
   {
     name: 'plan-correction',
     path: ({ moth }) => `/result/${moth.id}`,
-    steps: [press((strings) => strings.plan.correction.open)],
+    steps: [pressControl((strings) => strings.plan.correction.open)],
   },
   ...addNetworkStates({ name: 'household', path: '/household' }),
 ];

@@ -1,20 +1,20 @@
-import { failRequests, fill, press, suspendRequests } from '../steps';
+import { failRequests, fillField, pressControl, suspendRequests } from '../steps';
 import { addNetworkStates, UNMATCHED_QUERY, type Scene } from './scene';
 
-const downloadEbook = press((strings) => strings.guides.ebook.download);
+const downloadEbook = pressControl((strings) => strings.guides.ebook.download);
 
 export const referenceScenes: Scene[] = [
   ...addNetworkStates({ name: 'pests', path: '/pests' }),
   {
     name: 'pests-empty',
     path: '/pests',
-    steps: [fill((strings) => strings.pests.search.label, UNMATCHED_QUERY)],
+    steps: [fillField((strings) => strings.pests.search.label, UNMATCHED_QUERY)],
   },
   ...addNetworkStates({ name: 'pest', path: '/pest/european-hornet', pageCount: 4 }),
   {
     name: 'pest-zoom',
     path: '/pest/european-hornet',
-    steps: [press((strings) => strings.common.enlarge)],
+    steps: [pressControl((strings) => strings.common.enlarge)],
   },
   { name: 'pest-not-found', path: '/pest/unknown' },
   { name: 'pest-long-name', path: '/pest/brown-marmorated-stink-bug' },
@@ -22,7 +22,7 @@ export const referenceScenes: Scene[] = [
   {
     name: 'guides-ebooks',
     path: '/guides',
-    steps: [press((strings) => strings.guides.tabs.ebook, 'tab')],
+    steps: [pressControl((strings) => strings.guides.tabs.ebook, 'tab')],
   },
   ...addNetworkStates({ name: 'article', path: '/article/bed-bug-check-after-travel' }),
   { name: 'article-not-found', path: '/article/unknown' },
