@@ -104,7 +104,7 @@ def test_file_that_could_not_be_deleted_is_deleted_later(
         raise OSError
 
     with monkeypatch.context() as patch:
-        patch.setattr(services.media_storage, "delete", raise_error)
+        patch.setattr(services.media_storage, "delete_file", raise_error)
         assert guest.delete("/account").status_code == 204
 
     with app.app_context():
